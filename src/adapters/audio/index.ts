@@ -1,0 +1,6 @@
+import type { AudioPorts } from '@/ports/audio';
+import type { PlatformPorts } from '@/ports/platform';
+
+export function createAudioPorts(_platform: PlatformPorts): AudioPorts {
+  return {};
+}

@@ -1,0 +1,6 @@
+import type { SecurityPorts } from '@/ports/security';
+import type { PlatformPorts } from '@/ports/platform';
+
+export function createSecurityPorts(_platform: PlatformPorts): SecurityPorts {
+  return {};
+}

@@ -1,0 +1,16 @@
+import type { AudioPorts } from './audio';
+import type { CameraPorts } from './camera';
+import type { DocumentPorts } from './documents';
+import type { MapPorts } from './map';
+import type { PlatformPorts } from './platform';
+import type { ReminderPorts } from './reminders';
+import type { SecurityPorts } from './security';
+
+/** Everything outside JavaScript that the app uses. Each entry point supplies one implementation. */
+export type Ports = PlatformPorts &
+  AudioPorts &
+  CameraPorts &
+  DocumentPorts &
+  MapPorts &
+  ReminderPorts &
+  SecurityPorts;

@@ -1,0 +1,63 @@
+export const lightColors = {
+  header: '#14573F',
+  onHeader: '#FFFFFF',
+  onHeaderSecondary: '#D5E6DE',
+  primary: '#17694B',
+  onPrimary: '#FFFFFF',
+  primaryTint: '#E0EFE7',
+  background: '#F5F1E8',
+  surface: '#FFFFFF',
+  text: '#1C211F',
+  textSecondary: '#545B57',
+  divider: '#E4E0D6',
+  controlBorder: '#7F8682',
+  warning: '#8A4B08',
+  warningTint: '#FDEFD6',
+  danger: '#A8231A',
+  dangerTint: '#FBE3E0',
+  info: '#14527F',
+  infoTint: '#DEECF7',
+  inverseSurface: '#242B28',
+  onInverseSurface: '#F1F4F1',
+  inversePrimary: '#74CFA4',
+  mapOutline: '#F2B632',
+  scrim: 'rgba(8, 14, 11, 0.55)',
+  shadow: 'rgba(28, 33, 31, 0.08)',
+  floatingShadow: 'rgba(0, 0, 0, 0.22)',
+  transparent: 'transparent',
+};
+
+export type Colors = typeof lightColors;
+export type ColorName = keyof Colors;
+
+export const darkColors: Colors = {
+  header: '#12241D',
+  onHeader: '#F1F4F1',
+  onHeaderSecondary: '#B9C8C0',
+  primary: '#74CFA4',
+  onPrimary: '#06251A',
+  primaryTint: '#1C372C',
+  background: '#101513',
+  surface: '#1B221F',
+  text: '#ECF0ED',
+  textSecondary: '#AAB4AE',
+  divider: '#2B3430',
+  controlBorder: '#77827C',
+  warning: '#F4C26B',
+  warningTint: '#3A2C12',
+  danger: '#FFA79E',
+  dangerTint: '#42201C',
+  info: '#96C8F0',
+  infoTint: '#172F42',
+  inverseSurface: '#ECF0ED',
+  onInverseSurface: '#1C211F',
+  inversePrimary: '#17694B',
+  mapOutline: '#F2B632',
+  scrim: 'rgba(0, 0, 0, 0.65)',
+  shadow: 'rgba(0, 0, 0, 0.2)',
+  floatingShadow: 'rgba(0, 0, 0, 0.5)',
+  transparent: 'transparent',
+};
+
+/** The meaning of a badge, banner or icon tile. Each tone has a foreground and a tint. */
+export type Tone = 'primary' | 'warning' | 'danger' | 'info';

@@ -1,0 +1,6 @@
+import type { DocumentPorts } from '@/ports/documents';
+import type { PlatformPorts } from '@/ports/platform';
+
+export function createFakeDocumentPorts(_platform: PlatformPorts): DocumentPorts {
+  return {};
+}

@@ -1,0 +1,6 @@
+import type { MapPorts } from '@/ports/map';
+import type { PlatformPorts } from '@/ports/platform';
+
+export function createFakeMapPorts(_platform: PlatformPorts): MapPorts {
+  return {};
+}
