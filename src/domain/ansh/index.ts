@@ -1,0 +1,2 @@
+export * from './apportionTotal';
+export * from './shares';

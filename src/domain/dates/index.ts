@@ -1,0 +1,2 @@
+export * from './dayFirstDate';
+export * from './fasliYear';

@@ -1,0 +1,3 @@
+export * from './formatNumber';
+export * from './parseNumber';
+export * from './rounding';
