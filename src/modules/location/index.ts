@@ -1,0 +1,2 @@
+export { type FreshFix, useFreshFix } from './useFreshFix';
+export { watchLiveFixes } from './watchLiveFixes';
