@@ -23,7 +23,8 @@ const PANEL_WIDTH = SHORT_EDGE - 2 * MARGIN;
 const TEXT_OFFSET = 2 * PADDING + ICON_SIZE;
 const TEXT_WIDTH = PANEL_WIDTH - TEXT_OFFSET - PADDING;
 
-const PIN_OUTLINE = 'M20 10c0 6-8 12-8 12s-8-6-8-12a8 8 0 0 1 16 0zM9 10a3 3 0 1 0 6 0a3 3 0 1 0-6 0';
+const PIN_OUTLINE =
+  'M20 10c0 6-8 12-8 12s-8-6-8-12a8 8 0 0 1 16 0zM9 10a3 3 0 1 0 6 0a3 3 0 1 0-6 0';
 
 const LINE_STYLES: Record<StampLine['role'], ImageTextStyle> = {
   title: { color: imageColors.white, fontSize: 15, isStrong: true, maxLineCount: 2 },

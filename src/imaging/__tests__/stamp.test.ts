@@ -70,7 +70,3 @@ it('refuses bytes that are not an image', () => {
     expect.objectContaining({ kind: 'imageUnreadable' }),
   );
 });
-
-it('TMP', () => {
-  require('fs').writeFileSync('/tmp/cam-stamp.jpg', stampPhoto(require('fs').readFileSync('/work/shared/samples/exif/Portrait_6.jpg'), [...LINES, {role:'warning', text:'सुविधा क्षत्रिय नियुक्ति No.खिरिया 12 m² ±3'}]));
-});
