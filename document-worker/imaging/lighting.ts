@@ -1,0 +1,112 @@
+import {
+  convertToGrey,
+  createGreyImage,
+  getQuantile,
+  type GreyImage,
+  limitSize,
+  type RgbaImage,
+  WHITE,
+} from './raster';
+import { reduceRgba, resizeGrey } from './resize';
+
+const ILLUMINATION_SIDE_PX = 500;
+/** About 3.5 mm of an A4 page: wider than any pen stroke, narrower than a hand's shadow. */
+const CLOSING_RADIUS_PX = 6;
+/** Areas darker than this fraction of the paper are content, such as a portrait, not shadow. */
+const MIN_ILLUMINATION_RATIO = 0.4;
+/** Reflectances at and above this become white, which removes paper grain and sensor noise. */
+const WHITE_POINT = 0.9;
+const MAX_BLACK_POINT = 0.45;
+
+type Selector = (first: number, second: number) => number;
+
+/** Filters each row and transposes, so that two calls cover a square window. */
+function filterRowsAndTranspose(image: GreyImage, radius: number, select: Selector): GreyImage {
+  const { width, height, luminance } = image;
+  const result = createGreyImage({ width: height, height: width });
+  for (let y = 0; y < height; y++) {
+    for (let x = 0; x < width; x++) {
+      let selected = luminance[y * width + x] ?? 0;
+      const lastX = Math.min(width - 1, x + radius);
+      for (let windowX = Math.max(0, x - radius); windowX <= lastX; windowX++) {
+        selected = select(selected, luminance[y * width + windowX] ?? 0);
+      }
+      result.luminance[x * height + y] = selected;
+    }
+  }
+  return result;
+}
+
+function filterSquare(image: GreyImage, radius: number, select: Selector): GreyImage {
+  return filterRowsAndTranspose(filterRowsAndTranspose(image, radius, select), radius, select);
+}
+
+/** Morphological closing: removes dark marks narrower than the window and keeps larger edges. */
+export function removeDarkDetail(image: GreyImage, radiusPx: number): GreyImage {
+  return filterSquare(filterSquare(image, radiusPx, Math.max), radiusPx, Math.min);
+}
+
+/** The luminance that blank paper would have at each pixel. */
+function estimateIllumination(page: GreyImage): GreyImage {
+  const reduced = resizeGrey(page, limitSize(page, ILLUMINATION_SIDE_PX));
+  const paper = removeDarkDetail(reduced, CLOSING_RADIUS_PX);
+  const minimum = Math.max(1, getQuantile(paper.luminance, 0.9) * MIN_ILLUMINATION_RATIO);
+  const luminance = paper.luminance.map(value => Math.max(value, minimum));
+  return resizeGrey({ ...paper, luminance }, page);
+}
+
+/** The reflectance of the darkest ink, so that faint print is stretched to full contrast. */
+function estimateBlackPoint(page: GreyImage, illumination: GreyImage): number {
+  const sampleStep = 7;
+  const reflectances = new Uint8ClampedArray(Math.ceil(page.luminance.length / sampleStep));
+  for (let index = 0; index < reflectances.length; index++) {
+    const offset = index * sampleStep;
+    reflectances[index] =
+      (WHITE * (page.luminance[offset] ?? 0)) / (illumination.luminance[offset] ?? 1);
+  }
+  return Math.min(MAX_BLACK_POINT, getQuantile(reflectances, 0.002) / WHITE);
+}
+
+function stretchReflectance(reflectance: number, blackPoint: number): number {
+  return (WHITE * (reflectance - blackPoint)) / (WHITE_POINT - blackPoint);
+}
+
+/** The paper's red, green and blue relative to its luminance: the colour cast of the light. */
+function estimatePaperTint(page: RgbaImage): number[] {
+  const { data } = reduceRgba(page, 100);
+  const medians = [0, 1, 2].map(channel => {
+    const values = data.filter((_, offset) => offset % 4 === channel);
+    return Math.max(1, getQuantile(values, 0.6));
+  });
+  const [red = 1, green = 1, blue = 1] = medians;
+  return medians.map(median => median / (0.299 * red + 0.587 * green + 0.114 * blue));
+}
+
+/** Makes the paper white and the ink black under uneven light, in place. */
+export function flattenGreyLighting(page: GreyImage): void {
+  const illumination = estimateIllumination(page);
+  const blackPoint = estimateBlackPoint(page, illumination);
+  const { luminance } = page;
+  for (let index = 0; index < luminance.length; index++) {
+    const reflectance = (luminance[index] ?? 0) / (illumination.luminance[index] ?? 1);
+    luminance[index] = stretchReflectance(reflectance, blackPoint);
+  }
+}
+
+/** Like `flattenGreyLighting`, and keeps the colours of seals and signatures. */
+export function flattenColourLighting(page: RgbaImage): void {
+  const grey = convertToGrey(page);
+  const illumination = estimateIllumination(grey);
+  const blackPoint = estimateBlackPoint(grey, illumination);
+  const { data } = page;
+  for (const [channel, tint] of estimatePaperTint(page).entries()) {
+    for (let index = 0; index < illumination.luminance.length; index++) {
+      const offset = index * 4 + channel;
+      const reflectance = (data[offset] ?? 0) / ((illumination.luminance[index] ?? 1) * tint);
+      data[offset] = stretchReflectance(reflectance, blackPoint);
+    }
+  }
+}
+
+/** After flattening, a pixel darker than this is ink. */
+export const INK_THRESHOLD = 150;
