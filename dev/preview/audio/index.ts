@@ -1,6 +1,9 @@
 import type { AudioPorts } from '@/ports/audio';
 import type { PlatformPorts } from '@/ports/platform';
 
-export function createPreviewAudioPorts(_platform: PlatformPorts): AudioPorts {
-  return {};
+import { createBrowserPlayer } from './browserPlayer';
+import { createToneRecorder } from './toneRecorder';
+
+export function createPreviewAudioPorts({ files }: PlatformPorts): AudioPorts {
+  return { audioRecorder: createToneRecorder(files), audioPlayer: createBrowserPlayer(files) };
 }

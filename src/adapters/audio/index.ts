@@ -1,6 +1,9 @@
 import type { AudioPorts } from '@/ports/audio';
 import type { PlatformPorts } from '@/ports/platform';
 
-export function createAudioPorts(_platform: PlatformPorts): AudioPorts {
-  return {};
+import { createAudioPlayer } from './audioPlayer';
+import { createAudioRecorder } from './audioRecorder';
+
+export function createAudioPorts({ files }: Pick<PlatformPorts, 'files'>): AudioPorts {
+  return { audioRecorder: createAudioRecorder(files), audioPlayer: createAudioPlayer(files) };
 }
