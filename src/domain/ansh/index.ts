@@ -1,2 +1,4 @@
 export * from './apportionTotal';
+export * from './distributeShares';
+export * from './familyTree';
 export * from './shares';

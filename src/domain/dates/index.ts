@@ -1,2 +1,3 @@
+export * from './calendarDuration';
 export * from './dayFirstDate';
 export * from './fasliYear';

@@ -1,4 +1,10 @@
-import { getCropSeason, getFasliYear, getFasliYearRange, parseDayFirstDate } from '..';
+import {
+  getCalendarDuration,
+  getCropSeason,
+  getFasliYear,
+  getFasliYearRange,
+  parseDayFirstDate,
+} from '..';
 
 describe('Fasli year', () => {
   it('ends on 30 June', () => {
@@ -37,5 +43,18 @@ describe('parseDayFirstDate', () => {
 
   it.each(['29/02/2027', '01/13/2026', '2/3/26', '2026-03-02', ''])('rejects %j', text => {
     expect(parseDayFirstDate(text)).toBeNull();
+  });
+});
+
+describe('getCalendarDuration', () => {
+  it.each([
+    ['15/08/1947', '26/01/1950', { years: 2, months: 5, days: 11 }],
+    ['31/01/2026', '01/03/2026', { years: 0, months: 1, days: 1 }],
+    ['29/02/2024', '28/02/2025', { years: 1, months: 0, days: 0 }],
+    ['14/01/2027', '14/01/2027', { years: 0, months: 0, days: 0 }],
+  ])('measures %s to %s', (startText, endText, expected) => {
+    expect(getCalendarDuration(parseDayFirstDate(startText)!, parseDayFirstDate(endText)!)).toEqual(
+      expected,
+    );
   });
 });

@@ -1,0 +1,4 @@
+export * from './plotShapes';
+export * from './sketchPlot';
+export * from './solvePlot';
+export * from './triangleChain';
