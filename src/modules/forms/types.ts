@@ -9,7 +9,7 @@ export type LocalizedText = Record<FormLanguage, string>;
 
 /**
  * `identifier`: a khata, gata, share or reference number, which is text although it looks numeric.
- * `date` is stored as yyyy-MM-dd and `time` as HH:mm. Every other type is stored as typed.
+ * Every value is stored as text: `date` as dd/MM/yyyy, `time` as HH:mm and the rest as typed.
  */
 export type FieldType =
   | 'text'
