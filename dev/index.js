@@ -1,0 +1,6 @@
+// The entry of debug builds. A stand-in for a service that a developer's phone cannot reach is
+// handed in here, so that release bundles never contain it.
+import { createPhonePorts } from '@/adapters/createPhonePorts';
+import { registerApp } from '@/app/registerApp';
+
+registerApp(createPhonePorts());

@@ -1,0 +1,4 @@
+import { createPhonePorts } from '@/adapters/createPhonePorts';
+import { registerApp } from '@/app/registerApp';
+
+registerApp(createPhonePorts());

@@ -1,0 +1,89 @@
+import { fromByteArray, toByteArray } from 'base64-js';
+import RNFS from 'react-native-fs';
+
+import type { FileEntry, FileSystem } from '@/ports/files';
+
+import PlatformSupport from '../specs/NativePlatformSupport';
+import { guardRead, guardWrite } from './fileErrors';
+import { convertPathToUri, createParentDirectory, getAbsolutePath } from './paths';
+
+function readFrom<Result>(
+  path: string,
+  read: (absolutePath: string) => Promise<Result>,
+): Promise<Result> {
+  const absolutePath = getAbsolutePath(path);
+  return guardRead(absolutePath, () => read(absolutePath));
+}
+
+function writeTo(
+  path: string,
+  write: (absolutePath: string) => Promise<void>,
+  byteCount?: number,
+): Promise<void> {
+  const absolutePath = getAbsolutePath(path);
+  return guardWrite(async () => {
+    await createParentDirectory(absolutePath);
+    await write(absolutePath);
+  }, byteCount);
+}
+
+/** Reads `sourcePath` and creates `targetPath`, reporting a missing source or a full disk. */
+export function transferFile(
+  sourcePath: string,
+  targetPath: string,
+  transfer: (absoluteSourcePath: string, absoluteTargetPath: string) => Promise<void>,
+): Promise<void> {
+  return readFrom(sourcePath, source => writeTo(targetPath, target => transfer(source, target)));
+}
+
+/** Moves a file that a native library wrote elsewhere to the new `path` under the data root. */
+export function moveIntoDataRoot(absoluteSourcePath: string, path: string): Promise<void> {
+  return writeTo(path, target => RNFS.moveFile(absoluteSourcePath, target));
+}
+
+async function removeIfPresent(absolutePath: string): Promise<void> {
+  if (await RNFS.exists(absolutePath)) await RNFS.unlink(absolutePath);
+}
+
+async function listFiles(directory: string): Promise<FileEntry[]> {
+  const entries = await RNFS.readDir(getAbsolutePath(directory));
+  const prefix = directory === '' || directory.endsWith('/') ? directory : `${directory}/`;
+  const entryLists = await Promise.all(
+    entries.map(async entry => {
+      const path = prefix + entry.name;
+      return entry.isDirectory() ? listFiles(path) : [{ path, sizeBytes: entry.size }];
+    }),
+  );
+  return entryLists.flat();
+}
+
+export const files: FileSystem = {
+  read: async path => toByteArray(await readFrom(path, file => RNFS.readFile(file, 'base64'))),
+  readRange: async (path, offset, byteCount) =>
+    toByteArray(
+      await readFrom(path, file => PlatformSupport.readFileRange(file, offset, byteCount)),
+    ),
+  write: async (path, bytes) =>
+    writeTo(path, file => RNFS.writeFile(file, fromByteArray(bytes), 'base64'), bytes.length),
+  append: async (path, bytes) =>
+    writeTo(path, file => RNFS.appendFile(file, fromByteArray(bytes), 'base64'), bytes.length),
+  flush: async path => readFrom(path, file => guardWrite(() => PlatformSupport.flushFile(file))),
+  move: async (sourcePath, targetPath) =>
+    transferFile(sourcePath, targetPath, (source, target) =>
+      PlatformSupport.renameFile(source, target),
+    ),
+  copy: async (sourcePath, targetPath) =>
+    transferFile(sourcePath, targetPath, async (source, target) => {
+      // iOS refuses to copy onto an existing file.
+      await removeIfPresent(target);
+      await RNFS.copyFile(source, target);
+    }),
+  remove: async path => removeIfPresent(getAbsolutePath(path)),
+  exists: async path => RNFS.exists(getAbsolutePath(path)),
+  getSize: async path => (await readFrom(path, file => RNFS.stat(file))).size,
+  getSha256: async path => readFrom(path, file => PlatformSupport.hashFile(file)),
+  list: async directory =>
+    (await RNFS.exists(getAbsolutePath(directory))) ? listFiles(directory) : [],
+  getUri: path => convertPathToUri(getAbsolutePath(path)),
+  getFreeBytes: async () => (await RNFS.getFSInfo()).freeSpace,
+};

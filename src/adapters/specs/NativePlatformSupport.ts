@@ -1,0 +1,25 @@
+import { type TurboModule, TurboModuleRegistry } from 'react-native';
+
+/** What the native libraries lack. Every path is absolute. Codegen reads this file. */
+export interface Spec extends TurboModule {
+  flushFile(path: string): Promise<void>;
+  /** rename(2), then an fsync of the target's directory. */
+  renameFile(sourcePath: string, targetPath: string): Promise<void>;
+  /** Resolves to base64. `offset` may exceed 2 GB. */
+  readFileRange(path: string, offset: number, byteCount: number): Promise<string>;
+  /** Streams the file and resolves to its lower-case hexadecimal SHA-256. */
+  hashFile(path: string): Promise<string>;
+
+  /** The size after EXIF orientation. Both image methods reject with code `EIMAGE` on bad data. */
+  getImageSize(path: string): Promise<{ width: number; height: number }>;
+  writeJpeg(sourcePath: string, targetPath: string, maxPixelCount: number): Promise<void>;
+
+  /** Copies of the files that other apps sent since the previous call. The caller moves them. */
+  takeSharedFiles(): Promise<{ path: string; name: string }[]>;
+
+  hasScreenLock(): Promise<boolean>;
+  /** Asks for the phone's own PIN, pattern or passcode. Resolves to false when cancelled. */
+  confirmScreenLock(reason: string): Promise<boolean>;
+}
+
+export default TurboModuleRegistry.getEnforcing<Spec>('PlatformSupport');
