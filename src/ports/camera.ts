@@ -13,7 +13,7 @@ export interface CameraCapabilities {
   maxZoom: number;
 }
 
-/** Usable after `onReady`. Paths are relative to the data root, and parents are created. */
+/** Usable after `onReady`. Each path is new and relative to the data root. */
 export interface CameraHandle {
   /**
    * Writes an unmirrored 4:3 JPEG of about 12 megapixels. Its EXIF orientation may be any of the

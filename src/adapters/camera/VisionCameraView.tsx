@@ -1,0 +1,121 @@
+import { type ReactElement, useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import RNFS from 'react-native-fs';
+import {
+  Camera,
+  type CameraRef,
+  type CapturePhotoSettings,
+  CommonResolutions,
+  type PhotoOutputOptions,
+  useCameraDevice,
+  usePhotoOutput,
+} from 'react-native-vision-camera';
+
+import type { CameraSubject, CameraViewProps } from '@/ports/camera';
+
+import { guardWrite } from '../platform/fileErrors';
+import { createParentDirectory, getAbsolutePath } from '../platform/paths';
+
+const MAX_USEFUL_ZOOM = 8;
+const FRAME_JPEG_QUALITY = 80;
+
+const OUTPUT_OPTIONS: Record<CameraSubject, Partial<PhotoOutputOptions>> = {
+  scene: { targetResolution: CommonResolutions.UHD_4_3, qualityPrioritization: 'balanced' },
+  document: { targetResolution: CommonResolutions.UHD_4_3, qualityPrioritization: 'quality' },
+  qrCode: { targetResolution: CommonResolutions.FHD_4_3, qualityPrioritization: 'balanced' },
+};
+
+/** CameraX rejects a zoom, focus or torch request when a newer one replaces it. */
+function ignoreCancellation(): void {}
+
+function moveIntoDataRoot(temporaryPath: string, path: string): Promise<void> {
+  const absolutePath = getAbsolutePath(path);
+  return guardWrite(async () => {
+    await createParentDirectory(absolutePath);
+    await RNFS.moveFile(temporaryPath, absolutePath);
+  });
+}
+
+export function VisionCameraView({
+  ref,
+  isActive,
+  subject,
+  facing,
+  zoom,
+  isTorchOn,
+  onReady,
+  onRotationChange,
+  onUnavailable,
+}: CameraViewProps): ReactElement {
+  const cameraRef = useRef<CameraRef>(null);
+  const device = useCameraDevice(facing);
+  const hasFrontCamera = useCameraDevice('front') !== undefined;
+  const [isRunning, setIsRunning] = useState(false);
+  // The default container on iOS is HEIC, which Skia cannot decode.
+  const photoOutput = usePhotoOutput({ ...OUTPUT_OPTIONS[subject], containerFormat: 'jpeg' });
+
+  useEffect(() => {
+    if (!isRunning || !device) return;
+    const maxZoom = Math.min(device.maxZoom, MAX_USEFUL_ZOOM);
+    onReady({ hasFlash: device.hasFlash, hasFrontCamera, maxZoom });
+  }, [isRunning, device, hasFrontCamera, onReady]);
+
+  // The `zoom` and `torchMode` props would report every cancelled request to `onError`.
+  useEffect(() => {
+    if (isRunning) cameraRef.current?.controller?.setZoom(zoom).catch(ignoreCancellation);
+  }, [isRunning, zoom]);
+
+  useEffect(() => {
+    if (!isRunning || !device?.hasTorch) return;
+    cameraRef.current?.controller?.setTorchMode(isTorchOn ? 'on' : 'off').catch(ignoreCancellation);
+  }, [isRunning, device, isTorchOn]);
+
+  async function capturePhoto(path: string, settings: CapturePhotoSettings): Promise<void> {
+    const { filePath } = await guardWrite(() => photoOutput.capturePhotoToFile(settings, {}));
+    await moveIntoDataRoot(filePath, path);
+  }
+
+  async function capturePreview(path: string): Promise<void> {
+    if (!cameraRef.current) throw new Error('captureFrame was called on an unmounted camera.');
+    const image = await cameraRef.current.takeSnapshot();
+    try {
+      await moveIntoDataRoot(await image.saveToTemporaryFileAsync('jpg', FRAME_JPEG_QUALITY), path);
+    } finally {
+      image.dispose();
+    }
+  }
+
+  useImperativeHandle(ref, () => ({
+    takePhoto: (path, flashMode) =>
+      capturePhoto(path, { flashMode: device?.hasFlash ? flashMode : 'off' }),
+    // iOS has no preview snapshots.
+    captureFrame: path =>
+      Platform.OS === 'android'
+        ? capturePreview(path)
+        : capturePhoto(path, { enableShutterSound: false }),
+    focus: point => {
+      if (device?.supportsFocusMetering) cameraRef.current?.focusTo(point).catch(ignoreCancellation);
+    },
+  }));
+
+  return (
+    <Camera
+      ref={cameraRef}
+      style={StyleSheet.absoluteFill}
+      device={facing}
+      isActive={isActive}
+      outputs={[photoOutput]}
+      mirrorMode="off"
+      orientationSource="device"
+      // A SurfaceView ignores clipping and screen transitions.
+      implementationMode="compatible"
+      onUIRotationChanged={onRotationChange}
+      onStarted={() => setIsRunning(true)}
+      onStopped={() => setIsRunning(false)}
+      onError={() => {
+        setIsRunning(false);
+        onUnavailable();
+      }}
+    />
+  );
+}
