@@ -15,7 +15,13 @@ function createRandom(seed: number): () => number {
   return () => (state = (state * 48271) % 2147483647) / 2147483647;
 }
 
-function fillEllipse(context: Context, color: string, [x, y]: [number, number], radiusX: number, radiusY = radiusX) {
+function fillEllipse(
+  context: Context,
+  color: string,
+  [x, y]: [number, number],
+  radiusX: number,
+  radiusY = radiusX,
+) {
   context.fillStyle = color;
   context.beginPath();
   context.ellipse(x, y, radiusX, radiusY, 0, 0, 2 * Math.PI);
@@ -62,7 +68,11 @@ function drawCrop(context: Context, random: () => number, variant: number): void
 
 function drawBoundary(context: Context): void {
   context.fillStyle = '#A88B5E';
-  context.fill(new Path2D(`M${VANISHING_X} ${HORIZON_Y}h6Q470 760 400 1200H170Q380 760 ${VANISHING_X} ${HORIZON_Y}`));
+  context.fill(
+    new Path2D(
+      `M${VANISHING_X} ${HORIZON_Y}h6Q470 760 400 1200H170Q380 760 ${VANISHING_X} ${HORIZON_Y}`,
+    ),
+  );
   fillEllipse(context, 'rgba(0,0,0,0.25)', [448, 818], 62, 13);
   context.fillStyle = '#ECE8DC';
   context.fill(new Path2D('M385 820V715q0-36 36-36t36 36V820z'));

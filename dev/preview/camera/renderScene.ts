@@ -15,7 +15,12 @@ export interface Scene {
 /** Each painter fills a coordinate space of 900 by 1200. */
 const PAINTERS = { scene: drawField, document: drawPageOnDesk, qrCode: drawQrCodeOnDesk };
 
-export async function renderScene({ subject, width, zoom, variant }: Scene): Promise<OffscreenCanvas> {
+export async function renderScene({
+  subject,
+  width,
+  zoom,
+  variant,
+}: Scene): Promise<OffscreenCanvas> {
   const canvas = new OffscreenCanvas(width, (width * 4) / 3);
   const context = canvas.getContext('2d');
   if (!context) throw new Error('OffscreenCanvas has no 2d context.');

@@ -94,7 +94,8 @@ export function VisionCameraView({
         ? capturePreview(path)
         : capturePhoto(path, { enableShutterSound: false }),
     focus: point => {
-      if (device?.supportsFocusMetering) cameraRef.current?.focusTo(point).catch(ignoreCancellation);
+      if (device?.supportsFocusMetering)
+        cameraRef.current?.focusTo(point).catch(ignoreCancellation);
     },
   }));
 

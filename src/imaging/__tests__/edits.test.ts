@@ -11,7 +11,12 @@ import {
   readQuadrants,
 } from '@test/fixtures/photos';
 
-import { type Adjustments, NO_ADJUSTMENTS, renderAdjustedImage, rotateAdjustments } from '../adjustments';
+import {
+  type Adjustments,
+  NO_ADJUSTMENTS,
+  renderAdjustedImage,
+  rotateAdjustments,
+} from '../adjustments';
 import { type Annotation, renderAnnotatedImage } from '../annotations';
 import { consumeImage, decodeImage, encodeJpeg, renderJpeg } from '../bitmap';
 import { drawComparison, getComparisonSize } from '../comparison';
@@ -86,10 +91,22 @@ describe('annotations', () => {
   });
 
   it.each<[Annotation, { x: number; y: number }]>([
-    [{ kind: 'pen', color: 'white', points: [start, end] }, { x: 0.2, y: 0.2 }],
-    [{ kind: 'arrow', color: 'white', start, end }, { x: 0.2, y: 0.2 }],
-    [{ kind: 'circle', color: 'white', start, end }, { x: 0.1, y: 0.2 }],
-    [{ kind: 'text', color: 'white', center: start, text: 'मेड़' }, { x: 0.1, y: 0.073 }],
+    [
+      { kind: 'pen', color: 'white', points: [start, end] },
+      { x: 0.2, y: 0.2 },
+    ],
+    [
+      { kind: 'arrow', color: 'white', start, end },
+      { x: 0.2, y: 0.2 },
+    ],
+    [
+      { kind: 'circle', color: 'white', start, end },
+      { x: 0.1, y: 0.2 },
+    ],
+    [
+      { kind: 'text', color: 'white', center: start, text: 'मेड़' },
+      { x: 0.1, y: 0.073 },
+    ],
   ])('draw %j', (annotation, pointOnMark) => {
     const marked = annotatePhoto(createQuadrantPhoto(SIZE), annotation);
 
