@@ -1,6 +1,11 @@
+import { DocumentWorkerClient } from '@/modules/documents/client/DocumentWorkerClient';
 import type { DocumentPorts } from '@/ports/documents';
 import type { PlatformPorts } from '@/ports/platform';
 
-export function createDocumentPorts(_platform: PlatformPorts): DocumentPorts {
-  return {};
+import { createWebViewTransport } from './createWebViewTransport';
+import { prepareWorkerPage } from './prepareWorkerPage';
+
+export function createDocumentPorts(platform: PlatformPorts): DocumentPorts {
+  const { connect, Host } = createWebViewTransport(() => prepareWorkerPage(platform.files));
+  return { documentWorker: new DocumentWorkerClient(connect, platform), DocumentWorkerHost: Host };
 }

@@ -1,0 +1,57 @@
+import { randomUUID } from 'node:crypto';
+import { existsSync, mkdtempSync } from 'node:fs';
+import { appendFile, mkdir, rm, stat } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { pathToFileURL } from 'node:url';
+
+import { AppError } from '@/domain/AppError';
+import {
+  type ClientPorts,
+  DocumentWorkerClient,
+} from '@/modules/documents/client/DocumentWorkerClient';
+import type { DocumentWorker } from '@/ports/documents';
+
+import { ChromiumTransport } from './ChromiumTransport';
+
+export interface NodeDocumentWorker {
+  /** Accepts absolute input paths as well as paths under the temporary data root. */
+  worker: DocumentWorker;
+  transport: ChromiumTransport;
+  /** Returns the absolute path of a path under the temporary data root. */
+  resolvePath(filePath: string): string;
+  /** Closes Chromium and removes the data root. */
+  close(): Promise<void>;
+}
+
+/** The real worker without the app, for the command line, benchmarks and worker tests. */
+export function createNodeDocumentWorker(): NodeDocumentWorker {
+  const rootDirectory = mkdtempSync(path.join(tmpdir(), 'sihadda-documents-'));
+  const resolvePath = (filePath: string) => path.resolve(rootDirectory, filePath);
+  const files: ClientPorts['files'] = {
+    async append(filePath, bytes) {
+      await mkdir(path.dirname(resolvePath(filePath)), { recursive: true });
+      await appendFile(resolvePath(filePath), bytes);
+    },
+    remove: filePath => rm(resolvePath(filePath), { recursive: true, force: true }),
+    async getSize(filePath) {
+      if (!existsSync(resolvePath(filePath))) {
+        throw new AppError('fileMissing', `File "${filePath}" does not exist.`);
+      }
+      return (await stat(resolvePath(filePath))).size;
+    },
+    getUri: filePath => pathToFileURL(resolvePath(filePath)).href,
+  };
+  const transport = new ChromiumTransport();
+  const worker = new DocumentWorkerClient(transport.connect, { files, createUuid: randomUUID });
+  return {
+    worker,
+    transport,
+    resolvePath,
+    async close() {
+      worker.close();
+      await transport.close();
+      await files.remove('.');
+    },
+  };
+}

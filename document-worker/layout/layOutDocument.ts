@@ -1,0 +1,46 @@
+import type { Node } from 'pdfmake/interfaces';
+
+import type { CoreOperations } from '@contracts/documentWorker/coreOperations';
+import { PAGE_MARGIN } from '@contracts/documentWorker/layout';
+import type { ImageNode } from '@contracts/documentWorker/layoutContent';
+
+import type { Handler } from '../runtime/JobContext';
+import { createFooter, FOOTER_HEIGHT } from './createFooter';
+import { createPdf, prepareContent } from './createPdf';
+import { fontFamilies } from './fonts';
+import { loadImages } from './loadImages';
+
+/** A heading that starts below this fraction of the page has no room for a row under it. */
+const LAST_HEADING_POSITION = 0.89;
+
+function isHeadingAtPageEnd({ headlineLevel, startPosition }: Node): boolean {
+  return headlineLevel === 1 && startPosition.verticalRatio > LAST_HEADING_POSITION;
+}
+
+export const layOutDocument: Handler<CoreOperations['lay-out']> = async (layout, context) => {
+  const imageNodes: ImageNode[] = [];
+  const content = prepareContent(
+    layout.content,
+    await context.getResource(fontFamilies),
+    imageNodes,
+  );
+  let pageCount = 0;
+  const bytes = await createPdf(
+    {
+      info: { title: layout.title },
+      language: layout.language,
+      pageSize: 'A4',
+      pageOrientation: layout.pageOrientation,
+      pageMargins: [PAGE_MARGIN, PAGE_MARGIN, PAGE_MARGIN, FOOTER_HEIGHT],
+      content,
+      images: await loadImages(imageNodes, context),
+      pageBreakBefore: isHeadingAtPageEnd,
+      footer: (page, totalPageCount, pageSize) => {
+        pageCount = totalPageCount;
+        return createFooter(layout.footer, page, totalPageCount, pageSize.width);
+      },
+    },
+    context,
+  );
+  return { ...(await context.writeOutput('document.pdf', bytes)), pageCount };
+};

@@ -1,0 +1,34 @@
+import { fromByteArray } from 'base64-js';
+
+import type { ImageNode } from '@contracts/documentWorker/layoutContent';
+
+import { encodeImage, hasTransparency } from '../images/canvas';
+import { decodeImage } from '../images/decodeImage';
+import type { JobContext } from '../runtime/JobContext';
+
+/** 200 dots per inch of the printed size. */
+const PIXELS_PER_POINT = 200 / 72;
+const JPEG_QUALITY = 0.72;
+
+/** Returns pdfmake's image dictionary: a downscaled, upright data URL for each path. */
+export async function loadImages(
+  imageNodes: ImageNode[],
+  context: JobContext,
+): Promise<Record<string, string>> {
+  const paths = [...new Set(imageNodes.map(node => node.image))];
+  const dataUrls: Record<string, string> = {};
+  for (const [pathIndex, path] of paths.entries()) {
+    await context.reportProgress(pathIndex / (paths.length + 1));
+    const boxes = imageNodes.filter(node => node.image === path).map(node => node.fit);
+    const image = await decodeImage(await context.readFile(path), ({ width, height }) => {
+      const scales = boxes.map(([boxWidth, boxHeight]) =>
+        Math.min(boxWidth / width, boxHeight / height),
+      );
+      return Math.max(...scales) * PIXELS_PER_POINT;
+    });
+    const mimeType = hasTransparency(image) ? 'image/png' : 'image/jpeg';
+    const bytes = encodeImage(image, mimeType, JPEG_QUALITY);
+    dataUrls[path] = `data:${mimeType};base64,${fromByteArray(bytes)}`;
+  }
+  return dataUrls;
+}

@@ -1,0 +1,50 @@
+import { init, type WrappedPdfiumModule } from '@embedpdf/pdfium';
+
+import { AppError } from '@/domain/AppError';
+import type { PdfSource } from '@contracts/documentWorker/files';
+import { MAX_PDF_PAGE_COUNT } from '@contracts/limits';
+
+import type { JobContext, Resource } from '../runtime/JobContext';
+import { loadBytes } from '../runtime/loadBytes';
+import { PdfiumDocument } from './PdfiumDocument';
+import { readPdfBytes } from './readPdfBytes';
+
+export const pdfiumLibrary: Resource<WrappedPdfiumModule> = {
+  async load() {
+    const library = await init({ wasmBinary: (await loadBytes('pdfium.wasm')).buffer });
+    library.PDFiumExt_Init();
+    return library;
+  },
+};
+
+/** The viewer renders one page per job, so the last document stays open between jobs. */
+const lastDocument: Resource<{ key?: string; document?: PdfiumDocument }> = {
+  load: async () => ({}),
+  release: cache => cache.document?.close(),
+};
+
+export function checkPageCount(pageCount: number): void {
+  if (pageCount === 0) throw new AppError('pdfEmpty', 'The file has no pages.');
+  if (pageCount > MAX_PDF_PAGE_COUNT) {
+    throw new AppError('pdfTooManyPages', `${pageCount} pages exceed ${MAX_PDF_PAGE_COUNT}.`, {
+      maxPageCount: MAX_PDF_PAGE_COUNT,
+    });
+  }
+}
+
+/** Validates and opens a PDF. It stays valid until the next call; do not close or change it. */
+export async function openPdf(context: JobContext, source: PdfSource): Promise<PdfiumDocument> {
+  const location = await context.locateFile(source.path);
+  const cache = await context.getResource(lastDocument);
+  const key = JSON.stringify([location, source.password]);
+  if (!cache.document || cache.key !== key) {
+    cache.document?.close();
+    cache.document = undefined;
+    const bytes = await readPdfBytes(location);
+    const library = await context.getResource(pdfiumLibrary);
+    cache.document = new PdfiumDocument(library, bytes, source.password);
+    cache.key = key;
+  }
+  checkPageCount(cache.document.pageCount);
+  return cache.document;
+}

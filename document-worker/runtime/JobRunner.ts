@@ -1,0 +1,139 @@
+import { fromByteArray } from 'base64-js';
+
+import { AppError } from '@/domain/AppError';
+import { deserializeError, serializeError } from '@/domain/serializeError';
+import type { OutputFile } from '@contracts/documentWorker/files';
+import type {
+  HostMessage,
+  HostRequest,
+  HostResponses,
+  WorkerMessage,
+} from '@contracts/documentWorker/messages';
+import type { DocumentOperations, OperationName } from '@contracts/documentWorker/operations';
+
+import type { HandlerLoaders, JobContext } from './JobContext';
+import { loadBytes } from './loadBytes';
+import { ResourceCache } from './ResourceCache';
+
+const CHUNK_BYTES = 384 * 1024;
+const MIN_PROGRESS_STEP = 0.01;
+/** The magic number and version of an empty module. */
+const EMPTY_WASM_MODULE = new Uint8Array([0x00, 0x61, 0x73, 0x6d, 0x01, 0x00, 0x00, 0x00]);
+
+type AnyHandler = (input: unknown, context: JobContext) => Promise<unknown>;
+
+function canRunWebAssembly(): boolean {
+  return typeof WebAssembly === 'object' && WebAssembly.validate(EMPTY_WASM_MODULE);
+}
+
+/** Uses a message channel because timers are throttled in a hidden view. */
+function yieldToEventLoop(): Promise<unknown> {
+  return new Promise(resolve => {
+    const { port1, port2 } = new MessageChannel();
+    port1.onmessage = resolve;
+    port2.postMessage(null);
+  });
+}
+
+function throwIfAborted(signal: AbortSignal): void {
+  if (signal.aborted) throw new AppError('cancelled', 'The job was cancelled.');
+}
+
+/** The worker's side of the protocol. */
+export class JobRunner {
+  private readonly resources = new ResourceCache();
+  private readonly pendingRequests = new Map<
+    number,
+    { resolve(value: unknown): void; reject(error: AppError): void }
+  >();
+  private requestCount = 0;
+  private controller?: AbortController;
+
+  constructor(
+    private readonly handlerLoaders: HandlerLoaders<DocumentOperations>,
+    private readonly send: (message: WorkerMessage) => void,
+  ) {}
+
+  receive(message: HostMessage): void {
+    switch (message.type) {
+      case 'probe':
+        return this.send({ type: 'ready', hasWebAssembly: canRunWebAssembly() });
+      case 'start':
+        return void this.runJob(message.operation, message.input);
+      case 'cancel':
+        return this.controller?.abort();
+      case 'response':
+        return this.pendingRequests.get(message.requestId)?.resolve(message.value);
+      case 'rejection':
+        return this.pendingRequests.get(message.requestId)?.reject(deserializeError(message.error));
+    }
+  }
+
+  private async runJob(operation: OperationName, input: unknown): Promise<void> {
+    const controller = new AbortController();
+    this.controller = controller;
+    this.resources.cancelRelease();
+    try {
+      const handler = (await this.handlerLoaders[operation]()) as AnyHandler;
+      const output = await handler(input, this.createContext(controller.signal));
+      this.send({ type: 'result', output });
+    } catch (error) {
+      // Stops any concurrent step of the failed job before the next job starts.
+      controller.abort();
+      this.send({ type: 'failure', error: serializeError(error) });
+    }
+    this.resources.scheduleRelease();
+  }
+
+  private createContext(signal: AbortSignal): JobContext {
+    let reportedFraction = 0;
+    const locateFile = (path: string) => this.askHost({ action: 'locateFile', path }, signal);
+    return {
+      signal,
+      locateFile,
+      readFile: async path => loadBytes((await locateFile(path)).uri),
+      writeOutput: (fileName, bytes) => this.writeOutput(fileName, bytes, signal),
+      getResource: resource => this.resources.getResource(resource),
+      reportProgress: async fraction => {
+        if (!signal.aborted && fraction >= reportedFraction + MIN_PROGRESS_STEP) {
+          reportedFraction = fraction;
+          this.send({ type: 'progress', fraction });
+        }
+        await yieldToEventLoop();
+        throwIfAborted(signal);
+      },
+    };
+  }
+
+  private async writeOutput(
+    fileName: string,
+    bytes: Uint8Array,
+    signal: AbortSignal,
+  ): Promise<OutputFile> {
+    let path: string;
+    let offset = 0;
+    do {
+      const base64 = fromByteArray(bytes.subarray(offset, offset + CHUNK_BYTES));
+      path = await this.askHost({ action: 'appendChunk', fileName, base64 }, signal);
+      offset += CHUNK_BYTES;
+    } while (offset < bytes.length);
+    return { path, sizeBytes: bytes.length };
+  }
+
+  private async askHost<Request extends HostRequest>(
+    request: Request,
+    signal: AbortSignal,
+  ): Promise<HostResponses[Request['action']]> {
+    throwIfAborted(signal);
+    const requestId = ++this.requestCount;
+    try {
+      const value = await new Promise((resolve, reject) => {
+        this.pendingRequests.set(requestId, { resolve, reject });
+        this.send({ type: 'request', requestId, request });
+      });
+      return value as HostResponses[Request['action']];
+    } finally {
+      this.pendingRequests.delete(requestId);
+    }
+  }
+}

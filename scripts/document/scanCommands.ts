@@ -1,0 +1,3 @@
+import type { DocumentCommand } from './command';
+
+export const scanCommands: Record<string, DocumentCommand> = {};

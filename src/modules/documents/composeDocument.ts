@@ -1,0 +1,85 @@
+import type { DocumentWorker, JobOptions } from '@/ports/documents';
+import type { PdfOutput } from '@contracts/documentWorker/files';
+import {
+  A4_SIZE,
+  PAGE_MARGIN,
+  type PageFooter,
+  PRINT_COLORS,
+} from '@contracts/documentWorker/layout';
+import type { Content } from '@contracts/documentWorker/layoutContent';
+
+export interface ComposedDocument {
+  language: 'hi' | 'en';
+  title: string;
+  subtitle?: string;
+  /** Printed at the top right, usually the date. */
+  dateLine?: string;
+  content: Content;
+  pageOrientation?: 'portrait' | 'landscape';
+}
+
+const FOOTERS: Record<ComposedDocument['language'], PageFooter> = {
+  hi: {
+    notice: 'यह सरकारी दस्तावेज़ नहीं है · सिहद्दा ऐप से बनाया गया',
+    pageLabel: 'पृष्ठ {page} / {pageCount}',
+  },
+  en: {
+    notice: 'This is not an official document · Made with the Sihadda app',
+    pageLabel: 'Page {page} of {pageCount}',
+  },
+};
+
+function createTitleBlock({
+  title,
+  subtitle,
+  dateLine,
+  pageOrientation,
+}: ComposedDocument): Content {
+  const pageWidth = pageOrientation === 'landscape' ? A4_SIZE.height : A4_SIZE.width;
+  const ruleWidth = pageWidth - 2 * PAGE_MARGIN;
+  return [
+    {
+      columnGap: 16,
+      columns: [
+        { text: title, font: 'Heading', fontSize: 21, lineHeight: 0.8, color: PRINT_COLORS.accent },
+        {
+          text: dateLine ?? '',
+          width: 'auto',
+          color: PRINT_COLORS.textSecondary,
+          margin: [0, 9, 0, 0],
+        },
+      ],
+    },
+    subtitle ? { text: subtitle, fontSize: 11.5, color: PRINT_COLORS.textSecondary } : [],
+    {
+      svg: `<svg width="${ruleWidth}" height="1.5"><rect width="100%" height="100%" fill="${PRINT_COLORS.accent}"/></svg>`,
+      margin: [0, 5, 0, 10],
+    },
+  ];
+}
+
+/** Lays out an A4 PDF with a title block, and the unofficial label and number on every page. */
+export function composeDocument(
+  worker: DocumentWorker,
+  document: ComposedDocument,
+  options?: JobOptions,
+): Promise<PdfOutput> {
+  const { language, title, content, pageOrientation } = document;
+  return worker.run(
+    'lay-out',
+    {
+      language,
+      title,
+      pageOrientation,
+      footer: FOOTERS[language],
+      content: [createTitleBlock(document), content],
+    },
+    options,
+  );
+}
+
+/** Loads the page and fonts ahead of a likely `composeDocument`, which reports any failure itself. */
+export function warmUpComposer(worker: DocumentWorker): void {
+  const document: ComposedDocument = { language: 'hi', title: FOOTERS.hi.notice, content: [] };
+  composeDocument(worker, document, { isBackground: true }).catch(() => undefined);
+}
