@@ -11,41 +11,29 @@ const GOLD = '#F2B632';
 const SAND = '#F5F1E8';
 const WHITE = '#FFFFFF';
 
-const STONE_PATH = 'M42.5,63 L45.2,37 Q46,29.5 54,29.5 Q62,29.5 62.8,37 L65.5,63 L54,68 Z';
-const MARK_PATH = 'M54,39 L59.2,48.5 L48.8,48.5 Z';
+export const BACKGROUND_SHAPES: Shape[] = [{ path: 'M0,0 H108 V108 H0 Z', fill: GREEN }];
 
-export const FIELD_SHAPES: Shape[] = [
-  { path: 'M0,0 H108 V108 H0 Z', fill: GREEN },
-  { path: 'M0,43 L54,66 L54,108 L0,108 Z', fill: '#1F7A56' },
-  { path: 'M108,43 L54,66 L54,108 L108,108 Z', fill: '#37946A' },
-  {
-    path: 'M0,52 L48,72.4 M0,60 L48,80.4 M0,68 L48,88.4 M0,76 L48,96.4',
-    stroke: { color: '#17694B', width: 1.6 },
-  },
-  {
-    path: 'M62,68.5 V108 M70,65 V108 M78,61.6 V108 M86,58.2 V108 M94,54.8 V108',
-    stroke: { color: '#2A845C', width: 1.6 },
-  },
-  { path: 'M0,43 L54,66 L108,43 M54,66 V108', stroke: { color: SAND, width: 2.6 } },
-];
+// One parcel in isometric view, divided by three boundaries that meet under the stone.
+const PARCEL_PATH = 'M54,46 L84,62 L54,78 L24,62 Z';
+const STONE_PATH = 'M54,30 L61,33.7 L62.5,59 L54,63.5 L45.5,59 L47,33.7 Z';
 
-export const STONE_SHAPES: Shape[] = [
+export const EMBLEM_SHAPES: Shape[] = [
+  { path: 'M24,62 L54,78 L84,62 V65.5 L54,81.5 L24,65.5 Z', fill: '#0B3827' },
+  { path: PARCEL_PATH, fill: '#74CFA4' },
+  { path: 'M54,60 L37.1,55 L24,62 L40.9,71 Z', fill: '#2F8F65' },
+  { path: 'M54,60 L37.1,55 L54,46 L84,62 L72.8,68 Z', fill: '#49AD7F' },
+  { path: 'M37.6,55.2 L54,60 L41.2,70.7 M54,60 L72.4,67.8', stroke: { color: SAND, width: 1.5 } },
   { path: STONE_PATH, fill: GOLD },
-  { path: 'M54,29.5 Q62,29.5 62.8,37 L65.5,63 L54,68 Z', fill: '#DC9C1C' },
-  { path: MARK_PATH, fill: GREEN },
+  { path: 'M54,37.4 L61,33.7 L62.5,59 L54,63.5 Z', fill: '#D4931A' },
+  { path: 'M54,30 L61,33.7 L54,37.4 L47,33.7 Z', fill: '#FBDC8A' },
+  { path: 'M52,33.7 a2,1.1 0 1,0 4,0 a2,1.1 0 1,0 -4,0 Z', fill: GREEN },
 ];
-
-function createEmblem(stoneColor: string, boundaryColor: string): Shape[] {
-  return [
-    {
-      path: 'M27,54.5 L37.5,59 M81,54.5 L70.5,59 M54,73 V82',
-      stroke: { color: boundaryColor, width: 3.6 },
-    },
-    { path: `${STONE_PATH} ${MARK_PATH}`, fill: stoneColor },
-  ];
-}
 
 /** For the themed launcher icon and the status bar, which use only the alpha channel. */
-export const MONOCHROME_SHAPES = createEmblem(WHITE, WHITE);
-
-export const SPLASH_SHAPES = [...createEmblem(GOLD, SAND), ...STONE_SHAPES];
+export const MONOCHROME_SHAPES: Shape[] = [
+  {
+    path: 'M41,53 L25,62 L54,77.5 L83,62 L67,53 M47,66 L41.5,70.5 M63,64.5 L72,67.5',
+    stroke: { color: WHITE, width: 3.4 },
+  },
+  { path: STONE_PATH, fill: WHITE },
+];

@@ -14,8 +14,8 @@ export function formatSvg({ shapes, size, viewport }: Drawing): string {
   const inset = (CANVAS_SIZE - viewport) / 2;
   const paths = shapes.map(({ path, fill, stroke }) => {
     const paint = stroke
-      ? `fill="none" stroke="${stroke.color}" stroke-width="${stroke.width}" stroke-linecap="round"`
-      : `fill="${fill}" fill-rule="evenodd"`;
+      ? `fill="none" stroke="${stroke.color}" stroke-width="${stroke.width}" stroke-linecap="round" stroke-linejoin="round"`
+      : `fill="${fill}"`;
     return `  <path d="${path}" ${paint}/>`;
   });
   return `<svg xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}" viewBox="${inset} ${inset} ${viewport} ${viewport}">
@@ -28,8 +28,8 @@ export function formatVectorDrawable({ shapes, size, viewport }: Drawing): strin
   const inset = (CANVAS_SIZE - viewport) / 2;
   const paths = shapes.map(({ path, fill, stroke }) => {
     const paint = stroke
-      ? `android:strokeColor="${stroke.color}" android:strokeWidth="${stroke.width}" android:strokeLineCap="round"`
-      : `android:fillColor="${fill}" android:fillType="evenOdd"`;
+      ? `android:strokeColor="${stroke.color}" android:strokeWidth="${stroke.width}" android:strokeLineCap="round" android:strokeLineJoin="round"`
+      : `android:fillColor="${fill}"`;
     return `        <path android:pathData="${path}" ${paint} />`;
   });
   return `<?xml version="1.0" encoding="utf-8"?>

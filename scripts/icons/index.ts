@@ -3,21 +3,21 @@ import { writeFileSync } from 'node:fs';
 
 import { launchChromium } from '@dev/node/launchChromium';
 
-import { FIELD_SHAPES, MONOCHROME_SHAPES, SPLASH_SHAPES, STONE_SHAPES } from './artwork';
+import { BACKGROUND_SHAPES, EMBLEM_SHAPES, MONOCHROME_SHAPES } from './artwork';
 import { type Drawing, formatSvg, formatVectorDrawable } from './formats';
 
 const ANDROID_RESOURCES = 'android/app/src/main/res';
 const IOS_ASSETS = 'ios/Sihadda/Images.xcassets';
 
-const ICON_SHAPES = [...FIELD_SHAPES, ...STONE_SHAPES];
-const SPLASH_DRAWING: Drawing = { shapes: SPLASH_SHAPES, size: 288, viewport: 108 };
+const ICON_SHAPES = [...BACKGROUND_SHAPES, ...EMBLEM_SHAPES];
+const SPLASH_DRAWING: Drawing = { shapes: EMBLEM_SHAPES, size: 288, viewport: 108 };
 
 const ANDROID_DRAWINGS: Record<string, Drawing> = {
   'drawable/bootsplash_logo': SPLASH_DRAWING,
-  'drawable/ic_launcher_background': { shapes: FIELD_SHAPES, size: 108, viewport: 108 },
-  'drawable/ic_launcher_foreground': { shapes: STONE_SHAPES, size: 108, viewport: 108 },
+  'drawable/ic_launcher_background': { shapes: BACKGROUND_SHAPES, size: 108, viewport: 108 },
+  'drawable/ic_launcher_foreground': { shapes: EMBLEM_SHAPES, size: 108, viewport: 108 },
   'drawable/ic_launcher_monochrome': { shapes: MONOCHROME_SHAPES, size: 108, viewport: 108 },
-  'drawable/ic_notification': { shapes: MONOCHROME_SHAPES, size: 24, viewport: 62 },
+  'drawable/ic_notification': { shapes: MONOCHROME_SHAPES, size: 24, viewport: 64 },
   // Android 7 has no adaptive icons.
   'mipmap-anydpi/ic_launcher': { shapes: ICON_SHAPES, size: 48, viewport: 72 },
 };

@@ -4,10 +4,14 @@
     android:width="288dp" android:height="288dp"
     android:viewportWidth="108" android:viewportHeight="108">
     <group android:translateX="0" android:translateY="0">
-        <path android:pathData="M27,54.5 L37.5,59 M81,54.5 L70.5,59 M54,73 V82" android:strokeColor="#F5F1E8" android:strokeWidth="3.6" android:strokeLineCap="round" />
-        <path android:pathData="M42.5,63 L45.2,37 Q46,29.5 54,29.5 Q62,29.5 62.8,37 L65.5,63 L54,68 Z M54,39 L59.2,48.5 L48.8,48.5 Z" android:fillColor="#F2B632" android:fillType="evenOdd" />
-        <path android:pathData="M42.5,63 L45.2,37 Q46,29.5 54,29.5 Q62,29.5 62.8,37 L65.5,63 L54,68 Z" android:fillColor="#F2B632" android:fillType="evenOdd" />
-        <path android:pathData="M54,29.5 Q62,29.5 62.8,37 L65.5,63 L54,68 Z" android:fillColor="#DC9C1C" android:fillType="evenOdd" />
-        <path android:pathData="M54,39 L59.2,48.5 L48.8,48.5 Z" android:fillColor="#14573F" android:fillType="evenOdd" />
+        <path android:pathData="M24,62 L54,78 L84,62 V65.5 L54,81.5 L24,65.5 Z" android:fillColor="#0B3827" />
+        <path android:pathData="M54,46 L84,62 L54,78 L24,62 Z" android:fillColor="#74CFA4" />
+        <path android:pathData="M54,60 L37.1,55 L24,62 L40.9,71 Z" android:fillColor="#2F8F65" />
+        <path android:pathData="M54,60 L37.1,55 L54,46 L84,62 L72.8,68 Z" android:fillColor="#49AD7F" />
+        <path android:pathData="M37.6,55.2 L54,60 L41.2,70.7 M54,60 L72.4,67.8" android:strokeColor="#F5F1E8" android:strokeWidth="1.5" android:strokeLineCap="round" android:strokeLineJoin="round" />
+        <path android:pathData="M54,30 L61,33.7 L62.5,59 L54,63.5 L45.5,59 L47,33.7 Z" android:fillColor="#F2B632" />
+        <path android:pathData="M54,37.4 L61,33.7 L62.5,59 L54,63.5 Z" android:fillColor="#D4931A" />
+        <path android:pathData="M54,30 L61,33.7 L54,37.4 L47,33.7 Z" android:fillColor="#FBDC8A" />
+        <path android:pathData="M52,33.7 a2,1.1 0 1,0 4,0 a2,1.1 0 1,0 -4,0 Z" android:fillColor="#14573F" />
     </group>
 </vector>

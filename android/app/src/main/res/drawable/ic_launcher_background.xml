@@ -4,11 +4,6 @@
     android:width="108dp" android:height="108dp"
     android:viewportWidth="108" android:viewportHeight="108">
     <group android:translateX="0" android:translateY="0">
-        <path android:pathData="M0,0 H108 V108 H0 Z" android:fillColor="#14573F" android:fillType="evenOdd" />
-        <path android:pathData="M0,43 L54,66 L54,108 L0,108 Z" android:fillColor="#1F7A56" android:fillType="evenOdd" />
-        <path android:pathData="M108,43 L54,66 L54,108 L108,108 Z" android:fillColor="#37946A" android:fillType="evenOdd" />
-        <path android:pathData="M0,52 L48,72.4 M0,60 L48,80.4 M0,68 L48,88.4 M0,76 L48,96.4" android:strokeColor="#17694B" android:strokeWidth="1.6" android:strokeLineCap="round" />
-        <path android:pathData="M62,68.5 V108 M70,65 V108 M78,61.6 V108 M86,58.2 V108 M94,54.8 V108" android:strokeColor="#2A845C" android:strokeWidth="1.6" android:strokeLineCap="round" />
-        <path android:pathData="M0,43 L54,66 L108,43 M54,66 V108" android:strokeColor="#F5F1E8" android:strokeWidth="2.6" android:strokeLineCap="round" />
+        <path android:pathData="M0,0 H108 V108 H0 Z" android:fillColor="#14573F" />
     </group>
 </vector>

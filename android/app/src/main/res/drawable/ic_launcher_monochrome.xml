@@ -4,7 +4,7 @@
     android:width="108dp" android:height="108dp"
     android:viewportWidth="108" android:viewportHeight="108">
     <group android:translateX="0" android:translateY="0">
-        <path android:pathData="M27,54.5 L37.5,59 M81,54.5 L70.5,59 M54,73 V82" android:strokeColor="#FFFFFF" android:strokeWidth="3.6" android:strokeLineCap="round" />
-        <path android:pathData="M42.5,63 L45.2,37 Q46,29.5 54,29.5 Q62,29.5 62.8,37 L65.5,63 L54,68 Z M54,39 L59.2,48.5 L48.8,48.5 Z" android:fillColor="#FFFFFF" android:fillType="evenOdd" />
+        <path android:pathData="M41,53 L25,62 L54,77.5 L83,62 L67,53 M47,66 L41.5,70.5 M63,64.5 L72,67.5" android:strokeColor="#FFFFFF" android:strokeWidth="3.4" android:strokeLineCap="round" android:strokeLineJoin="round" />
+        <path android:pathData="M54,30 L61,33.7 L62.5,59 L54,63.5 L45.5,59 L47,33.7 Z" android:fillColor="#FFFFFF" />
     </group>
 </vector>

@@ -4,14 +4,15 @@
     android:width="48dp" android:height="48dp"
     android:viewportWidth="72" android:viewportHeight="72">
     <group android:translateX="-18" android:translateY="-18">
-        <path android:pathData="M0,0 H108 V108 H0 Z" android:fillColor="#14573F" android:fillType="evenOdd" />
-        <path android:pathData="M0,43 L54,66 L54,108 L0,108 Z" android:fillColor="#1F7A56" android:fillType="evenOdd" />
-        <path android:pathData="M108,43 L54,66 L54,108 L108,108 Z" android:fillColor="#37946A" android:fillType="evenOdd" />
-        <path android:pathData="M0,52 L48,72.4 M0,60 L48,80.4 M0,68 L48,88.4 M0,76 L48,96.4" android:strokeColor="#17694B" android:strokeWidth="1.6" android:strokeLineCap="round" />
-        <path android:pathData="M62,68.5 V108 M70,65 V108 M78,61.6 V108 M86,58.2 V108 M94,54.8 V108" android:strokeColor="#2A845C" android:strokeWidth="1.6" android:strokeLineCap="round" />
-        <path android:pathData="M0,43 L54,66 L108,43 M54,66 V108" android:strokeColor="#F5F1E8" android:strokeWidth="2.6" android:strokeLineCap="round" />
-        <path android:pathData="M42.5,63 L45.2,37 Q46,29.5 54,29.5 Q62,29.5 62.8,37 L65.5,63 L54,68 Z" android:fillColor="#F2B632" android:fillType="evenOdd" />
-        <path android:pathData="M54,29.5 Q62,29.5 62.8,37 L65.5,63 L54,68 Z" android:fillColor="#DC9C1C" android:fillType="evenOdd" />
-        <path android:pathData="M54,39 L59.2,48.5 L48.8,48.5 Z" android:fillColor="#14573F" android:fillType="evenOdd" />
+        <path android:pathData="M0,0 H108 V108 H0 Z" android:fillColor="#14573F" />
+        <path android:pathData="M24,62 L54,78 L84,62 V65.5 L54,81.5 L24,65.5 Z" android:fillColor="#0B3827" />
+        <path android:pathData="M54,46 L84,62 L54,78 L24,62 Z" android:fillColor="#74CFA4" />
+        <path android:pathData="M54,60 L37.1,55 L24,62 L40.9,71 Z" android:fillColor="#2F8F65" />
+        <path android:pathData="M54,60 L37.1,55 L54,46 L84,62 L72.8,68 Z" android:fillColor="#49AD7F" />
+        <path android:pathData="M37.6,55.2 L54,60 L41.2,70.7 M54,60 L72.4,67.8" android:strokeColor="#F5F1E8" android:strokeWidth="1.5" android:strokeLineCap="round" android:strokeLineJoin="round" />
+        <path android:pathData="M54,30 L61,33.7 L62.5,59 L54,63.5 L45.5,59 L47,33.7 Z" android:fillColor="#F2B632" />
+        <path android:pathData="M54,37.4 L61,33.7 L62.5,59 L54,63.5 Z" android:fillColor="#D4931A" />
+        <path android:pathData="M54,30 L61,33.7 L54,37.4 L47,33.7 Z" android:fillColor="#FBDC8A" />
+        <path android:pathData="M52,33.7 a2,1.1 0 1,0 4,0 a2,1.1 0 1,0 -4,0 Z" android:fillColor="#14573F" />
     </group>
 </vector>
