@@ -1,32 +1,36 @@
-import type { LayerSpecification } from '@maplibre/maplibre-gl-style-spec';
+import type { LayerSpecification, StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
 import type { FeatureCollection } from 'geojson';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import type { ComponentType, ReactElement, ReactNode, Ref } from 'react';
 
 import type { LatLng } from '@/domain/geometry/types';
-import type { GeoBounds, ImageCorners, MapCamera } from '@/domain/maps/types';
+import type { TileServer } from '@/domain/maps/tileServer';
+import type { ImageCorners, MapCamera, TilePackFormat } from '@/domain/maps/types';
 
-/** Raster tiles that the map can load. Past `maxZoom` the last level is enlarged. */
-export interface RasterTiles {
-  /** An XYZ template, or the URL of an MBTiles or PMTiles file. */
-  url: string;
-  minZoom: number;
-  maxZoom: number;
-  bounds?: GeoBounds;
-}
+import type { SqlValue } from './sql';
 
-export type MapSource =
-  | ({ type: 'raster' } & RasterTiles)
+/** Past their last level, tiles of either kind are enlarged. */
+export type MapSourceData =
+  | { type: 'tileServer'; urlTemplate: string; maxZoom: number }
+  | { type: 'tilePack'; path: string; format: TilePackFormat }
   | { type: 'image'; url: string; corners: ImageCorners }
-  | { type: 'geojson'; data: FeatureCollection };
+  | { type: 'geojson'; features: FeatureCollection };
 
 export type MapLayer = Extract<LayerSpecification, { type: 'raster' | 'fill' | 'line' | 'circle' }>;
 
-export interface MapStyle {
-  backgroundColor: string;
-  /** A raster source cannot change under the same id. Image corners and GeoJSON data can. */
-  sources: Record<string, MapSource>;
+/** Under one `id`, only image corners, GeoJSON features and paint properties may change. */
+export interface MapSource {
+  id: string;
+  data: MapSourceData;
   /** From bottom to top. */
   layers: MapLayer[];
+  /** The layer of the base style that `layers` are inserted below. */
+  beforeId: string;
+}
+
+export interface MapStyle {
+  /** Never changes while the map is mounted. */
+  base: StyleSpecification;
+  sources: MapSource[];
 }
 
 export interface MapViewHandle {
@@ -45,7 +49,7 @@ export interface MapViewProps {
   children?: ReactNode;
 }
 
-/** A view centred on `position`. A marker with no handler lets taps through to the map. */
+/** A view centred on `position`. A marker with no handler passes taps on to the map. */
 export interface MapMarkerProps {
   /** Unique within the map. */
   id: string;
@@ -53,9 +57,32 @@ export interface MapMarkerProps {
   accessibilityLabel?: string;
   onPress?: () => void;
   onDrag?: (position: LatLng) => void;
-  /** Makes the marker draggable. On a phone, a drag starts with a long press. */
+  /** Makes the marker draggable. On iOS, a drag starts with a long press. */
   onDragEnd?: (position: LatLng) => void;
   children: ReactElement;
 }
 
-export type MapPorts = object;
+export type TileDatabaseValue = SqlValue | Uint8Array;
+
+export interface TileDatabase {
+  /** Runs one statement and returns its rows as arrays in column order. */
+  execute(statement: string, parameters?: TileDatabaseValue[]): Promise<TileDatabaseValue[][]>;
+  close(): Promise<void>;
+}
+
+export interface TileSource {
+  /** The imagery that the publisher configured, or null. The user's own address overrides it. */
+  defaultServer: TileServer | null;
+  /** Resolves for any HTTP status, and rejects when there is no response. */
+  fetchTile(url: string, signal: AbortSignal): Promise<{ status: number; bytes: Uint8Array }>;
+  /** Opens an MBTiles file under the data root, creating the file if it is missing. */
+  openDatabase(path: string): Promise<TileDatabase>;
+  /** Forgets the server tiles that the map cached as they were viewed. */
+  clearCache(): Promise<void>;
+}
+
+export interface MapPorts {
+  MapView: ComponentType<MapViewProps>;
+  MapMarker: ComponentType<MapMarkerProps>;
+  tileSource: TileSource;
+}

@@ -1,6 +1,14 @@
 import type { MapPorts } from '@/ports/map';
 import type { PlatformPorts } from '@/ports/platform';
 
-export function createFakeMapPorts(_platform: PlatformPorts): MapPorts {
-  return {};
+import { createFakeMap, type FakeMapControls } from './createFakeMap';
+import { createFakeTileSource, type FakeTileSource } from './createFakeTileSource';
+
+export interface FakeMapPorts extends MapPorts {
+  map: FakeMapControls;
+  tileSource: FakeTileSource;
+}
+
+export function createFakeMapPorts({ files }: PlatformPorts): FakeMapPorts {
+  return { ...createFakeMap(), tileSource: createFakeTileSource(files) };
 }

@@ -1,0 +1,93 @@
+import type { Feature } from 'geojson';
+
+import type { Outline, OutlineExportFormat } from './types';
+
+/** Eight decimals of a degree are about a millimetre. */
+const COORDINATE_DECIMALS = 8;
+
+/** KML colours are alpha, blue, green, red: the map's yellow outline and a faint fill. */
+const KML_STYLE =
+  '<Style id="outline"><LineStyle><color>ff32b6f2</color><width>3</width></LineStyle>' +
+  '<PolyStyle><color>3332b6f2</color></PolyStyle></Style>';
+
+export const OUTLINE_MIME_TYPES: Record<OutlineExportFormat, string> = {
+  kml: 'application/vnd.google-earth.kml+xml',
+  geojson: 'application/geo+json',
+};
+
+function isClockwise(points: Outline['points']): boolean {
+  const signedArea = points.reduce((total, point, index) => {
+    const previous = points.at(index - 1) ?? point;
+    return total + (point.lng - previous.lng) * (point.lat + previous.lat);
+  }, 0);
+  return signedArea > 0;
+}
+
+/** Both formats ask for closed, counter-clockwise rings. The first corner stays first. */
+function listCoordinates({ kind, points }: Outline): number[][] {
+  const ring = [...points, ...points.slice(0, 1)];
+  if (isClockwise(points)) ring.reverse();
+  return (kind === 'polygon' ? ring : points).map(({ lat, lng }) =>
+    [lng, lat].map(degrees => Number(degrees.toFixed(COORDINATE_DECIMALS))),
+  );
+}
+
+function escapeXml(text: string): string {
+  return text
+    .replace(/[^\t\n\r\x20-\uFFFD]/g, '')
+    .replaceAll('&', '&amp;')
+    .replaceAll('<', '&lt;')
+    .replaceAll('>', '&gt;');
+}
+
+function writePlacemark(outline: Outline): string[] {
+  const coordinates = `<coordinates>${listCoordinates(outline).join(' ')}</coordinates>`;
+  // Viewers render a description as HTML, so its text is escaped for both layers.
+  const description = escapeXml(escapeXml(outline.description ?? ''));
+  return [
+    '<Placemark>',
+    `<name>${escapeXml(outline.name)}</name>`,
+    ...(description ? [`<description>${description}</description>`] : []),
+    '<styleUrl>#outline</styleUrl>',
+    outline.kind === 'polygon'
+      ? `<Polygon><outerBoundaryIs><LinearRing>${coordinates}</LinearRing></outerBoundaryIs></Polygon>`
+      : `<LineString>${coordinates}</LineString>`,
+    '</Placemark>',
+  ];
+}
+
+function writeKml(name: string, outlines: Outline[]): string {
+  return [
+    '<?xml version="1.0" encoding="UTF-8"?>',
+    '<kml xmlns="http://www.opengis.net/kml/2.2">',
+    '<Document>',
+    `<name>${escapeXml(name)}</name>`,
+    KML_STYLE,
+    ...outlines.flatMap(writePlacemark),
+    '</Document>',
+    '</kml>',
+    '',
+  ].join('\n');
+}
+
+function writeGeoJson(name: string, outlines: Outline[]): string {
+  const features = outlines.map(
+    (outline): Feature => ({
+      type: 'Feature',
+      properties: { name: outline.name, description: outline.description },
+      geometry:
+        outline.kind === 'polygon'
+          ? { type: 'Polygon', coordinates: [listCoordinates(outline)] }
+          : { type: 'LineString', coordinates: listCoordinates(outline) },
+    }),
+  );
+  return `${JSON.stringify({ type: 'FeatureCollection', name, features })}\n`;
+}
+
+export function writeOutlines(
+  format: OutlineExportFormat,
+  name: string,
+  outlines: Outline[],
+): string {
+  return format === 'kml' ? writeKml(name, outlines) : writeGeoJson(name, outlines);
+}
