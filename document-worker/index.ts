@@ -1,12 +1,13 @@
 import type { HostMessage } from '@contracts/documentWorker/messages';
 
 import { coreHandlers } from './coreHandlers';
+import { pdfToolHandlers } from './pdfTools';
 import { JobRunner } from './runtime/JobRunner';
 import { scanHandlers } from './scan';
 
 declare const ReactNativeWebView: { postMessage(message: string): void };
 
-const runner = new JobRunner({ ...coreHandlers, ...scanHandlers }, message =>
+const runner = new JobRunner({ ...coreHandlers, ...pdfToolHandlers, ...scanHandlers }, message =>
   ReactNativeWebView.postMessage(JSON.stringify(message)),
 );
 

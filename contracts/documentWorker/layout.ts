@@ -20,6 +20,12 @@ export interface PageFooter {
   pageLabel: string;
 }
 
+export interface Enclosure {
+  path: string;
+  /** Printed above each of its pages. */
+  label: string;
+}
+
 export interface DocumentLayout {
   /** Stored in the file's metadata. */
   title: string;
@@ -28,4 +34,6 @@ export interface DocumentLayout {
   content: Content;
   pageOrientation?: 'portrait' | 'landscape';
   footer: PageFooter;
+  /** PDFs appended after the content, scaled to fit between their label and the footer. */
+  enclosures?: Enclosure[];
 }

@@ -25,6 +25,8 @@ export interface NodeOptions extends TextStyle {
   /** Of a column or an image. */
   width?: Width;
   pageBreak?: 'before' | 'after';
+  /** Takes effect from this node's `pageBreak` on. */
+  pageOrientation?: 'portrait' | 'landscape';
   unbreakable?: boolean;
   /** Marks a heading, which moves to the next page instead of ending one. */
   headlineLevel?: 1;

@@ -18,14 +18,14 @@ function isHeadingAtPageEnd({ headlineLevel, startPosition }: Node): boolean {
 }
 
 export const layOutDocument: Handler<CoreOperations['lay-out']> = async (layout, context) => {
+  const { enclosures = [] } = layout;
+  const enclosureTools = enclosures.length > 0 ? await import('./enclosures') : undefined;
+  const enclosurePages = (await enclosureTools?.createEnclosurePages(enclosures, context)) ?? [];
   const imageNodes: ImageNode[] = [];
-  const content = prepareContent(
-    layout.content,
-    await context.getResource(fontFamilies),
-    imageNodes,
-  );
+  const families = await context.getResource(fontFamilies);
+  const content = prepareContent([layout.content, ...enclosurePages], families, imageNodes);
   let pageCount = 0;
-  const bytes = await createPdf(
+  const laidOutBytes = await createPdf(
     {
       info: { title: layout.title },
       language: layout.language,
@@ -42,5 +42,9 @@ export const layOutDocument: Handler<CoreOperations['lay-out']> = async (layout,
     },
     context,
   );
+  const firstEnclosureIndex = pageCount - enclosurePages.length;
+  const bytes = enclosureTools
+    ? await enclosureTools.drawEnclosures(laidOutBytes, firstEnclosureIndex, enclosures, context)
+    : laidOutBytes;
   return { ...(await context.writeOutput('document.pdf', bytes)), pageCount };
 };

@@ -10,7 +10,8 @@ import { scaleSize } from '../images/canvas';
 const FPDF_ERR_PASSWORD = 4;
 const FPDF_ANNOT = 0x01;
 const FPDF_REVERSE_BYTE_ORDER = 0x10;
-const OPAQUE_WHITE = 0xffffffff;
+const FORMTYPE_NONE = 0;
+const BACKGROUNDS = { white: 0xffffffff, transparent: 0x00ffffff };
 /** Bit 4 of the permission flags (ISO 32000-1, table 22). */
 const MODIFY_PERMISSION = 0x08;
 
@@ -19,6 +20,7 @@ export class PdfiumDocument {
   readonly pageCount: number;
   readonly handle: number;
   private readonly dataPointer: number;
+  private readonly form?: { info: number; handle: number };
 
   constructor(
     readonly library: WrappedPdfiumModule,
@@ -39,11 +41,20 @@ export class PdfiumDocument {
         : new AppError('pdfPasswordRequired', 'The file needs a password.');
     }
     this.pageCount = library.FPDF_GetPageCount(this.handle);
+    if (library.FPDF_GetFormType(this.handle) !== FORMTYPE_NONE) {
+      // The form environment draws the values of fields that have no stored appearance.
+      const info = library.PDFiumExt_OpenFormFillInfo();
+      this.form = { info, handle: library.PDFiumExt_InitFormFillEnvironment(this.handle, info) };
+    }
   }
 
   /** Read on each use, because growing the memory replaces the array. */
   get heap(): Uint8Array {
     return (this.library.pdfium as unknown as { HEAPU8: Uint8Array }).HEAPU8;
+  }
+
+  get hasForm(): boolean {
+    return this.form !== undefined;
   }
 
   get isEncrypted(): boolean {
@@ -74,17 +85,23 @@ export class PdfiumDocument {
     });
   }
 
-  /** Renders on white, with annotations and form values. Very large results are scaled down. */
-  renderPage(pageIndex: number, widthPx: number): ImageData {
+  /** Renders with annotations and form values. Very large results are scaled down. */
+  renderPage(
+    pageIndex: number,
+    widthPx: number,
+    background: keyof typeof BACKGROUNDS = 'white',
+  ): ImageData {
     const { library } = this;
     const pageSize = this.getPageSize(pageIndex);
     const maxScale = Math.sqrt(MAX_DECODED_PIXEL_COUNT / (pageSize.width * pageSize.height));
     const { width, height } = scaleSize(pageSize, Math.min(widthPx / pageSize.width, maxScale));
     return this.withPage(pageIndex, page => {
       const bitmap = library.FPDFBitmap_Create(width, height, 1);
-      library.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, OPAQUE_WHITE);
+      library.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, BACKGROUNDS[background]);
       const flags = FPDF_ANNOT | FPDF_REVERSE_BYTE_ORDER;
       library.FPDF_RenderPageBitmap(bitmap, page, 0, 0, width, height, 0, flags);
+      if (this.form)
+        library.FPDF_FFLDraw(this.form.handle, bitmap, page, 0, 0, width, height, 0, flags);
       const pointer = library.FPDFBitmap_GetBuffer(bitmap);
       const image = new ImageData(width, height);
       image.data.set(this.heap.subarray(pointer, pointer + image.data.length));
@@ -109,9 +126,11 @@ export class PdfiumDocument {
   withPage<Result>(pageIndex: number, action: (page: number) => Result): Result {
     const page = this.library.FPDF_LoadPage(this.handle, pageIndex);
     if (!page) throw new AppError('pdfDamaged', `PDFium cannot load page index ${pageIndex}.`);
+    if (this.form) this.library.FORM_OnAfterLoadPage(page, this.form.handle);
     try {
       return action(page);
     } finally {
+      if (this.form) this.library.FORM_OnBeforeClosePage(page, this.form.handle);
       this.library.FPDF_ClosePage(page);
     }
   }
@@ -139,7 +158,29 @@ export class PdfiumDocument {
     }
   }
 
+  /** Writes the document anew, with the changes made through `library`. */
+  save(): Uint8Array {
+    const { library } = this;
+    const writer = library.PDFiumExt_OpenFileWriter();
+    try {
+      if (!library.PDFiumExt_SaveAsCopy(this.handle, writer)) {
+        throw new AppError('pdfDamaged', 'PDFium cannot save the document.');
+      }
+      const byteCount = library.PDFiumExt_GetFileWriterSize(writer);
+      return this.withMemory(byteCount, pointer => {
+        library.PDFiumExt_GetFileWriterData(writer, pointer, byteCount);
+        return this.heap.slice(pointer, pointer + byteCount);
+      });
+    } finally {
+      library.PDFiumExt_CloseFileWriter(writer);
+    }
+  }
+
   close(): void {
+    if (this.form) {
+      this.library.PDFiumExt_ExitFormFillEnvironment(this.form.handle);
+      this.library.PDFiumExt_CloseFormFillInfo(this.form.info);
+    }
     this.library.FPDF_CloseDocument(this.handle);
     this.library.pdfium.wasmExports.free(this.dataPointer);
   }

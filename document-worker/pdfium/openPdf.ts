@@ -17,10 +17,20 @@ export const pdfiumLibrary: Resource<WrappedPdfiumModule> = {
   },
 };
 
+interface DocumentCache {
+  key?: string;
+  document?: PdfiumDocument;
+}
+
+function closeCachedDocument(cache: DocumentCache): void {
+  cache.document?.close();
+  cache.document = undefined;
+}
+
 /** The viewer renders one page per job, so the last document stays open between jobs. */
-const lastDocument: Resource<{ key?: string; document?: PdfiumDocument }> = {
+const lastDocument: Resource<DocumentCache> = {
   load: async () => ({}),
-  release: cache => cache.document?.close(),
+  release: closeCachedDocument,
 };
 
 export function checkPageCount(pageCount: number): void {
@@ -38,8 +48,7 @@ export async function openPdf(context: JobContext, source: PdfSource): Promise<P
   const cache = await context.getResource(lastDocument);
   const key = JSON.stringify([location, source.password]);
   if (!cache.document || cache.key !== key) {
-    cache.document?.close();
-    cache.document = undefined;
+    closeCachedDocument(cache);
     const bytes = await readPdfBytes(location);
     const library = await context.getResource(pdfiumLibrary);
     cache.document = new PdfiumDocument(library, bytes, source.password);
@@ -47,4 +56,26 @@ export async function openPdf(context: JobContext, source: PdfSource): Promise<P
   }
   checkPageCount(cache.document.pageCount);
   return cache.document;
+}
+
+/** Opens a private copy that `action` may change, and closes it afterwards. */
+export async function withPdfium<Result>(
+  context: JobContext,
+  bytes: Uint8Array,
+  password: string | undefined,
+  action: (document: PdfiumDocument) => Result | Promise<Result>,
+): Promise<Result> {
+  const document = new PdfiumDocument(await context.getResource(pdfiumLibrary), bytes, password);
+  try {
+    checkPageCount(document.pageCount);
+    return await action(document);
+  } finally {
+    document.close();
+  }
+}
+
+/** Validates and reads a PDF for editing, after closing the viewer's document to free its memory. */
+export async function readPdf(context: JobContext, path: string): Promise<Uint8Array> {
+  closeCachedDocument(await context.getResource(lastDocument));
+  return readPdfBytes(await context.locateFile(path));
 }

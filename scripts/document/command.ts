@@ -1,3 +1,5 @@
+import path from 'node:path';
+
 import type { DocumentWorker } from '@/ports/documents';
 import type { OutputFile, PdfSource } from '@contracts/documentWorker/files';
 
@@ -14,6 +16,11 @@ export interface DocumentCommand {
   usage: string;
   /** Returns files to copy to `--output`, or text to print or write there. */
   run(worker: DocumentWorker, args: CommandArguments): Promise<OutputFile[] | string>;
+}
+
+/** npm runs scripts in the project's root and keeps the caller's directory in INIT_CWD. */
+export function resolveArgumentPath(filePath: string): string {
+  return path.resolve(process.env.INIT_CWD ?? '.', filePath);
 }
 
 export function getOption({ options }: CommandArguments, name: string): string {

@@ -8,21 +8,17 @@ import { AppError } from '@/domain/AppError';
 import { createNodeDocumentWorker } from '@dev/node/createNodeDocumentWorker';
 
 import { buildWorker } from '../buildWorker';
-import type { CommandArguments, DocumentCommand } from './command';
+import { type CommandArguments, type DocumentCommand, resolveArgumentPath } from './command';
 import { coreCommands } from './coreCommands';
+import { pdfToolCommands } from './pdfToolCommands';
 import { scanCommands } from './scanCommands';
 
-const COMMANDS = new Map(Object.entries({ ...coreCommands, ...scanCommands }));
+const COMMANDS = new Map(Object.entries({ ...coreCommands, ...pdfToolCommands, ...scanCommands }));
 
 const USAGE = [
   'Usage: npm run document -- <operation> <input>... [--password P] --output <file>',
   ...[...COMMANDS].map(([name, command]) => `  ${name} ${command.usage}`),
 ].join('\n');
-
-/** npm runs scripts in the project's root and keeps the caller's directory in INIT_CWD. */
-function resolveArgumentPath(filePath: string): string {
-  return path.resolve(process.env.INIT_CWD ?? '.', filePath);
-}
 
 function parseArguments(command: DocumentCommand, argumentList: string[]): CommandArguments {
   const optionNames = ['output', 'password', ...(command.usage.match(/(?<=--)[a-z-]+/g) ?? [])];

@@ -2,6 +2,7 @@ import type { DocumentWorker, JobOptions } from '@/ports/documents';
 import type { PdfOutput } from '@contracts/documentWorker/files';
 import {
   A4_SIZE,
+  type Enclosure,
   PAGE_MARGIN,
   type PageFooter,
   PRINT_COLORS,
@@ -16,6 +17,7 @@ export interface ComposedDocument {
   dateLine?: string;
   content: Content;
   pageOrientation?: 'portrait' | 'landscape';
+  enclosures?: Enclosure[];
 }
 
 const FOOTERS: Record<ComposedDocument['language'], PageFooter> = {
@@ -64,13 +66,14 @@ export function composeDocument(
   document: ComposedDocument,
   options?: JobOptions,
 ): Promise<PdfOutput> {
-  const { language, title, content, pageOrientation } = document;
+  const { language, title, content, pageOrientation, enclosures } = document;
   return worker.run(
     'lay-out',
     {
       language,
       title,
       pageOrientation,
+      enclosures,
       footer: FOOTERS[language],
       content: [createTitleBlock(document), content],
     },

@@ -1,0 +1,110 @@
+import { type PDFDocument, PDFName, PDFRawStream } from '@cantoo/pdf-lib';
+import { zlibSync } from 'fflate';
+
+import type { ColorMode } from '@contracts/documentWorker/pdfToolOperations';
+
+import { fitToBudget } from '../encoding/fitToBudget';
+import type { QualityLevel } from '../encoding/qualityLevels';
+import { savePdf } from '../pdf/savePdf';
+import type { JobContext } from '../runtime/JobContext';
+import { findImages, type PdfImage, replaceImage } from './pdfImages';
+import { type RecompressedImage, recompressImage } from './recompressImage';
+
+/** For the digits of an image's length, size and offset, which a placeholder lacks. */
+const SLACK_BYTES_PER_IMAGE = 24;
+const MAX_FIT_ATTEMPT_COUNT = 3;
+/** Page thumbnails and editors' private data, which readers do not need. */
+const REDUNDANT_KEYS = [PDFName.of('Thumb'), PDFName.of('PieceInfo')];
+
+export interface ReducedBytes {
+  bytes: Uint8Array;
+  hasBlurredText: boolean;
+}
+
+function reduceLosslessly(pdf: PDFDocument): void {
+  for (const dictionary of [pdf.catalog, ...pdf.getPages().map(page => page.node)]) {
+    REDUNDANT_KEYS.forEach(key => dictionary.delete(key));
+  }
+  for (const [ref, object] of pdf.context.enumerateIndirectObjects()) {
+    if (!(object instanceof PDFRawStream) || object.dict.has(PDFName.of('Filter'))) continue;
+    // XMP metadata is meant to stay readable without a PDF parser.
+    if (object.dict.lookup(PDFName.Type) === PDFName.of('Metadata')) continue;
+    object.dict.set(PDFName.of('Filter'), PDFName.FlateDecode);
+    pdf.context.assign(ref, PDFRawStream.of(object.dict, zlibSync(object.contents)));
+  }
+}
+
+/** Levels are meant for images that fill a page. Several to a page each need fewer pixels. */
+function createEncoders(
+  pdf: PDFDocument,
+  images: PdfImage[],
+  colorMode: ColorMode,
+  context: JobContext,
+) {
+  const sideScale = Math.min(1, Math.sqrt(pdf.getPageCount() / images.length) * 1.5);
+  return images.map(image => (level: QualityLevel) => {
+    const maxSidePx = Math.ceil(level.maxSidePx * Math.max(sideScale, 0.4));
+    return recompressImage(image, { ...level, maxSidePx }, colorMode, context);
+  });
+}
+
+async function saveWithImages(
+  pdf: PDFDocument,
+  images: PdfImage[],
+  results: RecompressedImage[],
+): Promise<ReducedBytes> {
+  images.forEach((image, index) => replaceImage(image, results[index]?.encoded));
+  return {
+    bytes: await savePdf(pdf),
+    hasBlurredText: results.some(result => result.isBlurredText),
+  };
+}
+
+async function measureBytesWithoutImages(pdf: PDFDocument, images: PdfImage[]): Promise<number> {
+  const placeholder = { format: 'greyJpeg', width: 1, height: 1, bytes: new Uint8Array() } as const;
+  images.forEach(image => replaceImage(image, placeholder));
+  return (await savePdf(pdf)).length + images.length * SLACK_BYTES_PER_IMAGE;
+}
+
+/** Encodes the images of `pdf` again at one level. Text and vector content are untouched. */
+export async function compressPdf(
+  pdf: PDFDocument,
+  level: QualityLevel,
+  colorMode: ColorMode,
+  context: JobContext,
+): Promise<ReducedBytes> {
+  reduceLosslessly(pdf);
+  const images = findImages(pdf);
+  const results: RecompressedImage[] = [];
+  for (const encode of createEncoders(pdf, images, colorMode, context)) {
+    await context.reportProgress(results.length / images.length);
+    results.push(await encode(level));
+  }
+  return saveWithImages(pdf, images, results);
+}
+
+/** Returns `pdf` at the best image quality within `targetBytes`, or else at its smallest. */
+export async function fitPdf(
+  pdf: PDFDocument,
+  targetBytes: number,
+  colorMode: ColorMode,
+  context: JobContext,
+): Promise<ReducedBytes> {
+  reduceLosslessly(pdf);
+  const images = findImages(pdf);
+  let result: ReducedBytes = { bytes: await savePdf(pdf), hasBlurredText: false };
+  if (images.length === 0 || (colorMode === 'color' && result.bytes.length <= targetBytes)) {
+    return result;
+  }
+
+  const encoders = createEncoders(pdf, images, colorMode, context);
+  let budgetBytes = targetBytes - (await measureBytesWithoutImages(pdf, images));
+  // An image that is kept also keeps its colour profile, which the budget did not count.
+  for (let attemptIndex = 0; attemptIndex < MAX_FIT_ATTEMPT_COUNT; attemptIndex++) {
+    const fit = await fitToBudget(encoders, budgetBytes, context.reportProgress);
+    result = await saveWithImages(pdf, images, fit.images);
+    if (!fit.isWithinBudget || result.bytes.length <= targetBytes) break;
+    budgetBytes = fit.totalBytes - (result.bytes.length - targetBytes);
+  }
+  return result;
+}

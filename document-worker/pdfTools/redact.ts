@@ -1,0 +1,132 @@
+import type { PDFDocument } from '@cantoo/pdf-lib';
+import type { Font } from 'fontkit';
+
+import type { Size } from '@contracts/documentWorker/files';
+import type { Content } from '@contracts/documentWorker/layoutContent';
+import type { PageBox } from '@contracts/documentWorker/pdfToolOperations';
+
+import { createCanvas, encodeImage, releaseCanvas } from '../images/canvas';
+import { fontFamilies } from '../layout/fonts';
+import { drawPageForm } from '../pdf/drawPageForm';
+import { createEmptyPdf, loadPdf } from '../pdf/loadPdf';
+import { getPage, PageCopier } from '../pdf/PageCopier';
+import { pruneResources } from '../pdf/pruneResources';
+import { writePdf } from '../pdf/savePdf';
+import { openPdf } from '../pdfium/openPdf';
+import { readWords, uniteBoxes, type Word } from '../pdfium/readWords';
+import { embedTextPages, measureText, type TextPage } from './textPages';
+import type { ToolHandler } from './types';
+
+/** A4 at 200 dots per inch. */
+const LONG_SIDE_PX = 2339;
+const JPEG_QUALITY = 0.8;
+/** The body font's line height over its font size. */
+const LINE_HEIGHT = 1.5;
+
+/** Touching counts, because invisible OCR text can have boxes with no area. */
+function areTouching(first: PageBox, second: PageBox): boolean {
+  return (
+    first.x <= second.x + second.width &&
+    second.x <= first.x + first.width &&
+    first.y <= second.y + second.height &&
+    second.y <= first.y + first.height
+  );
+}
+
+function paintBoxes(image: ImageData, boxes: PageBox[]): ImageData {
+  const canvas = createCanvas(image);
+  canvas.putImageData(image, 0, 0);
+  for (const { x, y, width, height } of boxes) {
+    // Whole pixels only: an anti-aliased edge would let the original show through.
+    const left = Math.floor(x * image.width);
+    const top = Math.floor(y * image.height);
+    const right = Math.ceil((x + width) * image.width);
+    const bottom = Math.ceil((y + height) * image.height);
+    canvas.fillRect(left, top, right - left, bottom - top);
+  }
+  const painted = canvas.getImageData(0, 0, image.width, image.height);
+  releaseCanvas(canvas);
+  return painted;
+}
+
+/** Joins the visible words that no box touches into runs, which end at a line's end or a box. */
+function getRemainingRuns(words: Word[], boxes: PageBox[]): Word[] {
+  const runs: Word[] = [];
+  let currentRun: Word | undefined;
+  for (const word of words) {
+    const isOnPage = areTouching(word.box, { x: 0, y: 0, width: 1, height: 1 });
+    if (!isOnPage || boxes.some(box => areTouching(word.box, box))) {
+      currentRun = undefined;
+    } else if (currentRun && !word.isFirstInLine) {
+      currentRun.text += ` ${word.text}`;
+      currentRun.box = uniteBoxes(currentRun.box, word.box);
+    } else {
+      currentRun = { ...word };
+      runs.push(currentRun);
+    }
+  }
+  return runs;
+}
+
+function createInvisibleText(runs: Word[], size: Size, font: Font): TextPage {
+  const content = runs.map(({ text, box }): Content => {
+    const fittingSize = (box.width * size.width) / Math.max(measureText(text, font), 0.1);
+    const fontSize = Math.max(1, Math.min(fittingSize, size.height / 10));
+    const lineHeight = LINE_HEIGHT * fontSize;
+    const top = (box.y + box.height / 2) * size.height - lineHeight / 2;
+    const absolutePosition = {
+      x: box.x * size.width,
+      y: Math.min(top, size.height - lineHeight - 1),
+    };
+    return { text, fontSize, opacity: 0, noWrap: true, absolutePosition };
+  });
+  return { size, content: ['', ...content] };
+}
+
+async function appendImagePage(pdf: PDFDocument, image: ImageData, size: Size): Promise<void> {
+  const page = pdf.addPage([size.width, size.height]);
+  page.drawImage(await pdf.embedJpg(encodeImage(image, 'image/jpeg', JPEG_QUALITY)), size);
+}
+
+/**
+ * Replaces each marked page with a picture of it in which the boxes are black, plus invisible text
+ * for the words outside them. No object of a marked page, and no metadata, reaches the output.
+ */
+export const redact: ToolHandler<'redact'> = async (input, context) => {
+  const source = await loadPdf(context, input);
+  input.regions.forEach(region => getPage(source, region.pageIndex));
+  pruneResources(source);
+  const reader = await openPdf(context, input);
+  const { Body } = await context.getResource(fontFamilies);
+  const redacted = await createEmptyPdf();
+  const copier = new PageCopier(source, redacted);
+  const textLayers: { pageIndex: number; textPage: TextPage }[] = [];
+
+  for (const pageIndex of source.getPageIndices()) {
+    await context.reportProgress(pageIndex / source.getPageCount());
+    const boxes = input.regions
+      .filter(region => region.pageIndex === pageIndex)
+      .map(region => region.box);
+    if (boxes.length === 0) {
+      copier.appendPage(pageIndex);
+      continue;
+    }
+    const size = reader.getPageSize(pageIndex);
+    const widthPx = (LONG_SIDE_PX * size.width) / Math.max(size.width, size.height);
+    await appendImagePage(redacted, paintBoxes(reader.renderPage(pageIndex, widthPx), boxes), size);
+    const runs = getRemainingRuns(readWords(reader, pageIndex), boxes);
+    if (runs.length > 0)
+      textLayers.push({ pageIndex, textPage: createInvisibleText(runs, size, Body.normal) });
+  }
+
+  const forms = await embedTextPages(
+    redacted,
+    textLayers.map(layer => layer.textPage),
+    context,
+  );
+  textLayers.forEach(({ pageIndex }, layerIndex) => {
+    const form = forms[layerIndex];
+    if (form) drawPageForm(getPage(redacted, pageIndex), form);
+  });
+  return writePdf(context, redacted);
+};
