@@ -1,6 +1,9 @@
+import { mockNativeModule } from '@test/native/mockNativeModule';
+
 import type * as DatabaseModule from '../database';
 import './fileModules';
 
+mockNativeModule('OPSQLite', []);
 const executeRaw = jest.fn(async () => ({ rawRows: [['खिरिया', 214, null]] }));
 const open = jest.fn(() => ({ executeRaw }));
 // op-sqlite's native code installs this global.
