@@ -1,6 +1,6 @@
 import encodeJpeg from '@jsquash/jpeg/encode';
 
-import { flattenGreyLighting, INK_THRESHOLD } from '../imaging/lighting';
+import { flattenGreyLighting, INK_THRESHOLD, sharpenInk } from '../imaging/lighting';
 import { convertToGrey, limitSize, type RgbaImage, type Size } from '../imaging/raster';
 import { reduceRgba, resizeGrey } from '../imaging/resize';
 
@@ -20,6 +20,7 @@ export function encodeBilevelPage(image: RgbaImage, maxSidePx: number): EncodedI
   const page = convertToGrey(image);
   flattenGreyLighting(page);
   const reduced = resizeGrey(page, limitSize(page, maxSidePx));
+  sharpenInk(reduced);
   const bytes = encodeJbig2(reduced, INK_THRESHOLD);
   return { format: 'bilevel', width: reduced.width, height: reduced.height, bytes };
 }

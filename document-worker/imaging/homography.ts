@@ -1,10 +1,6 @@
-export interface Point {
-  x: number;
-  y: number;
-}
+import type { Point, Quad } from '@contracts/documentWorker/scanOperations';
 
-/** Corners in clockwise order, starting with the one that becomes the top left. */
-export type Quad = [Point, Point, Point, Point];
+export type { Point, Quad };
 
 /** Maps (u, v) of the unit square to ((a·u + b·v + c) / w, (d·u + e·v + f) / w), w = g·u + h·v + 1. */
 export type Homography = Record<'a' | 'b' | 'c' | 'd' | 'e' | 'f' | 'g' | 'h', number>;
@@ -37,4 +33,13 @@ export function computeHomography([first, second, third, fourth]: Quad): Homogra
     g,
     h,
   };
+}
+
+export function createRectangle(left: number, top: number, right: number, bottom: number): Quad {
+  return [
+    { x: left, y: top },
+    { x: right, y: top },
+    { x: right, y: bottom },
+    { x: left, y: bottom },
+  ];
 }

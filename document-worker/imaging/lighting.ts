@@ -17,6 +17,8 @@ const MIN_ILLUMINATION_RATIO = 0.4;
 /** Reflectances at and above this become white, which removes paper grain and sensor noise. */
 const WHITE_POINT = 0.9;
 const MAX_BLACK_POINT = 0.45;
+const SHARPENING_SIDE_PX = 700;
+const SHARPENING_AMOUNT = 1.5;
 
 type Selector = (first: number, second: number) => number;
 
@@ -110,3 +112,13 @@ export function flattenColourLighting(page: RgbaImage): void {
 
 /** After flattening, a pixel darker than this is ink. */
 export const INK_THRESHOLD = 150;
+
+/** Unsharp masking in place. Defocus greys thin strokes and dots, which a threshold would drop. */
+export function sharpenInk(page: GreyImage): void {
+  const blurred = resizeGrey(resizeGrey(page, limitSize(page, SHARPENING_SIDE_PX)), page);
+  const { luminance } = page;
+  for (let index = 0; index < luminance.length; index++) {
+    const value = luminance[index] ?? 0;
+    luminance[index] = value + SHARPENING_AMOUNT * (value - (blurred.luminance[index] ?? 0));
+  }
+}

@@ -1,7 +1,8 @@
-export interface Size {
-  width: number;
-  height: number;
-}
+import type { Size } from '@contracts/documentWorker/files';
+
+import { scaleSize } from '../images/canvas';
+
+export type { Size };
 
 /** Four bytes per pixel, row by row. A canvas's `ImageData` is one. */
 export interface RgbaImage extends Size {
@@ -58,13 +59,6 @@ export function getQuantile(values: Uint8ClampedArray, fraction: number): number
   }
   let cumulativeCount = 0;
   return histogram.findIndex(count => (cumulativeCount += count) >= values.length * fraction);
-}
-
-export function scaleSize({ width, height }: Size, scale: number): Size {
-  return {
-    width: Math.max(1, Math.round(width * scale)),
-    height: Math.max(1, Math.round(height * scale)),
-  };
 }
 
 /** Scales `size` down, never up, until its longer side is at most `maxSidePx`. */

@@ -1,0 +1,75 @@
+import type { Line } from 'tesseract.js';
+
+import type { TextLayout, TextLine } from '@contracts/documentWorker/scanOperations';
+
+import { scaleSize } from '../images/canvas';
+import { mapQuad, turnQuad } from '../imaging/homography';
+import { flattenGreyLighting } from '../imaging/lighting';
+import type { GreyImage } from '../imaging/raster';
+import { resizeGrey } from '../imaging/resize';
+import { warpGrey } from '../imaging/warp';
+
+import type { LineReader } from './OcrEngine';
+import { detectOrientation } from './orientation';
+import { removeRules } from './removeRules';
+import { estimateSkew, getSkewedFrame } from './skew';
+
+/** Smaller images are enlarged, by at most `MAX_ENLARGEMENT`, which helps Tesseract's thresholding. */
+const MIN_SIDE_PX = 2000;
+const MAX_ENLARGEMENT = 2;
+/** A line with no word this confident is noise: a signature, a seal or the edge of the page. */
+const MIN_LINE_SCORE = 60;
+
+function isLegible(line: Line): boolean {
+  return line.words.some(
+    word => word.confidence >= MIN_LINE_SCORE && /[\p{L}\p{N}]/u.test(word.text),
+  );
+}
+
+function convertLine({ baseline, rowAttributes, words }: Line): TextLine {
+  return {
+    baseline: Math.round((baseline.y0 + baseline.y1) / 2),
+    height: Math.round(rowAttributes.rowHeight),
+    words: words
+      // The Hindi model emits a zero-width joiner after some viramas.
+      .map(({ text, bbox }) => ({
+        text: text.replace(/[\u200c\u200d]/g, '').trim(),
+        left: bbox.x0,
+        right: bbox.x1,
+      }))
+      .filter(word => word.text !== ''),
+  };
+}
+
+/** Reads a page at any right angle and a slight skew. It changes the pixels of `source`. */
+export async function recognizeLayout(
+  source: GreyImage,
+  readLines: LineReader,
+): Promise<TextLayout> {
+  const enlargement = MIN_SIDE_PX / Math.max(source.width, source.height);
+  const page = resizeGrey(
+    source,
+    scaleSize(source, Math.min(MAX_ENLARGEMENT, Math.max(1, enlargement))),
+  );
+  flattenGreyLighting(page);
+
+  const orientation = await detectOrientation(page, readLines);
+  const quarterTurns = orientation?.quarterTurns ?? 0;
+  const skewed = getSkewedFrame(page, estimateSkew(page));
+  const frame = turnQuad(skewed.frame, quarterTurns);
+  const size =
+    quarterTurns % 2 === 0 ? skewed.size : { width: skewed.size.height, height: skewed.size.width };
+  const upright = warpGrey(page, frame, size);
+
+  if (orientation) removeRules(upright, orientation.wordHeightPx);
+  const lines = await readLines(upright, orientation ? 'block' : 'page');
+  return {
+    ...size,
+    frame: mapQuad(frame, ({ x, y }) => ({ x: x / page.width, y: y / page.height })),
+    lines: lines.filter(isLegible).map(convertLine),
+  };
+}
+
+export function getLayoutText({ lines }: TextLayout): string {
+  return lines.map(line => line.words.map(word => word.text).join(' ')).join('\n');
+}

@@ -1,0 +1,46 @@
+import type { ScanOperations } from '@contracts/documentWorker/scanOperations';
+
+import { convertToGrey, type GreyImage, limitSize } from '../imaging/raster';
+import { resizeGrey } from '../imaging/resize';
+import type { Handler, JobContext } from '../runtime/JobContext';
+import { cropPage } from '../scan/cleanPage';
+import { detectPage } from '../scan/detectPage';
+import { PAGE_SIDE_PX, PHOTO_SIDE_PX, readImage } from '../scan/readImage';
+
+import { isEmbeddedTextUsable } from './embeddedText';
+import { ocrEngine } from './OcrEngine';
+import { getLayoutText, recognizeLayout } from './recognizeLayout';
+
+async function readPhotoPage(context: JobContext, path: string): Promise<GreyImage> {
+  const photo = await readImage(context, path, PHOTO_SIDE_PX);
+  const corners = detectPage(photo);
+  if (corners) return convertToGrey(cropPage(photo, corners, 0, PAGE_SIDE_PX));
+  return resizeGrey(convertToGrey(photo), limitSize(photo, PAGE_SIDE_PX));
+}
+
+async function recognizeImage(context: JobContext, page: GreyImage) {
+  const engine = await context.getResource(ocrEngine);
+  const layout = await recognizeLayout(page, (image, segmentation) =>
+    engine.readLines(image, segmentation, context.signal),
+  );
+  return { text: getLayoutText(layout), layout };
+}
+
+export const recognizePage: Handler<ScanOperations['recognize-page']> = async (source, context) => {
+  if (source.kind === 'scanPage') {
+    const page = convertToGrey(await readImage(context, source.path, PAGE_SIDE_PX));
+    return recognizeImage(context, page);
+  }
+  if (source.kind === 'photo') {
+    const { text } = await recognizeImage(context, await readPhotoPage(context, source.path));
+    return { text, layout: null };
+  }
+
+  const { openPdf } = await import('../pdfium/openPdf');
+  const pdf = await openPdf(context, source);
+  const embeddedText = pdf.getPageText(source.pageIndex);
+  if (isEmbeddedTextUsable(embeddedText)) return { text: embeddedText, layout: null };
+  const { width, height } = pdf.getPageSize(source.pageIndex);
+  const widthPx = (PAGE_SIDE_PX * width) / Math.max(width, height);
+  return recognizeImage(context, convertToGrey(pdf.renderPage(source.pageIndex, widthPx)));
+};
