@@ -1,0 +1,179 @@
+import { getDistance, getSignedArea, listSides } from '@/domain/geometry/planar';
+import type { PlanarPoint } from '@/domain/geometry/types';
+import type { LotCorner } from '@/domain/measurement/divideIntoLots';
+import { getLotColor, LOT_TEXT_COLOR } from '@/theme/lotColors';
+
+import {
+  fitLotLabel,
+  getLabelDiscs,
+  getUprightAngle,
+  LabelSpace,
+  listEdgeLabels,
+} from './labelLayout';
+import { createSketchTransform, type Frame, getFittingScale, getRoundLength } from './sketchScale';
+import { createElement, createText, formatPoints, type SvgElement } from './svgElements';
+import type { SketchInput, SketchPoint, SketchStyle } from './types';
+
+interface Drawing {
+  input: SketchInput;
+  style: SketchStyle;
+  toSketch(point: PlanarPoint): SketchPoint;
+  space: LabelSpace;
+}
+
+/** The area for the outline, leaving margins for side lengths, the north arrow and the scale bar. */
+export function getSketchFrame({ width, height, fontSize }: SketchStyle): Frame {
+  const [left, top, bottom] = [3.4 * fontSize, 2.6 * fontSize, 4.2 * fontSize];
+  return { left, top, width: width - 2 * left, height: height - top - bottom };
+}
+
+function drawShapes({ input, style: { colors }, toSketch }: Drawing): SvgElement[] {
+  const { points, shape, division, highlightedSideIndex } = input;
+  const stroke = { stroke: colors.line, strokeLinejoin: 'round' };
+  const lots = (division?.lots ?? []).flatMap(({ pieces }, index) =>
+    pieces.map(piece => {
+      const attributes = { points: formatPoints(piece.map(toSketch)), fill: getLotColor(index) };
+      return createElement('polygon', { ...attributes, stroke: LOT_TEXT_COLOR, strokeWidth: 0.7 });
+    }),
+  );
+  const outline = createElement(shape === 'area' ? 'polygon' : 'polyline', {
+    points: formatPoints(points.map(toSketch)),
+    fill: shape === 'area' && !division ? colors.fill : 'none',
+    ...stroke,
+    strokeWidth: 1.6,
+  });
+  const highlights = listSides(points)
+    .filter(side => side.index === highlightedSideIndex)
+    .map(({ start, end }) =>
+      createElement('polyline', {
+        points: formatPoints([start, end].map(toSketch)),
+        fill: 'none',
+        stroke: colors.highlight,
+        strokeWidth: 5,
+      }),
+    );
+  return [...lots, outline, ...highlights];
+}
+
+function drawCorners({ input, style, toSketch, space }: Drawing): SvgElement[] {
+  const { colors, fontSize } = style;
+  const corners = [
+    ...(input.division?.newCorners ?? []).map(corner => ({ ...corner, isNew: true })),
+    ...input.points.map((point, index) => ({ ...point, label: `${index + 1}`, isNew: false })),
+  ];
+  // With many corners, only those that leave the outline visible between them are numbered.
+  const spacingRatio = corners.length > 40 ? 2 : 1;
+  return corners.flatMap(({ label, isNew, ...point }) => {
+    const center = toSketch(point);
+    const radius = fontSize * (label.length > 2 ? 1.05 : 0.8);
+    if (!space.reserve([{ ...center, radius: radius * spacingRatio }])) return [];
+    const [fill, textColor] = isNew
+      ? [colors.text, colors.background]
+      : [colors.background, colors.text];
+    const stroke = isNew ? colors.background : colors.line;
+    return [
+      createElement('circle', { cx: center.x, cy: center.y, r: radius, fill, stroke }),
+      ...createText({ center, lines: [label], angleDeg: 0 }, style, textColor),
+    ];
+  });
+}
+
+function drawLotLabels({ input: { division, lotLabels }, style, toSketch, space }: Drawing) {
+  if (!division) return [];
+  const { fontSize } = style;
+  const options = { cutAngleDeg: getUprightAngle(division.cutBearingDeg - 90), fontSize };
+  return division.lots.flatMap(({ pieces }, index) =>
+    pieces.flatMap(piece => {
+      // The area belongs to the whole lot, so a separate piece shows only the name.
+      const lines = (lotLabels[index] ?? []).slice(0, pieces.length > 1 ? 1 : undefined);
+      const label = fitLotLabel(piece.map(toSketch), lines, `${index + 1}`, options);
+      const isFree = space.reserve(getLabelDiscs(label, fontSize));
+      return isFree ? createText(label, style, LOT_TEXT_COLOR) : [];
+    }),
+  );
+}
+
+function drawLengths({ input, style, toSketch, space }: Drawing): SvgElement[] {
+  const { points, shape, division, formatLength } = input;
+  const rings: Omit<LotCorner, 'position'>[][] = division
+    ? division.lots.flatMap(lot => lot.pieces)
+    : [points.map((point, index) => ({ ...point, label: `${index + 1}` }))];
+  const edges = rings.flatMap(ring => {
+    const isClockwise = getSignedArea(ring) < 0;
+    return listSides(ring, shape).map(({ start, end }) => {
+      const key = [start.label, end.label].sort().join();
+      return { start, end, isClockwise, key };
+    });
+  });
+  // Two lots share each cut, which is labelled once, over a lot's fill.
+  const uniqueEdges = new Map<string, (typeof edges)[number] & { isCut: boolean }>();
+  for (const edge of edges)
+    uniqueEdges.set(edge.key, { ...edge, isCut: uniqueEdges.has(edge.key) });
+
+  return [...uniqueEdges.values()].flatMap(({ start, end, isClockwise, isCut }) => {
+    const edge = { start: toSketch(start), end: toSketch(end) };
+    if (getDistance(edge.start, edge.end) < style.fontSize) return [];
+    const text = formatLength(getDistance(start, end));
+    const label = listEdgeLabels(edge, text, { isClockwise, fontSize: style.fontSize }).find(
+      candidate => space.reserve(getLabelDiscs(candidate, style.fontSize)),
+    );
+    return label ? createText(label, style, isCut ? LOT_TEXT_COLOR : style.colors.text) : [];
+  });
+}
+
+function drawNorthArrow({ input: { northLabel }, style }: Drawing): SvgElement[] {
+  if (northLabel === null) return [];
+  const { fontSize, width, colors } = style;
+  const x = width - 1.2 * fontSize;
+  const arrow = [
+    { x, y: 1.7 * fontSize },
+    { x: x + 0.5 * fontSize, y: 3.5 * fontSize },
+    { x, y: 3.1 * fontSize },
+    { x: x - 0.5 * fontSize, y: 3.5 * fontSize },
+  ];
+  const label = { center: { x, y: fontSize }, lines: [northLabel], angleDeg: 0 };
+  return [
+    createElement('polygon', { points: formatPoints(arrow), fill: colors.text }),
+    ...createText(label, style, colors.text),
+  ];
+}
+
+function drawScaleBar({ input, style }: Drawing, scale: number): SvgElement[] {
+  const { fontSize, width, height, colors } = style;
+  const lengthM = getRoundLength(width / 4 / scale / input.lengthUnitM) * input.lengthUnitM;
+  const [left, right, y] = [fontSize, fontSize + lengthM * scale, height - 0.8 * fontSize];
+  const bar = [
+    { x: left, y: y - 4 },
+    { x: left, y },
+    { x: right, y },
+    { x: right, y: y - 4 },
+  ];
+  const center = { x: right + 2.6 * fontSize, y: y - 3 };
+  return [
+    createElement('polyline', { points: formatPoints(bar), fill: 'none', stroke: colors.text }),
+    ...createText(
+      { center, lines: [input.formatLength(lengthM)], angleDeg: 0 },
+      style,
+      colors.text,
+    ),
+  ];
+}
+
+/** Draws the plot, for the screen and the PDF alike. `scale` is in units per metre. */
+export function drawSketch(
+  input: SketchInput,
+  style: SketchStyle,
+  scale = getFittingScale(input.points, getSketchFrame(style)),
+): SvgElement[] {
+  const toSketch = createSketchTransform(input.points, getSketchFrame(style), scale);
+  const drawing = { input, style, toSketch, space: new LabelSpace() };
+  // The order is the priority for space: corner numbers, then lot names, then lengths.
+  return [
+    ...drawShapes(drawing),
+    ...drawCorners(drawing),
+    ...drawLotLabels(drawing),
+    ...drawLengths(drawing),
+    ...drawNorthArrow(drawing),
+    ...drawScaleBar(drawing, scale),
+  ];
+}
