@@ -2,6 +2,7 @@ import type { ColorMode } from '@contracts/documentWorker/pdfToolOperations';
 
 import { classifyPage } from '../encoding/classifyPage';
 import { encodeBilevelPage, type EncodedImage, encodePage } from '../encoding/encodePage';
+import { jpegEncoder } from '../encoding/jpegEncoder';
 import type { QualityLevel } from '../encoding/qualityLevels';
 import { flattenGreyLighting } from '../imaging/lighting';
 import { convertToGrey, copyGreyToRgba } from '../imaging/raster';
@@ -48,6 +49,7 @@ export async function recompressImage(
     encoded = encodeBilevelPage(pixels, bilevelSidePx);
   } else {
     if (colorMode !== 'color') removeColor(pixels, isText);
+    await context.getResource(jpegEncoder);
     encoded = await encodePage(pixels, { maxSidePx, jpegQuality });
   }
 
