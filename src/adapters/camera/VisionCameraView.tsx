@@ -1,6 +1,5 @@
 import { type ReactElement, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import RNFS from 'react-native-fs';
 import {
   Camera,
   type CameraRef,
@@ -14,7 +13,7 @@ import {
 import type { CameraSubject, CameraViewProps } from '@/ports/camera';
 
 import { guardWrite } from '../platform/fileErrors';
-import { createParentDirectory, getAbsolutePath } from '../platform/paths';
+import { moveIntoDataRoot } from '../platform/files';
 
 const MAX_USEFUL_ZOOM = 8;
 const FRAME_JPEG_QUALITY = 80;
@@ -27,14 +26,6 @@ const OUTPUT_OPTIONS: Record<CameraSubject, Partial<PhotoOutputOptions>> = {
 
 /** CameraX rejects a zoom, focus or torch request when a newer one replaces it. */
 function ignoreCancellation(): void {}
-
-function moveIntoDataRoot(temporaryPath: string, path: string): Promise<void> {
-  const absolutePath = getAbsolutePath(path);
-  return guardWrite(async () => {
-    await createParentDirectory(absolutePath);
-    await RNFS.moveFile(temporaryPath, absolutePath);
-  });
-}
 
 export function VisionCameraView({
   ref,

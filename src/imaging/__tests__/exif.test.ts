@@ -1,5 +1,5 @@
-import { readExif } from '@test/fixtures/readExif';
 import { readImageSize } from '@test/fixtures/photos';
+import { readExif } from '@test/fixtures/readExif';
 
 import { renderJpeg } from '../bitmap';
 import { addCaptureExif, type CaptureDetails } from '../exif';

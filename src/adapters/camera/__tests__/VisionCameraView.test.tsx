@@ -14,6 +14,8 @@ const mockPhotoOutput = {
 const mockController = { setZoom: jest.fn(async () => undefined) };
 let mockCameraProps: VisionCameraProps;
 
+jest.mock('../../specs/NativePlatformSupport', () => ({}));
+
 jest.mock('react-native-fs', () => ({
   DocumentDirectoryPath: '/documents',
   mkdir: jest.fn(),
