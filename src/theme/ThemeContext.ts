@@ -2,7 +2,7 @@ import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { type Colors, darkColors, lightColors } from './colors';
-import { scaleTypography, type Typography } from './typography';
+import { scaleTypography, TEXT_SCALES, type Typography } from './typography';
 
 export type ColorScheme = 'light' | 'dark';
 
@@ -10,6 +10,8 @@ export interface Theme {
   colorScheme: ColorScheme;
   colors: Colors;
   textScale: number;
+  /** The share of the largest text size that is left for the system font setting to add. */
+  maxSystemFontScale: number;
   typography: Typography;
   shadows: { card: string; floating: string };
 }
@@ -20,6 +22,7 @@ export function createTheme(colorScheme: ColorScheme, textScale: number): Theme 
     colorScheme,
     colors,
     textScale,
+    maxSystemFontScale: Math.max(...TEXT_SCALES) / textScale,
     typography: scaleTypography(textScale),
     shadows: { card: `0 1px 3px ${colors.shadow}`, floating: `0 2px 8px ${colors.floatingShadow}` },
   };

@@ -1,0 +1,66 @@
+import { set, startOfMinute } from 'date-fns';
+import Calendar from 'lucide-react-native/icons/calendar';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { useIsContentCovered } from '@/hooks/useIsContentCovered';
+import { formatDate, formatTime } from '@/i18n/dates';
+import { usePorts } from '@/ports/PortsContext';
+import { useTheme } from '@/theme';
+
+import { type FieldProps, PressableField } from './ui';
+
+interface DateTimeFieldProps extends FieldProps {
+  /** The part of `value` that the field edits; the other part is kept. */
+  mode?: 'date' | 'time';
+  value: Date | null;
+  onChange: (value: Date) => void;
+  placeholder?: string;
+}
+
+export function DateTimeField({
+  mode = 'date',
+  value,
+  onChange,
+  ...fieldProps
+}: DateTimeFieldProps): ReactElement {
+  const { t, i18n } = useTranslation();
+  const { DateTimeDialog, clock } = usePorts();
+  const { colors, colorScheme } = useTheme();
+  const dialog = useDisclosure();
+  const isContentCovered = useIsContentCovered();
+  const currentValue = value ?? startOfMinute(clock.now());
+
+  const handleSelect = (selectedValue: Date): void => {
+    const [day, time] =
+      mode === 'date' ? [selectedValue, currentValue] : [currentValue, selectedValue];
+    dialog.close();
+    onChange(startOfMinute(set(day, { hours: time.getHours(), minutes: time.getMinutes() })));
+  };
+
+  return (
+    <>
+      <PressableField
+        icon={mode === 'date' ? Calendar : Clock}
+        valueText={value && (mode === 'date' ? formatDate(value) : formatTime(value))}
+        onPress={dialog.open}
+        {...fieldProps}
+      />
+      {dialog.isOpen && !isContentCovered && (
+        <DateTimeDialog
+          mode={mode}
+          value={currentValue}
+          locale={`${i18n.language}-IN`}
+          confirmLabel={t('done')}
+          cancelLabel={t('cancel')}
+          colorScheme={colorScheme}
+          colors={colors}
+          onSelect={handleSelect}
+          onCancel={dialog.close}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { type Toast, ToastContext } from '@/hooks/useToast';
+import { createStyleHook, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
+
+import { Row, Text, Touchable } from './ui';
+
+const SHORT_DURATION_MS = 3_500;
+const LONG_DURATION_MS = 8_000;
+/** Keeps the toast above a footer or the tab bar. */
+const BOTTOM_OFFSET = 88;
+
+export function ToastHost({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const [toast, setToast] = useState<Toast | null>(null);
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const durationMs = toast.action || toast.isError ? LONG_DURATION_MS : SHORT_DURATION_MS;
+    const timer = setTimeout(() => setToast(null), durationMs);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  const handleAction = (): void => {
+    setToast(null);
+    toast?.action?.onPress();
+  };
+
+  return (
+    <ToastContext value={setToast}>
+      {children}
+      {toast && (
+        <Row role="alert" style={[styles.toast, { bottom: bottom + BOTTOM_OFFSET }]}>
+          <Text variant="detail" color="onInverseSurface" style={styles.message}>
+            {toast.message}
+          </Text>
+          {toast.action && (
+            <Touchable onPress={handleAction} style={styles.action}>
+              <Text variant="label" color="inversePrimary">
+                {toast.action.label}
+              </Text>
+            </Touchable>
+          )}
+        </Row>
+      )}
+    </ToastContext>
+  );
+}
+
+const useStyles = createStyleHook(({ colors, shadows }) => ({
+  toast: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.control,
+    backgroundColor: colors.inverseSurface,
+    boxShadow: shadows.floating,
+    pointerEvents: 'box-none',
+  },
+  message: { flex: 1, paddingVertical: spacing.md, pointerEvents: 'none' },
+  action: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
+}));

@@ -1,0 +1,53 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStyleHook, MIN_TOUCH_SIZE, spacing } from '@/theme';
+
+import { IconButton, type IconButtonProps } from './IconButton';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+
+export interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  onBack?: () => void;
+  actions?: Pick<IconButtonProps, 'icon' | 'label' | 'onPress' | 'isDisabled'>[];
+}
+
+export function Header({ title, subtitle, onBack, actions = [] }: HeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  return (
+    <Row gap="xxs" style={[styles.header, { paddingTop: top + spacing.xs }]}>
+      {onBack && (
+        <IconButton icon={ArrowLeft} label={t('back')} color="onHeader" onPress={onBack} />
+      )}
+      <Column isFlexible style={[styles.titles, !onBack && styles.inset]}>
+        <Text role="heading" variant="title" color="onHeader" numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="onHeaderSecondary" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </Column>
+      {actions.map(action => (
+        <IconButton key={action.label} color="onHeader" {...action} />
+      ))}
+    </Row>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  header: {
+    paddingHorizontal: spacing.xs,
+    paddingBottom: spacing.md,
+    backgroundColor: colors.header,
+  },
+  titles: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  inset: { paddingLeft: spacing.md },
+}));

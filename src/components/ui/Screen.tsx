@@ -1,0 +1,61 @@
+import { createContext, type ReactElement, type ReactNode, useContext } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStyleHook, spacing } from '@/theme';
+
+import { Header, type HeaderProps } from './Header';
+
+/** True above the tab bar, which already keeps content clear of the system bar. */
+export const HasTabBarContext = createContext(false);
+
+interface ScreenLayoutProps extends HeaderProps {
+  /** The main actions, fixed above the keyboard and the system bar. */
+  footer?: ReactNode;
+  /** Set to false when the content scrolls or fills the screen itself; it then has no padding. */
+  isScrollable?: boolean;
+  children: ReactNode;
+}
+
+export function Screen({
+  footer,
+  isScrollable = true,
+  children,
+  ...headerProps
+}: ScreenLayoutProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const bottomInset = useContext(HasTabBarContext) ? 0 : insets.bottom;
+  return (
+    // The window is edge-to-edge on both platforms, so the keyboard never resizes it.
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <Header {...headerProps} />
+      {isScrollable ? (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={styles.fill}>{children}</View>
+      )}
+      {footer ? (
+        <View style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}>{footer}</View>
+      ) : (
+        <View style={{ height: bottomInset }} />
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  fill: { flex: 1 },
+  content: { flexGrow: 1, padding: spacing.lg, gap: spacing.md },
+  footer: {
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,37 @@
+const RESERVED_CHARACTERS = /[\\/:*?"<>|#%\s]+/g;
+/** A Devanagari character takes 3 bytes, and file systems allow 255. */
+const MAX_BASE_NAME_LENGTH = 70;
+
+/** The lower-case extension without its dot, or an empty string. */
+export function getExtension(fileName: string): string {
+  return /\.([a-z0-9]{1,8})$/i.exec(fileName)?.[1]?.toLowerCase() ?? '';
+}
+
+export function removeExtension(fileName: string): string {
+  return fileName.replace(/\.[a-z0-9]{1,8}$/i, '');
+}
+
+/** Turns a title into a name that every file system and messaging app accepts. */
+export function createFileName(title: string, extension: string): string {
+  const cleanTitle = title.replace(RESERVED_CHARACTERS, ' ').replace(/^[. ]+/, '');
+  const baseName = Array.from(cleanTitle).slice(0, MAX_BASE_NAME_LENGTH).join('').trim();
+  return `${baseName || 'Sihadda'}.${extension}`;
+}
+
+const MIME_TYPES: Record<string, string> = {
+  aac: 'audio/aac',
+  csv: 'text/csv',
+  jpeg: 'image/jpeg',
+  jpg: 'image/jpeg',
+  m4a: 'audio/mp4',
+  pdf: 'application/pdf',
+  png: 'image/png',
+  txt: 'text/plain',
+  wav: 'audio/wav',
+  webp: 'image/webp',
+  zip: 'application/zip',
+};
+
+export function getMimeType(fileName: string): string {
+  return MIME_TYPES[getExtension(fileName)] ?? 'application/octet-stream';
+}

@@ -1,0 +1,28 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
+
+import type { PermissionName, PermissionStatus } from '@/ports/permissions';
+import { usePorts } from '@/ports/PortsContext';
+
+export interface PermissionState {
+  /** Undefined until the first check completes. Checked again on return from the settings app. */
+  status: PermissionStatus | undefined;
+  request: () => Promise<PermissionStatus>;
+  openSettings: () => void;
+}
+
+export function usePermission(name: PermissionName): PermissionState {
+  const { permissions } = usePorts();
+  const queryClient = useQueryClient();
+  const { data: status } = useQuery({
+    queryKey: ['permission', name],
+    queryFn: () => permissions.getStatus(name),
+    refetchOnWindowFocus: true,
+  });
+  const request = useCallback(async () => {
+    const newStatus = await permissions.request(name);
+    queryClient.setQueryData(['permission', name], newStatus);
+    return newStatus;
+  }, [name, permissions, queryClient]);
+  return { status, request, openSettings: () => void permissions.openSettings() };
+}

@@ -1,0 +1,11 @@
+import { createRequiredContext } from './createRequiredContext';
+
+export interface Toast {
+  message: string;
+  isError?: boolean;
+  action?: { label: string; onPress: () => void };
+}
+
+/** `useToast()` returns the function that shows a toast. */
+export const [ToastContext, useToast] =
+  createRequiredContext<(toast: Toast) => void>('ToastContext');

@@ -1,0 +1,1 @@
+export const imageTools = {} as const;
