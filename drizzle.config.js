@@ -1,0 +1,6 @@
+module.exports = {
+  dialect: 'sqlite',
+  casing: 'snake_case',
+  schema: './src/database/schema/*.ts',
+  out: './src/database/migrations',
+};

@@ -1,0 +1,63 @@
+CREATE TABLE `items` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_at` integer NOT NULL,
+	`updated_at` integer NOT NULL,
+	`deleted_at` integer,
+	`work_file_id` text,
+	`kind` text NOT NULL,
+	`title` text NOT NULL,
+	`path` text,
+	`sha256` text,
+	`size_bytes` integer DEFAULT 0 NOT NULL,
+	`thumbnail_path` text,
+	`page_count` integer,
+	`duration_ms` integer,
+	`caption` text,
+	`body` text,
+	`ocr_text` text,
+	FOREIGN KEY (`work_file_id`) REFERENCES `work_files`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `items_by_work_file` ON `items` (`work_file_id`,`deleted_at`,`created_at`,`kind`);--> statement-breakpoint
+CREATE INDEX `items_by_kind` ON `items` (`deleted_at`,`kind`,`created_at`);--> statement-breakpoint
+CREATE INDEX `items_by_path` ON `items` (`path`);--> statement-breakpoint
+CREATE TABLE `drafts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_at` integer NOT NULL,
+	`updated_at` integer NOT NULL,
+	`deleted_at` integer,
+	`value` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `profiles` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_at` integer NOT NULL,
+	`updated_at` integer NOT NULL,
+	`deleted_at` integer,
+	`name` text NOT NULL,
+	`post` text NOT NULL,
+	`halka` text NOT NULL,
+	`tehsil` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `villages` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_at` integer NOT NULL,
+	`updated_at` integer NOT NULL,
+	`deleted_at` integer,
+	`name` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `work_files` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_at` integer NOT NULL,
+	`updated_at` integer NOT NULL,
+	`deleted_at` integer,
+	`title` text NOT NULL,
+	`village` text,
+	`archived` integer DEFAULT false NOT NULL,
+	`parties` text DEFAULT '[]' NOT NULL,
+	`gatas` text DEFAULT '[]' NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `work_files_by_update` ON `work_files` (`deleted_at`,`archived`,`updated_at`);

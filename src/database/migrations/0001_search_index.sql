@@ -1,0 +1,8 @@
+CREATE TABLE search_records (id INTEGER PRIMARY KEY, record_id TEXT NOT NULL UNIQUE);
+--> statement-breakpoint
+-- The default tokenizer splits Devanagari words at vowel signs, so marks (M*) are token characters.
+CREATE VIRTUAL TABLE search_index USING fts5(
+  title, body, scope,
+  content = '', contentless_delete = 1, prefix = '1 2 3',
+  tokenize = "unicode61 categories 'L* N* Co M*'"
+);

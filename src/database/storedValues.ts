@@ -1,0 +1,17 @@
+import type { ZodType } from 'zod';
+
+import type { KeyValueStore } from '@/ports/platform';
+
+/** Resolves to undefined if the key is absent or its value does not match `schema`. */
+export async function readStoredValue<Value>(
+  store: KeyValueStore,
+  key: string,
+  schema: ZodType<Value>,
+): Promise<Value | undefined> {
+  const json = await store.getItem(key);
+  return json === null ? undefined : schema.safeParse(JSON.parse(json)).data;
+}
+
+export function writeStoredValue(store: KeyValueStore, key: string, value: unknown): Promise<void> {
+  return store.setItem(key, JSON.stringify(value));
+}

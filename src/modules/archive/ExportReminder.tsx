@@ -1,0 +1,3 @@
+export function ExportReminder(): null {
+  return null;
+}

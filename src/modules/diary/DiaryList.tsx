@@ -1,0 +1,3 @@
+export function DiaryList(): null {
+  return null;
+}

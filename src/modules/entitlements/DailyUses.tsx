@@ -1,0 +1,3 @@
+export function DailyUses(): null {
+  return null;
+}

@@ -1,0 +1,59 @@
+import type { TFunction } from 'i18next';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Icon, ListRow, type ListRowProps } from '@/components/ui';
+import type { Item } from '@/database/schema/items';
+import { formatByteSize, formatDuration } from '@/i18n/quantities';
+
+import { ItemThumbnail } from './ItemThumbnail';
+
+const THUMBNAIL_SIZE = 48;
+
+export function describeItem(t: TFunction<'work'>, item: Item): string {
+  return [
+    t(`kinds.${item.kind}`),
+    item.pageCount && t('items.pageCount', { count: item.pageCount }),
+    item.durationMs ? formatDuration(item.durationMs) : item.path && formatByteSize(item.sizeBytes),
+    item.ocrText && t('items.searchable'),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+export function SelectionMark({ isSelected }: { isSelected: boolean }): ReactElement {
+  return isSelected ? (
+    <Icon icon={CircleCheck} color="primary" size={24} />
+  ) : (
+    <Icon icon={Circle} color="controlBorder" size={24} />
+  );
+}
+
+interface ItemRowProps extends Pick<
+  ListRowProps,
+  'subtitle' | 'trailing' | 'onPress' | 'onLongPress'
+> {
+  item: Item;
+  /** Shows a check mark; leave undefined outside a selection. */
+  isSelected?: boolean;
+}
+
+export function ItemRow({ item, isSelected, ...rowProps }: ItemRowProps): ReactElement {
+  const { t } = useTranslation('work');
+  const selectionProps = isSelected !== undefined && {
+    role: 'checkbox' as const,
+    'aria-checked': isSelected,
+    trailing: <SelectionMark isSelected={isSelected} />,
+  };
+  return (
+    <ListRow
+      title={item.title}
+      subtitle={describeItem(t, item)}
+      leading={<ItemThumbnail item={item} size={THUMBNAIL_SIZE} />}
+      {...rowProps}
+      {...selectionProps}
+    />
+  );
+}

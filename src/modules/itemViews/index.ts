@@ -1,0 +1,3 @@
+export * from './ItemPicker';
+export * from './ItemRow';
+export * from './ItemThumbnail';

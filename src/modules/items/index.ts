@@ -1,0 +1,5 @@
+export * from './itemFiles';
+export * from './itemKinds';
+export * from './itemQueries';
+export * from './itemService';
+export * from './useItemActions';

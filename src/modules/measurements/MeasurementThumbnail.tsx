@@ -1,0 +1,3 @@
+export function MeasurementThumbnail(_props: { itemId: string; size: number }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RecognitionBanner(): null {
+  return null;
+}

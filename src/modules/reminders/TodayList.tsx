@@ -1,0 +1,3 @@
+export function TodayList(): null {
+  return null;
+}

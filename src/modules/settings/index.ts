@@ -1,0 +1,3 @@
+export * from './settingsStore';
+export * from './useDistrictOptions';
+export * from './useUpdateSettings';

@@ -1,0 +1,2 @@
+export * from './VillagePicker';
+export * from './villageService';

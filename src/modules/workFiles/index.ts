@@ -1,0 +1,5 @@
+export * from './describeWorkFile';
+export * from './NewWorkFileSheet';
+export * from './WorkFileForm';
+export * from './WorkFilePicker';
+export * from './workFileService';
