@@ -1,0 +1,50 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type NavigationContainerRef,
+} from '@react-navigation/native';
+import type { ReactElement, Ref } from 'react';
+
+import { ConfirmHost } from '@/components/ConfirmHost';
+import { ToastHost } from '@/components/ToastHost';
+import { LockGate } from '@/features/lock/components/LockGate';
+import { linking } from '@/navigation/linking';
+import { RootNavigator } from '@/navigation/RootNavigator';
+import type { RootRoutes } from '@/navigation/types';
+import { usePorts } from '@/ports/PortsContext';
+import { useTheme } from '@/theme';
+
+import { BackgroundTasks } from './BackgroundTasks';
+import { QueryProvider } from './QueryProvider';
+
+export interface AppShellProps {
+  navigationRef?: Ref<NavigationContainerRef<RootRoutes>>;
+}
+
+export function AppShell({ navigationRef }: AppShellProps): ReactElement {
+  const { DocumentWorkerHost } = usePorts();
+  const { colors, colorScheme } = useTheme();
+  const navigationTheme = {
+    ...DefaultTheme,
+    dark: colorScheme === 'dark',
+    colors: { ...DefaultTheme.colors, background: colors.background },
+  };
+  return (
+    <ToastHost>
+      <QueryProvider>
+        <DocumentWorkerHost />
+        <LockGate>
+          <ConfirmHost>
+            <NavigationContainer ref={navigationRef} linking={linking} theme={navigationTheme}>
+              <BottomSheetModalProvider>
+                <RootNavigator />
+                <BackgroundTasks />
+              </BottomSheetModalProvider>
+            </NavigationContainer>
+          </ConfirmHost>
+        </LockGate>
+      </QueryProvider>
+    </ToastHost>
+  );
+}

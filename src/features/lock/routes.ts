@@ -1,0 +1,7 @@
+import type { ScreenTable } from '@/navigation/types';
+
+export interface LockRoutes {
+  LockSettings: undefined;
+}
+
+export const lockScreens: ScreenTable<LockRoutes> = {};

@@ -1,0 +1,7 @@
+import type { ScreenTable } from '@/navigation/types';
+
+export interface PdfToolsRoutes {
+  PdfTool: { tool: string; itemIds?: string[] };
+}
+
+export const pdfToolsScreens: ScreenTable<PdfToolsRoutes> = {};

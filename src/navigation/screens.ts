@@ -1,0 +1,39 @@
+import { applicationsScreens } from '@/features/applications/routes';
+import { calculatorsScreens } from '@/features/calculators/routes';
+import { cameraScreens } from '@/features/camera/routes';
+import { dataExportScreens } from '@/features/dataExport/routes';
+import { diaryScreens } from '@/features/diary/routes';
+import { imageToolsScreens } from '@/features/imageTools/routes';
+import { lockScreens } from '@/features/lock/routes';
+import { mapsScreens } from '@/features/maps/routes';
+import { measureScreens } from '@/features/measure/routes';
+import { pdfToolsScreens } from '@/features/pdfTools/routes';
+import { pdfViewerScreens } from '@/features/pdfViewer/routes';
+import { remindersScreens } from '@/features/reminders/routes';
+import { reportsScreens } from '@/features/reports/routes';
+import { scannerScreens } from '@/features/scanner/routes';
+import { settingsScreens } from '@/features/settings/routes';
+import { visitsScreens } from '@/features/visits/routes';
+import { voiceNotesScreens } from '@/features/voiceNotes/routes';
+import { workScreens } from '@/features/work/routes';
+
+export const stackScreens = {
+  ...applicationsScreens,
+  ...calculatorsScreens,
+  ...cameraScreens,
+  ...dataExportScreens,
+  ...diaryScreens,
+  ...imageToolsScreens,
+  ...lockScreens,
+  ...mapsScreens,
+  ...measureScreens,
+  ...pdfToolsScreens,
+  ...pdfViewerScreens,
+  ...remindersScreens,
+  ...reportsScreens,
+  ...scannerScreens,
+  ...settingsScreens,
+  ...visitsScreens,
+  ...voiceNotesScreens,
+  ...workScreens,
+};
