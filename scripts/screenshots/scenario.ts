@@ -1,0 +1,14 @@
+import type { Settings } from '@/modules/settings';
+import type { PreviewSession } from '@dev/node/openPreviewSession';
+
+export interface ScenarioSession extends PreviewSession {
+  /** Saves a screenshot. The name is `<screen>.<state>`. */
+  capture(name: string): Promise<void>;
+}
+
+/** Each file in scenarios/ exports `scenarios`. Every scenario starts on an empty install. */
+export interface Scenario {
+  name: string;
+  settings?: Partial<Settings>;
+  run(session: ScenarioSession): Promise<void>;
+}
