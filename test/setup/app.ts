@@ -1,1 +1,38 @@
-export {};
+import 'react-native-gesture-handler/jestSetup';
+
+import { configure } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+import { createSignal } from '@dev/standIns/createSignal';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}));
+
+// The app does real I/O, whose results arrive outside act(). Tests wait for them with findBy.
+const reportError = console.error;
+console.error = (message, ...rest) => {
+  if (!String(message).includes('not wrapped in act')) reportError(message, ...rest);
+};
+
+const appStateChanges = createSignal();
+Object.assign(AppState, {
+  addEventListener: (eventName, listener) => ({
+    remove: eventName === 'change' ? appStateChanges.subscribe(listener) : () => {},
+  }),
+  emitChange: state => {
+    AppState.currentState = state;
+    appStateChanges.emit(state);
+  },
+});
+
+beforeEach(() => {
+  AppState.currentState = 'active';
+});
+
+configure({ asyncUtilTimeout: 15_000 });
