@@ -55,3 +55,11 @@ export function createSignature(strokes: Stroke[]): Signature | null {
     height: inkHeight + 2 * margin,
   };
 }
+
+const INK_COLOR = 'midnightblue';
+
+/** A standalone SVG document, for a PDF. */
+export function createSignatureSvg({ pathData, width, height }: Signature): string {
+  const pen = `stroke="${INK_COLOR}" stroke-width="${SIGNATURE_STROKE_WIDTH}" stroke-linecap="round" stroke-linejoin="round"`;
+  return `<svg width="${width}" height="${height}" viewBox="0 0 ${width} ${height}"><path d="${pathData}" fill="none" ${pen}/></svg>`;
+}

@@ -10,6 +10,8 @@ import { AppError } from '@/domain/AppError';
 import type { AudioRecorder } from '@/ports/audio';
 import type { FileSystem } from '@/ports/files';
 
+import { getAbsolutePath } from '../platform/paths';
+
 const PROGRESS_INTERVAL_SECONDS = 0.1;
 const SILENCE_DECIBELS = -60;
 
@@ -34,7 +36,6 @@ export function createAudioRecorder(files: FileSystem): AudioRecorder {
     async start(path, onProgress) {
       // The native recorders create no parent directory, and take a plain path instead of a URI.
       await files.write(path, new Uint8Array());
-      const absolutePath = decodeURI(files.getUri(path).replace(/^file:\/\//, ''));
 
       const sound = createSound();
       sound.setSubscriptionDuration(PROGRESS_INTERVAL_SECONDS);
@@ -42,7 +43,7 @@ export function createAudioRecorder(files: FileSystem): AudioRecorder {
         onProgress({ durationMs: currentPosition, level: convertDecibelsToLevel(currentMetering) }),
       );
       try {
-        await sound.startRecorder(absolutePath, SPEECH_SETTINGS, true);
+        await sound.startRecorder(getAbsolutePath(path), SPEECH_SETTINGS, true);
       } catch (error) {
         sound.removeRecordBackListener();
         throw new AppError('recordingFailed', `startRecorder failed for "${path}": ${error}`);

@@ -20,10 +20,11 @@ const mockSound = {
 jest.mock('react-native-nitro-modules', () => ({
   NitroModules: { createHybridObject: () => mockSound },
 }));
+jest.mock('react-native-fs', () => ({ DocumentDirectoryPath: '/Documents' }));
 
 const files = {
   write: async () => {},
-  getUri: (path: string) => `file:///App%20Data/${path}`,
+  getUri: (path: string) => `file:///Documents/data/${path}`,
 } as unknown as FileSystem;
 const { audioRecorder, audioPlayer } = createAudioPorts({ files });
 const ANDROID_AAC_ADTS = 6;
@@ -35,7 +36,7 @@ describe('audioRecorder', () => {
     await audioRecorder.start('drafts/a.aac', jest.fn());
 
     expect(mockSound.startRecorder).toHaveBeenCalledWith(
-      '/App Data/drafts/a.aac',
+      '/Documents/data/drafts/a.aac',
       expect.objectContaining({ OutputFormatAndroid: ANDROID_AAC_ADTS }),
       true,
     );

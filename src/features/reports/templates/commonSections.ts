@@ -1,3 +1,4 @@
+import { DISTRICTS } from '@/domain/districts';
 import { OBSERVATIONS, VILLAGE, VISIT_DATE } from '@/modules/forms/commonFields';
 import type { Field, FieldSection, LocalizedText } from '@/modules/forms/types';
 
@@ -64,6 +65,12 @@ export const ORDER_DATE: Field = {
   label: { hi: 'आदेश का दिनांक', en: 'Date of the order' },
 };
 
+export const REPORT_DATE: Field = {
+  id: 'reportDate',
+  type: 'date',
+  label: { hi: 'आख्या का दिनांक', en: 'Date of report' },
+};
+
 export const PARTIES_SECTION: FieldSection = {
   kind: 'fields',
   id: 'parties',
@@ -79,9 +86,14 @@ export const LOCATION_SECTION: FieldSection = {
     VILLAGE,
     { id: 'pargana', type: 'text', label: { hi: 'परगना', en: 'Pargana' } },
     { id: 'tehsil', type: 'text', label: { hi: 'तहसील', en: 'Tehsil' } },
-    { id: 'district', type: 'text', label: { hi: 'जनपद', en: 'District' } },
+    {
+      id: 'district',
+      type: 'text',
+      label: { hi: 'जनपद', en: 'District' },
+      options: [...DISTRICTS],
+    },
     VISIT_DATE,
-    { id: 'reportDate', type: 'date', label: { hi: 'आख्या का दिनांक', en: 'Date of report' } },
+    REPORT_DATE,
   ],
 };
 

@@ -1,0 +1,125 @@
+import { createSignatureSvg } from '@/domain/signature';
+import {
+  createFieldTable,
+  createHeading,
+  createParagraph,
+  createPhotoGrid,
+  createSignatureGrid,
+} from '@/modules/documents/blocks';
+import type { ComposedDocument } from '@/modules/documents/composeDocument';
+import { describeOfficial } from '@/modules/forms/officialDetails';
+import { createSectionBlocks } from '@/modules/forms/sectionBlocks';
+import type { FormLanguage } from '@/modules/forms/types';
+import type { Profile } from '@/modules/profile';
+import type { Content } from '@contracts/documentWorker/layoutContent';
+
+import type { ReportContent } from '../reportContent';
+import { TEMPLATES } from '../templates';
+import { createEnclosureLabel, createLetter, type Letter, WORDING } from './letter';
+
+/** In points. */
+const ADDRESS_INDENT = 28;
+
+export interface ReportPhoto {
+  itemId: string;
+  path: string;
+  caption: string;
+  /** Coordinates and time. */
+  detail: string;
+}
+
+/** What a report prints besides its own content. */
+export interface ReportResources {
+  profile: Profile;
+  photos: ReportPhoto[];
+  drawings: { title: string; blocks: Content }[];
+  enclosures: { title: string; path: string }[];
+}
+
+function createLetterBlocks(letter: Letter, language: FormLanguage): Content {
+  const { addressLines, subjectLine, referenceLine, opening, location } = letter;
+  return [
+    addressLines.length > 0
+      ? [
+          WORDING.to[language],
+          { text: addressLines.join(',\n'), margin: [ADDRESS_INDENT, 0, 0, 6] },
+        ]
+      : [],
+    subjectLine ? createParagraph(subjectLine, { bold: true }) : [],
+    referenceLine ? createParagraph(referenceLine) : [],
+    opening ? createParagraph(`${WORDING.salutation[language]}\n${opening}`) : [],
+    createFieldTable(location, 2),
+  ];
+}
+
+/** Unbreakable, so that the signature never stands on a page without the closing sentence. */
+function createClosingBlock(
+  { templateId, language, signature }: ReportContent,
+  profile: Profile,
+): Content {
+  const signatory = {
+    name: profile.name,
+    detail: describeOfficial(profile, language),
+    signatureSvg: signature ? createSignatureSvg(signature) : undefined,
+  };
+  return {
+    stack: [TEMPLATES[templateId].closing[language], createSignatureGrid([signatory])],
+    unbreakable: true,
+    margin: [0, 6, 0, 0],
+  };
+}
+
+function createPhotoBlocks(
+  photos: ReportPhoto[],
+  language: FormLanguage,
+  columnCount: number,
+): Content {
+  if (photos.length === 0) return [];
+  const numberedPhotos = photos.map(({ path, caption, detail }, index) => ({
+    path,
+    detail,
+    caption: [`${WORDING.photo[language]} ${index + 1}`, caption].filter(Boolean).join(': '),
+  }));
+  return [
+    createHeading(WORDING.photos[language]),
+    createPhotoGrid(numberedPhotos, { columnCount }),
+  ];
+}
+
+/** The layout of every template: letter, sections, signature, then drawings and photos. */
+export function createReportDocument(
+  content: ReportContent,
+  resources: ReportResources,
+): ComposedDocument {
+  const { templateId, language, values } = content;
+  const { profile, photos, drawings, enclosures } = resources;
+  const template = TEMPLATES[templateId];
+  const letter = createLetter(content);
+  const context = { values, language, photoItemIds: photos.map(photo => photo.itemId) };
+  const drawingName = WORDING[template.drawing ?? 'measurement'][language];
+
+  return {
+    language,
+    title: template.title[language],
+    subtitle: template.provision?.[language],
+    dateLine: letter.dateLine,
+    pageOrientation: template.isLandscape ? 'landscape' : 'portrait',
+    enclosures: enclosures.map(({ path }, index) => ({
+      path,
+      label: createEnclosureLabel(index, language),
+    })),
+    content: [
+      createLetterBlocks(letter, language),
+      ...template.sections.map(section => createSectionBlocks(section, context)),
+      enclosures.length > 0
+        ? [
+            createHeading(WORDING.enclosures[language]),
+            { ol: enclosures.map(({ title }) => title) },
+          ]
+        : [],
+      createClosingBlock(content, profile),
+      ...drawings.map(({ title, blocks }) => [createHeading(`${drawingName}: ${title}`), blocks]),
+      createPhotoBlocks(photos, language, 2),
+    ],
+  };
+}
