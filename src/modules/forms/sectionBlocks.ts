@@ -36,16 +36,20 @@ export interface PrintContext {
   photoItemIds: string[];
 }
 
-function createFieldBlock(
-  section: FieldSection,
-  { values, language }: PrintContext,
-): Content | null {
+/** Short answers go in a table, followed by the paragraphs as running text. */
+function createFieldBlock(section: FieldSection, { values, language }: PrintContext): Content | null {
   const fields = listPrintedFields(section.fields, values, language);
   if (fields.length === 0) return null;
-  const hasLongValue = fields.some(
-    ({ field, value }) => field.type === 'paragraph' || value.length > MAX_HALF_WIDTH_LENGTH,
-  );
-  return createFieldTable(fields, hasLongValue ? 1 : 2);
+  const shortFields = fields.filter(({ field }) => field.type !== 'paragraph');
+  const paragraphs = fields.filter(({ field }) => field.type === 'paragraph');
+  const hasLongValue = shortFields.some(({ value }) => value.length > MAX_HALF_WIDTH_LENGTH);
+  return [
+    createFieldTable(shortFields, hasLongValue ? 1 : 2),
+    ...paragraphs.map(({ label, value }): Content => ({
+      text: [{ text: `${label}: `, bold: true }, value],
+      margin: [0, 2, 0, 4],
+    })),
+  ];
 }
 
 function createColumn(column: Field, section: TableSection, language: FormLanguage): DataColumn {
@@ -62,7 +66,7 @@ function createColumn(column: Field, section: TableSection, language: FormLangua
 function createSignatureCell({ signature }: TableRow): Content {
   return signature
     ? { svg: createSignatureSvg(signature), fit: SIGNATURE_SIZE, alignment: 'center' }
-    : { text: '', margin: [0, 0, 0, SIGNATURE_SIZE[1]] };
+    : { text: '', margin: [0, 0, 0, SIGNATURE_SIZE[1] / 2] };
 }
 
 function createAttachmentColumns(

@@ -71,8 +71,7 @@ function createClosingBlock(
 
 function createPhotoBlocks(
   photos: ReportPhoto[],
-  language: FormLanguage,
-  columnCount: number,
+  language: FormLanguage
 ): Content {
   if (photos.length === 0) return [];
   const numberedPhotos = photos.map(({ path, caption, detail }, index) => ({
@@ -82,7 +81,7 @@ function createPhotoBlocks(
   }));
   return [
     createHeading(WORDING.photos[language]),
-    createPhotoGrid(numberedPhotos, { columnCount }),
+    createPhotoGrid(numberedPhotos),
   ];
 }
 
@@ -119,7 +118,7 @@ export function createReportDocument(
         : [],
       createClosingBlock(content, profile),
       ...drawings.map(({ title, blocks }) => [createHeading(`${drawingName}: ${title}`), blocks]),
-      createPhotoBlocks(photos, language, 2),
+      createPhotoBlocks(photos, language),
     ],
   };
 }
