@@ -12,6 +12,7 @@ import { type RecompressedImage, recompressImage } from './recompressImage';
 
 /** For the digits of an image's length, size and offset, which a placeholder lacks. */
 const SLACK_BYTES_PER_IMAGE = 24;
+const MIN_SIDE_SCALE = 0.4;
 const MAX_FIT_ATTEMPT_COUNT = 3;
 /** Page thumbnails and editors' private data, which readers do not need. */
 const REDUNDANT_KEYS = [PDFName.of('Thumb'), PDFName.of('PieceInfo')];
@@ -41,10 +42,19 @@ function createEncoders(
   colorMode: ColorMode,
   context: JobContext,
 ) {
-  const sideScale = Math.min(1, Math.sqrt(pdf.getPageCount() / images.length) * 1.5);
-  return images.map(image => (level: QualityLevel) => {
-    const maxSidePx = Math.ceil(level.maxSidePx * Math.max(sideScale, 0.4));
-    return recompressImage(image, { ...level, maxSidePx }, colorMode, context);
+  const imagesPerPage = images.length / pdf.getPageCount();
+  const sideScale = Math.min(1, Math.max(MIN_SIDE_SCALE, Math.sqrt(2 / imagesPerPage)));
+  return images.map(image => {
+    // Many levels share one black and white resolution, and so one result.
+    const bilevelResults = new Map<number | undefined, RecompressedImage>();
+    return async (level: QualityLevel) => {
+      const maxSidePx = Math.ceil(level.maxSidePx * sideScale);
+      const result =
+        bilevelResults.get(level.bilevelSidePx) ??
+        (await recompressImage(image, { ...level, maxSidePx }, colorMode, context));
+      if (result.encoded?.format === 'bilevel') bilevelResults.set(level.bilevelSidePx, result);
+      return result;
+    };
   });
 }
 

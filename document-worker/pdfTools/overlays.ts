@@ -101,7 +101,7 @@ export const addWatermark: ToolHandler<'watermark'> = async (input, context) => 
   const { Body } = await context.getResource(fontFamilies);
   const size = {
     width: (measureText(text, Body.bold) + 1) * WATERMARK_FONT_SIZE,
-    height: 2 * WATERMARK_FONT_SIZE,
+    height: 1.6 * WATERMARK_FONT_SIZE,
   };
   const content: Content = {
     text,

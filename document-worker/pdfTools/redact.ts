@@ -5,9 +5,13 @@ import type { Size } from '@contracts/documentWorker/files';
 import type { Content } from '@contracts/documentWorker/layoutContent';
 import type { PageBox } from '@contracts/documentWorker/pdfToolOperations';
 
-import { createCanvas, encodeImage, releaseCanvas } from '../images/canvas';
+import { createImageStream } from '../encoding/createImageStream';
+import { encodePage } from '../encoding/encodePage';
+import { jpegEncoder } from '../encoding/jpegEncoder';
+import { createCanvas, releaseCanvas } from '../images/canvas';
 import { fontFamilies } from '../layout/fonts';
 import { drawPageForm } from '../pdf/drawPageForm';
+import { drawXObject } from '../pdf/drawXObject';
 import { createEmptyPdf, loadPdf } from '../pdf/loadPdf';
 import { getPage, PageCopier } from '../pdf/PageCopier';
 import { pruneResources } from '../pdf/pruneResources';
@@ -18,8 +22,7 @@ import { embedTextPages, measureText, type TextPage } from './textPages';
 import type { ToolHandler } from './types';
 
 /** A4 at 200 dots per inch. */
-const LONG_SIDE_PX = 2339;
-const JPEG_QUALITY = 0.8;
+const PAGE_QUALITY = { maxSidePx: 2339, jpegQuality: 70 };
 /** The body font's line height over its font size. */
 const LINE_HEIGHT = 1.5;
 
@@ -84,8 +87,9 @@ function createInvisibleText(runs: Word[], size: Size, font: Font): TextPage {
 }
 
 async function appendImagePage(pdf: PDFDocument, image: ImageData, size: Size): Promise<void> {
+  const stream = createImageStream(pdf.context, await encodePage(image, PAGE_QUALITY));
   const page = pdf.addPage([size.width, size.height]);
-  page.drawImage(await pdf.embedJpg(encodeImage(image, 'image/jpeg', JPEG_QUALITY)), size);
+  drawXObject(page, pdf.context.register(stream), [size.width, 0, 0, size.height, 0, 0]);
 }
 
 /**
@@ -98,6 +102,7 @@ export const redact: ToolHandler<'redact'> = async (input, context) => {
   pruneResources(source);
   const reader = await openPdf(context, input);
   const { Body } = await context.getResource(fontFamilies);
+  await context.getResource(jpegEncoder);
   const redacted = await createEmptyPdf();
   const copier = new PageCopier(source, redacted);
   const textLayers: { pageIndex: number; textPage: TextPage }[] = [];
@@ -112,7 +117,7 @@ export const redact: ToolHandler<'redact'> = async (input, context) => {
       continue;
     }
     const size = reader.getPageSize(pageIndex);
-    const widthPx = (LONG_SIDE_PX * size.width) / Math.max(size.width, size.height);
+    const widthPx = (PAGE_QUALITY.maxSidePx * size.width) / Math.max(size.width, size.height);
     await appendImagePage(redacted, paintBoxes(reader.renderPage(pageIndex, widthPx), boxes), size);
     const runs = getRemainingRuns(readWords(reader, pageIndex), boxes);
     if (runs.length > 0)

@@ -35,11 +35,11 @@ export async function embedTextPages(
     section: prepareContent(content, families),
     pageSize: size,
     pageOrientation: size.width > size.height ? ('landscape' as const) : ('portrait' as const),
-    pageMargins: 0,
   }));
-  const copier = new PageCopier(
-    await parsePdf(await createPdf({ content: sections }, context)),
-    target,
-  );
+  const pdf = await parsePdf(await createPdf({ content: sections, pageMargins: 0 }, context));
+  if (pdf.getPageCount() !== pages.length) {
+    throw new Error(`Text for ${pages.length} pages overflowed onto ${pdf.getPageCount()}.`);
+  }
+  const copier = new PageCopier(pdf, target);
   return pages.map((_, pageIndex) => copier.embedPage(pageIndex));
 }
