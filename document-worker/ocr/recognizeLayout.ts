@@ -17,12 +17,13 @@ import { estimateSkew, getSkewedFrame } from './skew';
 /** Smaller images are enlarged, by at most `MAX_ENLARGEMENT`, which helps Tesseract's thresholding. */
 const MIN_SIDE_PX = 2000;
 const MAX_ENLARGEMENT = 2;
-/** A line with no word this confident is noise: a signature, a seal or the edge of the page. */
-const MIN_LINE_SCORE = 60;
+/** Below this, a lone sign or a whole line is noise: a signature, a seal or the edge of the page. */
+const MIN_WORD_SCORE = 60;
+const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 
 function isLegible(line: Line): boolean {
   return line.words.some(
-    word => word.confidence >= MIN_LINE_SCORE && /[\p{L}\p{N}]/u.test(word.text),
+    word => word.confidence >= MIN_WORD_SCORE && LETTER_OR_DIGIT.test(word.text),
   );
 }
 
@@ -31,6 +32,7 @@ function convertLine({ baseline, rowAttributes, words }: Line): TextLine {
     baseline: Math.round((baseline.y0 + baseline.y1) / 2),
     height: Math.round(rowAttributes.rowHeight),
     words: words
+      .filter(word => word.confidence >= MIN_WORD_SCORE || LETTER_OR_DIGIT.test(word.text))
       // The Hindi model emits a zero-width joiner after some viramas.
       .map(({ text, bbox }) => ({
         text: text.replace(/[\u200c\u200d]/g, '').trim(),

@@ -5,6 +5,8 @@ const RULE_THRESHOLD = 215;
 /** In word heights. A rule is longer than the headline or the stem of any word, even in a title. */
 const MIN_HORIZONTAL_LENGTH = 12;
 const MIN_VERTICAL_LENGTH = 3.5;
+/** The ragged edge of a rule would otherwise remain as a row of dots. */
+const FRINGE_OFFSETS = [-1, 0, 1];
 
 interface Axis {
   lineCount: number;
@@ -26,7 +28,8 @@ function markRuns(luminance: Uint8ClampedArray, axis: Axis, minLength: number, m
       if (position < lineLength && isInRun) continue;
       if (position - runStart >= minLength) {
         for (let index = runStart; index < position; index++) {
-          mask[lineIndex * acrossStep + index * alongStep] = 1;
+          const runOffset = lineIndex * acrossStep + index * alongStep;
+          for (const side of FRINGE_OFFSETS) mask[runOffset + side * acrossStep] = 1;
         }
       }
       runStart = position + 1;

@@ -1,11 +1,4 @@
-import {
-  drawObject,
-  PageSizes,
-  PDFDocument,
-  popGraphicsState,
-  pushGraphicsState,
-  scale,
-} from '@cantoo/pdf-lib';
+import { PageSizes, type PDFDocument } from '@cantoo/pdf-lib';
 
 import type { ImageOutput } from '@contracts/documentWorker/files';
 import type { ScanOperations, ScanSize } from '@contracts/documentWorker/scanOperations';
@@ -15,7 +8,9 @@ import { encodeBilevelPage, type EncodedImage, encodePage } from '../encoding/en
 import { fitToBudget } from '../encoding/fitToBudget';
 import { jpegEncoder } from '../encoding/jpegEncoder';
 import { BEST_QUALITY, MEDIUM_QUALITY, type QualityLevel } from '../encoding/qualityLevels';
-import { readPdfBytes } from '../pdfium/readPdfBytes';
+import { drawXObject } from '../pdf/drawXObject';
+import { createEmptyPdf, loadPdf } from '../pdf/loadPdf';
+import { writePdf } from '../pdf/savePdf';
 import type { Handler, JobContext } from '../runtime/JobContext';
 
 import { writePageImage } from './pageOperations';
@@ -83,23 +78,8 @@ function addImagePage(pdf: PDFDocument, image: EncodedImage): void {
   );
   const width = Math.max(1, Math.round(image.width * pointsPerPixel));
   const height = Math.max(1, Math.round(image.height * pointsPerPixel));
-  const page = pdf.addPage([width, height]);
-  const name = page.node.newXObject(
-    'Page',
-    pdf.context.register(createImageStream(pdf.context, image)),
-  );
-  page.pushOperators(
-    pushGraphicsState(),
-    scale(width, height),
-    drawObject(name),
-    popGraphicsState(),
-  );
-}
-
-async function openOrCreatePdf(context: JobContext, path?: string): Promise<PDFDocument> {
-  const options = { updateMetadata: false };
-  if (!path) return PDFDocument.create(options);
-  return PDFDocument.load(await readPdfBytes(await context.locateFile(path)), options);
+  const imageRef = pdf.context.register(createImageStream(pdf.context, image));
+  drawXObject(pdf.addPage([width, height]), imageRef, [width, 0, 0, height, 0, 0]);
 }
 
 export const createScanPdf: Handler<ScanOperations['scan']> = async (input, context) => {
@@ -122,8 +102,8 @@ export const createScanPdf: Handler<ScanOperations['scan']> = async (input, cont
     context.reportProgress(cleaningShare + (1 - cleaningShare) * fraction),
   );
 
-  const pdf = await openOrCreatePdf(context, input.existingPdfPath);
+  const path = input.existingPdfPath;
+  const pdf = await (path ? loadPdf(context, { path }) : createEmptyPdf());
   images.forEach(image => addImagePage(pdf, image));
-  const file = await context.writeOutput('scan.pdf', await pdf.save({ objectsPerTick: Infinity }));
-  return { ...file, pageCount: pdf.getPageCount(), pageImagePaths: pages.map(page => page.path) };
+  return { ...(await writePdf(context, pdf)), pageImagePaths: pages.map(page => page.path) };
 };
