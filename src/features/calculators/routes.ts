@@ -3,7 +3,7 @@ import type { ScreenTable } from '@/navigation/types';
 export interface CalculatorsRoutes {
   LandUnits: undefined;
   PlotArea: undefined;
-  Ansh: { itemId?: string; workFileId?: string } | undefined;
+  Ansh: { itemId?: string; workFileId?: string; mode?: 'share' | 'familyTree' } | undefined;
   Interest: undefined;
   Dates: undefined;
   FasliYear: undefined;

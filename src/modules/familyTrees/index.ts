@@ -1,0 +1,5 @@
+export * from './createFamilyTreeBlocks';
+export * from './describeFamilyTree';
+export * from './familyTreeService';
+export * from './SharePicker';
+export * from './useCalculatorTree';

@@ -1,0 +1,3 @@
+export * from './bighaValues';
+export * from './createUnitFormatter';
+export * from './useUnitFormatter';
