@@ -1,3 +1,42 @@
+CREATE TABLE `applications` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_at` integer NOT NULL,
+	`updated_at` integer NOT NULL,
+	`deleted_at` integer,
+	`number` text NOT NULL,
+	`portal` text NOT NULL,
+	`applicant` text NOT NULL,
+	`subject` text DEFAULT '' NOT NULL,
+	`status` text NOT NULL,
+	`last_checked` integer,
+	`due_at` integer,
+	`work_file_id` text,
+	FOREIGN KEY (`work_file_id`) REFERENCES `work_files`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `applications_by_due_date` ON `applications` (`deleted_at`,`status`,`due_at`);--> statement-breakpoint
+CREATE TABLE `bigha_values` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_at` integer NOT NULL,
+	`updated_at` integer NOT NULL,
+	`deleted_at` integer,
+	`area_m_2` real NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `family_trees` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_at` integer NOT NULL,
+	`updated_at` integer NOT NULL,
+	`deleted_at` integer,
+	`item_id` text NOT NULL,
+	`area_text` text NOT NULL,
+	`area_unit` text NOT NULL,
+	`bigha_m_2` real NOT NULL,
+	`members` text NOT NULL,
+	FOREIGN KEY (`item_id`) REFERENCES `items`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `family_trees_by_item` ON `family_trees` (`item_id`);--> statement-breakpoint
 CREATE TABLE `items` (
 	`id` text PRIMARY KEY NOT NULL,
 	`created_at` integer NOT NULL,
