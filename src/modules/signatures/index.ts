@@ -1,0 +1,4 @@
+export * from './SignatureDialog';
+export * from './SignatureField';
+export * from './SignaturePicker';
+export * from './SignatureView';

@@ -1,0 +1,2 @@
+export * from './visitAttachments';
+export * from './visitQueries';
