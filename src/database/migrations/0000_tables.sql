@@ -37,6 +37,72 @@ CREATE TABLE `family_trees` (
 );
 --> statement-breakpoint
 CREATE INDEX `family_trees_by_item` ON `family_trees` (`item_id`);--> statement-breakpoint
+CREATE TABLE `diary_entries` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_at` integer NOT NULL,
+	`updated_at` integer NOT NULL,
+	`deleted_at` integer,
+	`content` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `reports` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_at` integer NOT NULL,
+	`updated_at` integer NOT NULL,
+	`deleted_at` integer,
+	`title` text NOT NULL,
+	`work_file_id` text,
+	`visit_id` text,
+	`item_id` text,
+	`content` text NOT NULL,
+	FOREIGN KEY (`work_file_id`) REFERENCES `work_files`(`id`) ON UPDATE no action ON DELETE set null,
+	FOREIGN KEY (`visit_id`) REFERENCES `items`(`id`) ON UPDATE no action ON DELETE set null,
+	FOREIGN KEY (`item_id`) REFERENCES `items`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `reports_by_item` ON `reports` (`item_id`);--> statement-breakpoint
+CREATE INDEX `reports_by_visit` ON `reports` (`visit_id`);--> statement-breakpoint
+CREATE TABLE `signatures` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_at` integer NOT NULL,
+	`updated_at` integer NOT NULL,
+	`deleted_at` integer,
+	`drawing` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `visit_attachments` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_at` integer NOT NULL,
+	`updated_at` integer NOT NULL,
+	`deleted_at` integer,
+	`visit_id` text NOT NULL,
+	`item_id` text NOT NULL,
+	FOREIGN KEY (`visit_id`) REFERENCES `items`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`item_id`) REFERENCES `items`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `visit_attachments_by_visit` ON `visit_attachments` (`visit_id`);--> statement-breakpoint
+CREATE INDEX `visit_attachments_by_item` ON `visit_attachments` (`item_id`);--> statement-breakpoint
+CREATE TABLE `visits` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_at` integer NOT NULL,
+	`updated_at` integer NOT NULL,
+	`deleted_at` integer,
+	`day` text NOT NULL,
+	`form_values` text NOT NULL,
+	FOREIGN KEY (`id`) REFERENCES `items`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `visits_by_day` ON `visits` (`day`);--> statement-breakpoint
+CREATE TABLE `waveforms` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_at` integer NOT NULL,
+	`updated_at` integer NOT NULL,
+	`deleted_at` integer,
+	`levels` text NOT NULL,
+	FOREIGN KEY (`id`) REFERENCES `items`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `items` (
 	`id` text PRIMARY KEY NOT NULL,
 	`created_at` integer NOT NULL,
