@@ -2,13 +2,15 @@ import type { HostMessage } from '@contracts/documentWorker/messages';
 
 import { coreHandlers } from './coreHandlers';
 import { pdfToolHandlers } from './pdfTools';
+import { qrHandlers } from './qr';
 import { JobRunner } from './runtime/JobRunner';
 import { scanHandlers } from './scan';
 
 declare const ReactNativeWebView: { postMessage(message: string): void };
 
-const runner = new JobRunner({ ...coreHandlers, ...pdfToolHandlers, ...scanHandlers }, message =>
-  ReactNativeWebView.postMessage(JSON.stringify(message)),
+const runner = new JobRunner(
+  { ...coreHandlers, ...pdfToolHandlers, ...qrHandlers, ...scanHandlers },
+  message => ReactNativeWebView.postMessage(JSON.stringify(message)),
 );
 
 function receiveMessage(event: Event): void {

@@ -1,0 +1,5 @@
+export * from './imageFiles';
+export * from './importPhoto';
+export * from './photoQueries';
+export * from './savePhoto';
+export * from './useImageFonts';

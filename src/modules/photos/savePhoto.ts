@@ -1,0 +1,35 @@
+import type { Item } from '@/database/schema/items';
+import { type PhotoMeta, photoMeta } from '@/database/schema/photos';
+import { createItem, type NewItem } from '@/modules/items/itemService';
+import { createRecordFields, createTemporaryPath, type Services } from '@/modules/services';
+
+const THUMBNAIL_PIXEL_COUNT = 300 * 400;
+
+export type NewPhoto = Omit<NewItem, 'kind' | 'sourcePath'> & { sourcePath: string };
+
+export type NewPhotoMeta = Pick<PhotoMeta, 'origin'> &
+  Partial<Pick<PhotoMeta, 'lat' | 'lng' | 'accuracyM' | 'isMocked' | 'takenAt' | 'stampText'>>;
+
+async function writeThumbnail(services: Services, imagePath: string): Promise<string> {
+  const thumbnailPath = createTemporaryPath(services, 'jpg');
+  await services.ports.imageResizer.writeJpeg(imagePath, thumbnailPath, THUMBNAIL_PIXEL_COUNT);
+  return thumbnailPath;
+}
+
+/** Takes over the JPEG at `sourcePath`, and commits the item and its PhotoMeta together. */
+export async function savePhoto(
+  services: Services,
+  photo: NewPhoto,
+  meta: NewPhotoMeta,
+): Promise<Item> {
+  const thumbnailSourcePath =
+    photo.thumbnailSourcePath ?? (await writeThumbnail(services, photo.sourcePath));
+  return createItem(
+    services,
+    { ...photo, kind: 'photo', thumbnailSourcePath },
+    (transaction, item) =>
+      transaction
+        .insert(photoMeta)
+        .values({ ...createRecordFields(services), ...meta, itemId: item.id }),
+  );
+}
