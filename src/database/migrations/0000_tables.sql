@@ -126,6 +126,23 @@ CREATE TABLE `items` (
 CREATE INDEX `items_by_work_file` ON `items` (`work_file_id`,`deleted_at`,`created_at`,`kind`);--> statement-breakpoint
 CREATE INDEX `items_by_kind` ON `items` (`deleted_at`,`kind`,`created_at`);--> statement-breakpoint
 CREATE INDEX `items_by_path` ON `items` (`path`);--> statement-breakpoint
+CREATE TABLE `photo_meta` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_at` integer NOT NULL,
+	`updated_at` integer NOT NULL,
+	`deleted_at` integer,
+	`item_id` text NOT NULL,
+	`origin` text NOT NULL,
+	`lat` real,
+	`lng` real,
+	`accuracy_m` real,
+	`is_mocked` integer DEFAULT false NOT NULL,
+	`taken_at` integer,
+	`stamp_text` text DEFAULT '' NOT NULL,
+	FOREIGN KEY (`item_id`) REFERENCES `items`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `photo_meta_by_item` ON `photo_meta` (`item_id`);--> statement-breakpoint
 CREATE TABLE `drafts` (
 	`id` text PRIMARY KEY NOT NULL,
 	`created_at` integer NOT NULL,
