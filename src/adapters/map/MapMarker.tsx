@@ -25,6 +25,7 @@ function DraggableMarker({
   const [dragCount, setDragCount] = useState(0);
 
   // Android draws the children into a bitmap, which it redraws by itself only when resized.
+  // A refresh before the first layout throws.
   useEffect(() => {
     if (hasLayout.current) annotationRef.current?.refresh();
   }, [children]);

@@ -5,7 +5,7 @@ import {
   OfflineManager,
   type ViewState,
 } from '@maplibre/maplibre-react-native';
-import { type ReactElement, useImperativeHandle, useRef } from 'react';
+import { type ReactElement, useImperativeHandle, useRef, useState } from 'react';
 
 import { fromLngLat, getBoundsCenter, toLngLat } from '@/domain/maps/mercator';
 import type { MapCamera } from '@/domain/maps/types';
@@ -31,6 +31,10 @@ export function MapView({
   onCameraChange,
   children,
 }: MapViewProps): ReactElement {
+  const [initialViewState] = useState({
+    center: toLngLat(initialCamera.center),
+    zoom: initialCamera.zoom,
+  });
   const cameraRef = useRef<CameraRef>(null);
   const isLoaded = useRef(false);
   // The native camera drops commands until the style has loaded.
@@ -72,7 +76,7 @@ export function MapView({
     >
       <Camera
         ref={cameraRef}
-        initialViewState={{ center: toLngLat(initialCamera.center), zoom: initialCamera.zoom }}
+        initialViewState={initialViewState}
         maxZoom={maxZoom}
       />
       {mapStyle.sources.map(source => (

@@ -1,6 +1,7 @@
+import { createLocalProjection } from '@/domain/geometry/localProjection';
 import type { LatLng } from '@/domain/geometry/types';
 
-import { fromWorldPoint, getDegreeLengths, toWorldPoint } from './mercator';
+import { getDegreeLengths } from './mercator';
 import type { ImageCorners, PlanePoint, Size } from './types';
 
 export const MIN_CONTROL_POINT_COUNT = 2;
@@ -96,18 +97,22 @@ export function isPositionDistinct(controlPoints: ControlPoint[], candidate: Lat
  * more also correct the stretch and skew of a photographed sheet. Returns null for fewer than two.
  */
 export function alignImage(size: Size, controlPoints: ControlPoint[]): ImageAlignment | null {
-  if (controlPoints.length < MIN_CONTROL_POINT_COUNT) return null;
+  const [firstPoint] = controlPoints;
+  if (!firstPoint || controlPoints.length < MIN_CONTROL_POINT_COUNT) return null;
 
+  // The fit is in metres, because Web Mercator stretches the ground northwards by about 0.5%.
+  const { project, unproject } = createLocalProjection(firstPoint.position);
   const pixelCenter = getCentroid(controlPoints.map(point => point.pixel));
-  const worldCenter = getCentroid(controlPoints.map(point => toWorldPoint(point.position)));
+  const groundCenter = getCentroid(controlPoints.map(point => project(point.position)));
+  const centerPixel = ({ x, y }: PlanePoint) => ({ x: x - pixelCenter.x, y: pixelCenter.y - y });
   const pairs = controlPoints.map(({ pixel, position }) => ({
-    source: subtractPoint(pixel, pixelCenter),
-    target: subtractPoint(toWorldPoint(position), worldCenter),
+    source: centerPixel(pixel),
+    target: subtractPoint(project(position), groundCenter),
   }));
   const mapPoint = fitAffine(pairs) ?? fitSimilarity(pairs);
   const locatePixel = (pixel: PlanePoint) => {
-    const { x, y } = mapPoint(subtractPoint(pixel, pixelCenter));
-    return fromWorldPoint({ x: worldCenter.x + x, y: worldCenter.y + y });
+    const { x, y } = mapPoint(centerPixel(pixel));
+    return unproject({ x: groundCenter.x + x, y: groundCenter.y + y });
   };
   const meanSquareErrorM2 = getMean(
     controlPoints,

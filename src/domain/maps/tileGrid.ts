@@ -1,8 +1,26 @@
-import { fromWorldPoint, toWorldPoint } from './mercator';
-import type { GeoBounds, TileCoverage, TileIndex } from './types';
+import type { LatLng } from '@/domain/geometry/types';
 
-/** The on-screen size of a tile, in points. The map therefore loads level `camera.zoom + 1`. */
+import { containsPosition, fromWorldPoint, getBoundsCenter, getBoundsCorners, getViewBounds, intersectBounds, toWorldPoint } from './mercator';
+import type { GeoBounds, MapCamera, TileCoverage, TileIndex } from './types';
+
+/** The on-screen size of a tile, in points. */
 export const TILE_SIZE = 256;
+
+/** The level whose tiles the map loads at `camera`. */
+export function getTileZoom(camera: MapCamera): number {
+  return Math.round(camera.zoom + 1);
+}
+
+export function coversCamera({ bounds, minZoom }: TileCoverage, camera: MapCamera): boolean {
+  return getTileZoom(camera) >= minZoom && containsPosition(bounds, camera.center);
+}
+
+/** The corners of as much of a pack as a map can show without zooming out past its first level. */
+export function getVisibleCorners({ bounds, minZoom }: TileCoverage): LatLng[] {
+  const camera = { center: getBoundsCenter(bounds), zoom: minZoom - 1 };
+  const view = getViewBounds(camera, { width: TILE_SIZE, height: TILE_SIZE });
+  return getBoundsCorners(intersectBounds(bounds, view) ?? bounds);
+}
 
 function getTileRange({ west, south, east, north }: GeoBounds, zoom: number) {
   const tileCount = 2 ** zoom;

@@ -12,18 +12,17 @@ function hasOnlyKnownPlaceholders(urlTemplate: string): boolean {
   );
 }
 
-/** Each issue's message is a key of `server.problems` in the maps catalogue. */
 export const tileServerSchema = z.object({
   urlTemplate: z
     .string()
     .trim()
-    .regex(/^https:\/\/[^\s/]+\/\S+$/i, 'notHttps')
-    .refine(hasOnlyKnownPlaceholders, 'placeholders'),
-  attribution: z.string().trim().min(1, 'attributionMissing'),
+    .regex(/^https:\/\/[^\s/]+\/\S+$/i)
+    .refine(hasOnlyKnownPlaceholders),
+  attribution: z.string().trim().min(1),
   maxZoom: z
-    .int('zoomOutOfRange')
-    .min(TILE_SERVER_ZOOM_RANGE.min, 'zoomOutOfRange')
-    .max(TILE_SERVER_ZOOM_RANGE.max, 'zoomOutOfRange'),
+    .int()
+    .min(TILE_SERVER_ZOOM_RANGE.min)
+    .max(TILE_SERVER_ZOOM_RANGE.max),
 });
 
 export type TileServer = z.infer<typeof tileServerSchema>;

@@ -46,3 +46,12 @@ export interface GroundOffset {
   eastM: number;
   northM: number;
 }
+
+export interface PlacedImage {
+  path: string;
+  corners: ImageCorners;
+}
+
+export type OverlayContent =
+  | { kind: 'images'; images: PlacedImage[] }
+  | ({ kind: 'tilePack'; path: string; format: TilePackFormat; attribution: string } & TileCoverage);

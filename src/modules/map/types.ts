@@ -1,7 +1,7 @@
 import type { ReactNode, Ref } from 'react';
 
 import type { LatLng } from '@/domain/geometry/types';
-import type { MapCamera } from '@/domain/maps/types';
+import type { GeoBounds, MapCamera, PlacedImage } from '@/domain/maps/types';
 
 export interface MapShape {
   kind: 'polygon' | 'line' | 'points';
@@ -38,9 +38,14 @@ export interface MapCanvasProps {
   initialPoints?: LatLng[];
   insets?: MapInsets;
   hasCrosshair?: boolean;
+  /** Drawn in place of the chosen cadastral overlay, while a picture is being aligned. */
+  draftOverlay?: PlacedImage | null;
   onPress?: (position: LatLng) => void;
-  /** Called when a movement ends. `camera.center` is the position under the crosshair. */
-  onCameraSettle?: (camera: MapCamera) => void;
+  /**
+   * Called once at first, then when a movement ends or the canvas is resized. `camera.center` is
+   * the position under the crosshair, and `bounds` is the uncovered area.
+   */
+  onCameraSettle?: (camera: MapCamera, bounds: GeoBounds) => void;
   /** `MapMarker` and `MapLabel` elements. */
   children?: ReactNode;
 }

@@ -51,6 +51,7 @@ function assertNotCancelled(signal: AbortSignal): void {
 }
 
 async function fetchWithTimeout(tileSource: TileSource, url: string, signal: AbortSignal) {
+  assertNotCancelled(signal);
   const request = new AbortController();
   const abortRequest = () => request.abort();
   const timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
@@ -96,7 +97,6 @@ export async function downloadTiles(
     const missingTiles = listTiles(plan).filter(tile => !storedKeys.has(getTileKey(tile)));
 
     for (let index = 0; index < missingTiles.length; index += PARALLEL_REQUEST_COUNT) {
-      assertNotCancelled(signal);
       const batch = missingTiles.slice(index, index + PARALLEL_REQUEST_COUNT);
       const results = await Promise.all(
         batch.map(async tile => {
@@ -106,7 +106,11 @@ export async function downloadTiles(
         }),
       );
       await insertTiles(database, results.flat());
+      assertNotCancelled(signal);
       onProgress(storedKeys.size + index + batch.length);
+    }
+    if ((await listStoredTiles(database)).length === 0) {
+      throw new AppError('tileServerNoImagery', 'The server has no tile within the bounds.');
     }
   } finally {
     await database.close();

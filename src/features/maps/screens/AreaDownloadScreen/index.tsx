@@ -1,0 +1,68 @@
+import { type ReactElement, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Screen } from '@/components/ui';
+import { formatDayFirstDate } from '@/domain/dates';
+import type { GeoBounds } from '@/domain/maps/types';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useToast } from '@/hooks/useToast';
+import { useToday } from '@/hooks/useToday';
+import { type MapCanvasHandle, planDownload, useMapPreferences } from '@/modules/map';
+import type { ScreenProps } from '@/navigation/types';
+
+import { LocatingCanvas } from '../../components/LocatingCanvas';
+import { NameSheet } from '../../components/NameSheet';
+import { useAreaDownload } from '../../hooks/useAreaDownload';
+import { DownloadEstimate, DownloadProgress } from './DownloadPanels';
+
+export function AreaDownloadScreen({ navigation }: ScreenProps<'AreaDownload'>): ReactElement {
+  const { t } = useTranslation('maps');
+  const showToast = useToast();
+  const today = useToday();
+  const canvasRef = useRef<MapCanvasHandle>(null);
+  const nameSheet = useDisclosure();
+  const { server } = useMapPreferences();
+  const [bounds, setBounds] = useState<GeoBounds | null>(null);
+  const plan = server && bounds && planDownload(server, bounds);
+
+  const download = useAreaDownload(pack => {
+    releaseGuard();
+    showToast({ message: t('download.done') });
+    navigation.replace('TilePack', { packId: pack.id });
+  });
+  const releaseGuard = useDiscardGuard(download.plan !== null, {
+    title: t('download.stopTitle'),
+    message: t('download.stopMessage'),
+  });
+
+  return (
+    <Screen
+      title={t('download.title')}
+      subtitle={t('download.subtitle')}
+      onBack={navigation.goBack}
+      isScrollable={false}
+      footer={
+        download.plan ? (
+          <DownloadProgress download={download} plan={download.plan} />
+        ) : (
+          plan && <DownloadEstimate plan={plan} onStart={nameSheet.open} />
+        )
+      }
+    >
+      <View style={[styles.map, download.plan && styles.frozen]}>
+        <LocatingCanvas ref={canvasRef} onCameraSettle={(_camera, view) => setBounds(view)} />
+      </View>
+      <NameSheet
+        isVisible={nameSheet.isOpen}
+        defaultName={t('download.defaultName', { date: formatDayFirstDate(today) })}
+        submitLabel={t('download.confirm')}
+        onSubmit={name => plan && download.start(plan, name)}
+        onClose={nameSheet.close}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ map: { flex: 1 }, frozen: { pointerEvents: 'none' } });
