@@ -65,7 +65,11 @@ export function MapView(props: MapViewProps): ReactElement {
   }));
 
   return (
-    <div ref={containerRef} data-testid="map-view" style={{ position: 'absolute', inset: 0, zIndex: 0 }}>
+    <div
+      ref={containerRef}
+      data-testid="map-view"
+      style={{ position: 'absolute', inset: 0, zIndex: 0 }}
+    >
       <GlMapContext value={loadedMap}>{props.children}</GlMapContext>
     </div>
   );

@@ -52,7 +52,10 @@ export async function drawFarmlandTile({ zoom, column, row }: TileIndex): Promis
   const pixelsPerM = (TILE_PIXELS * 2 ** Math.max(zoom, TRUE_SCALE_MIN_ZOOM)) / worldSizeM;
   const origin = toWorldPoint(FARMLAND_CENTER);
   const transform = new DOMMatrix()
-    .translate((origin.x * tileCount - column) * TILE_PIXELS, (origin.y * tileCount - row) * TILE_PIXELS)
+    .translate(
+      (origin.x * tileCount - column) * TILE_PIXELS,
+      (origin.y * tileCount - row) * TILE_PIXELS,
+    )
     .scale(pixelsPerM)
     .rotate(FIELD_ROTATION_DEG);
   context.setTransform(transform);

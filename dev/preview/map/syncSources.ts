@@ -4,10 +4,17 @@ import { toCornerLngLats } from '@/domain/maps/mercator';
 import { TILE_SIZE } from '@/domain/maps/tileGrid';
 import type { MapSource, MapSourceData } from '@/ports/map';
 
+type PaintName = Parameters<GlMap['setPaintProperty']>[1];
+
 function toSpecification(data: MapSourceData): SourceSpecification {
   switch (data.type) {
     case 'tileServer':
-      return { type: 'raster', tiles: [data.urlTemplate], maxzoom: data.maxZoom, tileSize: TILE_SIZE };
+      return {
+        type: 'raster',
+        tiles: [data.urlTemplate],
+        maxzoom: data.maxZoom,
+        tileSize: TILE_SIZE,
+      };
     case 'tilePack':
       return { type: 'raster', url: `${data.format}://${data.path}`, tileSize: TILE_SIZE };
     case 'image':
@@ -24,7 +31,7 @@ function updateSource(map: GlMap, { id, data, layers }: MapSource) {
   }
   for (const layer of layers) {
     for (const [name, value] of Object.entries(layer.paint ?? {})) {
-      map.setPaintProperty(layer.id, name, value);
+      map.setPaintProperty(layer.id, name as PaintName, value);
     }
   }
 }

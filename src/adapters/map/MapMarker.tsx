@@ -62,7 +62,10 @@ export function MapMarker(props: MapMarkerProps): ReactElement {
   const { position, accessibilityLabel, onPress, onDragEnd, children } = props;
   if (onDragEnd) return <DraggableMarker {...props} />;
   return (
-    <Marker lngLat={toLngLat(position)} onPress={onPress && (event => consumePress(event, onPress))}>
+    <Marker
+      lngLat={toLngLat(position)}
+      onPress={onPress && (event => consumePress(event, onPress))}
+    >
       <View collapsable={false} accessible accessibilityLabel={accessibilityLabel}>
         {children}
       </View>

@@ -74,11 +74,7 @@ export function MapView({
       onRegionIsChanging={({ nativeEvent }) => onCameraChange(toCamera(nativeEvent), false)}
       onRegionDidChange={({ nativeEvent }) => onCameraChange(toCamera(nativeEvent), true)}
     >
-      <Camera
-        ref={cameraRef}
-        initialViewState={initialViewState}
-        maxZoom={maxZoom}
-      />
+      <Camera ref={cameraRef} initialViewState={initialViewState} maxZoom={maxZoom} />
       {mapStyle.sources.map(source => (
         <SourceWithLayers key={source.id} source={source} />
       ))}

@@ -18,12 +18,19 @@ function getPackUrl(path: string, format: TilePackFormat): string {
 
 export const SourceWithLayers = memo(({ source }: { source: MapSource }) => {
   const { id, data, beforeId } = source;
-  const layers = source.layers.map(layer => <Layer key={layer.id} {...layer} beforeId={beforeId} />);
+  const layers = source.layers.map(layer => (
+    <Layer key={layer.id} {...layer} beforeId={beforeId} />
+  ));
 
   switch (data.type) {
     case 'tileServer':
       return (
-        <RasterSource id={id} tiles={[data.urlTemplate]} maxzoom={data.maxZoom} tileSize={TILE_SIZE}>
+        <RasterSource
+          id={id}
+          tiles={[data.urlTemplate]}
+          maxzoom={data.maxZoom}
+          tileSize={TILE_SIZE}
+        >
           {layers}
         </RasterSource>
       );

@@ -52,7 +52,9 @@ function readPath(
 function readPolygon(name: string, rings: unknown): OutlineCandidate[] {
   const [outerRing = [], ...holes] = asArray(rings);
   const outlines = readPath(name, 'polygon', outerRing);
-  return holes.length > 0 ? outlines.map(outline => ({ ...outline, refusal: 'hasHole' })) : outlines;
+  return holes.length > 0
+    ? outlines.map(outline => ({ ...outline, refusal: 'hasHole' }))
+    : outlines;
 }
 
 /** Lists the polygons and lines of any GeoJSON object, which need not have been validated. */

@@ -68,7 +68,8 @@ export function openGeoFile(bytes: Uint8Array): GeoFile {
 
   const text = decodeText(bytes);
   if (text === '') throw new AppError('geoFileEmpty', 'The file has no content.');
-  if (text.startsWith('{')) return { format: 'geojson', content: runParser(() => JSON.parse(text)) };
+  if (text.startsWith('{'))
+    return { format: 'geojson', content: runParser(() => JSON.parse(text)) };
   if (!text.startsWith('<')) throw createFormatError();
 
   const document = parseXml(text);

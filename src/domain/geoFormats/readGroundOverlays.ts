@@ -1,11 +1,7 @@
 import type { Element } from '@xmldom/xmldom';
 
 import { AppError } from '@/domain/AppError';
-import {
-  getBoundsSizeM,
-  offsetPosition,
-  RADIANS_PER_DEGREE,
-} from '@/domain/maps/mercator';
+import { getBoundsSizeM, offsetPosition, RADIANS_PER_DEGREE } from '@/domain/maps/mercator';
 import type { ImageCorners } from '@/domain/maps/types';
 
 import { parseDegrees, splitKmlTuples, toPosition } from './coordinates';
@@ -63,7 +59,11 @@ function readCorners(overlay: Element): ImageCorners {
 
 /** Windows tools write paths with backslashes, escaped spaces and any letter case. */
 export function normalizeImagePath(path: string): string {
-  return path.replaceAll('\\', '/').replaceAll('%20', ' ').replace(/(^|\/)\.\//g, '$1').toLowerCase();
+  return path
+    .replaceAll('\\', '/')
+    .replaceAll('%20', ' ')
+    .replace(/(^|\/)\.\//g, '$1')
+    .toLowerCase();
 }
 
 /** Returns at least one ground overlay of a KML or KMZ file, or throws an `AppError`. */

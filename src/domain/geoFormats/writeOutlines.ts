@@ -71,16 +71,14 @@ function writeKml(name: string, outlines: Outline[]): string {
 }
 
 function writeGeoJson(name: string, outlines: Outline[]): string {
-  const features = outlines.map(
-    (outline): Feature => ({
-      type: 'Feature',
-      properties: { name: outline.name, description: outline.description },
-      geometry:
-        outline.kind === 'polygon'
-          ? { type: 'Polygon', coordinates: [listCoordinates(outline)] }
-          : { type: 'LineString', coordinates: listCoordinates(outline) },
-    }),
-  );
+  const features = outlines.map((outline): Feature => ({
+    type: 'Feature',
+    properties: { name: outline.name, description: outline.description },
+    geometry:
+      outline.kind === 'polygon'
+        ? { type: 'Polygon', coordinates: [listCoordinates(outline)] }
+        : { type: 'LineString', coordinates: listCoordinates(outline) },
+  }));
   return `${JSON.stringify({ type: 'FeatureCollection', name, features })}\n`;
 }
 

@@ -79,12 +79,7 @@ export function getBounds(points: LatLng[]): GeoBounds {
 }
 
 /** Clockwise from the north-west. */
-export function getBoundsCorners({
-  west,
-  south,
-  east,
-  north,
-}: GeoBounds): ImageCorners {
+export function getBoundsCorners({ west, south, east, north }: GeoBounds): ImageCorners {
   return [
     { lat: north, lng: west },
     { lat: north, lng: east },

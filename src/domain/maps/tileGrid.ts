@@ -1,6 +1,14 @@
 import type { LatLng } from '@/domain/geometry/types';
 
-import { containsPosition, fromWorldPoint, getBoundsCenter, getBoundsCorners, getViewBounds, intersectBounds, toWorldPoint } from './mercator';
+import {
+  containsPosition,
+  fromWorldPoint,
+  getBoundsCenter,
+  getBoundsCorners,
+  getViewBounds,
+  intersectBounds,
+  toWorldPoint,
+} from './mercator';
 import type { GeoBounds, MapCamera, TileCoverage, TileIndex } from './types';
 
 /** The on-screen size of a tile, in points. */

@@ -19,10 +19,7 @@ export const tileServerSchema = z.object({
     .regex(/^https:\/\/[^\s/]+\/\S+$/i)
     .refine(hasOnlyKnownPlaceholders),
   attribution: z.string().trim().min(1),
-  maxZoom: z
-    .int()
-    .min(TILE_SERVER_ZOOM_RANGE.min)
-    .max(TILE_SERVER_ZOOM_RANGE.max),
+  maxZoom: z.int().min(TILE_SERVER_ZOOM_RANGE.min).max(TILE_SERVER_ZOOM_RANGE.max),
 });
 
 export type TileServer = z.infer<typeof tileServerSchema>;

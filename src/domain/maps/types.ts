@@ -54,4 +54,9 @@ export interface PlacedImage {
 
 export type OverlayContent =
   | { kind: 'images'; images: PlacedImage[] }
-  | ({ kind: 'tilePack'; path: string; format: TilePackFormat; attribution: string } & TileCoverage);
+  | ({
+      kind: 'tilePack';
+      path: string;
+      format: TilePackFormat;
+      attribution: string;
+    } & TileCoverage);

@@ -6,6 +6,9 @@ interface MapControlButtonProps extends Omit<IconButtonProps, 'variant' | 'color
   isActive?: boolean;
 }
 
-export function MapControlButton({ isActive, ...buttonProps }: MapControlButtonProps): ReactElement {
+export function MapControlButton({
+  isActive,
+  ...buttonProps
+}: MapControlButtonProps): ReactElement {
   return <IconButton variant="floating" color={isActive ? 'primary' : 'text'} {...buttonProps} />;
 }

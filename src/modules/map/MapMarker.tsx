@@ -12,8 +12,10 @@ export function MapMarker(props: MapMarkerProps): ReactElement {
   return <PortMarker {...props} />;
 }
 
-interface MapLabelProps
-  extends Pick<MapMarkerProps, 'id' | 'position' | 'accessibilityLabel' | 'onPress'> {
+interface MapLabelProps extends Pick<
+  MapMarkerProps,
+  'id' | 'position' | 'accessibilityLabel' | 'onPress'
+> {
   text: string;
 }
 

@@ -48,7 +48,11 @@ export function createFakeMap(): Omit<MapPorts, 'tileSource'> & { map: FakeMapCo
   const mountedMaps: MountedMap[] = [];
 
   function MapView(props: MapViewProps) {
-    const map = useRef<MountedMap>({ props, camera: props.initialCamera, markers: new Map() }).current;
+    const map = useRef<MountedMap>({
+      props,
+      camera: props.initialCamera,
+      markers: new Map(),
+    }).current;
     map.props = props;
     useImperativeHandle(props.ref, () => ({ moveCamera: camera => setCamera(map, camera) }));
     useEffect(() => {

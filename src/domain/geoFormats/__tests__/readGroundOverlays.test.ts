@@ -1,11 +1,6 @@
 import { strToU8, zipSync } from 'fflate';
 
-import {
-  createGroundOverlay,
-  createKml,
-  createPlacemark,
-  SQUARE,
-} from '@test/fixtures/geoFiles';
+import { createGroundOverlay, createKml, createPlacemark, SQUARE } from '@test/fixtures/geoFiles';
 
 import { readGroundOverlays } from '../readGroundOverlays';
 
@@ -20,7 +15,12 @@ function expectCorners(body: string, expected: typeof SQUARE) {
 }
 
 it('reads a box clockwise from the top left', () => {
-  expectCorners(createGroundOverlay('map.png'), [NORTH_WEST!, NORTH_EAST!, SOUTH_EAST!, SOUTH_WEST!]);
+  expectCorners(createGroundOverlay('map.png'), [
+    NORTH_WEST!,
+    NORTH_EAST!,
+    SOUTH_EAST!,
+    SOUTH_WEST!,
+  ]);
 });
 
 it('rotates a box counter-clockwise on the ground', () => {

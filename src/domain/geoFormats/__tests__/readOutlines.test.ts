@@ -84,7 +84,10 @@ describe('KML and KMZ', () => {
   });
 
   it('reads a KMZ whose document has any name and letter case', () => {
-    const kmz = zipSync({ 'files/Plot.KML': strToU8(SQUARE_KML), '__MACOSX/._a.kml': strToU8('x') });
+    const kmz = zipSync({
+      'files/Plot.KML': strToU8(SQUARE_KML),
+      '__MACOSX/._a.kml': strToU8('x'),
+    });
     expect(readOutlines(kmz)).toEqual([SQUARE_OUTLINE]);
   });
 

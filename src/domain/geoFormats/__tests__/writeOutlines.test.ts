@@ -12,7 +12,10 @@ const PLOT: Outline = { name: NAME, kind: 'polygon', points: SQUARE };
 
 function getKmlText(outline: Outline, tagName: string) {
   const kml = writeOutlines('kml', outline.name, [outline]);
-  const document = new DOMParser({ onError: onWarningStopParsing }).parseFromString(kml, 'text/xml');
+  const document = new DOMParser({ onError: onWarningStopParsing }).parseFromString(
+    kml,
+    'text/xml',
+  );
   return document.getElementsByTagName(tagName).item(0)?.textContent;
 }
 

@@ -26,7 +26,12 @@ export function convertPositionToPixel({ lat, lng }: LatLng): PlanePoint {
 }
 
 function getPictureBounds({ width, height }: Size) {
-  return getBounds([{ x: 0, y: 0 }, { x: width, y: height }].map(convertPixelToPosition));
+  return getBounds(
+    [
+      { x: 0, y: 0 },
+      { x: width, y: height },
+    ].map(convertPixelToPosition),
+  );
 }
 
 /** The camera that shows the whole picture in a square of `viewWidth`. */
@@ -42,7 +47,11 @@ interface PictureViewerProps {
 }
 
 /** A picture that pans and zooms under a crosshair. */
-export function PictureViewer({ picture, markedPixels, cameraRef }: PictureViewerProps): ReactElement {
+export function PictureViewer({
+  picture,
+  markedPixels,
+  cameraRef,
+}: PictureViewerProps): ReactElement {
   const { MapView, files } = usePorts();
   const { colors } = useTheme();
   const mapStyle = useMemo(() => {

@@ -12,9 +12,7 @@ import type { PlanePoint, Size } from '@/domain/maps/types';
 
 /** Each control point is marked on the picture, then on the map. */
 export type AlignmentStep =
-  | { name: 'picture' }
-  | { name: 'map'; pixel: PlanePoint }
-  | { name: 'review' };
+  { name: 'picture' } | { name: 'map'; pixel: PlanePoint } | { name: 'review' };
 
 export interface ControlPoints {
   step: AlignmentStep;
@@ -41,7 +39,8 @@ export function useControlPoints(size: Size): ControlPoints {
   }
 
   function markPixel(pixel: PlanePoint) {
-    const isInside = pixel.x >= 0 && pixel.y >= 0 && pixel.x <= size.width && pixel.y <= size.height;
+    const isInside =
+      pixel.x >= 0 && pixel.y >= 0 && pixel.x <= size.width && pixel.y <= size.height;
     if (!isInside) setProblem('outsidePicture');
     else if (!isPixelDistinct(points, pixel)) setProblem('samePoint');
     else goToStep({ name: 'map', pixel });

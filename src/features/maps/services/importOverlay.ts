@@ -26,8 +26,7 @@ export interface OverlayPicture extends Size {
 }
 
 export type OverlayImport =
-  | { kind: 'saved'; overlayId: string }
-  | { kind: 'needsAlignment'; picture: OverlayPicture };
+  { kind: 'saved'; overlayId: string } | { kind: 'needsAlignment'; picture: OverlayPicture };
 
 async function detectImageFormat({ ports }: Services, path: string) {
   return detectTileImageFormat(await ports.files.readRange(path, 0, SIGNATURE_BYTE_COUNT));

@@ -21,7 +21,11 @@ interface MapCaptionsProps {
 }
 
 /** The hint on adding imagery, the scale and the attribution. The scale bar is one grid cell long. */
-export function MapCaptions({ camera, imageryState, attributions }: MapCaptionsProps): ReactElement {
+export function MapCaptions({
+  camera,
+  imageryState,
+  attributions,
+}: MapCaptionsProps): ReactElement {
   const { t } = useTranslation('maps');
   const styles = useStyles();
   const navigation = useNavigation();
@@ -51,7 +55,12 @@ export function MapCaptions({ camera, imageryState, attributions }: MapCaptionsP
       </Row>
       {attributions.length > 0 && (
         <View style={styles.caption}>
-          <Text variant="caption" style={styles.captionText} maxFontSizeMultiplier={1} numberOfLines={3}>
+          <Text
+            variant="caption"
+            style={styles.captionText}
+            maxFontSizeMultiplier={1}
+            numberOfLines={3}
+          >
             {attributions.join(' · ')}
           </Text>
         </View>

@@ -24,8 +24,10 @@ const MIN_FIT_SIZE = 96;
 const REDRAW_ZOOM_CHANGE = 0.2;
 const REDRAW_DISTANCE = 200;
 
-interface CanvasCameraOptions
-  extends Pick<MapCanvasProps, 'ref' | 'initialPoints' | 'onCameraSettle'> {
+interface CanvasCameraOptions extends Pick<
+  MapCanvasProps,
+  'ref' | 'initialPoints' | 'onCameraSettle'
+> {
   size: Size;
   isMeasured: boolean;
   insets: MapInsets;

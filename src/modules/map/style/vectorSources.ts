@@ -6,8 +6,8 @@ import type { GridLine } from '@/domain/maps/metricGrid';
 import type { MapLayer, MapSource } from '@/ports/map';
 import { mapColors } from '@/theme/mapColors';
 
-import { ANCHOR_IDS } from './baseStyle';
 import type { MapShape } from '../types';
+import { ANCHOR_IDS } from './baseStyle';
 
 const DEFAULT_FILL_OPACITY = 0.2;
 const DEFAULT_LINE_WIDTH = 3;
@@ -107,7 +107,10 @@ function createShapeFeatures(shape: MapShape): Feature[] {
   );
   if (!isClosed) return [line];
   const opacity = shape.fillOpacity ?? DEFAULT_FILL_OPACITY;
-  return [createFeature('fill', { type: 'Polygon', coordinates: [path] }, { color, opacity }), line];
+  return [
+    createFeature('fill', { type: 'Polygon', coordinates: [path] }, { color, opacity }),
+    line,
+  ];
 }
 
 export function createShapeSource(shapes: MapShape[]): MapSource {
@@ -134,7 +137,8 @@ const USER_LAYERS: MapLayer[] = [
 
 export function createUserSource(position: LatLng & { accuracyM: number }): MapSource {
   const ring = Array.from({ length: ACCURACY_CIRCLE_POINT_COUNT + 1 }, (_, index) => {
-    const angle = (2 * Math.PI * (index % ACCURACY_CIRCLE_POINT_COUNT)) / ACCURACY_CIRCLE_POINT_COUNT;
+    const angle =
+      (2 * Math.PI * (index % ACCURACY_CIRCLE_POINT_COUNT)) / ACCURACY_CIRCLE_POINT_COUNT;
     const eastM = position.accuracyM * Math.cos(angle);
     const northM = position.accuracyM * Math.sin(angle);
     return toLngLat(offsetPosition(position, { eastM, northM }));

@@ -47,7 +47,11 @@ export async function writeCoverageMetadata(
   await database.execute("DELETE FROM metadata WHERE name IN ('minzoom', 'maxzoom', 'bounds')");
   await database.execute(
     "INSERT INTO metadata (name, value) VALUES ('minzoom', ?), ('maxzoom', ?), ('bounds', ?)",
-    [String(minZoom), String(maxZoom), [bounds.west, bounds.south, bounds.east, bounds.north].join()],
+    [
+      String(minZoom),
+      String(maxZoom),
+      [bounds.west, bounds.south, bounds.east, bounds.north].join(),
+    ],
   );
 }
 

@@ -54,7 +54,12 @@ export async function describePmtiles(
     ...metadataSchema.parse(JSON.parse(strFromU8(metadata) || '{}')),
     minZoom: header.minZoom,
     maxZoom: header.maxZoom,
-    bounds: { west: header.minLon, south: header.minLat, east: header.maxLon, north: header.maxLat },
+    bounds: {
+      west: header.minLon,
+      south: header.minLat,
+      east: header.maxLon,
+      north: header.maxLat,
+    },
   };
 }
 

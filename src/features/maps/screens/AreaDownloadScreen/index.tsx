@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { Screen } from '@/components/ui';
 import { formatDayFirstDate } from '@/domain/dates';
 import type { GeoBounds } from '@/domain/maps/types';
-import { useDisclosure } from '@/hooks/useDisclosure';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useDisclosure } from '@/hooks/useDisclosure';
 import { useToast } from '@/hooks/useToast';
 import { useToday } from '@/hooks/useToday';
 import { type MapCanvasHandle, planDownload, useMapPreferences } from '@/modules/map';
@@ -32,10 +32,7 @@ export function AreaDownloadScreen({ navigation }: ScreenProps<'AreaDownload'>):
     showToast({ message: t('download.done') });
     navigation.replace('TilePack', { packId: pack.id });
   });
-  const releaseGuard = useDiscardGuard(download.plan !== null, {
-    title: t('download.stopTitle'),
-    message: t('download.stopMessage'),
-  });
+  const releaseGuard = useDiscardGuard(download.plan !== null);
 
   return (
     <Screen

@@ -67,7 +67,12 @@ export function MapSection(props: MapSectionProps): ReactElement {
           <Button variant="secondary" {...buttonProps} />
         </Card>
       )}
-      <ActionSheet isVisible={menu.isOpen} title={addLabel} actions={actions} onClose={menu.close} />
+      <ActionSheet
+        isVisible={menu.isOpen}
+        title={addLabel}
+        actions={actions}
+        onClose={menu.close}
+      />
     </>
   );
 }

@@ -1,6 +1,6 @@
+import { useMutation } from '@tanstack/react-query';
 import Eraser from 'lucide-react-native/icons/eraser';
 import Globe from 'lucide-react-native/icons/globe';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';

@@ -60,7 +60,13 @@ export function ReviewPanel({
         />
       )}
       <Row>
-        <Button isFlexible variant="secondary" icon={Plus} label={t('alignment.addPoint')} onPress={addPoint} />
+        <Button
+          isFlexible
+          variant="secondary"
+          icon={Plus}
+          label={t('alignment.addPoint')}
+          onPress={addPoint}
+        />
         <Button isFlexible label={t('alignment.accept')} isBusy={isSaving} onPress={onSave} />
       </Row>
     </>

@@ -6,8 +6,8 @@ import { useWindowDimensions } from 'react-native';
 
 import { Screen } from '@/components/ui';
 import type { PlacedImage } from '@/domain/maps/types';
-import { useDisclosure } from '@/hooks/useDisclosure';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useDisclosure } from '@/hooks/useDisclosure';
 import { createOverlay, type MapCanvasHandle } from '@/modules/map';
 import { useServices } from '@/modules/services';
 import type { ScreenProps } from '@/navigation/types';
@@ -71,7 +71,11 @@ export function OverlayAlignmentScreen({
       isScrollable={false}
       footer={
         isReview ? (
-          <ReviewPanel controlPoints={controlPoints} isSaving={saving.isPending} onSave={nameSheet.open} />
+          <ReviewPanel
+            controlPoints={controlPoints}
+            isSaving={saving.isPending}
+            onSave={nameSheet.open}
+          />
         ) : (
           <MarkPanel controlPoints={controlPoints} onMark={markCrosshair} />
         )

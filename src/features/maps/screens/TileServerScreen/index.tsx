@@ -4,7 +4,11 @@ import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, Screen, Slider, TextField } from '@/components/ui';
-import { TILE_SERVER_ZOOM_RANGE, type TileServer, tileServerSchema } from '@/domain/maps/tileServer';
+import {
+  TILE_SERVER_ZOOM_RANGE,
+  type TileServer,
+  tileServerSchema,
+} from '@/domain/maps/tileServer';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useToast } from '@/hooks/useToast';
 import { useMapPreferences, useUpdateMapPreferences } from '@/modules/map';
