@@ -126,6 +126,32 @@ CREATE TABLE `items` (
 CREATE INDEX `items_by_work_file` ON `items` (`work_file_id`,`deleted_at`,`created_at`,`kind`);--> statement-breakpoint
 CREATE INDEX `items_by_kind` ON `items` (`deleted_at`,`kind`,`created_at`);--> statement-breakpoint
 CREATE INDEX `items_by_path` ON `items` (`path`);--> statement-breakpoint
+CREATE TABLE `map_overlays` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_at` integer NOT NULL,
+	`updated_at` integer NOT NULL,
+	`deleted_at` integer,
+	`name` text NOT NULL,
+	`content` text NOT NULL,
+	`size_bytes` integer NOT NULL,
+	`opacity` real NOT NULL,
+	`offset_east_m` real DEFAULT 0 NOT NULL,
+	`offset_north_m` real DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `tile_packs` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_at` integer NOT NULL,
+	`name` text NOT NULL,
+	`attribution` text NOT NULL,
+	`path` text NOT NULL,
+	`format` text NOT NULL,
+	`size_bytes` integer NOT NULL,
+	`bounds` text NOT NULL,
+	`min_zoom` integer NOT NULL,
+	`max_zoom` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `photo_meta` (
 	`id` text PRIMARY KEY NOT NULL,
 	`created_at` integer NOT NULL,
