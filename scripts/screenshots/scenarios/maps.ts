@@ -1,0 +1,121 @@
+import { strToU8 } from 'fflate';
+
+import type { Scenario, ScenarioSession } from '../scenario';
+
+async function captureMap({ page, capture }: ScenarioSession, name: string) {
+  await page.locator('[data-map-state=idle]').filter({ visible: true }).waitFor();
+  await capture(name);
+}
+
+async function pickFile(session: ScenarioSession, label: string, name: string, bytes: Uint8Array) {
+  const chooser = session.page.waitForEvent('filechooser');
+  await session.press(label);
+  await (await chooser).setFiles({ name, mimeType: '', buffer: Buffer.from(bytes) });
+}
+
+async function dragMap({ page }: ScenarioSession, x: number, y: number) {
+  await page.locator('[data-map-state=idle]').filter({ visible: true }).waitFor();
+  await page.mouse.move(160, 300);
+  await page.mouse.down();
+  await page.mouse.move(160 + x, 300 + y, { steps: 4 });
+  // A pause before the release prevents a fling.
+  await page.waitForTimeout(300);
+  await page.mouse.up();
+}
+
+/** A sheet of numbered plots, standing in for a photographed village map. */
+async function drawVillageMap({ page }: ScenarioSession): Promise<Uint8Array> {
+  const dataUrl = await page.evaluate(() => {
+    const canvas = Object.assign(document.createElement('canvas'), { width: 900, height: 900 });
+    const context = canvas.getContext('2d') as CanvasRenderingContext2D;
+    context.fillStyle = '#F6EFD9';
+    context.fillRect(0, 0, 900, 900);
+    Object.assign(context, { fillStyle: '#222222', font: '36px serif', lineWidth: 4 });
+    for (let index = 0; index < 25; index++) {
+      const row = Math.floor(index / 5);
+      const [x, y] = [30 + (index % 5) * 160 + (row % 2) * 40, 50 + row * 160];
+      context.strokeRect(x, y, 160, 160);
+      context.fillText(String(201 + index), x + 50, y + 92);
+    }
+    return canvas.toDataURL();
+  });
+  return Buffer.from(dataUrl.split(',')[1] ?? '', 'base64');
+}
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'imagery',
+    run: async session => {
+      const { t, page, navigate, press, capture, waitForText } = session;
+      await navigate('OfflineMaps');
+      await waitForText(t('maps:offline.noPacks'));
+      await capture('offline-maps.empty');
+      await press(t('maps:offline.addImagery'));
+      await capture('offline-maps.add-imagery');
+      await pickFile(session, t('maps:offline.pickFile'), 'plots.mbtiles', strToU8('text'));
+      await waitForText(t('maps:offline.importFailed'));
+      await capture('offline-maps.error');
+      await press(t('close'));
+
+      await navigate('TileServer');
+      await press(t('save'));
+      await capture('tile-server.invalid');
+      await press(t('back'));
+
+      await navigate('AreaDownload');
+      await captureMap(session, 'area-download.estimate');
+      await page.evaluate(() => {
+        const { tileSource } = window.sihadda.ports;
+        const { fetchTile } = tileSource;
+        let requestCount = 0;
+        tileSource.fetchTile = (url, signal) =>
+          ++requestCount === 8 ? Promise.reject(new Error('reset')) : fetchTile(url, signal);
+      });
+      await press(t('maps:download.start'));
+      await press(t('maps:download.confirm'));
+      await waitForText(t('maps:download.resume'));
+      await capture('area-download.stopped');
+      await press(t('maps:download.resume'));
+      await waitForText(t('maps:pack.worksOffline'));
+      await captureMap(session, 'tile-pack.downloaded');
+    },
+  },
+  {
+    name: 'overlay',
+    run: async session => {
+      const { t, navigate, press, capture, waitForText } = session;
+      await navigate('OfflineMaps');
+      await press(t('maps:offline.addOverlay'));
+      const picture = await drawVillageMap(session);
+      await pickFile(session, t('maps:offline.pickPhoto'), 'खिरिया शजरा.png', picture);
+      await dragMap(session, 70, 0);
+      await captureMap(session, 'overlay-alignment.picture');
+      await press(t('maps:alignment.mark'));
+      await dragMap(session, 0, 0);
+      await press(t('maps:alignment.mark'));
+      await dragMap(session, -130, 0);
+      await press(t('maps:alignment.mark'));
+      await dragMap(session, -140, 22);
+      await captureMap(session, 'overlay-alignment.map');
+      await press(t('maps:alignment.mark'));
+      await captureMap(session, 'overlay-alignment.review');
+      await press(t('maps:alignment.accept'));
+      await press(t('save'));
+      await press(t('maps:overlay.move.east'));
+      await captureMap(session, 'map-overlay.shifted');
+      await press(t('done'));
+      await waitForText(t('maps:offline.shown'));
+      await capture('offline-maps.list');
+    },
+  },
+  {
+    name: 'grid',
+    run: async session => {
+      await session.page.evaluate(() => {
+        window.sihadda.ports.tileSource.defaultServer = null;
+      });
+      await session.navigate('AreaDownload');
+      await captureMap(session, 'map.grid');
+    },
+  },
+];
