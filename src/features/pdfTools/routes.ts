@@ -1,7 +1,14 @@
+import type { LimitedTool } from '@/modules/entitlements';
+import type { PdfToolId, ToolInputParams } from '@/modules/toolFlow';
 import type { ScreenTable } from '@/navigation/types';
 
+import { BreakScreen } from './screens/BreakScreen';
+
 export interface PdfToolsRoutes {
-  PdfTool: { tool: string; itemIds?: string[] };
+  PdfTool: { tool: PdfToolId } & ToolInputParams;
+  Break: { tool: LimitedTool };
 }
 
-export const pdfToolsScreens: ScreenTable<PdfToolsRoutes> = {};
+export const pdfToolsScreens: ScreenTable<PdfToolsRoutes> = {
+  Break: () => BreakScreen,
+};

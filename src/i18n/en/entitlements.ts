@@ -1,1 +1,44 @@
-export const entitlements = {} as const;
+export const entitlements = {
+  pro: 'Pro',
+  dailyUses: 'Uses left today',
+  remaining: '{{tool}}: {{remainingCount}} left today',
+  usesLeft_one: '{{count}} free use left today',
+  usesLeft_other: '{{count}} free uses left today',
+  tools: {
+    readText: 'Read text',
+    compressPdf: 'Shrink PDF',
+  },
+  break: {
+    offerTitle: 'Today’s uses are finished',
+    offerMessage: 'Take a {{seconds}}-second break to get {{useCount}} more. There are no ads.',
+    start: 'Start the break',
+    notNow: 'Not now',
+    secondsLeft: 'seconds left',
+    stay: 'Stay on this screen until the break ends.',
+    leave: 'Leave without more uses',
+    tipTitle: 'Fieldwork tip',
+    availableTitle_one: 'You have {{count}} use',
+    availableTitle_other: 'You have {{count}} uses',
+    availableMessage: 'They last until midnight.',
+    continue: 'Continue',
+    exhaustedTitle: 'No more uses today',
+    exhaustedMessage:
+      'You have taken both of today’s breaks. New uses arrive at midnight, and every other tool keeps working.',
+  },
+  tips: {
+    gps: 'At each corner, stand still until GPS accuracy is under 5 m. Trees and walls make it worse.',
+    photo: 'Keep a fixed landmark, such as a boundary stone or a well, in every site photo.',
+    scan: 'Lay the page on a dark cloth and keep your shadow off it. The text is then read far better.',
+    witness: 'Write down the names of the people present before you leave the site.',
+    backup: 'Export your data once a month from Settings, and keep the copy off the phone.',
+  },
+  lock: {
+    title: '{{feature}} is in Pro',
+    message: 'Pro adds these. Every other tool is free.',
+    pdfExtras: 'PDF watermark, password and several pages per sheet',
+    batchResize: 'Resize many pictures at once',
+    noLimits: 'No daily limits',
+    notOnSale: 'Pro cannot be bought in this version of the app.',
+    dismiss: 'OK',
+  },
+} as const;

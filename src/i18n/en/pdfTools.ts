@@ -1,1 +1,106 @@
-export const pdfTools = {} as const;
+export const pdfTools = {
+  tools: {
+    fitToSize: {
+      title: 'Fit to size',
+      description: 'Bring a PDF within a portal’s upload limit, as clear as it can be.',
+      action: 'Fit to size',
+      resultName: '{{name}} (small)',
+    },
+    merge: {
+      title: 'Merge',
+      description: 'Join several PDFs into one, in the order you choose.',
+      action: 'Merge',
+      resultName: '{{name}} (merged)',
+    },
+    split: {
+      title: 'Split',
+      description: 'Cut a PDF into parts, by page ranges or every few pages.',
+      action: 'Split',
+      resultName: '{{name}} (part)',
+    },
+    sign: {
+      title: 'Sign',
+      description: 'Place your signature, drawn or photographed.',
+      action: 'Sign the PDF',
+      resultName: '{{name}} (signed)',
+    },
+    typeText: {
+      title: 'Type text',
+      description: 'Write anywhere on a page, in Hindi or English.',
+      action: 'Write on the PDF',
+      resultName: '{{name}} (filled)',
+    },
+    stamp: {
+      title: 'Stamp',
+      description: 'Stamp a word, the date or a picture of your seal.',
+      action: 'Stamp the PDF',
+      resultName: '{{name}} (stamped)',
+    },
+    watermark: {
+      title: 'Watermark',
+      description: 'Print faint text across every page.',
+      action: 'Add the watermark',
+      resultName: '{{name}} (watermarked)',
+    },
+    organize: {
+      title: 'Arrange pages',
+      description: 'Extract, delete, rotate and reorder pages.',
+      action: 'Make the PDF',
+      resultName: '{{name}} (arranged)',
+    },
+    compress: {
+      title: 'Compress',
+      description: 'Make a PDF smaller for sending.',
+      action: 'Compress',
+      resultName: '{{name}} (compressed)',
+    },
+    redact: {
+      title: 'Redact',
+      description: 'Remove an Aadhaar number or other details from the file for good.',
+      action: 'Remove marked parts',
+      resultName: '{{name}} (redacted)',
+    },
+    pageNumbers: {
+      title: 'Page numbers',
+      description: 'Number every page.',
+      action: 'Add numbers',
+      resultName: '{{name}} (numbered)',
+    },
+    imagesToPdf: {
+      title: 'Pictures to PDF',
+      description: 'Make one PDF with a picture on each page.',
+      action: 'Make the PDF',
+      resultName: '{{name}} (PDF)',
+    },
+    pdfToImages: {
+      title: 'PDF to pictures',
+      description: 'Turn pages into JPEG pictures.',
+      action: 'Make pictures',
+      resultName: '{{name}} (picture)',
+    },
+    cardSheet: {
+      title: 'Card on a page',
+      description: 'Put the front and back of a card on one page.',
+      action: 'Make the PDF',
+      resultName: '{{name}} (both sides)',
+    },
+    removePassword: {
+      title: 'Remove password',
+      description: 'Make a copy that opens without the password you know.',
+      action: 'Remove the password',
+      resultName: '{{name}} (no password)',
+    },
+    addPassword: {
+      title: 'Add password',
+      description: 'Make a copy that opens only with a password.',
+      action: 'Add the password',
+      resultName: '{{name}} (protected)',
+    },
+    pagesPerSheet: {
+      title: 'Pages per sheet',
+      description: 'Print 2, 4, 6 or 9 pages on each sheet.',
+      action: 'Make the PDF',
+      resultName: '{{name}} (for printing)',
+    },
+  },
+} as const;

@@ -1,4 +1,69 @@
 import type { documents as english } from '../en/documents';
 import type { Translation } from '../types';
 
-export const documents: Translation<typeof english> = {};
+export const documents: Translation<typeof english> = {
+  footer: {
+    notice: 'यह सरकारी दस्तावेज़ नहीं है · सिहद्दा ऐप से बनाया गया',
+    pageLabel: 'पृष्ठ {page} / {pageCount}',
+  },
+  pageCount_one: '{{count}} पृष्ठ',
+  pageCount_other: '{{count}} पृष्ठ',
+  page: 'पृष्ठ {{page}}',
+  pageOfCount: 'पृष्ठ {{page}} / {{pageCount}}',
+  pageFailed: 'यह पृष्ठ नहीं दिख सका। दोबारा कोशिश के लिए छुएँ।',
+  zoomIn: 'बड़ा करें',
+  zoomOut: 'छोटा करें',
+  password: {
+    title: 'इस PDF पर पासवर्ड लगा है',
+    message: 'फ़ाइल खोलने के लिए पासवर्ड लिखें। सिहद्दा इसे सहेजता नहीं है।',
+    label: 'पासवर्ड',
+    show: 'पासवर्ड दिखाएँ',
+    hide: 'पासवर्ड छिपाएँ',
+  },
+  viewer: {
+    title: 'PDF',
+    readText: 'टेक्स्ट निकालें',
+    useTool: 'PDF टूल चलाएँ',
+    saveInWorkFile: 'कार्य फ़ाइल में सहेजें',
+    editReport: 'आख्या बदलें',
+    addPages: 'पृष्ठ जोड़ें',
+  },
+  flow: {
+    fromWorkFiles: 'कार्य फ़ाइलों से',
+    fromPhone: 'फ़ोन से',
+    fromGallery: 'गैलरी से',
+    choosePdf: 'PDF चुनें',
+    chooseImage: 'फोटो चुनें',
+    working: 'काम चल रहा है',
+    onDevice: 'आपकी फ़ाइलें इसी फ़ोन पर रहती हैं।',
+    ready: 'तैयार है',
+    name: 'नाम',
+    fileCount_one: '{{count}} फ़ाइल',
+    fileCount_other: '{{count}} फ़ाइलें',
+    saveTo: 'कहाँ सहेजें',
+    savedIn: '{{workFile}} में सहेजा गया',
+    passOn: 'दूसरा टूल चलाएँ',
+    chooseTool: 'टूल चुनें',
+    numberedName: '{{name}} ({{number}})',
+  },
+  errors: {
+    workerCrashed: 'फ़ोन की मेमोरी कम पड़ गई। दूसरे ऐप बंद करके दोबारा कोशिश करें, या छोटी फ़ाइल लें।',
+    workerUnavailable:
+      'PDF टूल चालू नहीं हुए। दोबारा कोशिश करें; फिर भी न हों तो “Android System WebView” या iOS अपडेट करें।',
+    webViewOutdated:
+      'PDF के लिए फ़ोन का एक हिस्सा पुराना है। Play Store से “Android System WebView” अपडेट करें, या iOS अपडेट करें।',
+    documentFailed: 'इस फ़ाइल पर काम नहीं हो सका। मूल फ़ाइल जैसी थी वैसी है।',
+    pdfEmpty: 'यह फ़ाइल खाली है। इसे दोबारा डाउनलोड करें या मँगाएँ।',
+    pdfWrongFormat: 'यह फ़ाइल PDF नहीं है, नाम भले ही PDF जैसा हो। यह कोई फोटो या वेब पेज हो सकता है।',
+    pdfTruncated: 'यह PDF अधूरी है; शायद डाउनलोड बीच में रुक गया। इसे दोबारा डाउनलोड करें।',
+    pdfDamaged: 'यह PDF खराब है और खुल नहीं सकती।',
+    pdfTooLarge: 'यह PDF {{maxMegabytes}} MB की सीमा से बड़ी है।',
+    pdfTooManyPages: 'एक PDF में अधिकतम {{maxPageCount}} पृष्ठ हो सकते हैं।',
+    pdfPasswordRequired: 'इसमें एक PDF पर पासवर्ड लगा है। पहले “पासवर्ड हटाएँ” टूल से उसे हटाएँ।',
+    pdfPasswordWrong: 'पासवर्ड सही नहीं है। छोटे और बड़े अक्षर जाँच लें।',
+    pdfNotEncrypted: 'इस PDF पर कोई पासवर्ड नहीं लगा है।',
+    pageOutOfRange: 'इस PDF में केवल {{pageCount}} पृष्ठ हैं।',
+    inkNotFound: 'हस्ताक्षर या मुहर नहीं मिली। सफ़ेद कागज़ पर गहरी स्याही में, पास से फोटो लें।',
+    imageTooLarge: 'यह फोटो {{maxMegapixels}} मेगापिक्सेल की सीमा से बड़ी है।',
+  },
+};

@@ -1,3 +1,6 @@
+import { documents as english } from '@/i18n/en/documents';
+import { documents as hindi } from '@/i18n/hi/documents';
+import type { Language } from '@/i18n/languages';
 import type { DocumentWorker, JobOptions } from '@/ports/documents';
 import type { PdfOutput } from '@contracts/documentWorker/files';
 import {
@@ -10,7 +13,7 @@ import {
 import type { Content } from '@contracts/documentWorker/layoutContent';
 
 export interface ComposedDocument {
-  language: 'hi' | 'en';
+  language: Language;
   title: string;
   subtitle?: string;
   /** Printed at the top right, usually the date. */
@@ -20,16 +23,7 @@ export interface ComposedDocument {
   enclosures?: Enclosure[];
 }
 
-const FOOTERS: Record<ComposedDocument['language'], PageFooter> = {
-  hi: {
-    notice: 'यह सरकारी दस्तावेज़ नहीं है · सिहद्दा ऐप से बनाया गया',
-    pageLabel: 'पृष्ठ {page} / {pageCount}',
-  },
-  en: {
-    notice: 'This is not an official document · Made with the Sihadda app',
-    pageLabel: 'Page {page} of {pageCount}',
-  },
-};
+const FOOTERS: Record<Language, PageFooter> = { en: english.footer, hi: hindi.footer };
 
 function createTitleBlock({
   title,

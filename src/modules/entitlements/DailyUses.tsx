@@ -1,3 +1,75 @@
-export function DailyUses(): null {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Card, ProgressBar, Row, SectionHeader, Text, Touchable } from '@/components/ui';
+import { MIN_TOUCH_SIZE, spacing } from '@/theme';
+
+import { DAILY_USE_COUNT, LIMITED_TOOLS, type LimitedTool } from './dailyUsage';
+import { useEntitlement } from './entitlement';
+import { useDailyLimit } from './useDailyLimit';
+
+/** Home's card of remaining uses. Pro has no limits, and so no card. */
+export function DailyUses(): ReactElement | null {
+  const { t } = useTranslation('entitlements');
+  const { isPro, isLoaded } = useEntitlement();
+  if (isPro || !isLoaded) return null;
+  return (
+    <>
+      <SectionHeader title={t('dailyUses')} />
+      <Card style={styles.card}>
+        <Row gap="xl" align="stretch">
+          {LIMITED_TOOLS.map(tool => (
+            <UsageMeter key={tool} tool={tool} />
+          ))}
+        </Row>
+      </Card>
+    </>
+  );
 }
+
+function UsageMeter({ tool }: { tool: LimitedTool }): ReactElement | null {
+  const { t } = useTranslation('entitlements');
+  const navigation = useNavigation();
+  const { remainingCount } = useDailyLimit(tool);
+  if (remainingCount === undefined) return null;
+
+  const name = t(`tools.${tool}`);
+  const label = t('remaining', { tool: name, remainingCount });
+  const openTool = () =>
+    tool === 'readText'
+      ? navigation.navigate('ReadText')
+      : navigation.navigate('PdfTool', { tool: 'fitToSize' });
+  return (
+    <Touchable aria-label={label} onPress={openTool} style={styles.meter}>
+      <Row align="flex-end">
+        <Text variant="caption" color="textSecondary" style={styles.name}>
+          {name}
+        </Text>
+        <Text variant="label" color={remainingCount === 0 ? 'warning' : 'text'}>
+          {remainingCount}
+        </Text>
+      </Row>
+      <ProgressBar label={name} fraction={Math.min(1, remainingCount / DAILY_USE_COUNT)} />
+    </Touchable>
+  );
+}
+
+/** The line under a limited tool's main action. */
+export function RemainingUses({ tool }: { tool: LimitedTool }): ReactElement | null {
+  const { t } = useTranslation('entitlements');
+  const { remainingCount } = useDailyLimit(tool);
+  if (remainingCount === undefined) return null;
+  return (
+    <Text variant="caption" color="textSecondary" align="center">
+      {t('usesLeft', { count: remainingCount })}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: spacing.xs },
+  meter: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'flex-end', gap: spacing.xs },
+  name: { flex: 1 },
+});

@@ -1,0 +1,5 @@
+export * from './DailyUses';
+export * from './dailyUsage';
+export * from './entitlement';
+export * from './ProLockSheet';
+export * from './useDailyLimit';

@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { Image, View } from 'react-native';
+
+import { PdfPageImage, PdfReader, usePdfInfo } from '@/modules/documents';
+import { usePorts } from '@/ports/PortsContext';
+import { createStyleHook, radii } from '@/theme';
+import type { PdfSource } from '@contracts/documentWorker/files';
+import { A4_SIZE } from '@contracts/documentWorker/layout';
+
+import { getToolFileKind, type ToolFile } from './toolFiles';
+
+const THUMBNAIL_SIZE = 48;
+
+interface PreviewProps {
+  file: ToolFile & Pick<PdfSource, 'password'>;
+}
+
+/** Fills its parent. */
+export function ToolFilePreview({ file }: PreviewProps): ReactElement {
+  const styles = useStyles();
+  const { files } = usePorts();
+  if (getToolFileKind(file) === 'pdf')
+    return <PdfReader key={file.path} path={file.path} password={file.password} />;
+  return (
+    <Image
+      accessible
+      aria-label={file.title}
+      source={{ uri: files.getUri(file.path) }}
+      resizeMode="contain"
+      style={styles.preview}
+    />
+  );
+}
+
+export function ImageThumbnail({ path }: { path: string }): ReactElement {
+  const styles = useStyles();
+  const { files } = usePorts();
+  return (
+    <Image source={{ uri: files.getUri(path) }} resizeMethod="resize" style={styles.thumbnail} />
+  );
+}
+
+export function PdfThumbnail({ source }: { source: PdfSource }): ReactElement {
+  const styles = useStyles();
+  const [pageSize = A4_SIZE] = usePdfInfo(source).data?.pageSizes ?? [];
+  const scale = THUMBNAIL_SIZE / Math.max(pageSize.width, pageSize.height);
+  return (
+    <View aria-hidden style={styles.pageFrame}>
+      <PdfPageImage
+        source={source}
+        pageIndex={0}
+        size={{ width: pageSize.width * scale, height: pageSize.height * scale }}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  preview: { flex: 1, backgroundColor: colors.divider },
+  thumbnail: {
+    width: THUMBNAIL_SIZE,
+    height: THUMBNAIL_SIZE,
+    borderRadius: radii.small,
+    backgroundColor: colors.divider,
+  },
+  pageFrame: {
+    width: THUMBNAIL_SIZE,
+    height: THUMBNAIL_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+}));
