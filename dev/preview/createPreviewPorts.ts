@@ -1,3 +1,5 @@
+import { createStandInArchivePorts } from '@dev/standIns/createStandInArchivePorts';
+
 import { createPreviewAudioPorts } from './audio';
 import { createPreviewCameraPorts } from './camera';
 import { createPreviewDocumentPorts } from './documents';
@@ -7,6 +9,7 @@ import { createPreviewReminderPorts } from './reminders';
 import { createPreviewSecurityPorts } from './security';
 
 export type PreviewPorts = PreviewPlatformPorts &
+  ReturnType<typeof createStandInArchivePorts> &
   ReturnType<typeof createPreviewAudioPorts> &
   ReturnType<typeof createPreviewCameraPorts> &
   ReturnType<typeof createPreviewDocumentPorts> &
@@ -17,6 +20,7 @@ export type PreviewPorts = PreviewPlatformPorts &
 export function createPreviewPorts(platform: PreviewPlatformPorts): PreviewPorts {
   return {
     ...platform,
+    ...createStandInArchivePorts(platform),
     ...createPreviewAudioPorts(platform),
     ...createPreviewCameraPorts(platform),
     ...createPreviewDocumentPorts(platform),

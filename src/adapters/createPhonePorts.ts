@@ -1,5 +1,6 @@
 import type { Ports } from '@/ports/types';
 
+import { createArchivePorts } from './archive';
 import { createAudioPorts } from './audio';
 import { createCameraPorts } from './camera';
 import { createDocumentPorts } from './documents';
@@ -12,6 +13,7 @@ export function createPhonePorts(): Ports {
   const platform = createPlatformPorts();
   return {
     ...platform,
+    ...createArchivePorts(),
     ...createAudioPorts(platform),
     ...createCameraPorts(platform),
     ...createDocumentPorts(platform),

@@ -2,13 +2,16 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useConfirm } from './useConfirm';
+import { type ConfirmOptions, useConfirm } from './useConfirm';
 
 /**
  * Asks before the screen is left with unsaved changes. Returns a function to call after a save,
  * just before navigating away, which turns the question off.
  */
-export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
+export function useDiscardGuard(
+  hasUnsavedChanges: boolean,
+  wording?: Partial<ConfirmOptions>,
+): () => void {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
@@ -23,6 +26,7 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
         confirmLabel: t('discard'),
         cancelLabel: t('keepEditing'),
         isDestructive: true,
+        ...wording,
       }));
     if (canLeave) navigation.dispatch(data.action);
   });

@@ -1,12 +1,12 @@
 import { differenceInCalendarDays, format } from 'date-fns';
 import type { TFunction } from 'i18next';
 
+import { formatDayFirstDate as formatDate } from '@/domain/dates';
+
 type MonthIndex = 0 | 1 | 2 | 3 | 4 | 5 | 6 | 7 | 8 | 9 | 10 | 11;
 type WeekdayIndex = 0 | 1 | 2 | 3 | 4 | 5 | 6;
 
-export function formatDate(date: Date): string {
-  return format(date, 'dd/MM/yyyy');
-}
+export { formatDate };
 
 export function formatTime(date: Date): string {
   return format(date, 'HH:mm');

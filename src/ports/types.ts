@@ -1,3 +1,4 @@
+import type { ArchivePorts } from './archive';
 import type { AudioPorts } from './audio';
 import type { CameraPorts } from './camera';
 import type { DocumentPorts } from './documents';
@@ -8,6 +9,7 @@ import type { SecurityPorts } from './security';
 
 /** Everything outside JavaScript that the app uses. Each entry point supplies one implementation. */
 export type Ports = PlatformPorts &
+  ArchivePorts &
   AudioPorts &
   CameraPorts &
   DocumentPorts &

@@ -5,6 +5,7 @@ import { App } from '@/app/App';
 import { createServiceLoader } from '@/app/createServiceLoader';
 import { SETTINGS_KEY, type Settings } from '@/modules/settings';
 import { ConfirmDialog } from '@dev/standIns/ConfirmDialog';
+import { createStandInArchivePorts } from '@dev/standIns/createStandInArchivePorts';
 import { DateTimeDialog } from '@dev/standIns/DateTimeDialog';
 
 import { createFakeAudioPorts } from '../fakes/audio';
@@ -19,6 +20,7 @@ function createTestPorts() {
   const platform = { ...createTestPlatform(), ConfirmDialog, DateTimeDialog };
   return {
     ...platform,
+    ...createStandInArchivePorts(platform),
     ...createFakeAudioPorts(platform),
     ...createFakeCameraPorts(platform),
     ...createFakeDocumentPorts(platform),
