@@ -24,14 +24,14 @@ export function formatPoints(points: SketchPoint[]): string {
 
 export function createText(
   { center, lines, angleDeg }: SketchLabel,
-  { fontSize, fontFamily }: { fontSize: number; fontFamily: string },
+  { fontSize }: { fontSize: number },
   fill: string,
 ): SvgElement[] {
   const transform = `translate(${formatPoints([center])}) rotate(${angleDeg.toFixed(2)})`;
   return lines.map((text, index) => {
     const lineOffset = (index - (lines.length - 1) / 2) * LINE_HEIGHT_RATIO;
     const y = (lineOffset + BASELINE_SHIFT_RATIO) * fontSize;
-    const attributes = { x: 0, y, transform, fontSize, fontFamily, textAnchor: 'middle', fill };
+    const attributes = { x: 0, y, transform, fontSize, textAnchor: 'middle', fill };
     return { name: 'text', attributes, text };
   });
 }

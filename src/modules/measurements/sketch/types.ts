@@ -21,7 +21,6 @@ export interface SketchStyle {
   width: number;
   height: number;
   fontSize: number;
-  fontFamily: string;
   colors: Record<'background' | 'fill' | 'line' | 'text' | 'highlight', string>;
 }
 
