@@ -8,7 +8,7 @@ import { createStyleHook, lightColors, radii } from '@/theme';
 
 import { useMeasurement } from './measurementQueries';
 import { createSketchTransform } from './sketch/sketchScale';
-import { formatPoints } from './sketch/svgElements';
+import { formatPoints } from './sketch/sketchElements';
 
 const MARGIN_RATIO = 0.2;
 

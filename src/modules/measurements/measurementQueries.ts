@@ -11,7 +11,7 @@ import { useBighaM2 } from '@/modules/units';
 import {
   listMeasurements,
   type MeasurementInput,
-  readMeasurement,
+  getMeasurement,
   saveMeasurement,
 } from './measurementService';
 import type { Measurement } from './types';
@@ -22,7 +22,7 @@ export function useMeasurement(itemId: string): UseQueryResult<Measurement> {
   return useDatabaseQuery({
     key: ['measurement', itemId],
     tables: TABLES,
-    read: ({ database }) => readMeasurement(database, itemId),
+    read: ({ database }) => getMeasurement(database, itemId),
   });
 }
 

@@ -37,7 +37,7 @@ function toMeasurement({ row, ...itemFields }: SelectedRow): Measurement {
   return { ...itemFields, itemId, areaM2, bighaM2, measuredAt, plot: plotSchema.parse(row) };
 }
 
-export async function readMeasurement(database: Database, itemId: string): Promise<Measurement> {
+export async function getMeasurement(database: Database, itemId: string): Promise<Measurement> {
   const [row] = await selectMeasurements(database).where(eq(measurements.itemId, itemId));
   if (!row) throw new AppError('itemMissing', `No measurement has itemId "${itemId}".`);
   return toMeasurement(row);

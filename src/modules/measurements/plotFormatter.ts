@@ -6,7 +6,7 @@ import type { Lot, NewCorner } from '@/domain/measurement/divideIntoLots';
 import type { PlotMetrics } from '@/domain/measurement/plot';
 import { formatNumber } from '@/domain/numbers';
 import type { Language } from '@/i18n/languages';
-import { createUnitFormatter, type UnitFormatter } from '@/modules/units/unitFormatter';
+import { createUnitFormatter, type UnitFormatter } from '@/modules/units/createUnitFormatter';
 
 import type { PlotRecord } from './types';
 
@@ -67,7 +67,8 @@ export function createPlotFormatter(
       });
     },
     formatSide: sideIndex => `${sideIndex + 1}–${((sideIndex + 1) % plot.points.length) + 1}`,
-    formatLotName: (lot, lotIndex) => lot.holderName || t('partition:lot', { number: lotIndex + 1 }),
+    formatLotName: (lot, lotIndex) =>
+      lot.holderName || t('partition:lot', { number: lotIndex + 1 }),
     formatTapeOffset: ({ tapeOffsets: [nearest, farthest] }) =>
       t('partition:newCorners.nearest', {
         length: formatLength(nearest.distanceM),

@@ -83,10 +83,15 @@ function createSideTable(t: Translate, { formatter }: PlotAnalysis, { lots }: Di
     rows: lots.flatMap((lot, index) =>
       lot.pieces.flatMap(piece => {
         const sides = describeSides(formatter, piece);
-        return Array.from({ length: Math.ceil(sides.length / MAX_SIDE_COUNT_PER_ROW) }, (_, row) => [
-          createLotCell(index),
-          sides.slice(row * MAX_SIDE_COUNT_PER_ROW, (row + 1) * MAX_SIDE_COUNT_PER_ROW).join(' · '),
-        ]);
+        return Array.from(
+          { length: Math.ceil(sides.length / MAX_SIDE_COUNT_PER_ROW) },
+          (_, row) => [
+            createLotCell(index),
+            sides
+              .slice(row * MAX_SIDE_COUNT_PER_ROW, (row + 1) * MAX_SIDE_COUNT_PER_ROW)
+              .join(' · '),
+          ],
+        );
       }),
     ),
   });

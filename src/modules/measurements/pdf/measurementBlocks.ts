@@ -22,7 +22,7 @@ import { analyzePlot, type PlotAnalysis } from '../analyzePlot';
 import { formatDegrees } from '../plotFormatter';
 import { drawSketch, getSketchFrame } from '../sketch/drawSketch';
 import { getFittingScale, getPrintScale } from '../sketch/sketchScale';
-import { serializeSvg } from '../sketch/svgElements';
+import { serializeSvg } from '../sketch/sketchElements';
 import type { SketchStyle } from '../sketch/types';
 import type { PlotRecord } from '../types';
 import { createLotBlocks } from './lotBlocks';
@@ -72,12 +72,14 @@ function listFields(t: Translate, { plot, metrics, formatter }: PlotAnalysis): L
         },
       ]
     : [];
-  const perimeter = { label: t('pdf.perimeter'), value: formatter.formatLength(metrics.perimeterM) };
+  const perimeter = {
+    label: t('pdf.perimeter'),
+    value: formatter.formatLength(metrics.perimeterM),
+  };
   return [...fields, perimeter, ...comparison];
 }
 
 function createSketch(t: Translate, { plot, sketchInput, formatter }: PlotAnalysis): Content {
-  const { width, height } = SKETCH_STYLE;
   const maxScale = getFittingScale(sketchInput.points, getSketchFrame(SKETCH_STYLE));
   const { scale, denominator } = getPrintScale(maxScale);
   const { units } = formatter;
@@ -92,7 +94,7 @@ function createSketch(t: Translate, { plot, sketchInput, formatter }: PlotAnalys
     unbreakable: true,
     margin: [0, 0, 0, 6],
     stack: [
-      { svg: serializeSvg(drawSketch(sketchInput, SKETCH_STYLE, scale), width, height) },
+      { svg: serializeSvg(drawSketch(sketchInput, SKETCH_STYLE, scale), SKETCH_STYLE) },
       {
         text: captions.filter(Boolean).join(' · '),
         fontSize: 9,
@@ -122,7 +124,10 @@ export function createCornerTable(t: Translate, analysis: PlotAnalysis): Content
     formatter.formatLength(metrics.sideLengthsM[index] ?? 0),
   ]);
   if (plot.mode === 'tape') {
-    return [createHeading(t('saved.sides')), createDataTable({ columns: sideColumns, rows: sideRows })];
+    return [
+      createHeading(t('saved.sides')),
+      createDataTable({ columns: sideColumns, rows: sideRows }),
+    ];
   }
   const columns = [
     { title: t('pdf.corner'), width: 40 },

@@ -1,24 +1,49 @@
 import { type ComponentType, type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import Svg, { Circle, Polygon, Polyline, Text } from 'react-native-svg';
+import { Text, View } from 'react-native';
+import Svg, { Circle, Polygon, Polyline } from 'react-native-svg';
 
 import { createStyleHook, fontFamilies, radii, useTheme } from '@/theme';
 
 import { drawSketch } from './drawSketch';
-import type { SvgElement } from './svgElements';
+import { LINE_HEIGHT_RATIO } from './labelLayout';
+import type { SketchShape, SketchText } from './sketchElements';
 import type { SketchInput } from './types';
 
 const FONT_SIZE = 12;
-const COMPONENTS: Record<SvgElement['name'], ComponentType<{ children?: string }>> = {
+/** Larger than any label, which is centred in it. */
+const LABEL_BOX = { width: 320, height: 64 };
+const SHAPE_COMPONENTS: Record<SketchShape['name'], ComponentType> = {
   circle: Circle,
   polygon: Polygon,
   polyline: Polyline,
-  text: Text,
 };
 
+/** Native text, because react-native-svg draws Android text glyph by glyph, which breaks Hindi. */
+function Label({ center, lines, angleDeg, color }: SketchText): ReactElement {
+  const styles = useStyles();
+  const placement = {
+    left: center.x - LABEL_BOX.width / 2,
+    top: center.y - LABEL_BOX.height / 2,
+    transform: [{ rotate: `${angleDeg.toFixed(2)}deg` }],
+  };
+  return (
+    <View style={[styles.labelBox, placement]}>
+      <Text allowFontScaling={false} style={[styles.label, { color }]}>
+        {lines.join('\n')}
+      </Text>
+    </View>
+  );
+}
+
 /** The plot to scale on a card as wide as its parent. */
-export function SketchView({ input, height }: { input: SketchInput; height: number }): ReactElement {
+export function SketchView({
+  input,
+  height,
+}: {
+  input: SketchInput;
+  height: number;
+}): ReactElement {
   const { t } = useTranslation('measure');
   const styles = useStyles();
   const { colors } = useTheme();
@@ -30,7 +55,7 @@ export function SketchView({ input, height }: { input: SketchInput; height: numb
       fill: colors.primaryTint,
       line: colors.primary,
       text: colors.text,
-      highlight: colors.warning,
+      highlight: colors.mapOutline,
     };
     return drawSketch(input, { width, height, fontSize: FONT_SIZE, colors: sketchColors });
   }, [input, width, height, colors]);
@@ -44,20 +69,33 @@ export function SketchView({ input, height }: { input: SketchInput; height: numb
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       <Svg width={width} height={height}>
-        {elements.map(({ name, attributes, text }, index) => {
-          const Component = COMPONENTS[name];
-          const font = text !== undefined && { fontFamily: fontFamilies.semiBold };
-          return (
-            <Component key={index} {...attributes} {...font}>
-              {text}
-            </Component>
-          );
+        {elements.map((element, index) => {
+          if (element.name === 'text') return null;
+          const Shape = SHAPE_COMPONENTS[element.name];
+          return <Shape key={index} {...element.attributes} />;
         })}
       </Svg>
+      {elements.map(
+        (element, index) => element.name === 'text' && <Label key={index} {...element} />,
+      )}
     </View>
   );
 }
 
 const useStyles = createStyleHook(({ colors, shadows }) => ({
-  card: { borderRadius: radii.card, backgroundColor: colors.surface, boxShadow: shadows.card },
+  card: {
+    overflow: 'hidden',
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.card,
+  },
+  labelBox: { position: 'absolute', justifyContent: 'center', ...LABEL_BOX },
+  label: {
+    fontFamily: fontFamilies.semiBold,
+    fontSize: FONT_SIZE,
+    lineHeight: FONT_SIZE * LINE_HEIGHT_RATIO,
+    // Vowel signs overhang the line box.
+    paddingVertical: FONT_SIZE / 2,
+    textAlign: 'center',
+  },
 }));

@@ -11,7 +11,7 @@ import {
   listEdgeLabels,
 } from './labelLayout';
 import { createSketchTransform, type Frame, getFittingScale, getRoundLength } from './sketchScale';
-import { createElement, createText, formatPoints, type SvgElement } from './svgElements';
+import { createShape, createText, formatPoints, type SketchElement } from './sketchElements';
 import type { SketchInput, SketchPoint, SketchStyle } from './types';
 
 interface Drawing {
@@ -27,16 +27,16 @@ export function getSketchFrame({ width, height, fontSize }: SketchStyle): Frame 
   return { left, top, width: width - 2 * left, height: height - top - bottom };
 }
 
-function drawShapes({ input, style: { colors }, toSketch }: Drawing): SvgElement[] {
+function drawShapes({ input, style: { colors }, toSketch }: Drawing): SketchElement[] {
   const { points, shape, division, highlightedSideIndex } = input;
   const stroke = { stroke: colors.line, strokeLinejoin: 'round' };
   const lots = (division?.lots ?? []).flatMap(({ pieces }, index) =>
     pieces.map(piece => {
       const attributes = { points: formatPoints(piece.map(toSketch)), fill: getLotColor(index) };
-      return createElement('polygon', { ...attributes, stroke: LOT_TEXT_COLOR, strokeWidth: 0.7 });
+      return createShape('polygon', { ...attributes, stroke: LOT_TEXT_COLOR, strokeWidth: 0.7 });
     }),
   );
-  const outline = createElement(shape === 'area' ? 'polygon' : 'polyline', {
+  const outline = createShape(shape === 'area' ? 'polygon' : 'polyline', {
     points: formatPoints(points.map(toSketch)),
     fill: shape === 'area' && !division ? colors.fill : 'none',
     ...stroke,
@@ -45,7 +45,7 @@ function drawShapes({ input, style: { colors }, toSketch }: Drawing): SvgElement
   const highlights = listSides(points)
     .filter(side => side.index === highlightedSideIndex)
     .map(({ start, end }) =>
-      createElement('polyline', {
+      createShape('polyline', {
         points: formatPoints([start, end].map(toSketch)),
         fill: 'none',
         stroke: colors.highlight,
@@ -55,7 +55,7 @@ function drawShapes({ input, style: { colors }, toSketch }: Drawing): SvgElement
   return [...lots, outline, ...highlights];
 }
 
-function drawCorners({ input, style, toSketch, space }: Drawing): SvgElement[] {
+function drawCorners({ input, style, toSketch, space }: Drawing): SketchElement[] {
   const { colors, fontSize } = style;
   const corners = [
     ...(input.division?.newCorners ?? []).map(corner => ({ ...corner, isNew: true })),
@@ -72,8 +72,8 @@ function drawCorners({ input, style, toSketch, space }: Drawing): SvgElement[] {
       : [colors.background, colors.text];
     const stroke = isNew ? colors.background : colors.line;
     return [
-      createElement('circle', { cx: center.x, cy: center.y, r: radius, fill, stroke }),
-      ...createText({ center, lines: [label], angleDeg: 0 }, style, textColor),
+      createShape('circle', { cx: center.x, cy: center.y, r: radius, fill, stroke }),
+      createText({ center, lines: [label], angleDeg: 0 }, textColor),
     ];
   });
 }
@@ -88,12 +88,12 @@ function drawLotLabels({ input: { division, lotLabels }, style, toSketch, space 
       const lines = (lotLabels[index] ?? []).slice(0, pieces.length > 1 ? 1 : undefined);
       const label = fitLotLabel(piece.map(toSketch), lines, `${index + 1}`, options);
       const isFree = space.reserve(getLabelDiscs(label, fontSize));
-      return isFree ? createText(label, style, LOT_TEXT_COLOR) : [];
+      return isFree ? createText(label, LOT_TEXT_COLOR) : [];
     }),
   );
 }
 
-function drawLengths({ input, style, toSketch, space }: Drawing): SvgElement[] {
+function drawLengths({ input, style, toSketch, space }: Drawing): SketchElement[] {
   const { points, shape, division, formatLength } = input;
   const rings: Omit<LotCorner, 'position'>[][] = division
     ? division.lots.flatMap(lot => lot.pieces)
@@ -117,11 +117,11 @@ function drawLengths({ input, style, toSketch, space }: Drawing): SvgElement[] {
     const label = listEdgeLabels(edge, text, { isClockwise, fontSize: style.fontSize }).find(
       candidate => space.reserve(getLabelDiscs(candidate, style.fontSize)),
     );
-    return label ? createText(label, style, isCut ? LOT_TEXT_COLOR : style.colors.text) : [];
+    return label ? createText(label, isCut ? LOT_TEXT_COLOR : style.colors.text) : [];
   });
 }
 
-function drawNorthArrow({ input: { northLabel }, style }: Drawing): SvgElement[] {
+function drawNorthArrow({ input: { northLabel }, style }: Drawing): SketchElement[] {
   if (northLabel === null) return [];
   const { fontSize, width, colors } = style;
   const x = width - 1.2 * fontSize;
@@ -133,12 +133,12 @@ function drawNorthArrow({ input: { northLabel }, style }: Drawing): SvgElement[]
   ];
   const label = { center: { x, y: fontSize }, lines: [northLabel], angleDeg: 0 };
   return [
-    createElement('polygon', { points: formatPoints(arrow), fill: colors.text }),
-    ...createText(label, style, colors.text),
+    createShape('polygon', { points: formatPoints(arrow), fill: colors.text }),
+    createText(label, colors.text),
   ];
 }
 
-function drawScaleBar({ input, style }: Drawing, scale: number): SvgElement[] {
+function drawScaleBar({ input, style }: Drawing, scale: number): SketchElement[] {
   const { fontSize, width, height, colors } = style;
   const lengthM = getRoundLength(width / 4 / scale / input.lengthUnitM) * input.lengthUnitM;
   const [left, right, y] = [fontSize, fontSize + lengthM * scale, height - 0.8 * fontSize];
@@ -150,12 +150,8 @@ function drawScaleBar({ input, style }: Drawing, scale: number): SvgElement[] {
   ];
   const center = { x: right + 2.6 * fontSize, y: y - 3 };
   return [
-    createElement('polyline', { points: formatPoints(bar), fill: 'none', stroke: colors.text }),
-    ...createText(
-      { center, lines: [input.formatLength(lengthM)], angleDeg: 0 },
-      style,
-      colors.text,
-    ),
+    createShape('polyline', { points: formatPoints(bar), fill: 'none', stroke: colors.text }),
+    createText({ center, lines: [input.formatLength(lengthM)], angleDeg: 0 }, colors.text),
   ];
 }
 
@@ -164,7 +160,7 @@ export function drawSketch(
   input: SketchInput,
   style: SketchStyle,
   scale = getFittingScale(input.points, getSketchFrame(style)),
-): SvgElement[] {
+): SketchElement[] {
   const toSketch = createSketchTransform(input.points, getSketchFrame(style), scale);
   const drawing = { input, style, toSketch, space: new LabelSpace() };
   // The order is the priority for space: corner numbers, then lot names, then lengths.
