@@ -152,6 +152,29 @@ CREATE TABLE `tile_packs` (
 	`max_zoom` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `measurements` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_at` integer NOT NULL,
+	`updated_at` integer NOT NULL,
+	`deleted_at` integer,
+	`item_id` text NOT NULL,
+	`mode` text NOT NULL,
+	`shape` text NOT NULL,
+	`points` text NOT NULL,
+	`area_m_2` real NOT NULL,
+	`perimeter_m` real NOT NULL,
+	`target_corners` integer,
+	`gata_number` text NOT NULL,
+	`holder_name` text NOT NULL,
+	`recorded_area_m_2` real,
+	`bigha_m_2` real NOT NULL,
+	`length_unit` text NOT NULL,
+	`partition` text,
+	`partition_shares` text,
+	FOREIGN KEY (`item_id`) REFERENCES `items`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `measurements_by_item` ON `measurements` (`item_id`);--> statement-breakpoint
 CREATE TABLE `photo_meta` (
 	`id` text PRIMARY KEY NOT NULL,
 	`created_at` integer NOT NULL,
