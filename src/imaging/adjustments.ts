@@ -1,7 +1,7 @@
 import { Skia, type SkCanvas, type SkImage, type SkPaint } from '@shopify/react-native-skia';
 
-import { drawScaledImage, getImageSize, renderImage } from './bitmap';
-import type { Rect, Size } from './geometry';
+import { drawScaledImage, getImageSize, renderImage, rotateCanvas } from './bitmap';
+import { getRotatedSize, type Rect, type Size } from './geometry';
 
 export interface Adjustments {
   /** Clockwise. */
@@ -24,10 +24,6 @@ export const NO_ADJUSTMENTS: Adjustments = {
 };
 
 const MAX_BRIGHTNESS_OFFSET = 0.4;
-
-export function getRotatedSize(size: Size, quarterTurnCount: number): Size {
-  return quarterTurnCount % 2 === 0 ? size : { width: size.height, height: size.width };
-}
 
 /** Turns clockwise by a quarter, with the crop following the same part of the picture. */
 export function rotateAdjustments(adjustments: Adjustments): Adjustments {
@@ -62,11 +58,8 @@ export function drawAdjustedImage(
   image: SkImage,
   adjustments: Adjustments,
 ): void {
-  const unrotatedSize = getRotatedSize(size, adjustments.quarterTurnCount);
   canvas.save();
-  canvas.translate(size.width / 2, size.height / 2);
-  canvas.rotate(90 * adjustments.quarterTurnCount, 0, 0);
-  canvas.translate(-unrotatedSize.width / 2, -unrotatedSize.height / 2);
+  const unrotatedSize = rotateCanvas(canvas, size, adjustments.quarterTurnCount);
   drawScaledImage(canvas, image, unrotatedSize, createTonePaint(adjustments));
   canvas.restore();
 }

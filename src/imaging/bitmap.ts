@@ -11,7 +11,7 @@ import {
 import { AppError } from '@/domain/AppError';
 import { imageColors } from '@/theme/imageColors';
 
-import type { Rect, Size } from './geometry';
+import { getRotatedSize, type Rect, type Size } from './geometry';
 
 export const DEFAULT_JPEG_QUALITY = 88;
 
@@ -82,6 +82,15 @@ export function drawScaledImage(
     MipmapMode.Linear,
     paint ?? Skia.Paint(),
   );
+}
+
+/** Turns later drawing clockwise within an area of `size`. Returns that area's size as turned. */
+export function rotateCanvas(canvas: SkCanvas, size: Size, quarterTurnCount: number): Size {
+  const rotatedSize = getRotatedSize(size, quarterTurnCount);
+  canvas.translate(size.width / 2, size.height / 2);
+  canvas.rotate(90 * quarterTurnCount, 0, 0);
+  canvas.translate(-rotatedSize.width / 2, -rotatedSize.height / 2);
+  return rotatedSize;
 }
 
 export function scaleImage(image: SkImage, size: Size): SkImage {

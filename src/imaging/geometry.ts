@@ -28,6 +28,10 @@ export function limitLongEdge(size: Size, maxEdge: number): Size {
   return scaleSize(size, Math.min(1, maxEdge / Math.max(size.width, size.height)));
 }
 
+export function getRotatedSize(size: Size, quarterTurnCount: number): Size {
+  return quarterTurnCount % 2 === 0 ? size : { width: size.height, height: size.width };
+}
+
 /** Converts a point given in fractions of an image's width and height to pixels. */
 export function toPixels(point: Point, size: Size): Point {
   return { x: point.x * size.width, y: point.y * size.height };

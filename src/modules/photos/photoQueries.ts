@@ -5,12 +5,18 @@ import type { Database } from '@/database/createDatabase';
 import { type Item, items } from '@/database/schema/items';
 import { type PhotoMeta, photoMeta } from '@/database/schema/photos';
 import { AppError } from '@/domain/AppError';
+import type { LatLng } from '@/domain/geometry/types';
 import { useDatabaseQuery } from '@/modules/services';
 
 /** `meta` is null for a file that start-up recovered. */
 export interface Photo {
   item: Item & { path: string };
   meta: PhotoMeta | null;
+}
+
+export function getPhotoPosition(meta: PhotoMeta | null): (LatLng & { accuracyM: number }) | null {
+  if (!meta || meta.lat === null || meta.lng === null || meta.accuracyM === null) return null;
+  return { lat: meta.lat, lng: meta.lng, accuracyM: meta.accuracyM };
 }
 
 /** In the order of `itemIds`, leaving out items that are deleted or are not photos. */

@@ -1,6 +1,6 @@
 import type { Item } from '@/database/schema/items';
 import { type PhotoMeta, photoMeta } from '@/database/schema/photos';
-import { createItem, type NewItem } from '@/modules/items/itemService';
+import { createItem, type NewItem, type WriteDetails } from '@/modules/items/itemService';
 import { createRecordFields, createTemporaryPath, type Services } from '@/modules/services';
 
 const THUMBNAIL_PIXEL_COUNT = 300 * 400;
@@ -21,15 +21,14 @@ export async function savePhoto(
   services: Services,
   photo: NewPhoto,
   meta: NewPhotoMeta,
+  writeDetails?: WriteDetails,
 ): Promise<Item> {
   const thumbnailSourcePath =
     photo.thumbnailSourcePath ?? (await writeThumbnail(services, photo.sourcePath));
-  return createItem(
-    services,
-    { ...photo, kind: 'photo', thumbnailSourcePath },
-    (transaction, item) =>
-      transaction
-        .insert(photoMeta)
-        .values({ ...createRecordFields(services), ...meta, itemId: item.id }),
-  );
+  const newItem: NewItem = { ...photo, kind: 'photo', thumbnailSourcePath };
+  return createItem(services, newItem, async (transaction, item) => {
+    const row = { ...createRecordFields(services), ...meta, itemId: item.id };
+    await transaction.insert(photoMeta).values(row);
+    await writeDetails?.(transaction, item);
+  });
 }

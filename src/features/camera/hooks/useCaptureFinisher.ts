@@ -1,0 +1,32 @@
+import { useIsMutating, useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { useImageFontLoader } from '@/modules/photos';
+import { useServices } from '@/modules/services';
+
+import { finishCapture } from '../services/pendingCaptures';
+
+const MUTATION_KEY = ['finishCapture'];
+
+/**
+ * Returns the function that queues a stored capture for stamping. The queue outlives the screen,
+ * and runs one capture at a time because each holds two full-size bitmaps.
+ */
+export function useCaptureFinisher(): (captureId: string) => Promise<void> {
+  const { t } = useTranslation();
+  const services = useServices();
+  const loadFonts = useImageFontLoader();
+  return useMutation({
+    mutationKey: MUTATION_KEY,
+    scope: { id: 'finishCapture' },
+    mutationFn: async (captureId: string) =>
+      finishCapture(services, captureId, {
+        fonts: await loadFonts(),
+        recoveredTitle: t('recoveredFile'),
+      }),
+  }).mutateAsync;
+}
+
+export function useIsFinishingCaptures(): boolean {
+  return useIsMutating({ mutationKey: MUTATION_KEY }) > 0;
+}
