@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { Touchable } from '@/components/ui';
-import { ItemThumbnail } from '@/modules/itemViews';
 import { useItems } from '@/modules/items';
+import { ItemThumbnail } from '@/modules/itemViews';
 import { useTheme } from '@/theme';
 
 import { useIsFinishingCaptures } from '../hooks/useCaptureFinisher';
@@ -13,7 +13,11 @@ import { useIsFinishingCaptures } from '../hooks/useCaptureFinisher';
 const THUMBNAIL_SIZE = 52;
 
 /** Opens the newest photo of the work file. */
-export function LastPhotoButton({ workFileId }: { workFileId: string | null }): ReactElement | null {
+export function LastPhotoButton({
+  workFileId,
+}: {
+  workFileId: string | null;
+}): ReactElement | null {
   const { t } = useTranslation('camera');
   const { colors } = useTheme();
   const navigation = useNavigation();

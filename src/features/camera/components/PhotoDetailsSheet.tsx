@@ -43,13 +43,18 @@ export function PhotoDetailsSheet({
     { label: t('viewer.coordinates'), value: position && formatCoordinates(position) },
     { label: t('viewer.accuracy'), value: position && formatAccuracy(t, position.accuracyM) },
     { label: t('viewer.workFile'), value: workFileTitle },
-    { label: t('viewer.dimensions'), value: imageSize && `${imageSize.width} × ${imageSize.height}` },
+    {
+      label: t('viewer.dimensions'),
+      value: imageSize && `${imageSize.width} × ${imageSize.height}`,
+    },
     { label: t('viewer.size'), value: formatByteSize(item.sizeBytes) },
   ];
 
   return (
     <Sheet isFlush isVisible={isVisible} title={t('viewer.details')} onClose={onClose}>
-      {rows.map(({ label, value }) => value && <ValueRow key={label} label={label} value={value} />)}
+      {rows.map(
+        ({ label, value }) => value && <ValueRow key={label} label={label} value={value} />,
+      )}
       {position && (
         <Column gap="md" style={styles.footer}>
           {meta?.isMocked && <Banner tone="danger" message={t('stamp.mocked')} />}

@@ -17,7 +17,10 @@ interface PhotoSummaryProps {
   onEditCaption: () => void;
 }
 
-export function PhotoSummary({ photo: { item, meta }, onEditCaption }: PhotoSummaryProps): ReactElement {
+export function PhotoSummary({
+  photo: { item, meta },
+  onEditCaption,
+}: PhotoSummaryProps): ReactElement {
   const { t } = useTranslation('camera');
   return (
     <Column align="flex-start">
@@ -46,7 +49,8 @@ function OriginBadge({ meta }: { meta: PhotoMeta }): ReactElement {
     return <Badge tone="info" icon={icon} label={t(`viewer.origins.${meta.origin}`)} />;
   }
   const position = getPhotoPosition(meta);
-  if (!position) return <Badge tone="warning" icon={TriangleAlert} label={t('stamp.noCoordinates')} />;
+  if (!position)
+    return <Badge tone="warning" icon={TriangleAlert} label={t('stamp.noCoordinates')} />;
   if (meta.isMocked) return <Badge tone="danger" icon={TriangleAlert} label={t('stamp.mocked')} />;
   return <Badge icon={MapPin} label={t('gps.good', { metres: Math.ceil(position.accuracyM) })} />;
 }

@@ -14,7 +14,13 @@ import { createStyleHook, radii, spacing } from '@/theme';
 
 import { parseWebLink, type WebLink } from '../services/webLink';
 
-export function QrResultSheet({ text, onClose }: { text: string; onClose: () => void }): ReactElement {
+export function QrResultSheet({
+  text,
+  onClose,
+}: {
+  text: string;
+  onClose: () => void;
+}): ReactElement {
   const { t } = useTranslation(['camera', 'common']);
   const styles = useStyles();
   const { clipboard } = usePorts();

@@ -15,7 +15,13 @@ export function QrTargetFrame(): ReactElement {
   return (
     <Svg viewBox={VIEW_BOX} width="100%" height="100%" pointerEvents="none" style={styles.frame}>
       <Path d={SURROUND} fill={imageColors.dimmed} fillRule="evenodd" />
-      <Path d={CORNERS} fill="none" stroke={imageColors.accent} strokeWidth={4} strokeLinecap="round" />
+      <Path
+        d={CORNERS}
+        fill="none"
+        stroke={imageColors.accent}
+        strokeWidth={4}
+        strokeLinecap="round"
+      />
     </Svg>
   );
 }

@@ -16,7 +16,10 @@ export interface CaptureTarget {
   setSubject: (subject: StampSubject) => void;
 }
 
-export function useCaptureTarget(params?: { workFileId?: string; visitId?: string }): CaptureTarget {
+export function useCaptureTarget(params?: {
+  workFileId?: string;
+  visitId?: string;
+}): CaptureTarget {
   const [workFileId, setWorkFileId] = useState(params?.workFileId ?? null);
   const [chosenSubject, setChosenSubject] = useState<StampSubject | null>(null);
   const workFileQuery = useWorkFile(workFileId);

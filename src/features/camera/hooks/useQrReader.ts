@@ -51,7 +51,10 @@ export function useQrReader(camera: Camera): QrReader {
   const cameraRef = useLatest(camera);
   const [text, setText] = useState<string | null>(null);
   const [frameError, setFrameError] = useState<unknown>(null);
-  const picture = useMutation({ mutationFn: () => decodePickedImage(services), onSuccess: setText });
+  const picture = useMutation({
+    mutationFn: () => decodePickedImage(services),
+    onSuccess: setText,
+  });
   const isScanning = camera.isReady && text === null && !frameError && !picture.isPending;
 
   useEffect(() => {

@@ -58,7 +58,12 @@ function PhotoViewer({ photo, onBack }: { photo: Photo; onBack: () => void }): R
         <>
           <PhotoSummary photo={photo} onEditCaption={captionSheet.open} />
           <Row>
-            <Button isFlexible icon={Send} label={t('common:send')} onPress={() => sendItems([item])} />
+            <Button
+              isFlexible
+              icon={Send}
+              label={t('common:send')}
+              onPress={() => sendItems([item])}
+            />
           </Row>
         </>
       }
