@@ -1,4 +1,7 @@
-import { formatShare } from '@/domain/ansh';
+import Fraction from 'fraction.js';
+
+import { formatShare, getShareAreaM2 } from '@/domain/ansh';
+import { formatBighaNotation } from '@/domain/units';
 import { createI18n } from '@/i18n/createI18n';
 import type { Language } from '@/i18n/languages';
 import {
@@ -10,7 +13,7 @@ import {
 import { createUnitFormatter } from '@/modules/units/createUnitFormatter';
 import type { Content } from '@contracts/documentWorker/layoutContent';
 
-import { distributeFamilyTree, getTotalAreaM2, listShareHolders } from './describeFamilyTree';
+import { describeRelation, distributeFamilyTree, getTotalAreaM2 } from './describeFamilyTree';
 import { drawFamilyTree } from './drawFamilyTree';
 import type { FamilyTree } from './familyTreeService';
 
@@ -26,23 +29,29 @@ export function createFamilyTreeBlocks(tree: FamilyTree, language: Language): Co
   const totalAreaM2 = getTotalAreaM2(tree);
   const drawing = drawFamilyTree(t, rows);
 
-  const formatAreaCells = (areaM2: number | null): string[] =>
-    areaM2 === null ? [] : [units.formatArea(areaM2, 'hectare'), units.formatArea(areaM2, 'bigha')];
+  const formatShareCells = (share: Fraction, areaM2: number | null): string[] =>
+    areaM2 === null || totalAreaM2 === null
+      ? [formatShare(share)]
+      : [
+          formatShare(share),
+          units.formatArea(areaM2, 'hectare'),
+          formatBighaNotation(getShareAreaM2(totalAreaM2, share), tree.bighaM2),
+        ];
   const areaColumns: DataTable['columns'] = [
     { title: t('familyTree.area'), width: 'auto', alignment: 'right' },
-    { title: units.getUnitName('bigha'), width: 'auto', alignment: 'right' },
+    { title: t('familyTree.bighaNotation'), width: 'auto', alignment: 'right' },
   ];
-  const holderRows = listShareHolders(t, tree).map(({ name, relation, share, areaM2 }) => [
-    name,
-    relation,
-    share,
-    ...formatAreaCells(areaM2),
-  ]);
+  const holderRows = rows
+    .filter(row => row.isHolder)
+    .map(({ member, share, areaM2 }) => [
+      member.name,
+      describeRelation(t, tree.members, member),
+      ...formatShareCells(share, areaM2),
+    ]);
   const unallocatedRow = [
     t('familyTree.unallocated'),
     '',
-    formatShare(unallocatedShare),
-    ...formatAreaCells(unallocatedAreaM2),
+    ...formatShareCells(unallocatedShare, unallocatedAreaM2),
   ];
 
   return [
@@ -60,7 +69,7 @@ export function createFamilyTreeBlocks(tree: FamilyTree, language: Language): Co
         ...(totalAreaM2 === null ? [] : areaColumns),
       ],
       rows: unallocatedShare.gt(0) ? [...holderRows, unallocatedRow] : holderRows,
-      totals: [t('familyTree.total'), '', '1', ...formatAreaCells(totalAreaM2)],
+      totals: [t('familyTree.total'), '', ...formatShareCells(new Fraction(1), totalAreaM2)],
     }),
     createNotice(
       totalAreaM2 === null

@@ -23,7 +23,7 @@ export interface FamilyTree extends FamilyTreeInput {
   bighaM2: number;
 }
 
-export interface SavedFamilyTree extends FamilyTree {
+export interface FamilyTreeRecord extends FamilyTree {
   itemId: string;
   title: string;
 }
@@ -64,7 +64,7 @@ export function updateFamilyTree(
   );
 }
 
-export async function getFamilyTree(database: Database, itemId: string): Promise<SavedFamilyTree> {
+export async function getFamilyTree(database: Database, itemId: string): Promise<FamilyTreeRecord> {
   const { areaText, areaUnit, bighaM2, members } = familyTrees;
   const row = await database
     .select({ areaText, areaUnit, bighaM2, members, title: items.title })
@@ -76,7 +76,7 @@ export async function getFamilyTree(database: Database, itemId: string): Promise
   return { ...row, itemId };
 }
 
-export function useFamilyTree(itemId: string): UseQueryResult<SavedFamilyTree> {
+export function useFamilyTree(itemId: string): UseQueryResult<FamilyTreeRecord> {
   return useDatabaseQuery({
     key: ['familyTree', itemId],
     tables: [familyTrees, items],

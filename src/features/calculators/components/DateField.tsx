@@ -1,0 +1,84 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/ui';
+import { parseDayFirstDate } from '@/domain/dates';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { useIsContentCovered } from '@/hooks/useIsContentCovered';
+import { formatDate } from '@/i18n/dates';
+import { usePorts } from '@/ports/PortsContext';
+import { spacing, useTheme } from '@/theme';
+
+import { NumberField } from './NumberField';
+
+const DATE_TEXT_LENGTH = 'dd/MM/yyyy'.length;
+const ENDS_WITH_DAY_OR_MONTH = /^(\d{1,2}\/)?\d{2}$/;
+
+interface DateFieldProps {
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  error?: string;
+}
+
+/** A typed date, because a calendar is slow for one that is decades old. The calendar is offered too. */
+export function DateField({ label, value, onChangeText, error }: DateFieldProps): ReactElement {
+  const { t, i18n } = useTranslation(['calculators', 'common']);
+  const { DateTimeDialog, clock } = usePorts();
+  const { colors, colorScheme } = useTheme();
+  const dialog = useDisclosure();
+  const isContentCovered = useIsContentCovered();
+  const date = parseDayFirstDate(value);
+
+  // The number pad has no slash, so one is added after the day and after the month.
+  const handleChangeText = (text: string): void => {
+    const isDeletion = value.startsWith(text);
+    onChangeText(!isDeletion && ENDS_WITH_DAY_OR_MONTH.test(text) ? `${text}/` : text);
+  };
+  const handleSelect = (selectedDate: Date): void => {
+    dialog.close();
+    onChangeText(formatDate(selectedDate));
+  };
+
+  return (
+    <>
+      <NumberField
+        label={label}
+        placeholder={t('datePlaceholder')}
+        value={value}
+        onChangeText={handleChangeText}
+        isUnfinished={value.length < DATE_TEXT_LENGTH}
+        error={date ? error : t('invalid.date')}
+        trailing={
+          <View style={styles.calendar}>
+            <IconButton
+              icon={Calendar}
+              label={t('chooseDate')}
+              color="primary"
+              onPress={dialog.open}
+            />
+          </View>
+        }
+      />
+      {dialog.isOpen && !isContentCovered && (
+        <DateTimeDialog
+          mode="date"
+          value={date ?? clock.now()}
+          locale={`${i18n.language}-IN`}
+          confirmLabel={t('common:done')}
+          cancelLabel={t('common:cancel')}
+          colorScheme={colorScheme}
+          colors={colors}
+          onSelect={handleSelect}
+          onCancel={dialog.close}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  calendar: { marginLeft: -spacing.lg, marginRight: -spacing.md },
+});

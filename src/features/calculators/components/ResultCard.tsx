@@ -1,0 +1,67 @@
+import Copy from 'lucide-react-native/icons/copy';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Card, Column, IconButton, Row, Text } from '@/components/ui';
+import { useToast } from '@/hooks/useToast';
+import { usePorts } from '@/ports/PortsContext';
+import { spacing } from '@/theme';
+
+import { type CalculatorResult, formatAnswer } from '../calculatorResult';
+
+/** A longer figure is set smaller, so that it does not break across lines. */
+const MAX_LARGE_FIGURE_LENGTH = 10;
+
+interface ResultCardProps {
+  result: CalculatorResult | null;
+  /** Says what to type while there is no result. */
+  prompt: string;
+}
+
+export function ResultCard({ result, prompt }: ResultCardProps): ReactElement {
+  const { t } = useTranslation(['calculators', 'common']);
+  const { clipboard } = usePorts();
+  const showToast = useToast();
+
+  if (!result) {
+    return (
+      <Card tone="primary">
+        <Text variant="detail" color="textSecondary">
+          {prompt}
+        </Text>
+      </Card>
+    );
+  }
+
+  const copyAnswer = (): void => {
+    clipboard.setText(formatAnswer(result));
+    showToast({ message: t('common:copied') });
+  };
+  return (
+    <Card tone="primary" style={styles.card}>
+      <Row gap="xs" align="flex-start">
+        <Column isFlexible accessible aria-live="polite" style={styles.headline}>
+          <Text
+            variant={result.figure.length > MAX_LARGE_FIGURE_LENGTH ? 'title' : 'figure'}
+            color="primary"
+          >
+            {result.figure}
+            {result.unit && (
+              <Text variant="heading" color="primary" style={styles.unit}>{` ${result.unit}`}</Text>
+            )}
+          </Text>
+        </Column>
+        <IconButton icon={Copy} label={t('copyResult')} color="primary" onPress={copyAnswer} />
+      </Row>
+      {result.detail && <Text variant="label">{result.detail}</Text>}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingTop: spacing.sm, paddingBottom: spacing.md, paddingRight: spacing.xs },
+  headline: { alignSelf: 'center' },
+  // On Android a nested line height would apply to the whole line, and clip the figure.
+  unit: { lineHeight: undefined },
+});
