@@ -1,5 +1,3 @@
-import type { ComponentType, ReactNode } from 'react';
-
 /** The keychain on iOS, the keystore on Android. Values never leave the phone. */
 export interface SecretStore {
   getSecret(key: string): Promise<string | null>;
@@ -39,6 +37,4 @@ export interface SecurityPorts {
   biometrics: Biometrics;
   screenLock: ScreenLock;
   appSwitcher: AppSwitcher;
-  /** While mounted, fills the window above everything else, open dialogs included. */
-  WindowOverlay: ComponentType<{ children: ReactNode }>;
 }

@@ -1,6 +1,3 @@
-import { createElement } from 'react';
-import { Modal } from 'react-native';
-
 import type { PlatformPorts } from '@/ports/platform';
 import type { KeyDerivation, SecurityPorts } from '@/ports/security';
 
@@ -37,6 +34,5 @@ export function createPreviewSecurityPorts({ keyValueStore }: PlatformPorts): Se
       authenticate: async reason => window.confirm(`Screen lock stand-in: ${reason}`),
     },
     appSwitcher: { setContentHidden: async () => undefined },
-    WindowOverlay: ({ children }) => createElement(Modal, null, children),
   };
 }

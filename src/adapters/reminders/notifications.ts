@@ -69,12 +69,14 @@ async function openBatterySettings(): Promise<void> {
 export function createNotifications(): Notifications {
   let pressListener: ((reminderId: string) => void) | null = null;
   let undeliveredReminderId: string | null = null;
+  let lastPressedId: string | undefined;
 
   // A tap arrives as a foreground event, a background event or the initial notification,
-  // depending on the app's state, and possibly before anything has subscribed.
+  // depending on the app's state, possibly by two of them, and possibly before any subscription.
   function reportPress(notification: Notification | undefined): void {
     const reminderId = notification?.data?.reminderId;
-    if (typeof reminderId !== 'string') return;
+    if (typeof reminderId !== 'string' || notification?.id === lastPressedId) return;
+    lastPressedId = notification?.id;
     if (pressListener) pressListener(reminderId);
     else undeliveredReminderId = reminderId;
   }

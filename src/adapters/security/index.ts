@@ -7,7 +7,6 @@ import type { PlatformPorts } from '@/ports/platform';
 import type { Biometrics, KeyDerivation, SecretStore, SecurityPorts } from '@/ports/security';
 
 import PlatformSupport from '../specs/NativePlatformSupport';
-import { WindowOverlay } from './WindowOverlay';
 
 const SALT_BYTES = 16;
 const KEY_BYTES = 32;
@@ -70,6 +69,5 @@ export function createSecurityPorts(_platform: PlatformPorts): SecurityPorts {
           ? CaptureProtection.prevent({ appSwitcher: true })
           : CaptureProtection.allow({ appSwitcher: true }),
     },
-    WindowOverlay,
   };
 }

@@ -1,4 +1,47 @@
 import type { lock as english } from '../en/lock';
 import type { Translation } from '../types';
 
-export const lock: Translation<typeof english> = {};
+export const lock: Translation<typeof english> = {
+  title: 'ऐप लॉक',
+  enterPin: 'अपना पिन डालें',
+  currentPin: 'अपना मौजूदा पिन डालें',
+  choosePin: 'नया पिन चुनें',
+  pinLength: '4 से 6 अंक',
+  repeatPin: 'वही पिन दोबारा डालें',
+  mismatch: 'दोनों पिन अलग थे। फिर से चुनें।',
+  wrongPin_one: 'पिन गलत है। {{count}} मौका बाकी।',
+  wrongPin_other: 'पिन गलत है। {{count}} मौके बाकी।',
+  wait_one: 'कई बार गलत पिन। {{count}} सेकंड रुकें।',
+  wait_other: 'कई बार गलत पिन। {{count}} सेकंड रुकें।',
+  digitsEntered_one: '{{count}} अंक डाला',
+  digitsEntered_other: '{{count}} अंक डाले',
+  deleteDigit: 'पिछला अंक मिटाएँ',
+  submit: 'ठीक है',
+  useBiometrics: 'फिंगरप्रिंट या चेहरे से खोलें',
+  biometricTitle: 'सिहद्दा खोलें',
+  usePin: 'पिन डालें',
+  forgotPin: 'पिन भूल गए?',
+  resetReason: 'नया पिन चुनने के लिए फोन का लॉक खोलें',
+  settings: {
+    enable: 'सिहद्दा लॉक करें',
+    enableHint: 'ऐप खोलने पर और एक मिनट बाहर रहने के बाद पूछेगा',
+    biometrics: 'फिंगरप्रिंट या चेहरा',
+    biometricsHint: 'पिन भी काम करता रहेगा',
+    biometricsUnavailable: 'पहले फोन की सेटिंग में फिंगरप्रिंट या चेहरा जोड़ें',
+    changePin: 'पिन बदलें',
+    pinChanged: 'पिन बदल गया',
+    effects: 'लॉक चालू रहने पर',
+    notificationsTitle: 'सूचना में केवल समय दिखेगा',
+    notificationsHint: 'नाम या वाद संख्या नहीं',
+    switcherTitle: 'हाल के ऐप में कुछ नहीं दिखेगा',
+    switcherHint: 'एंड्रॉइड पर स्क्रीनशॉट भी बंद रहेंगे',
+    resetTitle: 'भूला हुआ पिन बदला जा सकेगा',
+    resetHint: 'फोन के अपने स्क्रीन लॉक से',
+    noScreenLock:
+      'इस फोन में स्क्रीन लॉक नहीं है। उसे लगा लें, वरना कोई और अपना स्क्रीन लॉक लगाकर आपका पिन बदल सकता है।',
+  },
+  errors: {
+    pinUnavailable: 'इस फोन पर आपका पिन पढ़ा नहीं जा सका। “पिन भूल गए?” दबाकर नया चुनें।',
+    screenLockMissing: 'फोन की सेटिंग में स्क्रीन लॉक लगाकर फिर कोशिश करें।',
+  },
+};

@@ -22,7 +22,6 @@ const { AlarmType, EventType } = require('@notifee/react-native');
 const { createNotifications }: typeof NotificationsModule = require('../notifications');
 const { widgets }: typeof WidgetsModule = require('../widgets');
 
-
 function runHeadlessTask(taskKey: string, data: object): Promise<void> {
   const [, getTask] = registerTask.mock.calls.filter(([key]) => key === taskKey).at(-1)!;
   return getTask()(data);
@@ -39,7 +38,7 @@ describe('notifications', () => {
   };
   const pressEvent = {
     type: EventType.PRESS,
-    detail: { notification: { data: { reminderId: 'r1' } } },
+    detail: { notification: { id: 'r1.due', data: { reminderId: 'r1' } } },
   };
 
   beforeEach(() => notifee.getNotificationSettings.mockResolvedValue({ android: { alarm: 1 } }));
@@ -84,6 +83,15 @@ describe('notifications', () => {
     const onPress = jest.fn();
     notifications.subscribeToPresses(onPress);
     expect(onPress.mock.calls).toEqual([['r1']]);
+  });
+
+  it('reports a tap once when it arrives as an event and as the initial notification', async () => {
+    notifee.getInitialNotification.mockResolvedValue(pressEvent.detail);
+    const onPress = jest.fn();
+    createNotifications().subscribeToPresses(onPress);
+    DeviceEventEmitter.emit('app.notifee.notification-event', pressEvent);
+    await new Promise(resolve => setTimeout(resolve));
+    expect(onPress).toHaveBeenCalledTimes(1);
   });
 
   it('reports the tap that launched the app', async () => {
