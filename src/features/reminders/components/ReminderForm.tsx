@@ -6,7 +6,15 @@ import { type Control, Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Button, ChipGroup, Column, Screen, SegmentedControl, TextField } from '@/components/ui';
+import {
+  Button,
+  ChipGroup,
+  Column,
+  type Option,
+  Screen,
+  SegmentedControl,
+  TextField,
+} from '@/components/ui';
 import { REMINDER_KINDS } from '@/database/schema/reminders';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { KIND_ICONS, type ReminderFields } from '@/modules/reminders';
@@ -126,10 +134,12 @@ export function ReminderForm<Result>({
 
 function CaseFields({ control }: { control: Control<FormValues> }): ReactElement {
   const { t } = useTranslation('reminders');
-  const courtOptions = COMMON_COURTS.map(court => t(`courts.${court}`)).map(label => ({
-    label,
-    value: label,
-  }));
+  const courtOptions: Option<string>[] = COMMON_COURTS.map(court => t(`courts.${court}`)).map(
+    label => ({
+      label,
+      value: label,
+    }),
+  );
   return (
     <>
       <Controller
