@@ -192,6 +192,25 @@ CREATE TABLE `photo_meta` (
 );
 --> statement-breakpoint
 CREATE INDEX `photo_meta_by_item` ON `photo_meta` (`item_id`);--> statement-breakpoint
+CREATE TABLE `reminders` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_at` integer NOT NULL,
+	`updated_at` integer NOT NULL,
+	`deleted_at` integer,
+	`title` text NOT NULL,
+	`kind` text NOT NULL,
+	`due_at` integer NOT NULL,
+	`done_at` integer,
+	`case_ref` text,
+	`court` text,
+	`outcome` text,
+	`series_id` text NOT NULL,
+	`work_file_id` text,
+	FOREIGN KEY (`work_file_id`) REFERENCES `work_files`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `reminders_by_state` ON `reminders` (`deleted_at`,`done_at`,`due_at`);--> statement-breakpoint
+CREATE INDEX `reminders_by_series` ON `reminders` (`series_id`,`deleted_at`,`due_at`);--> statement-breakpoint
 CREATE TABLE `drafts` (
 	`id` text PRIMARY KEY NOT NULL,
 	`created_at` integer NOT NULL,
