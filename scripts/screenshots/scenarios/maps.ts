@@ -2,9 +2,15 @@ import { strToU8 } from 'fflate';
 
 import type { Scenario, ScenarioSession } from '../scenario';
 
-async function captureMap({ page, capture }: ScenarioSession, name: string) {
+async function waitForMap({ page }: ScenarioSession) {
+  // The map is also idle for a moment before its sources have been read from storage.
+  await page.waitForTimeout(500);
   await page.locator('[data-map-state=idle]').filter({ visible: true }).waitFor();
-  await capture(name);
+}
+
+async function captureMap(session: ScenarioSession, name: string) {
+  await waitForMap(session);
+  await session.capture(name);
 }
 
 async function pickFile(session: ScenarioSession, label: string, name: string, bytes: Uint8Array) {
@@ -13,8 +19,9 @@ async function pickFile(session: ScenarioSession, label: string, name: string, b
   await (await chooser).setFiles({ name, mimeType: '', buffer: Buffer.from(bytes) });
 }
 
-async function dragMap({ page }: ScenarioSession, x: number, y: number) {
-  await page.locator('[data-map-state=idle]').filter({ visible: true }).waitFor();
+async function dragMap(session: ScenarioSession, x: number, y: number) {
+  const { page } = session;
+  await waitForMap(session);
   await page.mouse.move(160, 300);
   await page.mouse.down();
   await page.mouse.move(160 + x, 300 + y, { steps: 4 });
@@ -91,7 +98,7 @@ export const scenarios: Scenario[] = [
       await dragMap(session, 70, 0);
       await captureMap(session, 'overlay-alignment.picture');
       await press(t('maps:alignment.mark'));
-      await dragMap(session, 0, 0);
+      await waitForMap(session);
       await press(t('maps:alignment.mark'));
       await dragMap(session, -130, 0);
       await press(t('maps:alignment.mark'));

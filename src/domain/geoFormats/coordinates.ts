@@ -18,18 +18,14 @@ export function toPosition(coordinate: unknown): LatLng {
   return { lat, lng };
 }
 
-/** Splits a KML coordinate list, accepting the spaces around commas that Google Earth accepts. */
-export function splitKmlTuples(text: string): string[] {
-  const tuples = text
-    .replace(/\s+/g, ' ')
-    .replace(/ ?, ?/g, ',')
-    .split(' ')
-    .filter(tuple => tuple !== '');
-  for (const tuple of tuples) {
+/** Accepts the spaces around commas that Google Earth accepts. */
+export function parseKmlCoordinates(text: string): number[][] {
+  const tuples = text.replace(/\s+/g, ' ').replace(/ ?, ?/g, ',').match(/\S+/g) ?? [];
+  return tuples.map(tuple => {
     const values = tuple.split(',').map(parseDegrees);
     if (values.length < 2 || values.length > 3 || values.some(Number.isNaN)) {
       throw createCoordinateError(tuple);
     }
-  }
-  return tuples;
+    return values;
+  });
 }

@@ -87,6 +87,6 @@ export function openGeoFile(bytes: Uint8Array): GeoFile {
 export function hasKmlElement(file: GeoFile, tagName: string): boolean {
   return (
     file.format === 'kml' &&
-    file.documents.some(({ document }) => document.getElementsByTagName(tagName).length > 0)
+    file.documents.some(({ document }) => document.getElementsByTagNameNS('*', tagName).length > 0)
   );
 }

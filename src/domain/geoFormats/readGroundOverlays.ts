@@ -4,7 +4,7 @@ import { AppError } from '@/domain/AppError';
 import { getBoundsSizeM, offsetPosition, RADIANS_PER_DEGREE } from '@/domain/maps/mercator';
 import type { ImageCorners } from '@/domain/maps/types';
 
-import { parseDegrees, splitKmlTuples, toPosition } from './coordinates';
+import { parseDegrees, parseKmlCoordinates, toPosition } from './coordinates';
 import { createDamagedFileError, createNetworkLinkError } from './errors';
 import { hasKmlElement, openGeoFile } from './openGeoFile';
 import type { GroundOverlay } from './types';
@@ -19,16 +19,16 @@ function findText(parent: Element | undefined, localName: string): string {
 
 /** A quad lists its corners counter-clockwise from the image's bottom left. */
 function readQuad(quad: Element): ImageCorners {
-  const [bottomLeft, bottomRight, topRight, topLeft] = splitKmlTuples(
+  const [bottomLeft, bottomRight, topRight, topLeft] = parseKmlCoordinates(
     findText(quad, 'coordinates'),
-  ).map(tuple => toPosition(tuple.split(',').map(parseDegrees)));
+  ).map(toPosition);
   if (!bottomLeft || !bottomRight || !topRight || !topLeft) {
     throw createDamagedFileError('LatLonQuad has fewer than 4 corners');
   }
   return [topLeft, topRight, bottomRight, bottomLeft];
 }
 
-/** togeojson rotates a box in degrees of latitude and longitude, which skews it. This uses metres. */
+/** The rotation is applied in metres: in degrees of latitude and longitude it would skew the box. */
 function readBox(box: Element): ImageCorners {
   const readDegrees = (localName: string) => parseDegrees(findText(box, localName));
   const { lng: west, lat: south } = toPosition([readDegrees('west'), readDegrees('south')]);
@@ -78,7 +78,7 @@ export function readGroundOverlays(bytes: Uint8Array): GroundOverlay[] {
     [...file.entries].map(([path, content]) => [normalizeImagePath(path), content]),
   );
   return file.documents.flatMap(({ document, directory }) =>
-    Array.from(document.getElementsByTagName('GroundOverlay'), overlay => {
+    Array.from(document.getElementsByTagNameNS('*', 'GroundOverlay'), overlay => {
       const href = findText(findElement(overlay, 'Icon'), 'href');
       return {
         name: findText(overlay, 'name'),

@@ -1,27 +1,17 @@
-import { gpx, kml } from '@tmcw/togeojson';
+import { gpx } from '@tmcw/togeojson';
 import type { Document } from '@xmldom/xmldom';
 
 import { AppError } from '@/domain/AppError';
 
-import { parseDegrees, splitKmlTuples } from './coordinates';
+import { convertKmlToGeoJson } from './convertKmlToGeoJson';
+import { parseDegrees } from './coordinates';
 import { createCoordinateError, createNetworkLinkError } from './errors';
 import { listGeoJsonOutlines } from './listGeoJsonOutlines';
 import { type GeoFile, hasKmlElement, openGeoFile } from './openGeoFile';
 import type { OutlineCandidate } from './types';
 
-// togeojson skips a coordinate that it cannot parse, which would change the plot's area without a
-// word. Both XML readers therefore check every coordinate first.
-
-function listKmlOutlines(document: Document): OutlineCandidate[] {
-  for (const element of Array.from(document.getElementsByTagName('coordinates'))) {
-    element.textContent = splitKmlTuples(element.textContent ?? '').join(' ');
-  }
-  return kml(document)
-    .features.filter(feature => feature.properties?.['@geometry-type'] === undefined)
-    .flatMap(feature => listGeoJsonOutlines(feature));
-}
-
 function listGpxOutlines(document: Document): OutlineCandidate[] {
+  // togeojson skips a point that it cannot parse, which would silently change the plot's area.
   const pointElements = ['trkpt', 'rtept', 'wpt'].flatMap(tagName =>
     Array.from(document.getElementsByTagName(tagName)),
   );
@@ -48,7 +38,9 @@ function listOutlines(file: GeoFile): OutlineCandidate[] {
     case 'gpx':
       return listGpxOutlines(file.document);
     case 'kml':
-      return file.documents.flatMap(({ document }) => listKmlOutlines(document));
+      return file.documents.flatMap(({ document }) =>
+        listGeoJsonOutlines(convertKmlToGeoJson(document)),
+      );
   }
 }
 

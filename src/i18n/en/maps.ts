@@ -84,7 +84,6 @@ export const maps = {
     stopped: 'Stopped at {{percent}}%',
     keepOpen: 'Keep this screen open until it finishes.',
     resume: 'Continue',
-    done: 'The area now works without internet',
     stopTitle: 'Stop the download?',
     stopMessage: 'What has been downloaded so far will not be kept.',
   },
@@ -171,7 +170,6 @@ export const maps = {
     overlayFormatUnknown: 'This is not a picture or a KML, KMZ, MBTiles or PMTiles file.',
     overlayImageMissing:
       'The picture “{{name}}” is not inside this file, and the app does not fetch it from the internet. Choose the KML and that picture together, or use a KMZ.',
-    overlayImageTooLarge: 'The picture is larger than the limit of {{limit}} megapixels.',
     overlayTooManyImages:
       'This map is made of more than {{limit}} pictures. Export it as MBTiles instead.',
     overlaySeveralMaps: 'Choose one map at a time.',

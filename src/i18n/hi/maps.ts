@@ -84,7 +84,6 @@ export const maps: Translation<typeof english> = {
     stopped: '{{percent}}% पर रुक गया',
     keepOpen: 'पूरा होने तक यह स्क्रीन खुली रखें।',
     resume: 'आगे बढ़ाएँ',
-    done: 'यह इलाका अब बिना इंटरनेट भी दिखेगा',
     stopTitle: 'डाउनलोड रोक दें?',
     stopMessage: 'अब तक डाउनलोड हुआ हिस्सा नहीं रहेगा।',
   },
@@ -167,7 +166,6 @@ export const maps: Translation<typeof english> = {
     overlayFormatUnknown: 'यह फोटो, KML, KMZ, MBTiles या PMTiles फाइल नहीं है।',
     overlayImageMissing:
       '“{{name}}” फोटो इस फाइल के भीतर नहीं है, और ऐप उसे इंटरनेट से नहीं लाता। KML और वह फोटो साथ चुनें, या KMZ लाएँ।',
-    overlayImageTooLarge: 'यह फोटो {{limit}} मेगापिक्सेल की सीमा से बड़ी है।',
     overlayTooManyImages: 'यह नक्शा {{limit}} से ज़्यादा फोटो से बना है। इसे MBTiles में बनवाएँ।',
     overlaySeveralMaps: 'एक बार में एक ही नक्शा चुनें।',
     tilePackUnknown: 'यह MBTiles या PMTiles (संस्करण 3) फाइल नहीं है।',

@@ -54,7 +54,7 @@ describe('map view', () => {
     ['mbtiles', 'mbtiles:///documents/data/tiles/a'],
     ['pmtiles', 'pmtiles://file:///documents/data/tiles/a'],
   ] as const)("gives MapLibre's URL for a pack in %s", (format, url) => {
-    renderMap({ sources: [createPackSource({ path: 'tiles/a', format })] });
+    renderMap({ sources: [createPackSource({ path: 'tiles/a', format, maxZoom: 18 })] });
 
     expect(getNativeView('RasterSource').props.url).toBe(url);
   });

@@ -40,6 +40,11 @@ describe('KML and KMZ', () => {
     ['CRLF line ends', SQUARE_KML.replaceAll('\n', '\r\n')],
     ['blank lines before the declaration', `\n\n  ${SQUARE_KML}`],
     ['spaces after commas', SQUARE_KML.replaceAll(',', ', ')],
+    ['no namespace', SQUARE_KML.replace(/ xmlns\S+"/g, '')],
+    [
+      'a namespace prefix',
+      SQUARE_KML.replace(/<(\/?)(?=\w)/g, '<$1k:').replace('xmlns=', 'xmlns:k='),
+    ],
     ['altitudes', SQUARE_KML.replace(/,26\.\d+/g, '$&,123.5')],
   ])('reads the same outline with %s', (_variant, text) => {
     expect(readText(text)).toEqual([SQUARE_OUTLINE]);
@@ -52,6 +57,18 @@ describe('KML and KMZ', () => {
   it('lists every placemark in order', () => {
     const outlines = readText(createKml(createPlacemark('214') + createPlacemark('215क')));
     expect(outlines.map(outline => outline.name)).toEqual(['214', '215क']);
+  });
+
+  it("names an outline after a GIS export's gata field", () => {
+    const data = '<SchemaData><SimpleData name="Gata_No">215</SimpleData></SchemaData>';
+    const kml = SQUARE_KML.replace(/<name>.*<\/name>/, `<ExtendedData>${data}</ExtendedData>`);
+    expect(readText(kml)[0]?.name).toBe('215');
+  });
+
+  it('reads a recorded track', () => {
+    const coords = SQUARE.map(({ lat, lng }) => `<gx:coord>${lng} ${lat} 120</gx:coord>`).join('');
+    const track = `<gx:MultiTrack><gx:Track>${coords}</gx:Track></gx:MultiTrack>`;
+    expect(readText(createKml(`<Placemark>${track}</Placemark>`))[0]?.points).toEqual(SQUARE);
   });
 
   it('refuses a polygon with a hole', () => {

@@ -32,13 +32,16 @@ async function detectImageFormat({ ports }: Services, path: string) {
   return detectTileImageFormat(await ports.files.readRange(path, 0, SIGNATURE_BYTE_COUNT));
 }
 
-/** Returns the path of an upright image that the map can draw. A small PNG keeps its transparency. */
+/**
+ * Returns the path of an image that the map can draw. A small PNG keeps its transparency; a JPEG
+ * is always rewritten, because the map ignores EXIF orientation.
+ */
 async function prepareImage(services: Services, sourcePath: string): Promise<string> {
   const { files, imageResizer } = services.ports;
   const { width, height } = await imageResizer.getSize(sourcePath);
   if (width * height > MAX_IMAGE_PIXEL_COUNT) {
-    throw new AppError('overlayImageTooLarge', `The image is ${width} by ${height} pixels.`, {
-      limit: MAX_IMAGE_PIXEL_COUNT / 1e6,
+    throw new AppError('imageTooLarge', `The image is ${width} by ${height} pixels.`, {
+      maxMegapixels: MAX_IMAGE_PIXEL_COUNT / 1e6,
     });
   }
 

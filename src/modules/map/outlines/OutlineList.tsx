@@ -47,29 +47,27 @@ export function OutlineList({ candidates, onSelect }: OutlineListProps): ReactEl
           <SearchField label={t('outlines.search')} value={query} onChangeText={setQuery} />
         </View>
       )}
-      {matchingRows
-        .slice(0, MAX_ROW_COUNT)
-        .map(({ candidate, index, title }) =>
-          candidate.refusal ? (
-            <ListRow
-              key={index}
-              icon={TriangleAlert}
-              tone="warning"
-              title={title}
-              subtitle={t(`outlines.${candidate.refusal}`, {
-                limit: formatNumber(MAX_CORNER_COUNT, 0),
-              })}
-            />
-          ) : (
-            <ListRow
-              key={index}
-              icon={KIND_ICONS[candidate.kind]}
-              title={title}
-              subtitle={t(`outlines.${candidate.kind}`, { pointCount: candidate.points.length })}
-              onPress={() => onSelect(candidate)}
-            />
-          ),
-        )}
+      {matchingRows.slice(0, MAX_ROW_COUNT).map(({ candidate, index, title }) =>
+        candidate.refusal ? (
+          <ListRow
+            key={index}
+            icon={TriangleAlert}
+            tone="warning"
+            title={title}
+            subtitle={t(`outlines.${candidate.refusal}`, {
+              limit: formatNumber(MAX_CORNER_COUNT, 0),
+            })}
+          />
+        ) : (
+          <ListRow
+            key={index}
+            icon={KIND_ICONS[candidate.kind]}
+            title={title}
+            subtitle={t(`outlines.${candidate.kind}`, { pointCount: candidate.points.length })}
+            onPress={() => onSelect(candidate)}
+          />
+        ),
+      )}
       {(hiddenCount > 0 || matchingRows.length === 0) && (
         <Text variant="detail" color="textSecondary" align="center" style={styles.padded}>
           {hiddenCount > 0

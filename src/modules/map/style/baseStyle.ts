@@ -2,6 +2,7 @@ import type { MapStyle } from '@/ports/map';
 
 /** Invisible layers, from bottom to top, that keep sources in order whenever they are added. */
 export const ANCHOR_IDS = {
+  coarsePacks: 'above-coarse-packs',
   grid: 'above-grid',
   server: 'above-server',
   packs: 'above-packs',

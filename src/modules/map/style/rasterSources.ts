@@ -1,9 +1,13 @@
+import type { TilePack } from '@/database/schema/maps';
 import { offsetPosition } from '@/domain/maps/mercator';
 import type { TileServer } from '@/domain/maps/tileServer';
-import type { GroundOffset, ImageCorners, PlacedImage, TilePackFormat } from '@/domain/maps/types';
+import type { GroundOffset, ImageCorners, PlacedImage } from '@/domain/maps/types';
 import type { MapSource, MapSourceData } from '@/ports/map';
 
 import { ANCHOR_IDS } from './baseStyle';
+
+/** A pack that stops short of this level cannot show fields, so it lies under the grid. */
+const MIN_FIELD_DETAIL_ZOOM = 16;
 
 function createRasterSource(
   id: string,
@@ -20,9 +24,10 @@ export function createServerSource({ urlTemplate, maxZoom }: TileServer): MapSou
   return createRasterSource(`server:${maxZoom}:${urlTemplate}`, data, ANCHOR_IDS.server);
 }
 
-export function createPackSource(pack: { path: string; format: TilePackFormat }): MapSource {
+export function createPackSource(pack: Pick<TilePack, 'path' | 'format' | 'maxZoom'>): MapSource {
   const data = { type: 'tilePack', path: pack.path, format: pack.format } as const;
-  return createRasterSource(`pack:${pack.path}`, data, ANCHOR_IDS.packs);
+  const beforeId = pack.maxZoom < MIN_FIELD_DETAIL_ZOOM ? ANCHOR_IDS.coarsePacks : ANCHOR_IDS.packs;
+  return createRasterSource(`pack:${pack.path}`, data, beforeId);
 }
 
 export function createImageSource(

@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Screen } from '@/components/ui';
-import { formatDayFirstDate } from '@/domain/dates';
 import type { GeoBounds } from '@/domain/maps/types';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useDisclosure } from '@/hooks/useDisclosure';
-import { useToast } from '@/hooks/useToast';
 import { useToday } from '@/hooks/useToday';
+import { formatDate } from '@/i18n/dates';
 import { type MapCanvasHandle, planDownload, useMapPreferences } from '@/modules/map';
 import type { ScreenProps } from '@/navigation/types';
 
@@ -19,7 +18,6 @@ import { DownloadEstimate, DownloadProgress } from './DownloadPanels';
 
 export function AreaDownloadScreen({ navigation }: ScreenProps<'AreaDownload'>): ReactElement {
   const { t } = useTranslation('maps');
-  const showToast = useToast();
   const today = useToday();
   const canvasRef = useRef<MapCanvasHandle>(null);
   const nameSheet = useDisclosure();
@@ -29,7 +27,6 @@ export function AreaDownloadScreen({ navigation }: ScreenProps<'AreaDownload'>):
 
   const download = useAreaDownload(pack => {
     releaseGuard();
-    showToast({ message: t('download.done') });
     navigation.replace('TilePack', { packId: pack.id });
   });
   const releaseGuard = useDiscardGuard(download.plan !== null);
@@ -53,7 +50,7 @@ export function AreaDownloadScreen({ navigation }: ScreenProps<'AreaDownload'>):
       </View>
       <NameSheet
         isVisible={nameSheet.isOpen}
-        defaultName={t('download.defaultName', { date: formatDayFirstDate(today) })}
+        defaultName={t('download.defaultName', { date: formatDate(today) })}
         submitLabel={t('download.confirm')}
         onSubmit={name => plan && download.start(plan, name)}
         onClose={nameSheet.close}
