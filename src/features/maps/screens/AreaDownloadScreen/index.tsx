@@ -29,7 +29,10 @@ export function AreaDownloadScreen({ navigation }: ScreenProps<'AreaDownload'>):
     releaseGuard();
     navigation.replace('TilePack', { packId: pack.id });
   });
-  const releaseGuard = useDiscardGuard(download.plan !== null);
+  const releaseGuard = useDiscardGuard(download.plan !== null, {
+    title: t('download.stopTitle'),
+    message: t('download.stopMessage'),
+  });
 
   return (
     <Screen
