@@ -20,6 +20,10 @@ export interface PageFooter {
   pageLabel: string;
 }
 
+export function formatPageLabel(template: string, page: number, pageCount: number): string {
+  return template.replace('{page}', String(page)).replace('{pageCount}', String(pageCount));
+}
+
 export interface Enclosure {
   path: string;
   /** Printed above each of its pages. */

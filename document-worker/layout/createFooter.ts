@@ -1,12 +1,13 @@
 import type { Content } from 'pdfmake/interfaces';
 
-import { PAGE_MARGIN, type PageFooter, PRINT_COLORS } from '@contracts/documentWorker/layout';
+import {
+  formatPageLabel,
+  PAGE_MARGIN,
+  type PageFooter,
+  PRINT_COLORS,
+} from '@contracts/documentWorker/layout';
 
 export const FOOTER_HEIGHT = 52;
-
-export function formatPageLabel(template: string, page: number, pageCount: number): string {
-  return template.replace('{page}', String(page)).replace('{pageCount}', String(pageCount));
-}
 
 /** Content for the bottom `FOOTER_HEIGHT` points of a page. `page` starts at 1. */
 export function createFooter(

@@ -27,7 +27,7 @@ const STROKE_WIDTH = 2.5;
 const MAX_PHOTO_SIDE_PX = 1000;
 const PREVIEW_WIDTH_PX = 900;
 
-export async function createTextMark(
+async function createTextMark(
   { text, color, isStamp }: ContentOfKind<'text'>,
   context: JobContext,
 ): Promise<Uint8Array> {

@@ -1,11 +1,10 @@
 import type { PDFDocument } from '@cantoo/pdf-lib';
 
 import type { Size } from '@contracts/documentWorker/files';
-import { A4_SIZE } from '@contracts/documentWorker/layout';
+import { A4_SIZE, formatPageLabel } from '@contracts/documentWorker/layout';
 import type { Content } from '@contracts/documentWorker/layoutContent';
 import type { NumberPosition, PageBox } from '@contracts/documentWorker/pdfToolOperations';
 
-import { formatPageLabel } from '../layout/createFooter';
 import { fontFamilies } from '../layout/fonts';
 import { drawPageForm } from '../pdf/drawPageForm';
 import { drawXObject } from '../pdf/drawXObject';

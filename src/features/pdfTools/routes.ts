@@ -3,6 +3,7 @@ import type { PdfToolId, ToolInputParams } from '@/modules/toolFlow';
 import type { ScreenTable } from '@/navigation/types';
 
 import { BreakScreen } from './screens/BreakScreen';
+import { PdfToolScreen } from './screens/PdfToolScreen';
 
 export interface PdfToolsRoutes {
   PdfTool: { tool: PdfToolId } & ToolInputParams;
@@ -10,5 +11,6 @@ export interface PdfToolsRoutes {
 }
 
 export const pdfToolsScreens: ScreenTable<PdfToolsRoutes> = {
+  PdfTool: () => PdfToolScreen,
   Break: () => BreakScreen,
 };

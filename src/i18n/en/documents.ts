@@ -38,10 +38,8 @@ export const documents = {
     fileCount_one: '{{count}} file',
     fileCount_other: '{{count}} files',
     saveTo: 'Save in',
-    savedIn: 'Saved in {{workFile}}',
     passOn: 'Use another tool',
     chooseTool: 'Choose a tool',
-    numberedName: '{{name}} ({{number}})',
   },
   errors: {
     workerCrashed:
@@ -66,6 +64,5 @@ export const documents = {
     pageOutOfRange: 'This PDF has only {{pageCount}} pages.',
     inkNotFound:
       'No signature or seal was found. Photograph it closely, in dark ink on white paper.',
-    imageTooLarge: 'This picture is larger than the limit of {{maxMegapixels}} megapixels.',
   },
 } as const;

@@ -41,10 +41,8 @@ export const documents: Translation<typeof english> = {
     fileCount_one: '{{count}} फ़ाइल',
     fileCount_other: '{{count}} फ़ाइलें',
     saveTo: 'कहाँ सहेजें',
-    savedIn: '{{workFile}} में सहेजा गया',
     passOn: 'दूसरा टूल चलाएँ',
     chooseTool: 'टूल चुनें',
-    numberedName: '{{name}} ({{number}})',
   },
   errors: {
     workerCrashed: 'फ़ोन की मेमोरी कम पड़ गई। दूसरे ऐप बंद करके दोबारा कोशिश करें, या छोटी फ़ाइल लें।',
@@ -64,6 +62,5 @@ export const documents: Translation<typeof english> = {
     pdfNotEncrypted: 'इस PDF पर कोई पासवर्ड नहीं लगा है।',
     pageOutOfRange: 'इस PDF में केवल {{pageCount}} पृष्ठ हैं।',
     inkNotFound: 'हस्ताक्षर या मुहर नहीं मिली। सफ़ेद कागज़ पर गहरी स्याही में, पास से फोटो लें।',
-    imageTooLarge: 'यह फोटो {{maxMegapixels}} मेगापिक्सेल की सीमा से बड़ी है।',
   },
 };

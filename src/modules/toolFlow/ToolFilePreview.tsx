@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { Image, View } from 'react-native';
 
-import { PdfPageImage, PdfReader, usePdfInfo } from '@/modules/documents';
+import { PdfPageImage, PdfReader } from '@/modules/documents';
 import { usePorts } from '@/ports/PortsContext';
 import { createStyleHook, radii } from '@/theme';
-import type { PdfSource } from '@contracts/documentWorker/files';
-import { A4_SIZE } from '@contracts/documentWorker/layout';
+import type { PdfSource, Size } from '@contracts/documentWorker/files';
 
 import { getToolFileKind, type ToolFile } from './toolFiles';
 
@@ -40,9 +39,14 @@ export function ImageThumbnail({ path }: { path: string }): ReactElement {
   );
 }
 
-export function PdfThumbnail({ source }: { source: PdfSource }): ReactElement {
+export function PdfThumbnail({
+  source,
+  pageSize,
+}: {
+  source: PdfSource;
+  pageSize: Size;
+}): ReactElement {
   const styles = useStyles();
-  const [pageSize = A4_SIZE] = usePdfInfo(source).data?.pageSizes ?? [];
   const scale = THUMBNAIL_SIZE / Math.max(pageSize.width, pageSize.height);
   return (
     <View aria-hidden style={styles.pageFrame}>

@@ -64,3 +64,9 @@ export const PDF_TOOLS: PdfTool[] = [
   defineTool('addPassword', Lock, { isPro: true }),
   defineTool('pagesPerSheet', Grid2x2, { isPro: true }),
 ];
+
+export function getPdfTool(id: PdfToolId): PdfTool {
+  const tool = PDF_TOOLS.find(candidate => candidate.id === id);
+  if (!tool) throw new Error(`No PDF tool has id "${id}".`);
+  return tool;
+}

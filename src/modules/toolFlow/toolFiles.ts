@@ -3,10 +3,9 @@ import { AppError } from '@/domain/AppError';
 import { createFileName, getExtension, getMimeType, removeExtension } from '@/domain/fileNames';
 import { savePdfItem } from '@/modules/documents/savePdfItem';
 import { readItem } from '@/modules/items';
-import { importPhoto } from '@/modules/photos/importPhoto';
+import { prepareJpeg, savePhoto } from '@/modules/photos';
 import { createTemporaryPath, type Services } from '@/modules/services';
 import type { IncomingFile, OutgoingFile } from '@/ports/exchange';
-import { MAX_DECODED_PIXEL_COUNT, MAX_IMAGE_PIXEL_COUNT } from '@contracts/limits';
 
 export type ToolFileKind = 'pdf' | 'image';
 
@@ -25,9 +24,6 @@ export interface ToolInputParams {
   itemIds?: string[];
   files?: ToolFile[];
 }
-
-/** Formats that both Skia and the document worker decode. */
-const DECODABLE_EXTENSIONS = ['jpg', 'jpeg', 'png', 'webp'];
 
 export function getToolFileKind({ path }: ToolFile): ToolFileKind {
   return getExtension(path) === 'pdf' ? 'pdf' : 'image';
@@ -54,20 +50,10 @@ export async function readToolInputs(
   return [...items.map(convertItemToToolFile), ...files];
 }
 
-/** Refuses an oversized image, and natively converts one that is too large or unusual to decode. */
+/** Refuses an unreadable or oversized image, and converts one that is not a JPEG of safe size. */
 export async function prepareImageInput(services: Services, file: ToolFile): Promise<ToolFile> {
-  const { imageResizer, files } = services.ports;
-  const { width, height } = await imageResizer.getSize(file.path);
-  if (width * height > MAX_IMAGE_PIXEL_COUNT) {
-    throw new AppError('imageTooLarge', `The image has ${width}×${height} pixels.`, {
-      maxMegapixels: MAX_IMAGE_PIXEL_COUNT / 1e6,
-    });
-  }
-  const isDecodable = DECODABLE_EXTENSIONS.includes(getExtension(file.path));
-  if (isDecodable && width * height <= MAX_DECODED_PIXEL_COUNT) return file;
-  const path = createTemporaryPath(services, 'jpg');
-  await imageResizer.writeJpeg(file.path, path, MAX_DECODED_PIXEL_COUNT);
-  return { ...file, path, sizeBytes: await files.getSize(path) };
+  const path = await prepareJpeg(services, file.path);
+  return { ...file, path, sizeBytes: await services.ports.files.getSize(path) };
 }
 
 /** Saves a copy as a new item, so that `file` can still be sent or passed on. */
@@ -76,11 +62,10 @@ export async function saveToolFile(
   file: ToolFile,
   workFileId: string | null,
 ): Promise<Item> {
-  const { title, sizeBytes } = file;
-  const extension = getExtension(file.path);
-  const path = createTemporaryPath(services, extension);
+  const { title } = file;
+  const path = createTemporaryPath(services, getExtension(file.path));
   await services.ports.files.copy(file.path, path);
   return getToolFileKind(file) === 'pdf'
     ? savePdfItem(services, { kind: 'pdf', title, workFileId, path })
-    : importPhoto(services, { path, name: `${title}.${extension}`, sizeBytes }, workFileId);
+    : savePhoto(services, { title, workFileId, sourcePath: path }, { origin: 'edited' });
 }
