@@ -152,6 +152,16 @@ CREATE TABLE `tile_packs` (
 	`max_zoom` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `mark_pictures` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_at` integer NOT NULL,
+	`updated_at` integer NOT NULL,
+	`deleted_at` integer,
+	`kind` text NOT NULL,
+	`path` text NOT NULL,
+	`sha256` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `measurements` (
 	`id` text PRIMARY KEY NOT NULL,
 	`created_at` integer NOT NULL,
