@@ -34,6 +34,7 @@ export const VISIT_DATE: Field = {
   id: 'visitDate',
   type: 'date',
   label: { hi: 'जाँच का दिनांक', en: 'Date of visit' },
+  isRequired: true,
 };
 export const VISIT_TIME: Field = {
   id: 'visitTime',
@@ -51,6 +52,7 @@ export const LAND_SECTION: TableSection = {
   id: 'land',
   title: { hi: 'भूमि का विवरण', en: 'Particulars of the land' },
   addRowLabel: { hi: 'गाटा जोड़ें', en: 'Add gata' },
+  titleColumnId: GATA.id,
   columns: [KHATA, GATA, AREA, HOLDER],
 };
 
@@ -64,6 +66,13 @@ export const CHAUHADDI_SECTION: FieldSection = {
     { id: 'north', type: 'text', label: { hi: 'उत्तर', en: 'North' } },
     { id: 'south', type: 'text', label: { hi: 'दक्षिण', en: 'South' } },
   ],
+};
+
+export const ROLE_LABELS = {
+  applicant: { hi: 'आवेदक', en: 'Applicant' },
+  respondent: { hi: 'विपक्षी', en: 'Opposite party' },
+  holder: { hi: 'खातेदार', en: 'Tenure holder' },
+  witness: { hi: 'गवाह', en: 'Witness' },
 };
 
 export const PEOPLE_SECTION: TableSection = {
@@ -80,9 +89,7 @@ export const PEOPLE_SECTION: TableSection = {
       type: 'text',
       label: { hi: 'हैसियत', en: 'Present as' },
       options: [
-        { hi: 'आवेदक', en: 'Applicant' },
-        { hi: 'विपक्षी', en: 'Opposite party' },
-        { hi: 'गवाह', en: 'Witness' },
+        ...Object.values(ROLE_LABELS),
         { hi: 'पड़ोसी काश्तकार', en: 'Neighbouring cultivator' },
         { hi: 'ग्राम प्रधान', en: 'Gram pradhan' },
       ],

@@ -7,7 +7,7 @@ import { isNumericField } from './fieldValues';
 import { formatRow, formatTotals, isRowEmpty, SERIAL_LABEL, TOTAL_LABEL } from './tableRows';
 import type { Field, FormLanguage, LocalizedText, TableRow, TableSection } from './types';
 
-export const MAX_ROW_COUNT = 1_000;
+const MAX_ROW_COUNT = 1_000;
 
 /** Without it Excel reads UTF-8 as the system code page, which garbles Hindi. */
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -91,7 +91,7 @@ function mapPositions(records: string[][], columns: Field[]): ColumnMapping {
 }
 
 /** Reads rows copied from a spreadsheet or a message, with or without a header and a totals row. */
-export function parsePastedRows(text: string, { columns }: TableSection): TableRow[] {
+export function parsePastedRows(text: string, { columns }: TableSection, existingRowCount = 0): TableRow[] {
   const allRecords = splitRecords(text);
   const headerMapping = mapHeader(allRecords[0] ?? [], columns);
   const records = allRecords
@@ -117,15 +117,10 @@ export function parsePastedRows(text: string, { columns }: TableSection): TableR
   });
   const filledRows = rows.filter(row => !isRowEmpty(row));
   if (filledRows.length === 0) throw new AppError('pasteEmpty', 'Pasted text has no records.');
+  const rowCount = existingRowCount + filledRows.length;
+  if (rowCount > MAX_ROW_COUNT) {
+    throw new AppError('tooManyRows', `rowCount ${rowCount} exceeds ${MAX_ROW_COUNT}.`, { maxRowCount: MAX_ROW_COUNT });
+  }
   return filledRows;
 }
 
-export function appendRows(rows: TableRow[], addedRows: TableRow[]): TableRow[] {
-  const rowCount = rows.length + addedRows.length;
-  if (rowCount > MAX_ROW_COUNT) {
-    throw new AppError('tooManyRows', `rowCount ${rowCount} exceeds ${MAX_ROW_COUNT}.`, {
-      maxRowCount: MAX_ROW_COUNT,
-    });
-  }
-  return [...rows, ...addedRows];
-}

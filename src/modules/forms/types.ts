@@ -35,6 +35,8 @@ export interface Field {
   sourceId?: string;
   /** The ID of a sibling numeric field that this one may not exceed. */
   maximumFieldId?: string;
+  /** For a date: it can be changed but not cleared. */
+  isRequired?: boolean;
   /** For a column: whether the table's totals row sums it. */
   hasTotal?: boolean;
 }
@@ -44,6 +46,8 @@ export interface FieldSection {
   id: string;
   title: LocalizedText;
   fields: Field[];
+  /** Shown as a summary until tapped, because its fields are normally prefilled. */
+  startsCollapsed?: boolean;
 }
 
 export interface TableSection {
@@ -52,6 +56,8 @@ export interface TableSection {
   title: LocalizedText;
   addRowLabel: LocalizedText;
   columns: Field[];
+  /** The column that names a row in the form, when it is not the first. */
+  titleColumnId?: string;
   /** The ID of the known table that prefills this one, when it is not `id`. */
   sourceId?: string;
   rowAttachment?: 'photo' | 'signature';

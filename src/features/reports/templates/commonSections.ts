@@ -112,6 +112,7 @@ export function createLetterSection(defaults: {
   return {
     kind: 'fields',
     id: 'letter',
+    startsCollapsed: true,
     title: { hi: 'सेवा में और विषय', en: 'Addressee and subject' },
     fields: [
       {

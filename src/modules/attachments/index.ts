@@ -1,0 +1,4 @@
+export * from './AttachmentRow';
+export * from './listItemsById';
+export * from './PhotoAttachments';
+export * from './usePhotoCapture';

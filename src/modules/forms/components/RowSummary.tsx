@@ -1,0 +1,51 @@
+import Camera from 'lucide-react-native/icons/camera';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge, Icon, ListRow, Text } from '@/components/ui';
+import { SignatureView } from '@/modules/signatures';
+
+import { joinCells } from '../printedSections';
+import { formatRow, hasRowIssue } from '../tableRows';
+import type { TableRow, TableSection } from '../types';
+import { useFormLanguage } from '../useFormLanguage';
+
+interface RowSummaryProps {
+  section: TableSection;
+  row: TableRow;
+  rowIndex: number;
+  onPress: (rowIndex: number) => void;
+}
+
+/** Memoised, because every keystroke in the form renders its tables again. */
+export const RowSummary = memo(function RowSummary({ section, row, rowIndex, onPress }: RowSummaryProps): ReactElement {
+  const { t } = useTranslation('forms');
+  const language = useFormLanguage();
+  const { columns } = section;
+  const cells = formatRow(section, row, language);
+  const titleIndex = Math.max(0, columns.findIndex(column => column.id === section.titleColumnId));
+  const titleColumn = columns[titleIndex];
+  const titleText = cells[titleIndex] && titleColumn?.type === 'identifier' ? `${titleColumn.label[language]} ${cells[titleIndex]}` : cells[titleIndex];
+  const otherCells = cells.map((text, index) => (index === titleIndex ? '' : text));
+
+  const renderMark = (): ReactElement | undefined => {
+    if (hasRowIssue(section, row)) return <Badge tone="danger" icon={CircleAlert} label={t('rows.correct')} />;
+    if (row.signature) return <SignatureView signature={row.signature} width={64} height={32} />;
+    return row.photoItemId ? <Icon icon={Camera} color="primary" /> : undefined;
+  };
+
+  return (
+    <ListRow
+      leading={
+        <Text variant="label" color="textSecondary">
+          {rowIndex + 1}
+        </Text>
+      }
+      title={titleText || t('rows.numbered', { number: rowIndex + 1 })}
+      subtitle={joinCells(columns, otherCells, language)}
+      trailing={renderMark()}
+      onPress={() => onPress(rowIndex)}
+    />
+  );
+});

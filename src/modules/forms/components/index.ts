@@ -1,0 +1,3 @@
+export * from './FormBinding';
+export * from './FormSection';
+export * from './SaveFailureBanner';
