@@ -12,7 +12,10 @@ export interface AutosavedState<Value> {
 }
 
 /** State that is saved after each change. Nothing is written until the first change or `saveAndRun`. */
-export function useAutosavedState<Value>(initialValue: Value, save: (value: Value) => Promise<unknown>): AutosavedState<Value> {
+export function useAutosavedState<Value>(
+  initialValue: Value,
+  save: (value: Value) => Promise<unknown>,
+): AutosavedState<Value> {
   const [value, setValue] = useState(initialValue);
   const latestValue = useRef(value);
   const { schedule, flush, status } = useAutosave(save);

@@ -1,4 +1,4 @@
-import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { recordColumns } from '../recordColumns';
 import { items } from './items';
@@ -49,6 +49,10 @@ export const reports = sqliteTable(
     visitId: text().references(() => items.id, { onDelete: 'set null' }),
     /** The PDF. Null until the report is first generated. */
     itemId: text().references(() => items.id, { onDelete: 'cascade' }),
+    /** The title that the PDF was given. An item with another title was renamed by the user. */
+    generatedTitle: text(),
+    /** True while the PDF is missing or older than `content`. */
+    isUnfinished: integer({ mode: 'boolean' }).notNull().default(true),
     content: text({ mode: 'json' }).notNull(),
   },
   table => [index('reports_by_item').on(table.itemId), index('reports_by_visit').on(table.visitId)],

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 
+import { parsePositiveNumber } from '@/domain/numbers';
 import { signatureSchema } from '@/domain/signature';
 import { formValuesSchema } from '@/modules/forms/types';
+import { BYTES_PER_KB } from '@contracts/limits';
 
 import { TEMPLATE_IDS } from './templates';
 
@@ -26,4 +28,20 @@ export interface Report {
   workFileId: string | null;
   visitId: string | null;
   content: ReportContent;
+}
+
+/** What a new report is prefilled from. */
+export interface ReportSource {
+  workFileId?: string;
+  visitId?: string;
+}
+
+/** Null when there is no limit, or `maxSizeKb` is not a positive number. */
+export function getMaxSizeBytes({ maxSizeKb }: ReportContent): number | null {
+  const sizeKb = parsePositiveNumber(maxSizeKb);
+  return sizeKb === null ? null : Math.ceil(sizeKb * BYTES_PER_KB);
+}
+
+export function isMaxSizeInvalid(content: ReportContent): boolean {
+  return content.maxSizeKb.trim() !== '' && getMaxSizeBytes(content) === null;
 }

@@ -1,4 +1,12 @@
-import { CHAUHADDI_SECTION, LAND_SECTION, OBSERVATIONS, PEOPLE_SECTION, VILLAGE, VISIT_DATE, VISIT_TIME } from '@/modules/forms/commonFields';
+import {
+  CHAUHADDI_SECTION,
+  LAND_SECTION,
+  OBSERVATIONS,
+  PEOPLE_SECTION,
+  VILLAGE,
+  VISIT_DATE,
+  VISIT_TIME,
+} from '@/modules/forms/commonFields';
 import type { FieldSection, Section } from '@/modules/forms/types';
 
 export const LOCATION_SECTION: FieldSection = {
@@ -14,7 +22,9 @@ export const DETAIL_SECTIONS: Section[] = [
     kind: 'fields',
     id: 'notes',
     title: { hi: 'टिप्पणी', en: 'Notes' },
-    fields: [{ ...OBSERVATIONS, label: { hi: 'मौके पर क्या पाया', en: 'What you found on the spot' } }],
+    fields: [
+      { ...OBSERVATIONS, label: { hi: 'मौके पर क्या पाया', en: 'What you found on the spot' } },
+    ],
   },
   LAND_SECTION,
   CHAUHADDI_SECTION,

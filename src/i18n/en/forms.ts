@@ -1,4 +1,5 @@
 export const forms = {
+  "documentLanguage": "Language of the PDF",
   "clearField": "Clear {{label}}",
   "saveStatus": {
     "idle": "Saved as you type",

@@ -2,6 +2,7 @@ import type { forms as english } from '../en/forms';
 import type { Translation } from '../types';
 
 export const forms: Translation<typeof english> = {
+  "documentLanguage": "PDF की भाषा",
   "clearField": "{{label}} हटाएँ",
   "saveStatus": {
     "idle": "लिखते ही सहेजा जाता है",

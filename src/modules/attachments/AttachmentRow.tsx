@@ -21,9 +21,19 @@ export function AttachmentRow({ item, subtitle, onRemove }: AttachmentRowProps):
   return (
     <Row gap="xxs">
       <Column isFlexible>
-        <ItemRow item={item} trailing={null} onPress={() => openItem(item)} {...(subtitle && { subtitle })} />
+        <ItemRow
+          item={item}
+          trailing={null}
+          onPress={() => openItem(item)}
+          {...(subtitle && { subtitle })}
+        />
       </Column>
-      <IconButton icon={X} color="textSecondary" label={t('attachments.removeNamed', { title: item.title })} onPress={() => onRemove(item.id)} />
+      <IconButton
+        icon={X}
+        color="textSecondary"
+        label={t('attachments.removeNamed', { title: item.title })}
+        onPress={() => onRemove(item.id)}
+      />
     </Row>
   );
 }

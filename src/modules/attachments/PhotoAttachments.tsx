@@ -34,7 +34,12 @@ export function PhotoAttachments({ photos, onRemove }: PhotoAttachmentsProps): R
   return (
     <Card style={styles.grid}>
       {photos.map((photo, index) => (
-        <Touchable key={photo.id} aria-label={t('attachments.photo', { number: index + 1 })} onPress={() => setSelectedPhoto(photo)} style={styles.cell}>
+        <Touchable
+          key={photo.id}
+          aria-label={t('attachments.photo', { number: index + 1 })}
+          onPress={() => setSelectedPhoto(photo)}
+          style={styles.cell}
+        >
           <Thumbnail photo={photo} aspectRatio={1} />
           <Text variant="caption" color="textSecondary" numberOfLines={1}>
             {photo.caption || formatTime(photo.createdAt)}
@@ -46,8 +51,20 @@ export function PhotoAttachments({ photos, onRemove }: PhotoAttachmentsProps): R
           <Thumbnail photo={selectedPhoto} aspectRatio={2} />
           <CaptionField photo={selectedPhoto} />
           <Row>
-            <Button isFlexible variant="secondary" icon={X} label={t('attachments.remove')} onPress={closeAndRun(() => onRemove(selectedPhoto.id))} />
-            <Button isFlexible variant="secondary" icon={ImageIcon} label={t('common:open')} onPress={closeAndRun(() => openItem(selectedPhoto))} />
+            <Button
+              isFlexible
+              variant="secondary"
+              icon={X}
+              label={t('attachments.remove')}
+              onPress={closeAndRun(() => onRemove(selectedPhoto.id))}
+            />
+            <Button
+              isFlexible
+              variant="secondary"
+              icon={ImageIcon}
+              label={t('common:open')}
+              onPress={closeAndRun(() => openItem(selectedPhoto))}
+            />
           </Row>
           <Button label={t('common:done')} onPress={closeSheet} />
         </Sheet>
@@ -62,7 +79,9 @@ function Thumbnail({ photo, aspectRatio }: { photo: Item; aspectRatio: number })
   const path = photo.thumbnailPath ?? photo.path;
   return (
     <View style={[styles.thumbnail, { aspectRatio }]}>
-      {path && <Image source={{ uri: files.getUri(path) }} resizeMethod="resize" style={styles.image} />}
+      {path && (
+        <Image source={{ uri: files.getUri(path) }} resizeMethod="resize" style={styles.image} />
+      )}
     </View>
   );
 }
@@ -70,9 +89,16 @@ function Thumbnail({ photo, aspectRatio }: { photo: Item; aspectRatio: number })
 function CaptionField({ photo }: { photo: Item }): ReactElement {
   const { t } = useTranslation('forms');
   const services = useServices();
-  const caption = useAutosavedState(photo.caption ?? '', text => updateItem(services, photo.id, { caption: text.trim() || null }));
+  const caption = useAutosavedState(photo.caption ?? '', text =>
+    updateItem(services, photo.id, { caption: text.trim() || null }),
+  );
   return (
-    <TextField label={t('attachments.caption')} hint={t('attachments.captionHint')} value={caption.value} onChangeText={text => caption.update(() => text)} />
+    <TextField
+      label={t('attachments.caption')}
+      hint={t('attachments.captionHint')}
+      value={caption.value}
+      onChangeText={text => caption.update(() => text)}
+    />
   );
 }
 

@@ -22,7 +22,9 @@ async function listPhotoIdsSince(database: Database, startedAt: Date): Promise<s
 }
 
 /** Returns a function that opens the GPS camera and, on return, delivers any photos taken there. */
-export function usePhotoCapture(workFileId: string | null): (onCaptured: CaptureRequest['onCaptured']) => void {
+export function usePhotoCapture(
+  workFileId: string | null,
+): (onCaptured: CaptureRequest['onCaptured']) => void {
   const navigation = useNavigation();
   const { database, ports } = useServices();
   const pendingRequest = useRef<CaptureRequest | null>(null);

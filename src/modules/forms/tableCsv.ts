@@ -91,7 +91,11 @@ function mapPositions(records: string[][], columns: Field[]): ColumnMapping {
 }
 
 /** Reads rows copied from a spreadsheet or a message, with or without a header and a totals row. */
-export function parsePastedRows(text: string, { columns }: TableSection, existingRowCount = 0): TableRow[] {
+export function parsePastedRows(
+  text: string,
+  { columns }: TableSection,
+  existingRowCount = 0,
+): TableRow[] {
   const allRecords = splitRecords(text);
   const headerMapping = mapHeader(allRecords[0] ?? [], columns);
   const records = allRecords
@@ -119,8 +123,9 @@ export function parsePastedRows(text: string, { columns }: TableSection, existin
   if (filledRows.length === 0) throw new AppError('pasteEmpty', 'Pasted text has no records.');
   const rowCount = existingRowCount + filledRows.length;
   if (rowCount > MAX_ROW_COUNT) {
-    throw new AppError('tooManyRows', `rowCount ${rowCount} exceeds ${MAX_ROW_COUNT}.`, { maxRowCount: MAX_ROW_COUNT });
+    throw new AppError('tooManyRows', `rowCount ${rowCount} exceeds ${MAX_ROW_COUNT}.`, {
+      maxRowCount: MAX_ROW_COUNT,
+    });
   }
   return filledRows;
 }
-

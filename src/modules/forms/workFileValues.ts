@@ -1,5 +1,7 @@
+import type { Database } from '@/database/createDatabase';
 import type { Party, WorkFile } from '@/database/schema/workFiles';
 import { formatHectares } from '@/domain/units';
+import { readWorkFile } from '@/modules/workFiles/workFileService';
 
 import { PEOPLE_SECTION, ROLE_LABELS } from './commonFields';
 import type { FormLanguage, FormValues, TableRow } from './types';
@@ -12,7 +14,9 @@ function joinPartyNames(parties: Party[], role: Party['role']): string {
 }
 
 /** What a work file knows. Its parties are not listed as present: only a visit can say who was. */
-export function getWorkFileValues({ village, parties, gatas }: WorkFile): FormValues {
+export async function readWorkFileValues(database: Database, workFileId: string | null): Promise<FormValues> {
+  if (!workFileId) return { fields: {}, tables: {} };
+  const { village, parties, gatas } = await readWorkFile(database, workFileId);
   const land = gatas.map(({ khata, gata, areaM2, holder }) => ({
     cells: {
       khata,
@@ -34,7 +38,10 @@ export function getWorkFileValues({ village, parties, gatas }: WorkFile): FormVa
 }
 
 /** The work file's parties, offered as rows of the table of people present. */
-export function getSuggestedRows(workFile: WorkFile | null | undefined, language: FormLanguage): Record<string, TableRow[]> {
+export function getSuggestedRows(
+  workFile: WorkFile | null | undefined,
+  language: FormLanguage,
+): Record<string, TableRow[]> {
   const rows = workFile?.parties.map(({ name, guardianName, role }) => ({
     cells: { name, relativeName: guardianName, role: ROLE_LABELS[role][language] },
   }));

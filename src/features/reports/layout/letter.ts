@@ -13,6 +13,8 @@ export const WORDING = {
   enclosure: { hi: 'संलग्नक', en: 'Enclosure' },
   photos: { hi: 'मौके के फोटो', en: 'Photographs' },
   photo: { hi: 'फोटो', en: 'Photo' },
+  metres: { hi: 'मी', en: 'm' },
+  mockLocation: { hi: 'नकली (mock) लोकेशन', en: 'mock location' },
   measurement: { hi: 'नजरी नक्शा', en: 'Sketch' },
   familyTree: { hi: 'वंशवृक्ष', en: 'Family tree' },
 };

@@ -37,15 +37,22 @@ export function VisitAttachments({ editor }: { editor: VisitEditor }): ReactElem
     tables: [visitAttachments, items],
     read: ({ database }) => listVisitAttachments(database, visitId),
   });
-  const attach = useMutation({ mutationFn: (itemIds: string[]) => attachItemsToVisit(services, visitId, itemIds) });
+  const attach = useMutation({
+    mutationFn: (itemIds: string[]) => attachItemsToVisit(services, visitId, itemIds),
+  });
   const detach = useMutation({
     mutationFn: (itemId: string) => detachItemFromVisit(services, visitId, itemId),
     onSuccess: (_result, itemId) =>
-      showToast({ message: t('detached'), action: { label: t('common:undo'), onPress: () => attach.mutate([itemId]) } }),
+      showToast({
+        message: t('detached'),
+        action: { label: t('common:undo'), onPress: () => attach.mutate([itemId]) },
+      }),
   });
 
   const openTool = (routeName: 'GpsCamera' | 'Measure' | 'VoiceNote') => () =>
-    editor.saveAndRun(() => navigation.navigate(routeName, { visitId, workFileId: workFileId ?? undefined }));
+    editor.saveAndRun(() =>
+      navigation.navigate(routeName, { visitId, workFileId: workFileId ?? undefined }),
+    );
   const otherItems = attachments.filter(item => item.kind !== 'photo');
 
   return (
@@ -54,11 +61,20 @@ export function VisitAttachments({ editor }: { editor: VisitEditor }): ReactElem
         tiles={[
           { icon: Camera, label: t('tools.photo'), onPress: openTool('GpsCamera') },
           { icon: LandPlot, label: t('tools.measure'), onPress: openTool('Measure') },
-          ...(canRecord ? [{ icon: Mic, label: t('tools.voice'), onPress: openTool('VoiceNote') }] : []),
-          { icon: Paperclip, label: t('tools.attach'), onPress: () => editor.saveAndRun(picker.open) },
+          ...(canRecord
+            ? [{ icon: Mic, label: t('tools.voice'), onPress: openTool('VoiceNote') }]
+            : []),
+          {
+            icon: Paperclip,
+            label: t('tools.attach'),
+            onPress: () => editor.saveAndRun(picker.open),
+          },
         ]}
       />
-      <PhotoAttachments photos={attachments.filter(item => item.kind === 'photo')} onRemove={detach.mutate} />
+      <PhotoAttachments
+        photos={attachments.filter(item => item.kind === 'photo')}
+        onRemove={detach.mutate}
+      />
       {otherItems.length > 0 && (
         <RowGroup>
           {otherItems.map(item => (

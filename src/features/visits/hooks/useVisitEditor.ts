@@ -5,12 +5,12 @@ import { type AutosavedState, useAutosavedState } from '@/hooks/useAutosavedStat
 import type { FormBinding } from '@/modules/forms/components';
 import { prefillValues } from '@/modules/forms/prefill';
 import { useFormLanguage } from '@/modules/forms/useFormLanguage';
-import { getSuggestedRows } from '@/modules/forms/workFileValues';
+import { getSuggestedRows, readWorkFileValues } from '@/modules/forms/workFileValues';
 import { useServices } from '@/modules/services';
 import type { Visit } from '@/modules/visits';
 import { useWorkFile } from '@/modules/workFiles';
 
-import { readKnownValues, saveVisit } from '../services/visitService';
+import { saveVisit } from '../services/visitService';
 import { VISIT_SECTIONS } from '../visitForm';
 
 export interface VisitEditor extends AutosavedState<Visit> {
@@ -28,9 +28,13 @@ export function useVisitEditor(initialVisit: Visit): VisitEditor {
   const { data: workFile } = useWorkFile(workFileId);
 
   const { mutate: changeWorkFile } = useMutation({
-    mutationFn: (newWorkFileId: string | null) => readKnownValues(services, newWorkFileId),
+    mutationFn: (newWorkFileId: string | null) => readWorkFileValues(services.database, newWorkFileId),
     onSuccess: (known, newWorkFileId) =>
-      state.update(visit => ({ ...visit, workFileId: newWorkFileId, values: prefillValues(VISIT_SECTIONS, known, visit.values) })),
+      state.update(visit => ({
+        ...visit,
+        workFileId: newWorkFileId,
+        values: prefillValues(VISIT_SECTIONS, known, visit.values),
+      })),
   });
 
   const form: FormBinding = {

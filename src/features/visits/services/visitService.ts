@@ -8,23 +8,28 @@ import { formatDate, formatTime } from '@/i18n/dates';
 import { prefillValues } from '@/modules/forms/prefill';
 import { createSearchText } from '@/modules/forms/printedSections';
 import { type FormValues, formValuesSchema } from '@/modules/forms/types';
-import { getWorkFileValues } from '@/modules/forms/workFileValues';
+import { readWorkFileValues } from '@/modules/forms/workFileValues';
 import { createItem, moveItems, updateItem, type WriteDetails } from '@/modules/items/itemService';
 import { createRecordFields, type Services } from '@/modules/services';
 import { listVisitAttachments, type Visit } from '@/modules/visits';
-import { readWorkFile } from '@/modules/workFiles/workFileService';
 
 import { VISIT_SECTIONS } from '../visitForm';
 
-export async function readKnownValues({ database }: Services, workFileId: string | null): Promise<FormValues> {
-  return workFileId ? getWorkFileValues(await readWorkFile(database, workFileId)) : { fields: {}, tables: {} };
-}
-
 /** A visit that starts now. It is not stored until `saveVisit`. */
-export async function createNewVisit(services: Services, workFileId: string | null): Promise<Visit> {
+export async function createNewVisit(
+  services: Services,
+  workFileId: string | null,
+): Promise<Visit> {
   const now = services.ports.clock.now();
-  const initialValues = { fields: { visitDate: formatDate(now), visitTime: formatTime(now) }, tables: {} };
-  const values = prefillValues(VISIT_SECTIONS, await readKnownValues(services, workFileId), initialValues);
+  const initialValues = {
+    fields: { visitDate: formatDate(now), visitTime: formatTime(now) },
+    tables: {},
+  };
+  const values = prefillValues(
+    VISIT_SECTIONS,
+    await readWorkFileValues(services.database, workFileId),
+    initialValues,
+  );
   return { id: services.ports.createUuid(), workFileId, values };
 }
 
@@ -33,7 +38,11 @@ function createTitle(kindName: string, { fields }: FormValues): string {
 }
 
 /** `kindName` starts the item's title, which follows the form unless the user has renamed it. */
-export async function saveVisit(services: Services, { id, workFileId, values }: Visit, kindName: string): Promise<void> {
+export async function saveVisit(
+  services: Services,
+  { id, workFileId, values }: Visit,
+  kindName: string,
+): Promise<void> {
   const { database, ports } = services;
   const day = formatDayKey(parseDayFirstDate(values.fields.visitDate ?? '') ?? ports.clock.now());
   const writeForm: WriteDetails = (transaction, { updatedAt }) =>
@@ -41,7 +50,11 @@ export async function saveVisit(services: Services, { id, workFileId, values }: 
       .insert(visits)
       .values({ ...createRecordFields(services), id, day, formValues: values })
       .onConflictDoUpdate({ target: visits.id, set: { day, formValues: values, updatedAt } });
-  const columns = { workFileId, title: createTitle(kindName, values), body: createSearchText(values) };
+  const columns = {
+    workFileId,
+    title: createTitle(kindName, values),
+    body: createSearchText(values),
+  };
 
   const stored = await database
     .select({ title: items.title, workFileId: items.workFileId, values: visits.formValues })
@@ -55,10 +68,17 @@ export async function saveVisit(services: Services, { id, workFileId, values }: 
   }
 
   const isRenamed = stored.title !== createTitle(kindName, formValuesSchema.parse(stored.values));
-  await updateItem(services, id, { ...columns, title: isRenamed ? stored.title : columns.title }, writeForm);
+  await updateItem(
+    services,
+    id,
+    { ...columns, title: isRenamed ? stored.title : columns.title },
+    writeForm,
+  );
   if (stored.workFileId !== workFileId) {
     const attachments = await listVisitAttachments(database, id);
-    const movedIds = attachments.filter(item => item.workFileId === stored.workFileId).map(item => item.id);
+    const movedIds = attachments
+      .filter(item => item.workFileId === stored.workFileId)
+      .map(item => item.id);
     await moveItems(services, movedIds, workFileId);
   }
 }

@@ -73,5 +73,7 @@ it('duplicates a row without its photo', () => {
 });
 
 it('refuses a paste that takes a table past 1,000 rows', () => {
-  expect(() => parsePastedRows('7,16', LAND_SECTION, 1000)).toThrow(expect.objectContaining({ kind: 'tooManyRows' }));
+  expect(() => parsePastedRows('7,16', LAND_SECTION, 1000)).toThrow(
+    expect.objectContaining({ kind: 'tooManyRows' }),
+  );
 });

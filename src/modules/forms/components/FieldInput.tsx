@@ -30,9 +30,16 @@ export function FieldInput(props: FieldInputProps): ReactElement {
   const { field, text, onChange } = props;
   const label = field.label[useFormLanguage()];
   if (field.id === VILLAGE.id) {
-    return <VillageField label={label} value={text || null} onChange={village => onChange(village ?? '')} />;
+    return (
+      <VillageField
+        label={label}
+        value={text || null}
+        onChange={village => onChange(village ?? '')}
+      />
+    );
   }
-  if (field.type === 'date' || field.type === 'time') return <DateTimeInput {...props} label={label} />;
+  if (field.type === 'date' || field.type === 'time')
+    return <DateTimeInput {...props} label={label} />;
   return <TypedInput {...props} label={label} />;
 }
 
@@ -51,13 +58,25 @@ function DateTimeInput({ field, label, text, onChange }: ControlProps): ReactEle
         onChange={date => onChange(isDate ? formatDate(date) : formatTime(date))}
       />
       {text !== '' && !field.isRequired && (
-        <IconButton icon={X} color="textSecondary" label={t('clearField', { label })} onPress={() => onChange('')} />
+        <IconButton
+          icon={X}
+          color="textSecondary"
+          label={t('clearField', { label })}
+          onPress={() => onChange('')}
+        />
       )}
     </Row>
   );
 }
 
-function TypedInput({ field, label, text, issue, documentLanguage, onChange }: ControlProps): ReactElement {
+function TypedInput({
+  field,
+  label,
+  text,
+  issue,
+  documentLanguage,
+  onChange,
+}: ControlProps): ReactElement {
   const { t } = useTranslation('forms');
   // A number is incomplete while it is typed, as in "1," or ".".
   const [isFocused, setIsFocused] = useState(false);

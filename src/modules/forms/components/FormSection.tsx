@@ -14,8 +14,18 @@ import type { FormBinding } from './FormBinding';
 import { TableEditor } from './TableEditor';
 
 /** The one form behind visits, reports and the diary: it draws any section from its definition. */
-export function FormSection({ section, form }: { section: Section; form: FormBinding }): ReactElement {
-  return section.kind === 'table' ? <TableEditor section={section} form={form} /> : <FieldGroup section={section} form={form} />;
+export function FormSection({
+  section,
+  form,
+}: {
+  section: Section;
+  form: FormBinding;
+}): ReactElement {
+  return section.kind === 'table' ? (
+    <TableEditor section={section} form={form} />
+  ) : (
+    <FieldGroup section={section} form={form} />
+  );
 }
 
 export function FormField({ field, form }: { field: Field; form: FormBinding }): ReactElement {
@@ -26,7 +36,9 @@ export function FormField({ field, form }: { field: Field; form: FormBinding }):
       text={getFieldText(field, values, documentLanguage)}
       issue={findFieldIssue(field, values.fields)}
       documentLanguage={documentLanguage}
-      onChange={text => update(current => ({ ...current, fields: { ...current.fields, [field.id]: text } }))}
+      onChange={text =>
+        update(current => ({ ...current, fields: { ...current.fields, [field.id]: text } }))
+      }
     />
   );
 }

@@ -19,20 +19,35 @@ interface OptionChipsProps {
 }
 
 /** One-tap answers. A chip replaces a short value; a sentence is appended to a paragraph. */
-export function OptionChips({ field, text, language, onChange }: OptionChipsProps): ReactElement | null {
+export function OptionChips({
+  field,
+  text,
+  language,
+  onChange,
+}: OptionChipsProps): ReactElement | null {
   const labels = field.options?.map(option => option[language]) ?? [];
   if (labels.length === 0 || labels.length > MAX_OFFERED_OPTION_COUNT) return null;
   const printedText = formatFieldValue(field, text, language);
 
   if (field.type !== 'paragraph') {
-    return <ChipGroup options={labels.map(label => ({ value: label, label }))} value={printedText} onChange={onChange} />;
+    return (
+      <ChipGroup
+        options={labels.map(label => ({ value: label, label }))}
+        value={printedText}
+        onChange={onChange}
+      />
+    );
   }
   return (
     <>
       {labels
         .filter(sentence => !printedText.includes(sentence))
         .map(sentence => (
-          <Touchable key={sentence} style={styles.sentence} onPress={() => onChange(`${text.trim()}\n${sentence}`.trim())}>
+          <Touchable
+            key={sentence}
+            style={styles.sentence}
+            onPress={() => onChange(`${text.trim()}\n${sentence}`.trim())}
+          >
             <Icon icon={Plus} color="primary" size={18} />
             <Text variant="caption" color="primary" style={styles.text}>
               {sentence}
@@ -44,6 +59,11 @@ export function OptionChips({ field, text, language, onChange }: OptionChipsProp
 }
 
 const styles = StyleSheet.create({
-  sentence: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  sentence: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
   text: { flex: 1 },
 });

@@ -53,12 +53,36 @@ function PasteForm({ section, existingRowCount, onAdd, onClose }: PasteSheetProp
   return (
     <>
       <Text variant="detail" color="textSecondary">
-        {t('paste.columnOrder', { columns: section.columns.map(column => column.label[language]).join(', ') })}
+        {t('paste.columnOrder', {
+          columns: section.columns.map(column => column.label[language]).join(', '),
+        })}
       </Text>
-      <Button variant="secondary" icon={ClipboardPaste} label={t('paste.fromClipboard')} onPress={() => void clipboard.getText().then(setText)} />
-      <TextField multiline numberOfLines={VISIBLE_LINE_COUNT} autoCorrect={false} label={t('paste.field')} value={text} error={error} onChangeText={setText} />
-      {rows[0] && <Banner title={t('paste.firstRow')} message={joinCells(section.columns, formatRow(section, rows[0], language), language)} />}
-      <Button label={rows.length > 0 ? t('paste.add', { count: rows.length }) : t('paste.addNone')} isDisabled={rows.length === 0} onPress={handleAdd} />
+      <Button
+        variant="secondary"
+        icon={ClipboardPaste}
+        label={t('paste.fromClipboard')}
+        onPress={() => void clipboard.getText().then(setText)}
+      />
+      <TextField
+        multiline
+        numberOfLines={VISIBLE_LINE_COUNT}
+        autoCorrect={false}
+        label={t('paste.field')}
+        value={text}
+        error={error}
+        onChangeText={setText}
+      />
+      {rows[0] && (
+        <Banner
+          title={t('paste.firstRow')}
+          message={joinCells(section.columns, formatRow(section, rows[0], language), language)}
+        />
+      )}
+      <Button
+        label={rows.length > 0 ? t('paste.add', { count: rows.length }) : t('paste.addNone')}
+        isDisabled={rows.length === 0}
+        onPress={handleAdd}
+      />
     </>
   );
 }

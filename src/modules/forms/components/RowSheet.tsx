@@ -31,7 +31,13 @@ interface RowSheetProps {
 }
 
 /** Edits one row. Every change goes straight to the form, so closing the sheet loses nothing. */
-export function RowSheet({ section, form, table, rowIndex, onTakePhoto }: RowSheetProps): ReactElement {
+export function RowSheet({
+  section,
+  form,
+  table,
+  rowIndex,
+  onTakePhoto,
+}: RowSheetProps): ReactElement {
   const { t } = useTranslation(['forms', 'common']);
   const title = `${section.title[useFormLanguage()]} · ${rowIndex + 1}`;
   const signatureDialog = useDisclosure();
@@ -65,13 +71,28 @@ export function RowSheet({ section, form, table, rowIndex, onTakePhoto }: RowShe
           />
         )}
         <Row>
-          <IconButton variant="outlined" icon={Trash} label={t('rows.delete')} onPress={() => table.remove(rowIndex)} />
-          <IconButton variant="outlined" icon={Copy} label={t('rows.duplicate')} isDisabled={isRowEmpty(row)} onPress={() => table.duplicate(rowIndex)} />
+          <IconButton
+            variant="outlined"
+            icon={Trash}
+            label={t('rows.delete')}
+            onPress={() => table.remove(rowIndex)}
+          />
+          <IconButton
+            variant="outlined"
+            icon={Copy}
+            label={t('rows.duplicate')}
+            isDisabled={isRowEmpty(row)}
+            onPress={() => table.duplicate(rowIndex)}
+          />
           <Button isFlexible label={t('common:done')} onPress={table.closeRow} />
         </Row>
       </Sheet>
       {signatureDialog.isOpen && (
-        <SignatureDialog title={row.cells.name || t('rows.takeSignature')} onSign={signature => table.changeRow(rowIndex, { signature })} onClose={signatureDialog.close} />
+        <SignatureDialog
+          title={row.cells.name || t('rows.takeSignature')}
+          onSign={signature => table.changeRow(rowIndex, { signature })}
+          onClose={signatureDialog.close}
+        />
       )}
       <ItemPicker
         isVisible={photoPicker.isOpen}
@@ -93,7 +114,12 @@ interface CellInputsProps {
 }
 
 /** Keeps its own copy of the text, because a sheet's props arrive one commit late. */
-function CellInputs({ section, initialCells, documentLanguage, onChange }: CellInputsProps): ReactElement[] {
+function CellInputs({
+  section,
+  initialCells,
+  documentLanguage,
+  onChange,
+}: CellInputsProps): ReactElement[] {
   const [cells, setCells] = useState(initialCells);
   const changeCell = (columnId: string, text: string): void => {
     const changedCells = { ...cells, [columnId]: text };
@@ -125,8 +151,20 @@ function RowPhoto({ itemId, onTake, onChoose, onRemove }: RowPhotoProps): ReactE
   if (!photo) {
     return (
       <Row>
-        <Button isFlexible variant="secondary" icon={Camera} label={t('attachments.takePhoto')} onPress={onTake} />
-        <Button isFlexible variant="secondary" icon={Images} label={t('attachments.choosePhoto')} onPress={onChoose} />
+        <Button
+          isFlexible
+          variant="secondary"
+          icon={Camera}
+          label={t('attachments.takePhoto')}
+          onPress={onTake}
+        />
+        <Button
+          isFlexible
+          variant="secondary"
+          icon={Images}
+          label={t('attachments.choosePhoto')}
+          onPress={onChoose}
+        />
       </Row>
     );
   }
@@ -136,7 +174,12 @@ function RowPhoto({ itemId, onTake, onChoose, onRemove }: RowPhotoProps): ReactE
       <Column isFlexible>
         <Text variant="label">{photo.caption || photo.title}</Text>
       </Column>
-      <IconButton icon={X} color="textSecondary" label={t('attachments.removeNamed', { title: photo.title })} onPress={onRemove} />
+      <IconButton
+        icon={X}
+        color="textSecondary"
+        label={t('attachments.removeNamed', { title: photo.title })}
+        onPress={onRemove}
+      />
     </Row>
   );
 }

@@ -19,18 +19,30 @@ interface RowSummaryProps {
 }
 
 /** Memoised, because every keystroke in the form renders its tables again. */
-export const RowSummary = memo(function RowSummary({ section, row, rowIndex, onPress }: RowSummaryProps): ReactElement {
+export const RowSummary = memo(function RowSummary({
+  section,
+  row,
+  rowIndex,
+  onPress,
+}: RowSummaryProps): ReactElement {
   const { t } = useTranslation('forms');
   const language = useFormLanguage();
   const { columns } = section;
   const cells = formatRow(section, row, language);
-  const titleIndex = Math.max(0, columns.findIndex(column => column.id === section.titleColumnId));
+  const titleIndex = Math.max(
+    0,
+    columns.findIndex(column => column.id === section.titleColumnId),
+  );
   const titleColumn = columns[titleIndex];
-  const titleText = cells[titleIndex] && titleColumn?.type === 'identifier' ? `${titleColumn.label[language]} ${cells[titleIndex]}` : cells[titleIndex];
+  const titleText =
+    cells[titleIndex] && titleColumn?.type === 'identifier'
+      ? `${titleColumn.label[language]} ${cells[titleIndex]}`
+      : cells[titleIndex];
   const otherCells = cells.map((text, index) => (index === titleIndex ? '' : text));
 
   const renderMark = (): ReactElement | undefined => {
-    if (hasRowIssue(section, row)) return <Badge tone="danger" icon={CircleAlert} label={t('rows.correct')} />;
+    if (hasRowIssue(section, row))
+      return <Badge tone="danger" icon={CircleAlert} label={t('rows.correct')} />;
     if (row.signature) return <SignatureView signature={row.signature} width={64} height={32} />;
     return row.photoItemId ? <Icon icon={Camera} color="primary" /> : undefined;
   };

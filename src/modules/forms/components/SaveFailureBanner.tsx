@@ -12,5 +12,11 @@ export function SaveFailureBanner({ status, saveAndRun }: SaveState): ReactEleme
   const { t } = useTranslation(['forms', 'common']);
   useDiscardGuard(status === 'error');
   if (status !== 'error') return null;
-  return <Banner tone="danger" message={t('saveFailed')} action={{ label: t('common:retry'), onPress: () => saveAndRun(() => undefined) }} />;
+  return (
+    <Banner
+      tone="danger"
+      message={t('saveFailed')}
+      action={{ label: t('common:retry'), onPress: () => saveAndRun(() => undefined) }}
+    />
+  );
 }

@@ -7,7 +7,17 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet, Button, Column, IconButton, ListRow, Row, RowGroup, SectionHeader, ValueRow } from '@/components/ui';
+import {
+  ActionSheet,
+  Button,
+  Column,
+  IconButton,
+  ListRow,
+  Row,
+  RowGroup,
+  SectionHeader,
+  ValueRow,
+} from '@/components/ui';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { usePhotoCapture } from '@/modules/attachments';
 
@@ -23,7 +33,13 @@ import { useTableRows } from './useTableRows';
 const INITIAL_VISIBLE_ROW_COUNT = 8;
 const VISIBLE_ROW_INCREMENT = 60;
 
-export function TableEditor({ section, form }: { section: TableSection; form: FormBinding }): ReactElement {
+export function TableEditor({
+  section,
+  form,
+}: {
+  section: TableSection;
+  form: FormBinding;
+}): ReactElement {
   const { t } = useTranslation('forms');
   const language = useFormLanguage();
   const table = useTableRows(section, form);
@@ -39,16 +55,25 @@ export function TableEditor({ section, form }: { section: TableSection; form: Fo
   const totals = formatTotals(section, rows) ?? [];
   // The last row stays visible so that an addition can be seen, as does a row that needs a correction.
   const visibleRows = [...rows.entries()].filter(
-    ([index, row]) => index < visibleRowCount || index === rows.length - 1 || hasRowIssue(section, row),
+    ([index, row]) =>
+      index < visibleRowCount || index === rows.length - 1 || hasRowIssue(section, row),
   );
-  const suggestedRows = (form.suggestedRows?.[section.id] ?? []).filter(({ cells }) => !rows.some(row => row.cells.name === cells.name));
+  const suggestedRows = (form.suggestedRows?.[section.id] ?? []).filter(
+    ({ cells }) => !rows.some(row => row.cells.name === cells.name),
+  );
 
   return (
     <>
       <SectionHeader title={title} />
       <RowGroup>
         {visibleRows.map(([index, row]) => (
-          <RowSummary key={index} section={section} row={row} rowIndex={index} onPress={table.openRow} />
+          <RowSummary
+            key={index}
+            section={section}
+            row={row}
+            rowIndex={index}
+            onPress={table.openRow}
+          />
         ))}
         {visibleRows.length < rows.length && (
           <Button
@@ -58,23 +83,40 @@ export function TableEditor({ section, form }: { section: TableSection; form: Fo
           />
         )}
         {section.columns.map(
-          (column, index) => Boolean(totals[index]) && <ValueRow key={column.id} label={`${TOTAL_LABEL[language]} · ${column.label[language]}`} value={totals[index] ?? ''} />,
+          (column, index) =>
+            Boolean(totals[index]) && (
+              <ValueRow
+                key={column.id}
+                label={`${TOTAL_LABEL[language]} · ${column.label[language]}`}
+                value={totals[index] ?? ''}
+              />
+            ),
         )}
         {suggestedRows.map((row, index) => (
           <ListRow
             key={`suggested-${index}`}
             icon={UserPlus}
             tone="info"
-            title={t('rows.addSuggested', { name: row.cells.name })}
+            title={t('rows.addSuggested', { name: row.cells.name ?? "" })}
             trailing={null}
             onPress={() => table.addRows([row])}
           />
         ))}
         <Row gap="xxs">
           <Column isFlexible>
-            <ListRow icon={Plus} title={section.addRowLabel[language]} trailing={null} onPress={table.openNewRow} />
+            <ListRow
+              icon={Plus}
+              title={section.addRowLabel[language]}
+              trailing={null}
+              onPress={table.openNewRow}
+            />
           </Column>
-          <IconButton icon={Ellipsis} color="textSecondary" label={t('rows.menu', { title })} onPress={menu.open} />
+          <IconButton
+            icon={Ellipsis}
+            color="textSecondary"
+            label={t('rows.menu', { title })}
+            onPress={menu.open}
+          />
         </Row>
       </RowGroup>
       <ActionSheet
@@ -82,16 +124,36 @@ export function TableEditor({ section, form }: { section: TableSection; form: Fo
         title={title}
         onClose={menu.close}
         actions={[
-          { icon: ClipboardPaste, label: t('paste.title'), description: t('paste.description'), onPress: pasteSheet.open },
-          { icon: SheetIcon, label: t('csv.title'), description: t('csv.description'), isDisabled: rows.length === 0, onPress: table.sendCsv },
+          {
+            icon: ClipboardPaste,
+            label: t('paste.title'),
+            description: t('paste.description'),
+            onPress: pasteSheet.open,
+          },
+          {
+            icon: SheetIcon,
+            label: t('csv.title'),
+            description: t('csv.description'),
+            isDisabled: rows.length === 0,
+            onPress: table.sendCsv,
+          },
         ]}
       />
-      {pasteSheet.isOpen && <PasteSheet section={section} existingRowCount={rows.length} onAdd={table.addRows} onClose={pasteSheet.close} />}
+      {pasteSheet.isOpen && (
+        <PasteSheet
+          section={section}
+          existingRowCount={rows.length}
+          onAdd={table.addRows}
+          onClose={pasteSheet.close}
+        />
+      )}
       {openIndex !== null && isScreenFocused && (
         <RowSheet
           {...{ section, form, table }}
           rowIndex={openIndex}
-          onTakePhoto={() => capturePhotos(itemIds => table.changeRow(openIndex, { photoItemId: itemIds.at(-1) }))}
+          onTakePhoto={() =>
+            capturePhotos(itemIds => table.changeRow(openIndex, { photoItemId: itemIds.at(-1) }))
+          }
         />
       )}
     </>

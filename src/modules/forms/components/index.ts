@@ -1,3 +1,4 @@
+export * from './DocumentLanguageField';
 export * from './FormBinding';
 export * from './FormSection';
 export * from './SaveFailureBanner';

@@ -37,16 +37,25 @@ export function useTableRows(section: TableSection, form: FormBinding): TableRow
   const rows = values.tables[section.id] ?? [];
 
   const updateRows = (change: (current: TableRow[]) => TableRow[]): void =>
-    form.update(current => ({ ...current, tables: { ...current.tables, [section.id]: change(current.tables[section.id] ?? []) } }));
+    form.update(current => ({
+      ...current,
+      tables: { ...current.tables, [section.id]: change(current.tables[section.id] ?? []) },
+    }));
 
-  const addRows = (addedRows: TableRow[]): void => updateRows(current => [...current, ...addedRows]);
+  const addRows = (addedRows: TableRow[]): void =>
+    updateRows(current => [...current, ...addedRows]);
 
   const csvExport = useMutation({
     mutationFn: async () => {
       const path = createTemporaryPath(services, 'csv');
       const title = [section.title[documentLanguage], values.fields.village].join(' ');
-      await services.ports.files.write(path, strToU8(createTableCsv(section, listFilledRows(section, values), documentLanguage)));
-      await services.ports.shareSheet.sendFiles([{ path, name: createFileName(title, 'csv'), mimeType: getMimeType(path) }]);
+      await services.ports.files.write(
+        path,
+        strToU8(createTableCsv(section, listFilledRows(section, values), documentLanguage)),
+      );
+      await services.ports.shareSheet.sendFiles([
+        { path, name: createFileName(title, 'csv'), mimeType: getMimeType(path) },
+      ]);
     },
   });
 
@@ -63,17 +72,28 @@ export function useTableRows(section: TableSection, form: FormBinding): TableRow
       addRows([{ cells: {} }]);
       setOpenIndex(rows.length);
     },
-    changeRow: (rowIndex, changes) => updateRows(current => current.map((row, index) => (index === rowIndex ? { ...row, ...changes } : row))),
+    changeRow: (rowIndex, changes) =>
+      updateRows(current =>
+        current.map((row, index) => (index === rowIndex ? { ...row, ...changes } : row)),
+      ),
     duplicate(rowIndex) {
       updateRows(current => duplicateRow(current, rowIndex));
       setOpenIndex(rowIndex + 1);
     },
     remove(rowIndex) {
       const removedRows = rows.slice(rowIndex, rowIndex + 1);
-      const restoreRow = () => updateRows(current => [...current.slice(0, rowIndex), ...removedRows, ...current.slice(rowIndex)]);
+      const restoreRow = () =>
+        updateRows(current => [
+          ...current.slice(0, rowIndex),
+          ...removedRows,
+          ...current.slice(rowIndex),
+        ]);
       setOpenIndex(null);
       updateRows(current => current.filter((_row, index) => index !== rowIndex));
-      showToast({ message: t('rows.deleted'), action: { label: t('common:undo'), onPress: restoreRow } });
+      showToast({
+        message: t('rows.deleted'),
+        action: { label: t('common:undo'), onPress: restoreRow },
+      });
     },
     sendCsv: () => csvExport.mutate(),
   };

@@ -37,7 +37,11 @@ export function VisitForm({ initialVisit }: { initialVisit: Visit }): ReactEleme
       footer={
         <>
           <SaveFailureBanner status={status} saveAndRun={saveAndRun} />
-          <Button icon={FileCheck} label={t('createReport')} onPress={() => saveAndRun(() => navigation.navigate('Report', { visitId }))} />
+          <Button
+            icon={FileCheck}
+            label={t('createReport')}
+            onPress={() => saveAndRun(() => navigation.navigate('Report', { visitId }))}
+          />
         </>
       }
     >

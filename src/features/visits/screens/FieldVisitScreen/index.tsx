@@ -16,7 +16,8 @@ export function FieldVisitScreen({ navigation, route }: ScreenProps<'FieldVisit'
   const query = useDatabaseQuery<Visit>({
     key: ['visit', route.key, itemId],
     tables: [],
-    read: services => (itemId ? readVisit(services.database, itemId) : createNewVisit(services, workFileId)),
+    read: services =>
+      itemId ? readVisit(services.database, itemId) : createNewVisit(services, workFileId),
   });
   return (
     <QueryScreen query={query} title={t('title')} onBack={navigation.goBack}>
