@@ -1,3 +1,4 @@
+import { LANGUAGES } from '@/i18n/languages';
 import { z } from 'zod';
 
 import { parsePositiveNumber } from '@/domain/numbers';
@@ -10,7 +11,7 @@ import { TEMPLATE_IDS } from './templates';
 /** Everything that the user chooses or types for one report. */
 export const reportContentSchema = z.object({
   templateId: z.enum(TEMPLATE_IDS),
-  language: z.enum(['hi', 'en']),
+  language: z.enum(LANGUAGES),
   values: formValuesSchema,
   photoItemIds: z.array(z.string()),
   /** Measurements or family trees, as the template's `drawing` says. */

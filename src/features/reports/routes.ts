@@ -9,7 +9,8 @@ import type { TemplateId } from './templates';
 export interface ReportsRoutes {
   Report: ReportSource | undefined;
   /** A saved report, the report behind a PDF item, or a new report. */
-  ReportForm: { reportId: string } | { itemId: string } | ({ templateId: TemplateId } & ReportSource);
+  ReportForm:
+    { reportId: string } | { itemId: string } | ({ templateId: TemplateId } & ReportSource);
   ReportPreview: { itemId: string };
 }
 

@@ -1,6 +1,7 @@
+import type { Language } from '@/i18n/languages';
 import { formatNumber, formatTrimmedNumber, parseNumber } from '@/domain/numbers';
 
-import type { Field, FieldType, FieldValues, FormLanguage, FormValues } from './types';
+import type { Field, FieldType, FieldValues, FormValues } from './types';
 
 /** Printed in a sentence in place of a missing value, to be completed by hand. */
 const BLANK = '________';
@@ -37,7 +38,7 @@ export function findFieldIssue(field: Field, siblings: FieldValues): FieldIssue 
 export function formatFieldValue(
   field: Field,
   text: string | undefined,
-  language: FormLanguage,
+  language: Language,
 ): string {
   const trimmedText = text?.trim() ?? '';
   const formatValue = NUMBER_FORMATTERS[field.type];
@@ -57,7 +58,7 @@ export function listGataNumbers(values: FormValues): string {
 }
 
 /** What the user typed or, until then, the field's default text with its placeholders filled. */
-export function getFieldText(field: Field, values: FormValues, language: FormLanguage): string {
+export function getFieldText(field: Field, values: FormValues, language: Language): string {
   const typedText = values.fields[field.id];
   if (typedText !== undefined || !field.defaultText) return typedText ?? '';
 

@@ -1,13 +1,16 @@
+import { createSignatureSvg, type Signature } from '@/domain/signature';
+import { createSignatureGrid } from '@/modules/documents/blocks';
+import type { Content } from '@contracts/documentWorker/layoutContent';
+import type { Language } from '@/i18n/languages';
 import type { Profile } from '@/modules/profile';
 
-import type { FormLanguage } from './types';
 
 const DEFAULT_POST = { hi: 'लेखपाल', en: 'Lekhpal' };
 const HALKA_LABEL = { hi: 'हल्का', en: 'Halka' };
 const TEHSIL_LABEL = { hi: 'तहसील', en: 'Tehsil' };
 
 /** The line printed under the official's name: post, halka and tehsil. */
-export function describeOfficial({ post, halka, tehsil }: Profile, language: FormLanguage): string {
+export function describeOfficial({ post, halka, tehsil }: Profile, language: Language): string {
   const isDefaultPost = post === '' || Object.values(DEFAULT_POST).includes(post);
   return [
     isDefaultPost ? DEFAULT_POST[language] : post,
@@ -16,4 +19,10 @@ export function describeOfficial({ post, halka, tehsil }: Profile, language: For
   ]
     .filter(Boolean)
     .join(', ');
+}
+
+/** Without `signature`, the space above the name is left for a pen. */
+export function createOfficialSignature(profile: Profile, language: Language, signature: Signature | null): Content {
+  const signatureSvg = signature ? createSignatureSvg(signature) : undefined;
+  return createSignatureGrid([{ name: profile.name, detail: describeOfficial(profile, language), signatureSvg }]);
 }

@@ -1,6 +1,7 @@
+import type { Language } from '@/i18n/languages';
 import { formatFieldValue, getFieldText } from './fieldValues';
 import { formatRow, formatTotals, listFilledRows, TOTAL_LABEL } from './tableRows';
-import type { Field, FormLanguage, FormValues, Section, TableSection } from './types';
+import type { Field, FormValues, Section, TableSection } from './types';
 
 export interface PrintedField {
   field: Field;
@@ -12,7 +13,7 @@ export interface PrintedField {
 export function listPrintedFields(
   fields: Field[],
   values: FormValues,
-  language: FormLanguage,
+  language: Language,
 ): PrintedField[] {
   return fields
     .map(field => ({
@@ -24,7 +25,7 @@ export function listPrintedFields(
 }
 
 /** The filled cells of one row on one line, each after its column's label. */
-export function joinCells(columns: Field[], cells: string[], language: FormLanguage): string {
+export function joinCells(columns: Field[], cells: string[], language: Language): string {
   return columns
     .flatMap((column, index) =>
       cells[index] ? [`${column.label[language]}: ${cells[index]}`] : [],
@@ -35,7 +36,7 @@ export function joinCells(columns: Field[], cells: string[], language: FormLangu
 function createTableLines(
   section: TableSection,
   values: FormValues,
-  language: FormLanguage,
+  language: Language,
 ): string[] {
   const rows = listFilledRows(section, values);
   const totals = formatTotals(section, rows);
@@ -52,7 +53,7 @@ function createTableLines(
 export function createSectionText(
   section: Section,
   values: FormValues,
-  language: FormLanguage,
+  language: Language,
 ): string {
   const lines =
     section.kind === 'table'

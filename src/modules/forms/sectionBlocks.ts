@@ -1,3 +1,4 @@
+import type { Language } from '@/i18n/languages';
 import { createSignatureSvg } from '@/domain/signature';
 import {
   createDataTable,
@@ -10,15 +11,7 @@ import type { Content } from '@contracts/documentWorker/layoutContent';
 import { isNumericField } from './fieldValues';
 import { listPrintedFields } from './printedSections';
 import { formatRow, formatTotals, listFilledRows, SERIAL_LABEL, TOTAL_LABEL } from './tableRows';
-import type {
-  Field,
-  FieldSection,
-  FormLanguage,
-  FormValues,
-  Section,
-  TableRow,
-  TableSection,
-} from './types';
+import type { Field, FieldSection, FormValues, Section, TableRow, TableSection } from './types';
 
 const SIGNATURE_LABEL = { hi: 'हस्ताक्षर', en: 'Signature' };
 const PHOTO_LABEL = { hi: 'फोटो', en: 'Photo' };
@@ -31,7 +24,7 @@ type DataColumn = DataTable['columns'][number];
 
 export interface PrintContext {
   values: FormValues;
-  language: FormLanguage;
+  language: Language;
   /** The document's photos in printed order. A row refers to its photo by position. */
   photoItemIds: string[];
 }
@@ -52,7 +45,7 @@ function createFieldBlock(section: FieldSection, { values, language }: PrintCont
   ];
 }
 
-function createColumn(column: Field, section: TableSection, language: FormLanguage): DataColumn {
+function createColumn(column: Field, section: TableSection, language: Language): DataColumn {
   const hasParagraph = section.columns.some(({ type }) => type === 'paragraph');
   const flexibleType = hasParagraph ? 'paragraph' : 'text';
   return {

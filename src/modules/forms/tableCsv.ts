@@ -1,3 +1,4 @@
+import type { Language } from '@/i18n/languages';
 import Papa from 'papaparse';
 
 import { AppError } from '@/domain/AppError';
@@ -5,7 +6,7 @@ import { normalizeDigits } from '@/domain/numbers';
 
 import { isNumericField } from './fieldValues';
 import { formatRow, formatTotals, isRowEmpty, SERIAL_LABEL, TOTAL_LABEL } from './tableRows';
-import type { Field, FormLanguage, LocalizedText, TableRow, TableSection } from './types';
+import type { Field, LocalizedText, TableRow, TableSection } from './types';
 
 const MAX_ROW_COUNT = 1_000;
 
@@ -28,7 +29,7 @@ function escapeCell(column: Field | undefined, text: string): string {
 export function createTableCsv(
   section: TableSection,
   rows: TableRow[],
-  language: FormLanguage,
+  language: Language,
 ): string {
   const escapeCells = (cells: string[]) =>
     cells.map((text, index) => escapeCell(section.columns[index], text));

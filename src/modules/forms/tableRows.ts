@@ -1,7 +1,8 @@
+import type { Language } from '@/i18n/languages';
 import { parseNumber } from '@/domain/numbers';
 
 import { findFieldIssue, formatFieldValue } from './fieldValues';
-import type { Field, FormLanguage, FormValues, Section, TableRow, TableSection } from './types';
+import type { Field, FormValues, Section, TableRow, TableSection } from './types';
 
 export const SERIAL_LABEL = { hi: 'क्र.', en: 'No.' };
 export const TOTAL_LABEL = { hi: 'योग', en: 'Total' };
@@ -29,7 +30,7 @@ export function duplicateRow(rows: TableRow[], rowIndex: number): TableRow[] {
   return rows.flatMap((row, index) => (index === rowIndex ? [row, { cells: row.cells }] : [row]));
 }
 
-export function formatRow(section: TableSection, row: TableRow, language: FormLanguage): string[] {
+export function formatRow(section: TableSection, row: TableRow, language: Language): string[] {
   return section.columns.map(column => formatFieldValue(column, row.cells[column.id], language));
 }
 

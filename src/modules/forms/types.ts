@@ -1,11 +1,10 @@
+import type { Language } from '@/i18n/languages';
 import { z } from 'zod';
 
 import { signatureSchema } from '@/domain/signature';
 
-export type FormLanguage = 'hi' | 'en';
-
 /** A form holds both wordings, because a document's language is independent of the interface's. */
-export type LocalizedText = Record<FormLanguage, string>;
+export type LocalizedText = Record<Language, string>;
 
 /**
  * `identifier`: a khata, gata, share or reference number, which is text although it looks numeric.

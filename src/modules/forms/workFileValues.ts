@@ -1,10 +1,11 @@
+import type { Language } from '@/i18n/languages';
 import type { Database } from '@/database/createDatabase';
 import type { Party, WorkFile } from '@/database/schema/workFiles';
 import { formatHectares } from '@/domain/units';
 import { readWorkFile } from '@/modules/workFiles/workFileService';
 
 import { PEOPLE_SECTION, ROLE_LABELS } from './commonFields';
-import type { FormLanguage, FormValues, TableRow } from './types';
+import type { FormValues, TableRow } from './types';
 
 function joinPartyNames(parties: Party[], role: Party['role']): string {
   return parties
@@ -14,7 +15,10 @@ function joinPartyNames(parties: Party[], role: Party['role']): string {
 }
 
 /** What a work file knows. Its parties are not listed as present: only a visit can say who was. */
-export async function readWorkFileValues(database: Database, workFileId: string | null): Promise<FormValues> {
+export async function readWorkFileValues(
+  database: Database,
+  workFileId: string | null,
+): Promise<FormValues> {
   if (!workFileId) return { fields: {}, tables: {} };
   const { village, parties, gatas } = await readWorkFile(database, workFileId);
   const land = gatas.map(({ khata, gata, areaM2, holder }) => ({
@@ -40,7 +44,7 @@ export async function readWorkFileValues(database: Database, workFileId: string 
 /** The work file's parties, offered as rows of the table of people present. */
 export function getSuggestedRows(
   workFile: WorkFile | null | undefined,
-  language: FormLanguage,
+  language: Language,
 ): Record<string, TableRow[]> {
   const rows = workFile?.parties.map(({ name, guardianName, role }) => ({
     cells: { name, relativeName: guardianName, role: ROLE_LABELS[role][language] },

@@ -33,10 +33,19 @@ export function OfficialCard({ editor }: { editor: ReportEditor }): ReactElement
           onPress={() => navigation.navigate('Profile')}
         />
         <View style={styles.signature}>
-          <SignatureField signature={signature} addLabel={t('official.sign')} onAdd={picker.open} onRemove={() => editor.change({ signature: null })} />
+          <SignatureField
+            signature={signature}
+            addLabel={t('official.sign')}
+            onAdd={picker.open}
+            onRemove={() => editor.change({ signature: null })}
+          />
         </View>
       </RowGroup>
-      <SignaturePicker isVisible={picker.isOpen} onClose={picker.close} onSelect={selected => editor.change({ signature: selected })} />
+      <SignaturePicker
+        isVisible={picker.isOpen}
+        onClose={picker.close}
+        onSelect={selected => editor.change({ signature: selected })}
+      />
     </>
   );
 }

@@ -6,7 +6,7 @@ import { ListRow, RowGroup, SectionHeader } from '@/components/ui';
 import type { Item } from '@/database/schema/items';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { AttachmentRow, useItemsById } from '@/modules/attachments';
-import { useFormLanguage } from '@/modules/forms/useFormLanguage';
+import { useSettings } from '@/modules/settings';
 import { PDF_ITEM_KINDS } from '@/modules/items';
 import { ItemPicker } from '@/modules/itemViews';
 
@@ -21,14 +21,18 @@ interface ReportAttachmentsProps {
 /** The report's drawings or its enclosures, with a row that adds more. */
 export function ReportAttachments({ editor, kind }: ReportAttachmentsProps): ReactElement {
   const { t } = useTranslation('reports');
-  const language = useFormLanguage();
+  const language = useSettings().lang;
   const picker = useDisclosure();
   const isEnclosure = kind === 'enclosure';
   const list = isEnclosure ? 'enclosureItemIds' : 'drawingItemIds';
   const attachedItems = useItemsById(editor.content[list]);
 
   const handlePick = (items: Item[]): void => {
-    if (isEnclosure) editor.attach(list, items.map(item => item.id));
+    if (isEnclosure)
+      editor.attach(
+        list,
+        items.map(item => item.id),
+      );
     else items.forEach(item => editor.attachDrawing(item));
   };
 

@@ -23,16 +23,39 @@ export function ReportPhotos({ editor }: { editor: ReportEditor }): ReactElement
 
   const removeAll = (): void => {
     editor.change({ photoItemIds: [] });
-    showToast({ message: t('photos.removed'), action: { label: t('common:undo'), onPress: () => attachPhotos(photoItemIds) } });
+    showToast({
+      message: t('photos.removed'),
+      action: { label: t('common:undo'), onPress: () => attachPhotos(photoItemIds) },
+    });
   };
 
   return (
     <>
-      <SectionHeader title={t('photos.title')} action={photos.length > 1 ? { label: t('photos.removeAll'), onPress: removeAll } : undefined} />
-      <PhotoAttachments photos={photos} onRemove={itemId => editor.detach('photoItemIds', itemId)} />
+      <SectionHeader
+        title={t('photos.title')}
+        action={
+          photos.length > 1 ? { label: t('photos.removeAll'), onPress: removeAll } : undefined
+        }
+      />
+      <PhotoAttachments
+        photos={photos}
+        onRemove={itemId => editor.detach('photoItemIds', itemId)}
+      />
       <Row align="stretch">
-        <Button isFlexible variant="secondary" icon={Camera} label={t('forms:attachments.takePhoto')} onPress={() => capturePhotos(attachPhotos)} />
-        <Button isFlexible variant="secondary" icon={Images} label={t('forms:attachments.choosePhoto')} onPress={picker.open} />
+        <Button
+          isFlexible
+          variant="secondary"
+          icon={Camera}
+          label={t('forms:attachments.takePhoto')}
+          onPress={() => capturePhotos(attachPhotos)}
+        />
+        <Button
+          isFlexible
+          variant="secondary"
+          icon={Images}
+          label={t('forms:attachments.choosePhoto')}
+          onPress={picker.open}
+        />
       </Row>
       <ItemPicker
         isMultiple

@@ -16,7 +16,10 @@ export function SizeLimitCard({ editor }: { editor: ReportEditor }): ReactElemen
   const handleChange = (text: string): void => editor.change({ maxSizeKb: text });
   const options = [
     { value: '', label: t('size.none') },
-    ...COMMON_SIZES_KB.map(sizeKb => ({ value: String(sizeKb), label: formatByteSize(sizeKb * BYTES_PER_KB) })),
+    ...COMMON_SIZES_KB.map(sizeKb => ({
+      value: String(sizeKb),
+      label: formatByteSize(sizeKb * BYTES_PER_KB),
+    })),
   ];
   return (
     <>

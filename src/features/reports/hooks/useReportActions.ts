@@ -7,7 +7,7 @@ import type { Item } from '@/database/schema/items';
 import { useToast } from '@/hooks/useToast';
 import { warmUpComposer } from '@/modules/documents';
 import { hasSectionIssue } from '@/modules/forms/tableRows';
-import { useFormLanguage } from '@/modules/forms/useFormLanguage';
+import { useSettings } from '@/modules/settings';
 import { useItemActions } from '@/modules/items';
 import { useServices } from '@/modules/services';
 import { type ToolJob, useToolJob } from '@/modules/toolFlow';
@@ -26,9 +26,12 @@ export interface ReportActions {
   remove: () => void;
 }
 
-export function useReportActions(reportId: string, { content, saveAndRun }: ReportEditor): ReportActions {
+export function useReportActions(
+  reportId: string,
+  { content, saveAndRun }: ReportEditor,
+): ReportActions {
   const { t } = useTranslation(['reports', 'common']);
-  const language = useFormLanguage();
+  const language = useSettings().lang;
   const navigation = useNavigation();
   const services = useServices();
   const showToast = useToast();
@@ -39,21 +42,31 @@ export function useReportActions(reportId: string, { content, saveAndRun }: Repo
   useEffect(() => warmUpComposer(documentWorker), [documentWorker]);
 
   const generate = (): void => {
-    const invalidSection = getFormSections(TEMPLATES[content.templateId]).find(section => hasSectionIssue(section, content.values));
+    const invalidSection = getFormSections(TEMPLATES[content.templateId]).find(section =>
+      hasSectionIssue(section, content.values),
+    );
     if (invalidSection || isMaxSizeInvalid(content)) {
-      showToast({ message: t('correctFirst', { section: invalidSection?.title[language] ?? t('size.title') }), isError: true });
+      showToast({
+        message: t('correctFirst', { section: invalidSection?.title[language] ?? t('size.title') }),
+        isError: true,
+      });
       return;
     }
     saveAndRun(() => job.start(options => generateReport(services, reportId, options)));
   };
 
-  const restoreDraft = useMutation({ mutationFn: () => setReportDeleted(services, reportId, false) });
+  const restoreDraft = useMutation({
+    mutationFn: () => setReportDeleted(services, reportId, false),
+  });
   const removal = useMutation({
     mutationFn: async () => {
       const { itemId } = await readReport(services.database, { reportId });
       if (itemId) return deleteItems([itemId]);
       await setReportDeleted(services, reportId, true);
-      showToast({ message: t('draftDeleted'), action: { label: t('common:undo'), onPress: () => restoreDraft.mutate() } });
+      showToast({
+        message: t('draftDeleted'),
+        action: { label: t('common:undo'), onPress: () => restoreDraft.mutate() },
+      });
     },
     onSuccess: () => navigation.goBack(),
   });

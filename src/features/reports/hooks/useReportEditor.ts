@@ -27,7 +27,14 @@ export interface ReportEditor extends Pick<AutosavedState<ReportContent>, 'saveA
 
 export function useReportEditor(report: Report): ReportEditor {
   const services = useServices();
-  const { value: content, update, saveAndRun, status } = useAutosavedState(report.content, latest => saveReport(services, { ...report, content: latest }));
+  const {
+    value: content,
+    update,
+    saveAndRun,
+    status,
+  } = useAutosavedState(report.content, latest =>
+    saveReport(services, { ...report, content: latest }),
+  );
   const { data: workFile } = useWorkFile(report.workFileId);
 
   const form: FormBinding = {
@@ -45,7 +52,9 @@ export function useReportEditor(report: Report): ReportEditor {
     mutationFn: (item: Item) => readDrawingValues(services.database, item, content.language),
     onSuccess: (known, item) => {
       attach('drawingItemIds', [item.id]);
-      form.update(values => prefillValues(getFormSections(TEMPLATES[content.templateId]), known, values));
+      form.update(values =>
+        prefillValues(getFormSections(TEMPLATES[content.templateId]), known, values),
+      );
     },
   });
 
@@ -57,6 +66,7 @@ export function useReportEditor(report: Report): ReportEditor {
     attach,
     attachDrawing,
     change: changes => update(current => ({ ...current, ...changes })),
-    detach: (list, itemId) => update(current => ({ ...current, [list]: current[list].filter(id => id !== itemId) })),
+    detach: (list, itemId) =>
+      update(current => ({ ...current, [list]: current[list].filter(id => id !== itemId) })),
   };
 }

@@ -1,5 +1,5 @@
+import type { Language } from '@/i18n/languages';
 import { listPrintedFields, type PrintedField } from '@/modules/forms/printedSections';
-import type { FormLanguage } from '@/modules/forms/types';
 
 import type { ReportContent } from '../reportContent';
 import { TEMPLATES } from '../templates';
@@ -60,7 +60,7 @@ export function createLetter({ templateId, values, language }: ReportContent): L
   };
 }
 
-export function createEnclosureLabel(index: number, language: FormLanguage): string {
+export function createEnclosureLabel(index: number, language: Language): string {
   return `${WORDING.enclosure[language]} ${index + 1}`;
 }
 

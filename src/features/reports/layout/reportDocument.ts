@@ -1,15 +1,13 @@
-import { createSignatureSvg } from '@/domain/signature';
+import type { Language } from '@/i18n/languages';
 import {
   createFieldTable,
   createHeading,
   createParagraph,
   createPhotoGrid,
-  createSignatureGrid,
 } from '@/modules/documents/blocks';
 import type { ComposedDocument } from '@/modules/documents/composeDocument';
-import { describeOfficial } from '@/modules/forms/officialDetails';
+import { createOfficialSignature } from '@/modules/forms/officialDetails';
 import { createSectionBlocks } from '@/modules/forms/sectionBlocks';
-import type { FormLanguage } from '@/modules/forms/types';
 import type { Profile } from '@/modules/profile';
 import type { Content } from '@contracts/documentWorker/layoutContent';
 
@@ -36,7 +34,7 @@ export interface ReportResources {
   enclosures: { title: string; path: string }[];
 }
 
-function createLetterBlocks(letter: Letter, language: FormLanguage): Content {
+function createLetterBlocks(letter: Letter, language: Language): Content {
   const { addressLines, subjectLine, referenceLine, opening, location } = letter;
   return [
     addressLines.length > 0
@@ -57,13 +55,8 @@ function createClosingBlock(
   { templateId, language, signature }: ReportContent,
   profile: Profile,
 ): Content {
-  const signatory = {
-    name: profile.name,
-    detail: describeOfficial(profile, language),
-    signatureSvg: signature ? createSignatureSvg(signature) : undefined,
-  };
   return {
-    stack: [TEMPLATES[templateId].closing[language], createSignatureGrid([signatory])],
+    stack: [TEMPLATES[templateId].closing[language], createOfficialSignature(profile, language, signature)],
     unbreakable: true,
     margin: [0, 6, 0, 0],
   };
@@ -71,7 +64,7 @@ function createClosingBlock(
 
 function createPhotoBlocks(
   photos: ReportPhoto[],
-  language: FormLanguage
+  language: Language
 ): Content {
   if (photos.length === 0) return [];
   const numberedPhotos = photos.map(({ path, caption, detail }, index) => ({

@@ -1,3 +1,4 @@
+import type { Language } from '@/i18n/languages';
 import type { Database } from '@/database/createDatabase';
 import type { Item, ItemKind } from '@/database/schema/items';
 import { findDistrict } from '@/domain/districts';
@@ -5,7 +6,7 @@ import { formatDate } from '@/i18n/dates';
 import { AREA } from '@/modules/forms/commonFields';
 import { mergeKnownValues, prefillValues } from '@/modules/forms/prefill';
 import { formatColumnTotal } from '@/modules/forms/tableRows';
-import type { FormLanguage, FormValues } from '@/modules/forms/types';
+import type { FormValues } from '@/modules/forms/types';
 import { readWorkFileValues } from '@/modules/forms/workFileValues';
 import { listItems, PDF_ITEM_KINDS } from '@/modules/items';
 import { readProfile } from '@/modules/profile';
@@ -19,12 +20,15 @@ import { findLatestReport } from './reportRepository';
 
 export interface NewReportOptions extends ReportSource {
   templateId: TemplateId;
-  language: FormLanguage;
+  language: Language;
   districtCode: string | null;
 }
 
 /** The given visit, or else the work file's latest. */
-async function findVisit(database: Database, { visitId, workFileId }: ReportSource): Promise<Visit | undefined> {
+async function findVisit(
+  database: Database,
+  { visitId, workFileId }: ReportSource,
+): Promise<Visit | undefined> {
   if (visitId) return readVisit(database, visitId);
   return workFileId ? (await listWorkFileVisits(database, workFileId)).at(-1) : undefined;
 }
@@ -38,8 +42,11 @@ async function selectAttachments(
   const { drawing } = TEMPLATES[templateId];
   const listFileItems = async (kind: ItemKind, limit?: number) =>
     workFileId ? (await listItems(database, { workFileId, kinds: [kind], limit })).reverse() : [];
-  const candidates = visitId ? await listVisitAttachments(database, visitId) : await listFileItems('photo');
-  const filterByKinds = (kinds: readonly ItemKind[]) => candidates.filter(item => kinds.includes(item.kind));
+  const candidates = visitId
+    ? await listVisitAttachments(database, visitId)
+    : await listFileItems('photo');
+  const filterByKinds = (kinds: readonly ItemKind[]) =>
+    candidates.filter(item => kinds.includes(item.kind));
 
   const ownDrawings = drawing ? filterByKinds([drawing]) : [];
   return {
@@ -66,7 +73,10 @@ async function readDefaultValues(
 }
 
 /** A report prefilled with everything that the app already knows. It is not stored until `saveReport`. */
-export async function createNewReport(services: Services, options: NewReportOptions): Promise<Report> {
+export async function createNewReport(
+  services: Services,
+  options: NewReportOptions,
+): Promise<Report> {
   const { database, ports } = services;
   const { templateId, language, visitId = null } = options;
   const visit = await findVisit(database, options);
@@ -78,7 +88,9 @@ export async function createNewReport(services: Services, options: NewReportOpti
     ...(visit ? [visit.values] : []),
     await readWorkFileValues(database, workFileId),
     // With several drawings it is unknown which one the form's figures refer to.
-    ...(drawings.length === 1 && drawings[0] ? [await readDrawingValues(database, drawings[0], language)] : []),
+    ...(drawings.length === 1 && drawings[0]
+      ? [await readDrawingValues(database, drawings[0], language)]
+      : []),
     await readDefaultValues(services, options, previous),
   ]);
   known.fields.recordedArea ??= formatColumnTotal(AREA, known.tables.land ?? []);

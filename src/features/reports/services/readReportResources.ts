@@ -1,9 +1,9 @@
+import type { Language } from '@/i18n/languages';
 import type { Database } from '@/database/createDatabase';
 import type { PhotoMeta } from '@/database/schema/photos';
 import { formatDateTime } from '@/i18n/dates';
 import { listItemsById } from '@/modules/attachments';
 import { listFilledRows } from '@/modules/forms/tableRows';
-import type { FormLanguage } from '@/modules/forms/types';
 import { formatPosition } from '@/modules/measurements';
 import { listPhotos } from '@/modules/photos';
 import { readProfile } from '@/modules/profile';
@@ -15,7 +15,7 @@ import type { ReportContent } from '../reportContent';
 import { TEMPLATES } from '../templates';
 import { readDrawingBlocks } from './drawings';
 
-function describeCapture(meta: PhotoMeta | null, language: FormLanguage): string {
+function describeCapture(meta: PhotoMeta | null, language: Language): string {
   if (!meta) return '';
   const { lat, lng, accuracyM, isMocked, takenAt } = meta;
   return [
@@ -30,13 +30,21 @@ function describeCapture(meta: PhotoMeta | null, language: FormLanguage): string
 
 /** The name in each row that has a photo, by the photo's item id. */
 function listRowPhotos({ templateId, values }: ReportContent): Map<string, string> {
-  const rows = TEMPLATES[templateId].sections.flatMap(section => (section.kind === 'table' ? listFilledRows(section, values) : []));
-  return new Map(rows.flatMap(({ photoItemId, cells }) => (photoItemId ? [[photoItemId, cells.name ?? '']] : [])));
+  const rows = TEMPLATES[templateId].sections.flatMap(section =>
+    section.kind === 'table' ? listFilledRows(section, values) : [],
+  );
+  return new Map(
+    rows.flatMap(({ photoItemId, cells }) =>
+      photoItemId ? [[photoItemId, cells.name ?? '']] : [],
+    ),
+  );
 }
 
 async function readPhotos(database: Database, content: ReportContent): Promise<ReportPhoto[]> {
   const rowPhotos = listRowPhotos(content);
-  const photos = await listPhotos(database, [...new Set([...rowPhotos.keys(), ...content.photoItemIds])]);
+  const photos = await listPhotos(database, [
+    ...new Set([...rowPhotos.keys(), ...content.photoItemIds]),
+  ]);
   return photos.map(({ item, meta }) => ({
     itemId: item.id,
     path: item.path,
@@ -45,13 +53,19 @@ async function readPhotos(database: Database, content: ReportContent): Promise<R
   }));
 }
 
-export async function readEnclosures(database: Database, content: ReportContent): Promise<ReportResources['enclosures']> {
+export async function readEnclosures(
+  database: Database,
+  content: ReportContent,
+): Promise<ReportResources['enclosures']> {
   const enclosureItems = await listItemsById(database, content.enclosureItemIds);
   return enclosureItems.flatMap(({ title, path }) => (path ? [{ title, path }] : []));
 }
 
 /** Attachments that have been deleted are left out, as they are in the form. */
-export async function readReportResources(services: Services, content: ReportContent): Promise<ReportResources> {
+export async function readReportResources(
+  services: Services,
+  content: ReportContent,
+): Promise<ReportResources> {
   const { database } = services;
   const drawingItems = await listItemsById(database, content.drawingItemIds);
   return {
@@ -59,7 +73,10 @@ export async function readReportResources(services: Services, content: ReportCon
     photos: await readPhotos(database, content),
     enclosures: await readEnclosures(database, content),
     drawings: await Promise.all(
-      drawingItems.map(async item => ({ title: item.title, blocks: await readDrawingBlocks(database, item, content.language) })),
+      drawingItems.map(async item => ({
+        title: item.title,
+        blocks: await readDrawingBlocks(database, item, content.language),
+      })),
     ),
   };
 }

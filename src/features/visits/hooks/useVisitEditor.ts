@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { type AutosavedState, useAutosavedState } from '@/hooks/useAutosavedState';
 import type { FormBinding } from '@/modules/forms/components';
 import { prefillValues } from '@/modules/forms/prefill';
-import { useFormLanguage } from '@/modules/forms/useFormLanguage';
+import { useSettings } from '@/modules/settings';
 import { getSuggestedRows, readWorkFileValues } from '@/modules/forms/workFileValues';
 import { useServices } from '@/modules/services';
 import type { Visit } from '@/modules/visits';
@@ -22,13 +22,14 @@ export interface VisitEditor extends AutosavedState<Visit> {
 export function useVisitEditor(initialVisit: Visit): VisitEditor {
   const { t } = useTranslation('visits');
   const services = useServices();
-  const language = useFormLanguage();
+  const language = useSettings().lang;
   const state = useAutosavedState(initialVisit, visit => saveVisit(services, visit, t('title')));
   const { values, workFileId } = state.value;
   const { data: workFile } = useWorkFile(workFileId);
 
   const { mutate: changeWorkFile } = useMutation({
-    mutationFn: (newWorkFileId: string | null) => readWorkFileValues(services.database, newWorkFileId),
+    mutationFn: (newWorkFileId: string | null) =>
+      readWorkFileValues(services.database, newWorkFileId),
     onSuccess: (known, newWorkFileId) =>
       state.update(visit => ({
         ...visit,

@@ -1,21 +1,21 @@
+import { type Language, LANGUAGE_NAMES, LANGUAGES } from '@/i18n/languages';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Field, SegmentedControl } from '@/components/ui';
 
-import type { FormLanguage } from '../types';
 
-const OPTIONS = [
-  { value: 'hi', label: 'हिंदी' },
-  { value: 'en', label: 'English' },
-] as const;
+const OPTIONS = LANGUAGES.map(language => ({ value: language, label: LANGUAGE_NAMES[language] }));
 
 interface DocumentLanguageFieldProps {
-  value: FormLanguage;
-  onChange: (language: FormLanguage) => void;
+  value: Language;
+  onChange: (language: Language) => void;
 }
 
-export function DocumentLanguageField({ value, onChange }: DocumentLanguageFieldProps): ReactElement {
+export function DocumentLanguageField({
+  value,
+  onChange,
+}: DocumentLanguageFieldProps): ReactElement {
   const { t } = useTranslation('forms');
   return (
     <Field label={t('documentLanguage')}>

@@ -1,3 +1,4 @@
+import type { Language } from '@/i18n/languages';
 import { isValid, parse } from 'date-fns';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
@@ -11,8 +12,8 @@ import { usePorts } from '@/ports/PortsContext';
 
 import { VILLAGE } from '../commonFields';
 import { type FieldIssue, isNumericField } from '../fieldValues';
-import type { Field, FormLanguage } from '../types';
-import { useFormLanguage } from '../useFormLanguage';
+import type { Field } from '../types';
+import { useSettings } from '@/modules/settings';
 import { OptionChips } from './OptionChips';
 
 interface FieldInputProps {
@@ -20,7 +21,7 @@ interface FieldInputProps {
   text: string;
   issue: FieldIssue | null;
   /** The language in which options are offered. */
-  documentLanguage: FormLanguage;
+  documentLanguage: Language;
   onChange: (text: string) => void;
 }
 
@@ -28,7 +29,7 @@ type ControlProps = FieldInputProps & { label: string };
 
 export function FieldInput(props: FieldInputProps): ReactElement {
   const { field, text, onChange } = props;
-  const label = field.label[useFormLanguage()];
+  const label = field.label[useSettings().lang];
   if (field.id === VILLAGE.id) {
     return (
       <VillageField

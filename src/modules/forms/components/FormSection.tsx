@@ -8,7 +8,7 @@ import { spacing } from '@/theme';
 import { findFieldIssue, getFieldText } from '../fieldValues';
 import { listPrintedFields } from '../printedSections';
 import type { Field, FieldSection, Section } from '../types';
-import { useFormLanguage } from '../useFormLanguage';
+import { useSettings } from '@/modules/settings';
 import { FieldInput } from './FieldInput';
 import type { FormBinding } from './FormBinding';
 import { TableEditor } from './TableEditor';
@@ -44,7 +44,7 @@ export function FormField({ field, form }: { field: Field; form: FormBinding }):
 }
 
 function FieldGroup({ section, form }: { section: FieldSection; form: FormBinding }): ReactElement {
-  const title = section.title[useFormLanguage()];
+  const title = section.title[useSettings().lang];
   const [isCollapsed, setIsCollapsed] = useState(section.startsCollapsed);
 
   if (isCollapsed) {

@@ -1,3 +1,4 @@
+import type { Language } from '@/i18n/languages';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -6,7 +7,7 @@ import { ChipGroup, Icon, Text, Touchable } from '@/components/ui';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 
 import { formatFieldValue } from '../fieldValues';
-import type { Field, FormLanguage } from '../types';
+import type { Field } from '../types';
 
 /** A longer list, such as the districts, only serves to translate the value. */
 const MAX_OFFERED_OPTION_COUNT = 10;
@@ -14,7 +15,7 @@ const MAX_OFFERED_OPTION_COUNT = 10;
 interface OptionChipsProps {
   field: Field;
   text: string;
-  language: FormLanguage;
+  language: Language;
   onChange: (text: string) => void;
 }
 

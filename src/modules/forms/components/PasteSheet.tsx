@@ -10,7 +10,7 @@ import { joinCells } from '../printedSections';
 import { parsePastedRows } from '../tableCsv';
 import { formatRow } from '../tableRows';
 import type { TableRow, TableSection } from '../types';
-import { useFormLanguage } from '../useFormLanguage';
+import { useSettings } from '@/modules/settings';
 
 const VISIBLE_LINE_COUNT = 4;
 
@@ -32,7 +32,7 @@ export function PasteSheet(props: PasteSheetProps): ReactElement {
 
 function PasteForm({ section, existingRowCount, onAdd, onClose }: PasteSheetProps): ReactElement {
   const { t } = useTranslation('forms');
-  const language = useFormLanguage();
+  const language = useSettings().lang;
   const { clipboard } = usePorts();
   const getErrorMessage = useErrorMessage();
   const [text, setText] = useState('');

@@ -1,3 +1,4 @@
+import type { Language } from '@/i18n/languages';
 import Camera from 'lucide-react-native/icons/camera';
 import Copy from 'lucide-react-native/icons/copy';
 import Images from 'lucide-react-native/icons/images';
@@ -14,8 +15,8 @@ import { SignatureDialog, SignatureField } from '@/modules/signatures';
 
 import { findFieldIssue } from '../fieldValues';
 import { isRowEmpty } from '../tableRows';
-import type { FieldValues, FormLanguage, TableSection } from '../types';
-import { useFormLanguage } from '../useFormLanguage';
+import type { FieldValues, TableSection } from '../types';
+import { useSettings } from '@/modules/settings';
 import { FieldInput } from './FieldInput';
 import type { FormBinding } from './FormBinding';
 import type { TableRows } from './useTableRows';
@@ -39,7 +40,7 @@ export function RowSheet({
   onTakePhoto,
 }: RowSheetProps): ReactElement {
   const { t } = useTranslation(['forms', 'common']);
-  const title = `${section.title[useFormLanguage()]} · ${rowIndex + 1}`;
+  const title = `${section.title[useSettings().lang]} · ${rowIndex + 1}`;
   const signatureDialog = useDisclosure();
   const photoPicker = useDisclosure();
   const row = table.rows[rowIndex] ?? { cells: {} };
@@ -109,7 +110,7 @@ export function RowSheet({
 interface CellInputsProps {
   section: TableSection;
   initialCells: FieldValues;
-  documentLanguage: FormLanguage;
+  documentLanguage: Language;
   onChange: (cells: FieldValues) => void;
 }
 

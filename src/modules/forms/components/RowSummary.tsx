@@ -9,7 +9,7 @@ import { SignatureView } from '@/modules/signatures';
 import { joinCells } from '../printedSections';
 import { formatRow, hasRowIssue } from '../tableRows';
 import type { TableRow, TableSection } from '../types';
-import { useFormLanguage } from '../useFormLanguage';
+import { useSettings } from '@/modules/settings';
 
 interface RowSummaryProps {
   section: TableSection;
@@ -26,7 +26,7 @@ export const RowSummary = memo(function RowSummary({
   onPress,
 }: RowSummaryProps): ReactElement {
   const { t } = useTranslation('forms');
-  const language = useFormLanguage();
+  const language = useSettings().lang;
   const { columns } = section;
   const cells = formatRow(section, row, language);
   const titleIndex = Math.max(

@@ -23,7 +23,7 @@ import { usePhotoCapture } from '@/modules/attachments';
 
 import { formatTotals, hasRowIssue, TOTAL_LABEL } from '../tableRows';
 import type { TableSection } from '../types';
-import { useFormLanguage } from '../useFormLanguage';
+import { useSettings } from '@/modules/settings';
 import type { FormBinding } from './FormBinding';
 import { PasteSheet } from './PasteSheet';
 import { RowSheet } from './RowSheet';
@@ -41,7 +41,7 @@ export function TableEditor({
   form: FormBinding;
 }): ReactElement {
   const { t } = useTranslation('forms');
-  const language = useFormLanguage();
+  const language = useSettings().lang;
   const table = useTableRows(section, form);
   const menu = useDisclosure();
   const pasteSheet = useDisclosure();
@@ -97,7 +97,7 @@ export function TableEditor({
             key={`suggested-${index}`}
             icon={UserPlus}
             tone="info"
-            title={t('rows.addSuggested', { name: row.cells.name ?? "" })}
+            title={t('rows.addSuggested', { name: row.cells.name ?? '' })}
             trailing={null}
             onPress={() => table.addRows([row])}
           />

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Screen } from '@/components/ui';
 import { DocumentLanguageField, FormSection, SaveFailureBanner } from '@/modules/forms/components';
-import { useFormLanguage } from '@/modules/forms/useFormLanguage';
+import { useSettings } from '@/modules/settings';
 import { ToolProgressScreen } from '@/modules/toolFlow';
 
 import { OfficialCard } from '../../components/OfficialCard';
@@ -25,10 +25,17 @@ export function ReportForm({ report }: { report: Report }): ReactElement {
   const { job, generate, remove } = useReportActions(report.id, editor);
   const { content, form, status, saveAndRun } = editor;
   const template = TEMPLATES[content.templateId];
-  const title = template.name[useFormLanguage()];
+  const title = template.name[useSettings().lang];
 
   if (job.progress !== undefined) {
-    return <ToolProgressScreen title={title} icon={FileCheck} progress={job.progress} onCancel={job.cancel} />;
+    return (
+      <ToolProgressScreen
+        title={title}
+        icon={FileCheck}
+        progress={job.progress}
+        onCancel={job.cancel}
+      />
+    );
   }
   return (
     <Screen
@@ -43,7 +50,10 @@ export function ReportForm({ report }: { report: Report }): ReactElement {
         </>
       }
     >
-      <DocumentLanguageField value={content.language} onChange={language => editor.change({ language })} />
+      <DocumentLanguageField
+        value={content.language}
+        onChange={language => editor.change({ language })}
+      />
       {getFormSections(template).map(section => (
         <FormSection key={section.id} section={section} form={form} />
       ))}

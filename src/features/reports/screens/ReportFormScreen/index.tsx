@@ -20,7 +20,9 @@ export function ReportFormScreen({ navigation, route }: ScreenProps<'ReportForm'
     key: ['report', route.key, params],
     tables: [],
     read: services =>
-      'templateId' in params ? createNewReport(services, { ...params, language, districtCode }) : readReport(services.database, params),
+      'templateId' in params
+        ? createNewReport(services, { ...params, language, districtCode })
+        : readReport(services.database, params),
   });
   return (
     <QueryScreen query={query} title={t('title')} onBack={navigation.goBack}>

@@ -19,7 +19,10 @@ import { useCopyReportText } from '../../hooks/useCopyReportText';
 import { getMaxSizeBytes } from '../../reportContent';
 import { readReport } from '../../services/reportRepository';
 
-export function ReportPreviewScreen({ navigation, route }: ScreenProps<'ReportPreview'>): ReactElement {
+export function ReportPreviewScreen({
+  navigation,
+  route,
+}: ScreenProps<'ReportPreview'>): ReactElement {
   const { t } = useTranslation(['reports', 'common', 'work']);
   const { itemId } = route.params;
   const { sendItems, saveItemToPhone } = useItemActions();
@@ -27,7 +30,10 @@ export function ReportPreviewScreen({ navigation, route }: ScreenProps<'ReportPr
   const query = useDatabaseQuery({
     key: ['reportPreview', itemId],
     tables: [items],
-    read: async ({ database }) => ({ item: await readItem(database, itemId), report: await readReport(database, { itemId }) }),
+    read: async ({ database }) => ({
+      item: await readItem(database, itemId),
+      report: await readReport(database, { itemId }),
+    }),
   });
 
   return (
@@ -38,11 +44,24 @@ export function ReportPreviewScreen({ navigation, route }: ScreenProps<'ReportPr
         const footer = (
           <>
             {item.sizeBytes > maxSizeBytes && (
-              <Banner tone="warning" message={t('size.notReached', { target: formatByteSize(maxSizeBytes), size })} />
+              <Banner
+                tone="warning"
+                message={t('size.notReached', { target: formatByteSize(maxSizeBytes), size })}
+              />
             )}
             <Row>
-              <IconButton variant="outlined" icon={Pencil} label={t('edit')} onPress={navigation.goBack} />
-              <IconButton variant="outlined" icon={Copy} label={t('copyText')} onPress={() => copyText(report.content)} />
+              <IconButton
+                variant="outlined"
+                icon={Pencil}
+                label={t('edit')}
+                onPress={navigation.goBack}
+              />
+              <IconButton
+                variant="outlined"
+                icon={Copy}
+                label={t('copyText')}
+                onPress={() => copyText(report.content)}
+              />
               <Button isFlexible icon={Send} label={t('send')} onPress={() => sendItems([item])} />
             </Row>
           </>
@@ -51,10 +70,18 @@ export function ReportPreviewScreen({ navigation, route }: ScreenProps<'ReportPr
           <Screen
             isScrollable={false}
             title={t('ready')}
-            subtitle={[t('common:saved'), t('work:items.pageCount', { count: item.pageCount ?? 0 }), size].join(' · ')}
+            subtitle={[
+              t('common:saved'),
+              t('work:items.pageCount', { count: item.pageCount ?? 0 }),
+              size,
+            ].join(' · ')}
             onBack={navigation.goBack}
             actions={[
-              { icon: Download, label: t('common:saveToPhone'), onPress: () => saveItemToPhone(item) },
+              {
+                icon: Download,
+                label: t('common:saveToPhone'),
+                onPress: () => saveItemToPhone(item),
+              },
               { icon: Check, label: t('common:done'), onPress: navigation.popToTop },
             ]}
             footer={footer}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow, RowGroup, Screen, SectionHeader, Text } from '@/components/ui';
 import { formatDateTime } from '@/i18n/dates';
-import { useFormLanguage } from '@/modules/forms/useFormLanguage';
+import { useSettings } from '@/modules/settings';
 import { useReports } from '@/modules/reports';
 import type { ScreenProps } from '@/navigation/types';
 
@@ -15,7 +15,7 @@ import { TEMPLATE_ICONS } from './templateIcons';
 /** The choice of a template, below the reports that have already been started. */
 export function ReportScreen({ navigation, route }: ScreenProps<'Report'>): ReactElement {
   const { t } = useTranslation('reports');
-  const language = useFormLanguage();
+  const language = useSettings().lang;
   const source = route.params ?? {};
   const { data: earlierReports = [] } = useReports(source);
 
