@@ -1,8 +1,8 @@
-import { LANGUAGES } from '@/i18n/languages';
 import { z } from 'zod';
 
 import { parsePositiveNumber } from '@/domain/numbers';
 import { signatureSchema } from '@/domain/signature';
+import { LANGUAGES } from '@/i18n/languages';
 import { formValuesSchema } from '@/modules/forms/types';
 import { BYTES_PER_KB } from '@contracts/limits';
 

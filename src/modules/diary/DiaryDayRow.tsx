@@ -13,7 +13,13 @@ import { describeEntry } from './diaryDocument';
 import type { DiaryEntry } from './diaryService';
 
 /** `entry` is undefined for a day that has a visit but no entry. */
-export function DiaryDayRow({ day, entry }: { day: string; entry: DiaryEntry | undefined }): ReactElement {
+export function DiaryDayRow({
+  day,
+  entry,
+}: {
+  day: string;
+  entry: DiaryEntry | undefined;
+}): ReactElement {
   const { t } = useTranslation('diary');
   const { t: commonT } = useTranslation();
   const { lang } = useSettings();

@@ -9,7 +9,16 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { QueryView } from '@/components/QueryView';
-import { ActionSheet, Button, Column, IconButton, Row, RowGroup, StateView, Text } from '@/components/ui';
+import {
+  ActionSheet,
+  Button,
+  Column,
+  IconButton,
+  Row,
+  RowGroup,
+  StateView,
+  Text,
+} from '@/components/ui';
 import { diaryEntries, visits } from '@/database/schema/fieldwork';
 import { items } from '@/database/schema/items';
 import { useDisclosure } from '@/hooks/useDisclosure';
@@ -40,18 +49,33 @@ export function DiaryList(): ReactElement {
     <Column isFlexible>
       <ScrollView contentContainerStyle={styles.content}>
         <Row>
-          <IconButton icon={ChevronLeft} label={t('previousMonth')} onPress={() => setMonth(addMonths(month, -1))} />
+          <IconButton
+            icon={ChevronLeft}
+            label={t('previousMonth')}
+            onPress={() => setMonth(addMonths(month, -1))}
+          />
           <Column isFlexible>
             <Text role="heading" variant="heading" align="center">
               {formatMonth(commonT, month)}
             </Text>
           </Column>
-          <IconButton icon={ChevronRight} label={t('nextMonth')} isDisabled={isSameMonth(month, today)} onPress={() => setMonth(addMonths(month, 1))} />
+          <IconButton
+            icon={ChevronRight}
+            label={t('nextMonth')}
+            isDisabled={isSameMonth(month, today)}
+            onPress={() => setMonth(addMonths(month, 1))}
+          />
         </Row>
-        <QueryView query={query}>{diaryMonth => <MonthDays month={month} {...diaryMonth} />}</QueryView>
+        <QueryView query={query}>
+          {diaryMonth => <MonthDays month={month} {...diaryMonth} />}
+        </QueryView>
       </ScrollView>
       <Column style={styles.footer}>
-        <Button icon={NotebookPen} label={t('writeToday')} onPress={() => navigation.navigate('DiaryEntry')} />
+        <Button
+          icon={NotebookPen}
+          label={t('writeToday')}
+          onPress={() => navigation.navigate('DiaryEntry')}
+        />
       </Column>
     </Column>
   );
@@ -62,11 +86,20 @@ function MonthDays({ month, entries, unwrittenDays }: DiaryMonth & { month: Date
   const languageSheet = useDisclosure();
   const pdf = useMonthlyPdf(month);
   const days = [...entries.map(entry => entry.day), ...unwrittenDays].sort().reverse();
-  if (days.length === 0) return <StateView icon={NotebookPen} title={t('empty.title')} message={t('empty.message')} />;
+  if (days.length === 0)
+    return <StateView icon={NotebookPen} title={t('empty.title')} message={t('empty.message')} />;
 
   return (
     <>
-      {entries.length > 0 && <Button variant="secondary" icon={FileText} label={t('monthlyPdf')} isBusy={pdf.isBusy} onPress={languageSheet.open} />}
+      {entries.length > 0 && (
+        <Button
+          variant="secondary"
+          icon={FileText}
+          label={t('monthlyPdf')}
+          isBusy={pdf.isBusy}
+          onPress={languageSheet.open}
+        />
+      )}
       <RowGroup>
         {days.map(day => (
           <DiaryDayRow key={day} day={day} entry={entries.find(entry => entry.day === day)} />
@@ -76,13 +109,22 @@ function MonthDays({ month, entries, unwrittenDays }: DiaryMonth & { month: Date
         isVisible={languageSheet.isOpen}
         title={t('forms:documentLanguage')}
         onClose={languageSheet.close}
-        actions={LANGUAGES.map(language => ({ icon: FileText, label: LANGUAGE_NAMES[language], onPress: () => pdf.open(language) }))}
+        actions={LANGUAGES.map(language => ({
+          icon: FileText,
+          label: LANGUAGE_NAMES[language],
+          onPress: () => pdf.open(language),
+        }))}
       />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.xs,
+  },
   footer: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

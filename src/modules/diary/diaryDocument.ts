@@ -21,10 +21,14 @@ export function formatMonth(t: TFunction, month: Date): string {
 }
 
 /** The text of each register column. The format and its own fields open the `work` column. */
-export function describeEntry({ formatId, values }: DiaryEntry, language: Language): Record<'villages' | 'work' | 'orders' | 'pending', string> {
+export function describeEntry(
+  { formatId, values }: DiaryEntry,
+  language: Language,
+): Record<'villages' | 'work' | 'orders' | 'pending', string> {
   const format = DIARY_FORMATS[formatId];
   const printedFields = listPrintedFields(format.fields, values, language);
-  const getText = ({ id }: Field) => printedFields.find(({ field }) => field.id === id)?.value ?? '';
+  const getText = ({ id }: Field) =>
+    printedFields.find(({ field }) => field.id === id)?.value ?? '';
   const details = printedFields
     .filter(({ field }) => !COLUMN_FIELDS.some(({ id }) => id === field.id))
     .map(({ label, value }) => `${label}: ${value}`);
@@ -38,14 +42,25 @@ export function describeEntry({ formatId, values }: DiaryEntry, language: Langua
 }
 
 /** The month as a register with one row a day. */
-export function createDiaryDocument(month: Date, entries: DiaryEntry[], profile: Profile, language: Language): ComposedDocument {
+export function createDiaryDocument(
+  month: Date,
+  entries: DiaryEntry[],
+  profile: Profile,
+  language: Language,
+): ComposedDocument {
   const i18n = createI18n(language);
   const t = i18n.getFixedT(language, 'diary');
   const commonT = i18n.getFixedT(language, 'common');
   const rows = entries.map(entry => {
     const date = parseDayKey(entry.day);
     const { villages, work, orders, pending } = describeEntry(entry, language);
-    return [`${formatDate(date)}\n${formatWeekday(commonT, date)}`, villages, work, orders, pending];
+    return [
+      `${formatDate(date)}\n${formatWeekday(commonT, date)}`,
+      villages,
+      work,
+      orders,
+      pending,
+    ];
   });
   return {
     language,

@@ -3,26 +3,59 @@ import type { Field, FieldSection, LocalizedText } from '@/modules/forms/types';
 export const FORMAT_IDS = ['general', 'fieldTour', 'office', 'cropSurvey', 'leave'] as const;
 export type FormatId = (typeof FORMAT_IDS)[number];
 
-export const VILLAGES: Field = { id: 'villages', type: 'text', label: { hi: 'ग्राम', en: 'Villages' } };
-export const WORK_DONE: Field = { id: 'workDone', type: 'paragraph', label: { hi: 'किया गया कार्य', en: 'Work done' } };
-export const ORDERS_RECEIVED: Field = { id: 'ordersReceived', type: 'paragraph', label: { hi: 'प्राप्त आदेश', en: 'Orders received' } };
-export const PENDING_ITEMS: Field = { id: 'pendingItems', type: 'paragraph', label: { hi: 'लंबित कार्य', en: 'Pending items' } };
+export const VILLAGES: Field = {
+  id: 'villages',
+  type: 'text',
+  label: { hi: 'ग्राम', en: 'Villages' },
+};
+export const WORK_DONE: Field = {
+  id: 'workDone',
+  type: 'paragraph',
+  label: { hi: 'किया गया कार्य', en: 'Work done' },
+};
+export const ORDERS_RECEIVED: Field = {
+  id: 'ordersReceived',
+  type: 'paragraph',
+  label: { hi: 'प्राप्त आदेश', en: 'Orders received' },
+};
+export const PENDING_ITEMS: Field = {
+  id: 'pendingItems',
+  type: 'paragraph',
+  label: { hi: 'लंबित कार्य', en: 'Pending items' },
+};
 
-function createFormat(title: LocalizedText, leadingFields: Field[], phrases: LocalizedText[]): FieldSection {
+function createFormat(
+  title: LocalizedText,
+  leadingFields: Field[],
+  phrases: LocalizedText[],
+): FieldSection {
   return {
     kind: 'fields',
     id: 'entry',
     title,
-    fields: [VILLAGES, ...leadingFields, { ...WORK_DONE, options: phrases }, ORDERS_RECEIVED, PENDING_ITEMS],
+    fields: [
+      VILLAGES,
+      ...leadingFields,
+      { ...WORK_DONE, options: phrases },
+      ORDERS_RECEIVED,
+      PENDING_ITEMS,
+    ],
   };
 }
 
 export const DIARY_FORMATS: Record<FormatId, FieldSection> = {
-  general: createFormat({ hi: 'सामान्य कार्य', en: 'General work' }, [], [
-    { hi: 'आय, जाति एवं निवास के आवेदनों पर आख्या लगाई।', en: 'Reported on income, caste and residence applications.' },
-    { hi: 'IGRS शिकायतों का निस्तारण किया।', en: 'Disposed of IGRS complaints.' },
-    { hi: 'वरासत के प्रकरणों की जाँच की।', en: 'Inquired into succession cases.' },
-  ]),
+  general: createFormat(
+    { hi: 'सामान्य कार्य', en: 'General work' },
+    [],
+    [
+      {
+        hi: 'आय, जाति एवं निवास के आवेदनों पर आख्या लगाई।',
+        en: 'Reported on income, caste and residence applications.',
+      },
+      { hi: 'IGRS शिकायतों का निस्तारण किया।', en: 'Disposed of IGRS complaints.' },
+      { hi: 'वरासत के प्रकरणों की जाँच की।', en: 'Inquired into succession cases.' },
+    ],
+  ),
   fieldTour: createFormat(
     { hi: 'क्षेत्र भ्रमण', en: 'Field tour' },
     [

@@ -23,7 +23,11 @@ export interface DiaryMonth {
 }
 
 /** Oldest first. `firstDay` and `lastDay` are inclusive. */
-export async function listDiaryEntries(database: Database, firstDay: string, lastDay: string): Promise<DiaryEntry[]> {
+export async function listDiaryEntries(
+  database: Database,
+  firstDay: string,
+  lastDay: string,
+): Promise<DiaryEntry[]> {
   const rows = await database
     .select()
     .from(diaryEntries)
@@ -35,20 +39,34 @@ export async function listDiaryEntries(database: Database, firstDay: string, las
 export async function readDiaryMonth(database: Database, month: Date): Promise<DiaryMonth> {
   const [firstDay, lastDay] = [formatDayKey(startOfMonth(month)), formatDayKey(endOfMonth(month))];
   const entries = await listDiaryEntries(database, firstDay, lastDay);
-  const visitDays = new Set((await listVisitsBetween(database, firstDay, lastDay)).map(visit => visit.day));
-  return { entries, unwrittenDays: [...visitDays].filter(day => !entries.some(entry => entry.day === day)) };
+  const visitDays = new Set(
+    (await listVisitsBetween(database, firstDay, lastDay)).map(visit => visit.day),
+  );
+  return {
+    entries,
+    unwrittenDays: [...visitDays].filter(day => !entries.some(entry => entry.day === day)),
+  };
 }
 
 /** Also restores a deleted entry. */
-export async function saveDiaryEntry(services: Services, { day, ...content }: DiaryEntry): Promise<void> {
+export async function saveDiaryEntry(
+  services: Services,
+  { day, ...content }: DiaryEntry,
+): Promise<void> {
   const record = createRecordFields(services);
   await services.database
     .insert(diaryEntries)
     .values({ ...record, id: day, content })
-    .onConflictDoUpdate({ target: diaryEntries.id, set: { content, updatedAt: record.updatedAt, deletedAt: null } });
+    .onConflictDoUpdate({
+      target: diaryEntries.id,
+      set: { content, updatedAt: record.updatedAt, deletedAt: null },
+    });
 }
 
 export async function deleteDiaryEntry({ database, ports }: Services, day: string): Promise<void> {
   const now = ports.clock.now();
-  await database.update(diaryEntries).set({ updatedAt: now, deletedAt: now }).where(eq(diaryEntries.id, day));
+  await database
+    .update(diaryEntries)
+    .set({ updatedAt: now, deletedAt: now })
+    .where(eq(diaryEntries.id, day));
 }

@@ -18,7 +18,9 @@ interface MonthlyPdf {
 export function useMonthlyPdf(month: Date): MonthlyPdf {
   const navigation = useNavigation();
   const services = useServices();
-  const job = useToolJob<{ path: string; name: string }>(file => navigation.navigate('PdfViewer', file));
+  const job = useToolJob<{ path: string; name: string }>(file =>
+    navigation.navigate('PdfViewer', file),
+  );
 
   const open = (language: Language): void =>
     job.start(async options => {

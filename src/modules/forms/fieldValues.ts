@@ -1,5 +1,5 @@
-import type { Language } from '@/i18n/languages';
 import { formatNumber, formatTrimmedNumber, parseNumber } from '@/domain/numbers';
+import type { Language } from '@/i18n/languages';
 
 import type { Field, FieldType, FieldValues, FormValues } from './types';
 

@@ -1,9 +1,8 @@
 import { createSignatureSvg, type Signature } from '@/domain/signature';
-import { createSignatureGrid } from '@/modules/documents/blocks';
-import type { Content } from '@contracts/documentWorker/layoutContent';
 import type { Language } from '@/i18n/languages';
+import { createSignatureGrid } from '@/modules/documents/blocks';
 import type { Profile } from '@/modules/profile';
-
+import type { Content } from '@contracts/documentWorker/layoutContent';
 
 const DEFAULT_POST = { hi: 'लेखपाल', en: 'Lekhpal' };
 const HALKA_LABEL = { hi: 'हल्का', en: 'Halka' };
@@ -22,7 +21,13 @@ export function describeOfficial({ post, halka, tehsil }: Profile, language: Lan
 }
 
 /** Without `signature`, the space above the name is left for a pen. */
-export function createOfficialSignature(profile: Profile, language: Language, signature: Signature | null): Content {
+export function createOfficialSignature(
+  profile: Profile,
+  language: Language,
+  signature: Signature | null,
+): Content {
   const signatureSvg = signature ? createSignatureSvg(signature) : undefined;
-  return createSignatureGrid([{ name: profile.name, detail: describeOfficial(profile, language), signatureSvg }]);
+  return createSignatureGrid([
+    { name: profile.name, detail: describeOfficial(profile, language), signatureSvg },
+  ]);
 }

@@ -1,4 +1,5 @@
 import type { Language } from '@/i18n/languages';
+
 import { formatFieldValue, getFieldText } from './fieldValues';
 import { formatRow, formatTotals, listFilledRows, TOTAL_LABEL } from './tableRows';
 import type { Field, FormValues, Section, TableSection } from './types';
@@ -33,11 +34,7 @@ export function joinCells(columns: Field[], cells: string[], language: Language)
     .join(', ');
 }
 
-function createTableLines(
-  section: TableSection,
-  values: FormValues,
-  language: Language,
-): string[] {
+function createTableLines(section: TableSection, values: FormValues, language: Language): string[] {
   const rows = listFilledRows(section, values);
   const totals = formatTotals(section, rows);
   const lines = rows.map(

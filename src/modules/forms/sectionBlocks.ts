@@ -1,5 +1,5 @@
-import type { Language } from '@/i18n/languages';
 import { createSignatureSvg } from '@/domain/signature';
+import type { Language } from '@/i18n/languages';
 import {
   createDataTable,
   createFieldTable,
@@ -30,7 +30,10 @@ export interface PrintContext {
 }
 
 /** Short answers go in a table, followed by the paragraphs as running text. */
-function createFieldBlock(section: FieldSection, { values, language }: PrintContext): Content | null {
+function createFieldBlock(
+  section: FieldSection,
+  { values, language }: PrintContext,
+): Content | null {
   const fields = listPrintedFields(section.fields, values, language);
   if (fields.length === 0) return null;
   const shortFields = fields.filter(({ field }) => field.type !== 'paragraph');

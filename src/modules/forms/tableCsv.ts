@@ -1,8 +1,8 @@
-import type { Language } from '@/i18n/languages';
 import Papa from 'papaparse';
 
 import { AppError } from '@/domain/AppError';
 import { normalizeDigits } from '@/domain/numbers';
+import type { Language } from '@/i18n/languages';
 
 import { isNumericField } from './fieldValues';
 import { formatRow, formatTotals, isRowEmpty, SERIAL_LABEL, TOTAL_LABEL } from './tableRows';

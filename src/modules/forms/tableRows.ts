@@ -1,5 +1,5 @@
-import type { Language } from '@/i18n/languages';
 import { parseNumber } from '@/domain/numbers';
+import type { Language } from '@/i18n/languages';
 
 import { findFieldIssue, formatFieldValue } from './fieldValues';
 import type { Field, FormValues, Section, TableRow, TableSection } from './types';

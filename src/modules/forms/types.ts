@@ -1,7 +1,7 @@
-import type { Language } from '@/i18n/languages';
 import { z } from 'zod';
 
 import { signatureSchema } from '@/domain/signature';
+import type { Language } from '@/i18n/languages';
 
 /** A form holds both wordings, because a document's language is independent of the interface's. */
 export type LocalizedText = Record<Language, string>;

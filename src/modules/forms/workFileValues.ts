@@ -1,7 +1,7 @@
-import type { Language } from '@/i18n/languages';
 import type { Database } from '@/database/createDatabase';
 import type { Party, WorkFile } from '@/database/schema/workFiles';
 import { formatHectares } from '@/domain/units';
+import type { Language } from '@/i18n/languages';
 import { readWorkFile } from '@/modules/workFiles/workFileService';
 
 import { PEOPLE_SECTION, ROLE_LABELS } from './commonFields';

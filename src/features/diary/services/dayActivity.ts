@@ -18,21 +18,38 @@ export interface DayActivity {
 function describeVisit(t: TFunction<'diary'>, { values }: Visit): string {
   const { village } = values.fields;
   const gataNumbers = listGataNumbers(values);
-  const place = [village && t('activity.village', { village }), gataNumbers && t('activity.gatas', { gataNumbers })];
+  const place = [
+    village && t('activity.village', { village }),
+    gataNumbers && t('activity.gatas', { gataNumbers }),
+  ];
   return [t('activity.visit'), place.filter(Boolean).join(', ')].filter(Boolean).join(': ');
 }
 
-function describeReminder(t: TFunction<'diary'>, { kind, title, caseRef, court }: Reminder): string {
-  return kind === 'hearing' ? `${t('activity.hearing')}: ${[title, caseRef, court].filter(Boolean).join(', ')}` : title;
+function describeReminder(
+  t: TFunction<'diary'>,
+  { kind, title, caseRef, court }: Reminder,
+): string {
+  return kind === 'hearing'
+    ? `${t('activity.hearing')}: ${[title, caseRef, court].filter(Boolean).join(', ')}`
+    : title;
 }
 
-export async function readDayActivity(database: Database, t: TFunction<'diary'>, day: string): Promise<DayActivity> {
+export async function readDayActivity(
+  database: Database,
+  t: TFunction<'diary'>,
+  day: string,
+): Promise<DayActivity> {
   const start = parseDayKey(day);
   const visits = await listVisitsBetween(database, day, day);
   const reminders = await listRemindersFinishedBetween(database, start, addDays(start, 1));
   return {
     villages: [...new Set(visits.flatMap(visit => visit.values.fields.village || []))],
-    workLines: [...new Set([...visits.map(visit => describeVisit(t, visit)), ...reminders.map(reminder => describeReminder(t, reminder))])],
+    workLines: [
+      ...new Set([
+        ...visits.map(visit => describeVisit(t, visit)),
+        ...reminders.map(reminder => describeReminder(t, reminder)),
+      ]),
+    ],
   };
 }
 

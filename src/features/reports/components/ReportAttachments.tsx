@@ -6,9 +6,9 @@ import { ListRow, RowGroup, SectionHeader } from '@/components/ui';
 import type { Item } from '@/database/schema/items';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { AttachmentRow, useItemsById } from '@/modules/attachments';
-import { useSettings } from '@/modules/settings';
 import { PDF_ITEM_KINDS } from '@/modules/items';
 import { ItemPicker } from '@/modules/itemViews';
+import { useSettings } from '@/modules/settings';
 
 import type { ReportEditor } from '../hooks/useReportEditor';
 import { createEnclosureLabel } from '../layout/letter';

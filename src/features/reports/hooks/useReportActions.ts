@@ -7,9 +7,9 @@ import type { Item } from '@/database/schema/items';
 import { useToast } from '@/hooks/useToast';
 import { warmUpComposer } from '@/modules/documents';
 import { hasSectionIssue } from '@/modules/forms/tableRows';
-import { useSettings } from '@/modules/settings';
 import { useItemActions } from '@/modules/items';
 import { useServices } from '@/modules/services';
+import { useSettings } from '@/modules/settings';
 import { type ToolJob, useToolJob } from '@/modules/toolFlow';
 
 import { isMaxSizeInvalid } from '../reportContent';

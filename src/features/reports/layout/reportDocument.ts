@@ -56,26 +56,23 @@ function createClosingBlock(
   profile: Profile,
 ): Content {
   return {
-    stack: [TEMPLATES[templateId].closing[language], createOfficialSignature(profile, language, signature)],
+    stack: [
+      TEMPLATES[templateId].closing[language],
+      createOfficialSignature(profile, language, signature),
+    ],
     unbreakable: true,
     margin: [0, 6, 0, 0],
   };
 }
 
-function createPhotoBlocks(
-  photos: ReportPhoto[],
-  language: Language
-): Content {
+function createPhotoBlocks(photos: ReportPhoto[], language: Language): Content {
   if (photos.length === 0) return [];
   const numberedPhotos = photos.map(({ path, caption, detail }, index) => ({
     path,
     detail,
     caption: [`${WORDING.photo[language]} ${index + 1}`, caption].filter(Boolean).join(': '),
   }));
-  return [
-    createHeading(WORDING.photos[language]),
-    createPhotoGrid(numberedPhotos),
-  ];
+  return [createHeading(WORDING.photos[language]), createPhotoGrid(numberedPhotos)];
 }
 
 /** The layout of every template: letter, sections, signature, then drawings and photos. */

@@ -1,8 +1,8 @@
-import type { Language } from '@/i18n/languages';
 import type { Database } from '@/database/createDatabase';
 import type { Item, ItemKind } from '@/database/schema/items';
 import { findDistrict } from '@/domain/districts';
 import { formatDate } from '@/i18n/dates';
+import type { Language } from '@/i18n/languages';
 import { AREA } from '@/modules/forms/commonFields';
 import { mergeKnownValues, prefillValues } from '@/modules/forms/prefill';
 import { formatColumnTotal } from '@/modules/forms/tableRows';

@@ -1,13 +1,13 @@
-import type { Language } from '@/i18n/languages';
 import type { Database } from '@/database/createDatabase';
 import type { Item } from '@/database/schema/items';
 import { listHeirs } from '@/domain/ansh';
 import { formatTrimmedNumber } from '@/domain/numbers';
 import { formatHectares } from '@/domain/units';
 import { createI18n } from '@/i18n/createI18n';
+import type { Language } from '@/i18n/languages';
 import { createFamilyTreeBlocks, getFamilyTree, listShareHolders } from '@/modules/familyTrees';
 import type { FormValues } from '@/modules/forms/types';
-import { analyzePlot, createMeasurementBlocks, readMeasurement } from '@/modules/measurements';
+import { analyzePlot, createMeasurementBlocks, getMeasurement } from '@/modules/measurements';
 import type { Content } from '@contracts/documentWorker/layoutContent';
 
 /** `item` is a measurement or a family tree. */
@@ -18,7 +18,7 @@ export async function readDrawingBlocks(
 ): Promise<Content> {
   return item.kind === 'familyTree'
     ? createFamilyTreeBlocks(await getFamilyTree(database, item.id), language)
-    : createMeasurementBlocks(await readMeasurement(database, item.id), language);
+    : createMeasurementBlocks(await getMeasurement(database, item.id), language);
 }
 
 async function readFamilyTreeValues(
@@ -45,7 +45,7 @@ async function readMeasurementValues(
   itemId: string,
   language: Language,
 ): Promise<FormValues> {
-  const measurement = await readMeasurement(database, itemId);
+  const measurement = await getMeasurement(database, itemId);
   const { plot, areaM2 } = measurement;
   const { division } = analyzePlot(createI18n(language), language, measurement);
   const lots = (division?.lots ?? []).map(lot => ({

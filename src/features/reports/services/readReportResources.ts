@@ -1,7 +1,7 @@
-import type { Language } from '@/i18n/languages';
 import type { Database } from '@/database/createDatabase';
 import type { PhotoMeta } from '@/database/schema/photos';
 import { formatDateTime } from '@/i18n/dates';
+import type { Language } from '@/i18n/languages';
 import { listItemsById } from '@/modules/attachments';
 import { listFilledRows } from '@/modules/forms/tableRows';
 import { formatPosition } from '@/modules/measurements';

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { type AutosavedState, useAutosavedState } from '@/hooks/useAutosavedState';
 import type { FormBinding } from '@/modules/forms/components';
 import { prefillValues } from '@/modules/forms/prefill';
-import { useSettings } from '@/modules/settings';
 import { getSuggestedRows, readWorkFileValues } from '@/modules/forms/workFileValues';
 import { useServices } from '@/modules/services';
+import { useSettings } from '@/modules/settings';
 import type { Visit } from '@/modules/visits';
 import { useWorkFile } from '@/modules/workFiles';
 

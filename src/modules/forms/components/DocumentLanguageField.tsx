@@ -1,9 +1,8 @@
-import { type Language, LANGUAGE_NAMES, LANGUAGES } from '@/i18n/languages';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Field, SegmentedControl } from '@/components/ui';
-
+import { type Language, LANGUAGE_NAMES, LANGUAGES } from '@/i18n/languages';
 
 const OPTIONS = LANGUAGES.map(language => ({ value: language, label: LANGUAGE_NAMES[language] }));
 

@@ -1,4 +1,3 @@
-import type { Language } from '@/i18n/languages';
 import { isValid, parse } from 'date-fns';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
@@ -7,13 +6,14 @@ import { useTranslation } from 'react-i18next';
 import { DateTimeField } from '@/components/DateTimeField';
 import { Column, IconButton, Row, TextField } from '@/components/ui';
 import { formatDate, formatTime } from '@/i18n/dates';
+import type { Language } from '@/i18n/languages';
+import { useSettings } from '@/modules/settings';
 import { VillageField } from '@/modules/villages';
 import { usePorts } from '@/ports/PortsContext';
 
 import { VILLAGE } from '../commonFields';
 import { type FieldIssue, isNumericField } from '../fieldValues';
 import type { Field } from '../types';
-import { useSettings } from '@/modules/settings';
 import { OptionChips } from './OptionChips';
 
 interface FieldInputProps {

@@ -1,4 +1,5 @@
 import type { Language } from '@/i18n/languages';
+
 import type { FormValues, TableRow } from '../types';
 
 /** What every section of one form shares. */

@@ -3,12 +3,12 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card, Icon, ListRow, RowGroup, SectionHeader } from '@/components/ui';
+import { useSettings } from '@/modules/settings';
 import { spacing } from '@/theme';
 
 import { findFieldIssue, getFieldText } from '../fieldValues';
 import { listPrintedFields } from '../printedSections';
 import type { Field, FieldSection, Section } from '../types';
-import { useSettings } from '@/modules/settings';
 import { FieldInput } from './FieldInput';
 import type { FormBinding } from './FormBinding';
 import { TableEditor } from './TableEditor';

@@ -1,9 +1,9 @@
-import type { Language } from '@/i18n/languages';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ChipGroup, Icon, Text, Touchable } from '@/components/ui';
+import type { Language } from '@/i18n/languages';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 
 import { formatFieldValue } from '../fieldValues';

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, Sheet, Text, TextField } from '@/components/ui';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useSettings } from '@/modules/settings';
 import { usePorts } from '@/ports/PortsContext';
 
 import { joinCells } from '../printedSections';
 import { parsePastedRows } from '../tableCsv';
 import { formatRow } from '../tableRows';
 import type { TableRow, TableSection } from '../types';
-import { useSettings } from '@/modules/settings';
 
 const VISIBLE_LINE_COUNT = 4;
 

@@ -1,4 +1,3 @@
-import type { Language } from '@/i18n/languages';
 import Camera from 'lucide-react-native/icons/camera';
 import Copy from 'lucide-react-native/icons/copy';
 import Images from 'lucide-react-native/icons/images';
@@ -9,14 +8,15 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Column, IconButton, Row, Sheet, Text } from '@/components/ui';
 import { useDisclosure } from '@/hooks/useDisclosure';
+import type { Language } from '@/i18n/languages';
 import { useItemsById } from '@/modules/attachments';
 import { ItemPicker, ItemThumbnail } from '@/modules/itemViews';
+import { useSettings } from '@/modules/settings';
 import { SignatureDialog, SignatureField } from '@/modules/signatures';
 
 import { findFieldIssue } from '../fieldValues';
 import { isRowEmpty } from '../tableRows';
 import type { FieldValues, TableSection } from '../types';
-import { useSettings } from '@/modules/settings';
 import { FieldInput } from './FieldInput';
 import type { FormBinding } from './FormBinding';
 import type { TableRows } from './useTableRows';

@@ -4,12 +4,12 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge, Icon, ListRow, Text } from '@/components/ui';
+import { useSettings } from '@/modules/settings';
 import { SignatureView } from '@/modules/signatures';
 
 import { joinCells } from '../printedSections';
 import { formatRow, hasRowIssue } from '../tableRows';
 import type { TableRow, TableSection } from '../types';
-import { useSettings } from '@/modules/settings';
 
 interface RowSummaryProps {
   section: TableSection;

@@ -20,10 +20,10 @@ import {
 } from '@/components/ui';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { usePhotoCapture } from '@/modules/attachments';
+import { useSettings } from '@/modules/settings';
 
 import { formatTotals, hasRowIssue, TOTAL_LABEL } from '../tableRows';
 import type { TableSection } from '../types';
-import { useSettings } from '@/modules/settings';
 import type { FormBinding } from './FormBinding';
 import { PasteSheet } from './PasteSheet';
 import { RowSheet } from './RowSheet';

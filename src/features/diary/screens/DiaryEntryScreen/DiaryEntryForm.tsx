@@ -25,19 +25,31 @@ interface DiaryEntryFormProps {
   onChangeDay: (day: string) => void;
 }
 
-export function DiaryEntryForm({ initialEntry, activity, onChangeDay }: DiaryEntryFormProps): ReactElement {
+export function DiaryEntryForm({
+  initialEntry,
+  activity,
+  onChangeDay,
+}: DiaryEntryFormProps): ReactElement {
   const { t } = useTranslation(['diary', 'forms', 'common']);
   const { lang } = useSettings();
   const navigation = useNavigation();
   const services = useServices();
   const showToast = useToast();
-  const { value: entry, update, saveAndRun, status } = useAutosavedState(initialEntry, latest => saveDiaryEntry(services, latest));
+  const {
+    value: entry,
+    update,
+    saveAndRun,
+    status,
+  } = useAutosavedState(initialEntry, latest => saveDiaryEntry(services, latest));
 
   const restore = useMutation({ mutationFn: () => saveDiaryEntry(services, entry) });
   const removal = useMutation({
     mutationFn: () => deleteDiaryEntry(services, entry.day),
     onSuccess: () => {
-      showToast({ message: t('deleted'), action: { label: t('common:undo'), onPress: () => restore.mutate() } });
+      showToast({
+        message: t('deleted'),
+        action: { label: t('common:undo'), onPress: () => restore.mutate() },
+      });
       navigation.goBack();
     },
   });
@@ -48,19 +60,27 @@ export function DiaryEntryForm({ initialEntry, activity, onChangeDay }: DiaryEnt
     documentLanguage: lang,
     update: change => update(current => ({ ...current, values: change(current.values) })),
   };
-  const missingLines = entry.formatId === 'leave' ? [] : listMissingLines(entry.values.fields, activity);
-  const addMissingLines = (): void => form.update(values => ({ ...values, fields: addActivity(values.fields, activity) }));
+  const missingLines =
+    entry.formatId === 'leave' ? [] : listMissingLines(entry.values.fields, activity);
+  const addMissingLines = (): void =>
+    form.update(values => ({ ...values, fields: addActivity(values.fields, activity) }));
 
   return (
     <Screen
       title={t('title')}
       subtitle={t(`forms:saveStatus.${status}`)}
       onBack={navigation.goBack}
-      actions={[{ icon: Trash, label: t('delete'), onPress: () => saveAndRun(() => removal.mutate()) }]}
+      actions={[
+        { icon: Trash, label: t('delete'), onPress: () => saveAndRun(() => removal.mutate()) },
+      ]}
       footer={
         <>
           <SaveFailureBanner status={status} saveAndRun={saveAndRun} />
-          <Button icon={Check} label={t('common:done')} onPress={() => saveAndRun(() => navigation.goBack())} />
+          <Button
+            icon={Check}
+            label={t('common:done')}
+            onPress={() => saveAndRun(() => navigation.goBack())}
+          />
         </>
       }
     >
@@ -73,13 +93,20 @@ export function DiaryEntryForm({ initialEntry, activity, onChangeDay }: DiaryEnt
         />
       </Card>
       <ChipGroup
-        options={FORMAT_IDS.map(formatId => ({ value: formatId, label: DIARY_FORMATS[formatId].title[lang] }))}
+        options={FORMAT_IDS.map(formatId => ({
+          value: formatId,
+          label: DIARY_FORMATS[formatId].title[lang],
+        }))}
         value={entry.formatId}
         onChange={formatId => update(current => ({ ...current, formatId }))}
       />
       <FormSection section={DIARY_FORMATS[entry.formatId]} form={form} />
       {missingLines.length > 0 && (
-        <Banner title={t('activity.missing')} message={missingLines.join('\n')} action={{ label: t('activity.add'), onPress: addMissingLines }} />
+        <Banner
+          title={t('activity.missing')}
+          message={missingLines.join('\n')}
+          action={{ label: t('activity.add'), onPress: addMissingLines }}
+        />
       )}
     </Screen>
   );

@@ -19,14 +19,24 @@ export function DiaryEntryScreen({ navigation, route }: ScreenProps<'DiaryEntry'
     read: async ({ database, ports }) => {
       const day = route.params?.day ?? formatDayKey(ports.clock.now());
       const activity = await readDayActivity(database, t, day);
-      const newEntry: DiaryEntry = { day, formatId: 'general', values: { fields: addActivity({}, activity), tables: {} } };
+      const newEntry: DiaryEntry = {
+        day,
+        formatId: 'general',
+        values: { fields: addActivity({}, activity), tables: {} },
+      };
       const [initialEntry = newEntry] = await listDiaryEntries(database, day, day);
       return { initialEntry, activity };
     },
   });
   return (
     <QueryScreen query={query} title={t('title')} onBack={navigation.goBack}>
-      {data => <DiaryEntryForm key={data.initialEntry.day} {...data} onChangeDay={day => navigation.setParams({ day })} />}
+      {data => (
+        <DiaryEntryForm
+          key={data.initialEntry.day}
+          {...data}
+          onChangeDay={day => navigation.setParams({ day })}
+        />
+      )}
     </QueryScreen>
   );
 }

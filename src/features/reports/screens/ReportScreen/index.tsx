@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow, RowGroup, Screen, SectionHeader, Text } from '@/components/ui';
 import { formatDateTime } from '@/i18n/dates';
-import { useSettings } from '@/modules/settings';
 import { useReports } from '@/modules/reports';
+import { useSettings } from '@/modules/settings';
 import type { ScreenProps } from '@/navigation/types';
 
 import { TEMPLATE_IDS, TEMPLATES } from '../../templates';
