@@ -54,6 +54,8 @@ CREATE TABLE `reports` (
 	`work_file_id` text,
 	`visit_id` text,
 	`item_id` text,
+	`generated_title` text,
+	`is_unfinished` integer DEFAULT true NOT NULL,
 	`content` text NOT NULL,
 	FOREIGN KEY (`work_file_id`) REFERENCES `work_files`(`id`) ON UPDATE no action ON DELETE set null,
 	FOREIGN KEY (`visit_id`) REFERENCES `items`(`id`) ON UPDATE no action ON DELETE set null,
