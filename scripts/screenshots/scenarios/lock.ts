@@ -30,8 +30,7 @@ export const scenarios: Scenario[] = [
         await waitForText(t('lock:wrongPin', { count }));
         await enterPin(session, '1111');
       }
-      await page.getByRole('button', { name: '1', exact: true, disabled: true }).waitFor();
-      await waitForText(/[23]\d/);
+      await waitForText(new RegExp(t('lock:wait', { count: 30 }).replace('30', '\\d+')));
       await capture('lock.wait');
     },
   },

@@ -45,7 +45,9 @@ export function PinPad({
       onPress={() => setPin(current => (current + digit).slice(0, MAX_PIN_LENGTH))}
       style={[styles.key, styles.digitKey]}
     >
-      <Text variant="title">{digit}</Text>
+      <Text variant="title" style={styles.digit}>
+        {digit}
+      </Text>
     </Touchable>
   );
   const submitPin = (): void => {
@@ -133,5 +135,7 @@ const useStyles = createStyleHook(({ colors, shadows, typography }) => ({
     borderRadius: radii.card,
   },
   digitKey: { backgroundColor: colors.surface, boxShadow: shadows.card },
+  // The heading font leaves room for vowel signs below the baseline, which digits do not use.
+  digit: { paddingTop: spacing.sm },
   submitKey: { backgroundColor: colors.primary },
 }));

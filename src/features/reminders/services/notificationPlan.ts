@@ -11,6 +11,11 @@ const DAY_BEFORE_TIME = { hours: 9, minutes: 0, seconds: 0, milliseconds: 0 };
 /** Android keeps 50 of Notifee's triggers and iOS 64. Later ones are added as these fire. */
 const MAX_SCHEDULED_COUNT = 48;
 
+interface Trigger {
+  reminder: Reminder;
+  fireAt: Date;
+}
+
 export interface Presentation {
   t: TFunction<'reminders'>;
   /** Leaves out the title, court and case number. */
@@ -28,16 +33,19 @@ export function listFireTimes({ kind, dueAt }: Pick<Reminder, 'kind' | 'dueAt'>)
   return kind === 'hearing' ? [set(subDays(dueAt, 1), DAY_BEFORE_TIME), dueAt] : [dueAt];
 }
 
+function getTriggerId({ reminder, fireAt }: Trigger): string {
+  return `${reminder.id}.${fireAt.getTime()}`;
+}
+
 function createNotification(
-  reminder: Reminder,
-  fireAt: Date,
+  { reminder, fireAt }: Trigger,
   { t, hidesDetails }: Presentation,
 ): ScheduledNotification {
   const textKey = fireAt < reminder.dueAt ? 'dayBefore' : reminder.kind;
   const summary = t(`notification.${textKey}`, { time: formatTime(reminder.dueAt) });
   const details = [reminder.title, describeCase(reminder)].filter(Boolean).join(' · ');
   return {
-    id: `${reminder.id}.${fireAt.getTime()}`,
+    id: getTriggerId({ reminder, fireAt }),
     reminderId: reminder.id,
     title: summary,
     body: hidesDetails ? t('notification.hidden') : details,
@@ -56,14 +64,15 @@ export async function readNotificationPlan(
     ...(await listOpenReminders(database, { end: now, limit, isLatestFirst: true })),
     ...(await listOpenReminders(database, { start: now, limit })),
   ];
-  const notifications = openReminders
-    .flatMap(reminder =>
-      listFireTimes(reminder).map(fireAt => createNotification(reminder, fireAt, presentation)),
-    )
+  const triggers = openReminders
+    .flatMap(reminder => listFireTimes(reminder).map(fireAt => ({ reminder, fireAt })))
     .sort((first, second) => first.fireAt.getTime() - second.fireAt.getTime());
   return {
-    upcoming: notifications.filter(({ fireAt }) => fireAt > now).slice(0, limit),
-    elapsedIds: notifications.filter(({ fireAt }) => fireAt <= now).map(({ id }) => id),
+    upcoming: triggers
+      .filter(({ fireAt }) => fireAt > now)
+      .slice(0, limit)
+      .map(trigger => createNotification(trigger, presentation)),
+    elapsedIds: triggers.filter(({ fireAt }) => fireAt <= now).map(getTriggerId),
   };
 }
 
