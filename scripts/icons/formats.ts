@@ -1,4 +1,4 @@
-import type { Shape } from './artwork';
+import type { Shape } from '@/theme/artwork';
 
 export interface Drawing {
   shapes: Shape[];

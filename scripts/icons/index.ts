@@ -3,7 +3,7 @@ import { writeFileSync } from 'node:fs';
 
 import { launchChromium } from '@dev/node/launchChromium';
 
-import { BACKGROUND_SHAPES, EMBLEM_SHAPES, MONOCHROME_SHAPES } from './artwork';
+import { BACKGROUND_SHAPES, EMBLEM_SHAPES, MONOCHROME_SHAPES } from '@/theme/artwork';
 import { type Drawing, formatSvg, formatVectorDrawable } from './formats';
 
 const ANDROID_RESOURCES = 'android/app/src/main/res';

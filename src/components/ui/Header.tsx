@@ -26,7 +26,13 @@ export function Header({ title, subtitle, onBack, actions = [] }: HeaderProps): 
         <IconButton icon={ArrowLeft} label={t('back')} color="onHeader" onPress={onBack} />
       )}
       <Column isFlexible style={[styles.titles, !onBack && styles.inset]}>
-        <Text role="heading" variant="title" color="onHeader" numberOfLines={2}>
+        <Text
+          role="heading"
+          variant="title"
+          color="onHeader"
+          numberOfLines={2}
+          style={styles.title}
+        >
           {title}
         </Text>
         {subtitle ? (
@@ -49,5 +55,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     backgroundColor: colors.header,
   },
   titles: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  // A line limit clips to the text's box, and the heading font's vowel signs rise above its line.
+  title: { paddingTop: spacing.xs },
   inset: { paddingLeft: spacing.md },
 }));

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyleHook, spacing } from '@/theme';
 
+import { ActionBar } from './ActionBar';
 import { Header, type HeaderProps } from './Header';
 
 /** True above the tab bar, which already keeps content clear of the system bar. */
@@ -38,7 +39,7 @@ export function Screen({
         <View style={styles.fill}>{children}</View>
       )}
       {footer ? (
-        <View style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}>{footer}</View>
+        <ActionBar bottomInset={bottomInset}>{footer}</ActionBar>
       ) : (
         <View style={{ height: bottomInset }} />
       )}
@@ -50,12 +51,4 @@ const useStyles = createStyleHook(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   fill: { flex: 1 },
   content: { flexGrow: 1, padding: spacing.lg, gap: spacing.md },
-  footer: {
-    gap: spacing.sm,
-    paddingTop: spacing.md,
-    paddingHorizontal: spacing.lg,
-    borderTopWidth: 1,
-    borderTopColor: colors.divider,
-    backgroundColor: colors.surface,
-  },
 }));

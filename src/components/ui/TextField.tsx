@@ -15,6 +15,8 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'
   suffix?: string;
   trailing?: ReactNode;
   variant?: TextVariant;
+  /** Gives a multiline field the height of a page of notes. */
+  isTall?: boolean;
 }
 
 export function TextField({
@@ -27,6 +29,7 @@ export function TextField({
   suffix,
   trailing,
   variant = 'body',
+  isTall,
   onFocus,
   onBlur,
   ...inputProps
@@ -55,6 +58,7 @@ export function TextField({
           style={[
             styles.input,
             inputProps.multiline && styles.multiline,
+            isTall && styles.tall,
             { fontFamily, fontSize, color: colors.text },
           ]}
           onFocus={event => {
@@ -87,4 +91,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   multiline: { minHeight: 104, paddingVertical: spacing.md, textAlignVertical: 'top' },
+  tall: { minHeight: 320 },
 });

@@ -1,3 +1,4 @@
+export * from './ActionBar';
 export * from './ActionSheet';
 export * from './Badge';
 export * from './Banner';

@@ -1,1 +1,84 @@
-export const settings = {} as const;
+export const settings = {
+  title: 'Settings',
+  groups: {
+    display: 'Display',
+    land: 'Land and maps',
+    data: 'Security and data',
+    app: 'About the app',
+  },
+  language: 'Language',
+  theme: 'Theme',
+  themes: {
+    system: 'Same as the phone',
+    light: 'Light',
+    dark: 'Dark',
+  },
+  textSize: 'Text size',
+  textSizes: {
+    '0': 'Normal',
+    '1': 'Medium',
+    '2': 'Large',
+    '3': 'Largest',
+  },
+  district: 'District',
+  notChosen: 'Not chosen',
+  bigha: 'Bigha value',
+  offlineMaps: 'Offline maps',
+  offlineMapsHint: 'Satellite imagery and village maps',
+  lock: 'App lock',
+  lockHint: 'Fingerprint, face or PIN',
+  export: 'Export and import',
+  exportHint: 'Keep a ZIP copy outside the app',
+  storage: 'Storage use',
+  profile: {
+    title: 'Your details',
+    prompt: 'Add your name and halka',
+    hint: 'Printed under your reports and diary',
+    name: 'Name',
+    post: 'Post',
+    defaultPost: 'Lekhpal',
+    halka: 'Halka',
+    tehsil: 'Tehsil',
+  },
+  about: {
+    title: 'About Sihadda',
+    version: 'Version {{version}}',
+    meaning: 'A sihadda is the boundary stone that a measurement starts from.',
+    unofficialTitle: 'Not a government app',
+    unofficial:
+      'Sihadda is independent and unofficial. The official portals remain the authority for every record.',
+    approximateTitle: 'Measurements are approximate',
+    approximate: 'A phone’s GPS can be several metres off. A measurement here is not a survey.',
+  },
+  privacy: {
+    title: 'Privacy',
+    points: {
+      storage: {
+        title: 'Your work stays on this phone',
+        message:
+          'Files, photos and notes leave it only when you send or export them. They are left out of the phone’s own cloud backup.',
+      },
+      tracking: {
+        title: 'No advertising or tracking',
+        message: 'There is no advertising identifier, analytics or crash reporting.',
+      },
+      location: {
+        title: 'Location only while you use it',
+        message:
+          'It is read on the map and camera screens, never in the background. A GPS photo carries its coordinates to whoever receives it.',
+      },
+      text: {
+        title: 'Scans are read on the phone',
+        message: 'Reading text, QR codes and the PDF tools use no internet.',
+      },
+      imagery: {
+        title: 'Online imagery',
+        message: 'If an imagery address is set, its provider can see which areas you view.',
+      },
+    },
+  },
+  licenses: {
+    title: 'Open-source licences',
+    intro: 'Sihadda is built with these libraries, fonts and language data.',
+  },
+} as const;

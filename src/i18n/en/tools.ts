@@ -1,1 +1,26 @@
-export const tools = {} as const;
+export const tools = {
+  groups: {
+    field: 'In the field',
+    pdf: 'PDF',
+    images: 'Pictures',
+    calculators: 'Calculators',
+  },
+  pro: 'Pro',
+  allTools: 'All tools',
+  tiles: {
+    Measure: 'Measure',
+    GpsCamera: 'GPS photo',
+    Scanner: 'Scan',
+    QrScanner: 'QR code',
+    FieldVisit: 'Field visit',
+    Report: 'Report',
+    ReadText: 'Read text',
+    OfflineMaps: 'Offline maps',
+    LandUnits: 'Land units',
+    PlotArea: 'Plot area',
+    Ansh: 'Ansh',
+    Interest: 'Interest',
+    Dates: 'Dates',
+    FasliYear: 'Fasli year',
+  },
+} as const;

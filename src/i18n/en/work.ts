@@ -50,7 +50,6 @@ export const work = {
     emptyMessage: 'Add measurements, photos, scans and notes, then make the report from them.',
   },
   list: {
-    open: 'Open files',
     archive: 'Archived files',
     emptyTitle: 'One file for each matter',
     emptyMessage: 'A work file keeps a matter’s measurements, photos, papers and reports together.',
@@ -99,7 +98,6 @@ export const work = {
     added_one: '1 file added',
     added_other: '{{count}} files added',
     failedTitle: 'Some files were not added',
-    receivedTitle: 'Save the shared files to',
   },
   village: {
     label: 'Village',
@@ -146,7 +144,7 @@ export const work = {
     new: 'New note',
     bodyLabel: 'Note text',
     placeholder: 'Write here. It is saved as you type.',
-    notSaved: 'Not saved',
+    notSaved: 'Your latest changes are not saved. Press Done to try again.',
     emptyTitle: 'No notes yet',
     emptyMessage: 'Write or record what you must not forget.',
   },
@@ -168,6 +166,7 @@ export const work = {
     promptTitle: 'Search everything',
     promptMessage:
       'Files, photo captions, notes and the words on scanned pages, in Hindi or English.',
+    moreResults: 'These are the newest matches. Add a word to find older ones.',
     noResultsTitle: 'Nothing found',
     noResultsMessage: 'Try fewer words, or only the start of a word.',
   },

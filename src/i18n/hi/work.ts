@@ -53,7 +53,6 @@ export const work: Translation<typeof english> = {
     emptyMessage: 'माप, फोटो, स्कैन और नोट जोड़ें, फिर उन्हीं से आख्या बनाएँ।',
   },
   list: {
-    open: 'चालू फाइलें',
     archive: 'पुरानी फाइलें',
     emptyTitle: 'हर प्रकरण की एक फाइल',
     emptyMessage: 'एक फाइल में उस प्रकरण के माप, फोटो, कागज और आख्या साथ रहते हैं।',
@@ -102,7 +101,6 @@ export const work: Translation<typeof english> = {
     added_one: '1 फाइल जुड़ गई',
     added_other: '{{count}} फाइलें जुड़ गईं',
     failedTitle: 'कुछ फाइलें नहीं जुड़ीं',
-    receivedTitle: 'भेजी गई फाइलें कहाँ रखें',
   },
   village: {
     label: 'ग्राम',
@@ -149,7 +147,7 @@ export const work: Translation<typeof english> = {
     new: 'नया नोट',
     bodyLabel: 'नोट का विवरण',
     placeholder: 'यहाँ लिखें। लिखते-लिखते सहेजा जाता है।',
-    notSaved: 'सहेजा नहीं गया',
+    notSaved: 'आखिरी बदलाव सहेजे नहीं गए हैं। फिर कोशिश करने के लिए “हो गया” दबाएँ।',
     emptyTitle: 'अभी कोई नोट नहीं',
     emptyMessage: 'जो याद रखना है उसे लिख लें या बोलकर रिकॉर्ड कर लें।',
   },
@@ -170,6 +168,7 @@ export const work: Translation<typeof english> = {
     label: 'नाम, ग्राम, गाटा या कोई शब्द',
     promptTitle: 'सब कुछ खोजें',
     promptMessage: 'फाइलें, फोटो के विवरण, नोट और स्कैन किए पन्नों के शब्द, हिंदी या अंग्रेजी में।',
+    moreResults: 'ये सबसे नए नतीजे हैं। पुराने खोजने के लिए एक शब्द और जोड़ें।',
     noResultsTitle: 'कुछ नहीं मिला',
     noResultsMessage: 'कम शब्द लिखकर, या शब्द की शुरुआत भर लिखकर देखें।',
   },
