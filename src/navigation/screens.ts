@@ -12,6 +12,7 @@ import { pdfViewerScreens } from '@/features/pdfViewer/routes';
 import { remindersScreens } from '@/features/reminders/routes';
 import { reportsScreens } from '@/features/reports/routes';
 import { scannerScreens } from '@/features/scanner/routes';
+import { searchScreens } from '@/features/search/routes';
 import { settingsScreens } from '@/features/settings/routes';
 import { visitsScreens } from '@/features/visits/routes';
 import { voiceNotesScreens } from '@/features/voiceNotes/routes';
@@ -32,6 +33,7 @@ export const stackScreens = {
   ...remindersScreens,
   ...reportsScreens,
   ...scannerScreens,
+  ...searchScreens,
   ...settingsScreens,
   ...visitsScreens,
   ...voiceNotesScreens,

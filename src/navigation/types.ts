@@ -16,6 +16,7 @@ import type { PdfViewerRoutes } from '@/features/pdfViewer/routes';
 import type { RemindersRoutes } from '@/features/reminders/routes';
 import type { ReportsRoutes } from '@/features/reports/routes';
 import type { ScannerRoutes } from '@/features/scanner/routes';
+import type { SearchRoutes } from '@/features/search/routes';
 import type { SettingsRoutes } from '@/features/settings/routes';
 import type { VisitsRoutes } from '@/features/visits/routes';
 import type { VoiceNotesRoutes } from '@/features/voiceNotes/routes';
@@ -37,6 +38,7 @@ type AllRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & Applic
   RemindersRoutes &
   ReportsRoutes &
   ScannerRoutes &
+  SearchRoutes &
   SettingsRoutes &
   VisitsRoutes &
   VoiceNotesRoutes &

@@ -4,7 +4,8 @@ import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Button, Column, TextField } from '@/components/ui';
+import { FormTextField } from '@/components/FormTextField';
+import { Button, Column } from '@/components/ui';
 import { VillageField } from '@/modules/villages';
 
 export const MAX_TITLE_LENGTH = 120;
@@ -30,19 +31,13 @@ export function WorkFileForm({
   const { control, handleSubmit } = useForm({ defaultValues, resolver: zodResolver(formSchema) });
   return (
     <Column gap="lg">
-      <Controller
+      <FormTextField
         control={control}
         name="title"
-        render={({ field, fieldState }) => (
-          <TextField
-            label={t('file.titleLabel')}
-            placeholder={t('file.titlePlaceholder')}
-            maxLength={MAX_TITLE_LENGTH}
-            value={field.value}
-            onChangeText={field.onChange}
-            error={fieldState.error && t('file.titleRequired')}
-          />
-        )}
+        label={t('file.titleLabel')}
+        placeholder={t('file.titlePlaceholder')}
+        maxLength={MAX_TITLE_LENGTH}
+        invalidMessage={t('file.titleRequired')}
       />
       <Controller
         control={control}
