@@ -9,6 +9,8 @@ import type { ReactElement, Ref } from 'react';
 import { ConfirmHost } from '@/components/ConfirmHost';
 import { ToastHost } from '@/components/ToastHost';
 import { LockGate } from '@/features/lock/components/LockGate';
+import { OnboardingScreen } from '@/features/onboarding/screens/OnboardingScreen';
+import { useSettings } from '@/modules/settings';
 import { linking } from '@/navigation/linking';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import type { RootRoutes } from '@/navigation/types';
@@ -25,6 +27,7 @@ export interface AppShellProps {
 export function AppShell({ navigationRef }: AppShellProps): ReactElement {
   const { DocumentWorkerHost } = usePorts();
   const { colors, colorScheme } = useTheme();
+  const { hasOnboarded } = useSettings();
   const navigationTheme = {
     ...DefaultTheme,
     dark: colorScheme === 'dark',
@@ -38,8 +41,14 @@ export function AppShell({ navigationRef }: AppShellProps): ReactElement {
           <ConfirmHost>
             <NavigationContainer ref={navigationRef} linking={linking} theme={navigationTheme}>
               <BottomSheetModalProvider>
-                <RootNavigator />
-                <BackgroundTasks />
+                {hasOnboarded ? (
+                  <>
+                    <RootNavigator />
+                    <BackgroundTasks />
+                  </>
+                ) : (
+                  <OnboardingScreen />
+                )}
               </BottomSheetModalProvider>
             </NavigationContainer>
           </ConfirmHost>

@@ -1,9 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Screen } from '@/components/ui';
+import { Screen, TileGrid } from '@/components/ui';
+import { getCropSeason, getFasliYear } from '@/domain/dates';
+import { useToday } from '@/hooks/useToday';
+import { formatDayAndMonth, formatWeekday } from '@/i18n/dates';
+import { ExportReminder } from '@/modules/archive/ExportReminder';
+import { DailyUses } from '@/modules/entitlements/DailyUses';
+import { RecognitionBanner } from '@/modules/recognition/RecognitionBanner';
+import { TodayList } from '@/modules/reminders/TodayList';
+import { useRouteTile } from '@/modules/toolTiles';
+
+import { MeasureCard } from '../../components/MeasureCard';
+import { RecentFiles } from '../../components/RecentFiles';
+import { UnfinishedWork } from '../../components/UnfinishedWork';
+
+const QUICK_ACTION_ROUTES = ['GpsCamera', 'Scanner', 'LandUnits', 'FieldVisit'] as const;
 
 export function HomeScreen(): ReactElement {
-  const { t } = useTranslation();
-  return <Screen title={t('tabs.Home')}>{null}</Screen>;
+  const { t } = useTranslation(['common', 'home']);
+  const { navigate } = useNavigation();
+  const createRouteTile = useRouteTile();
+  const today = useToday();
+  const fasliYear = t('home:fasliYear', { year: getFasliYear(today) });
+  return (
+    <Screen
+      title={`${formatWeekday(t, today)}, ${formatDayAndMonth(t, today)}`}
+      subtitle={`${fasliYear} · ${t(`home:seasons.${getCropSeason(today)}`)}`}
+      actions={[{ icon: Search, label: t('search'), onPress: () => navigate('Search') }]}
+    >
+      <MeasureCard onPress={() => navigate('Measure')} />
+      <TileGrid tiles={QUICK_ACTION_ROUTES.map(createRouteTile)} />
+      <RecognitionBanner />
+      <UnfinishedWork />
+      <TodayList />
+      <ExportReminder />
+      <RecentFiles />
+      <DailyUses />
+    </Screen>
+  );
 }

@@ -1,9 +1,66 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Search from 'lucide-react-native/icons/search';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Screen } from '@/components/ui';
+import { Screen, SectionHeader, type Tile, TileGrid } from '@/components/ui';
+import { PDF_TOOLS } from '@/modules/toolFlow/pdfTools';
+import { useRouteTile } from '@/modules/toolTiles';
+
+const FIELD_ROUTES = [
+  'Measure',
+  'GpsCamera',
+  'Scanner',
+  'QrScanner',
+  'FieldVisit',
+  'Report',
+  'ReadText',
+  'OfflineMaps',
+] as const;
+const CALCULATOR_ROUTES = [
+  'LandUnits',
+  'PlotArea',
+  'Ansh',
+  'Interest',
+  'Dates',
+  'FasliYear',
+] as const;
+const COLLAPSED_TILE_COUNT = 7;
 
 export function ToolsScreen(): ReactElement {
-  const { t } = useTranslation();
-  return <Screen title={t('tabs.Tools')}>{null}</Screen>;
+  const { t } = useTranslation(['tools', 'common', 'pdfTools', 'imageTools']);
+  const { navigate } = useNavigation();
+  const createRouteTile = useRouteTile();
+  const [arePdfToolsExpanded, setArePdfToolsExpanded] = useState(false);
+
+  const pdfTiles = PDF_TOOLS.map(({ id, icon, isPro }): Tile => ({
+    icon,
+    label: t(`pdfTools:tools.${id}.title`),
+    badge: isPro ? t('pro') : undefined,
+    onPress: () => navigate('PdfTool', { tool: id }),
+  }));
+  const expandTile = {
+    icon: LayoutGrid,
+    label: t('allTools'),
+    onPress: () => setArePdfToolsExpanded(true),
+  };
+
+  return (
+    <Screen
+      title={t('common:tabs.Tools')}
+      actions={[{ icon: Search, label: t('common:search'), onPress: () => navigate('Search') }]}
+    >
+      <SectionHeader title={t('groups.field')} />
+      <TileGrid tiles={FIELD_ROUTES.map(createRouteTile)} />
+      <SectionHeader title={t('groups.calculators')} />
+      <TileGrid tiles={CALCULATOR_ROUTES.map(createRouteTile)} />
+      <SectionHeader title={t('groups.pdf')} />
+      <TileGrid
+        tiles={
+          arePdfToolsExpanded ? pdfTiles : [...pdfTiles.slice(0, COLLAPSED_TILE_COUNT), expandTile]
+        }
+      />
+    </Screen>
+  );
 }

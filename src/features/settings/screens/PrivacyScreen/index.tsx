@@ -1,0 +1,39 @@
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import MapIcon from 'lucide-react-native/icons/map';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import ScanText from 'lucide-react-native/icons/scan-text';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card, Column, IconTile, Row, Screen, Text } from '@/components/ui';
+import type { ScreenProps } from '@/navigation/types';
+
+const POINTS = [
+  { name: 'storage', icon: Smartphone },
+  { name: 'tracking', icon: EyeOff },
+  { name: 'location', icon: MapPin },
+  { name: 'text', icon: ScanText },
+  { name: 'imagery', icon: MapIcon },
+] as const;
+
+export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>): ReactElement {
+  const { t } = useTranslation('settings');
+  return (
+    <Screen title={t('privacy.title')} onBack={navigation.goBack}>
+      {POINTS.map(({ name, icon }) => (
+        <Card key={name}>
+          <Row gap="md" align="flex-start">
+            <IconTile icon={icon} />
+            <Column isFlexible>
+              <Text variant="label">{t(`privacy.points.${name}.title`)}</Text>
+              <Text variant="caption" color="textSecondary">
+                {t(`privacy.points.${name}.message`)}
+              </Text>
+            </Column>
+          </Row>
+        </Card>
+      ))}
+    </Screen>
+  );
+}
