@@ -41,7 +41,6 @@ function CaptionField(props: { initialText: string; onChange: (text: string) => 
   const [text, setText] = useState(props.initialText);
   return (
     <TextField
-      autoFocus
       multiline
       isLabelHidden
       label={t('viewer.caption')}

@@ -19,6 +19,8 @@ export function useCaptureFinisher(): (captureId: string) => Promise<void> {
   return useMutation({
     mutationKey: MUTATION_KEY,
     scope: { id: 'finishCapture' },
+    // A finite value would poll on a timer for as long as a queued capture has no observer.
+    gcTime: Infinity,
     mutationFn: async (captureId: string) =>
       finishCapture(services, captureId, {
         fonts: await loadFonts(),
