@@ -24,10 +24,10 @@ export const measure = {
     perimeter: 'Perimeter {{length}}',
     segmentCount_one: 'Total length, {{count}} segment',
     segmentCount_other: 'Total length, {{count}} segments',
-    recorded: 'Khatauni {{area}}',
     more: '{{area}} more ({{percent}}%)',
     less: '{{area}} less ({{percent}}%)',
     equal: 'the same',
+    recorded: 'Khatauni {{area}} · {{difference}}',
   },
   prompts: {
     areaTitle: 'Mark the corners',
@@ -73,10 +73,10 @@ export const measure = {
     permissionDenied: 'The location permission was withdrawn.',
     unavailable: 'GPS is not responding.',
     accuracy: 'GPS ±{{accuracy}} m',
+    lost: 'GPS was lost, so the corner was not recorded. Try again under open sky.',
   },
   actions: {
     record: 'Record corner',
-    recording: 'Stand still… {{count}}/{{total}}',
     place: 'Add corner at the crosshair',
     recordAgain: 'Record this corner again',
     moveHere: 'Move to the crosshair',
@@ -86,8 +86,7 @@ export const measure = {
     dragHint: 'You can also hold the corner and drag it.',
     locate: 'My location',
     layers: 'Map layers',
-    collapse: 'Show more of the map',
-    expand: 'Show all figures',
+    recording: 'Stand still… {{done}}/{{total}}',
   },
   menu: {
     title: 'Measurement',
@@ -118,6 +117,7 @@ export const measure = {
     kept: 'Not saved yet. You can continue it later.',
     pendingEdit: 'This measurement has changes that are not saved.',
     continue: 'Continue editing',
+    replaced: 'The earlier corners were removed',
   },
   coordinate: {
     label: 'Latitude, longitude',
@@ -132,9 +132,9 @@ export const measure = {
     gata: 'Gata number',
     holder: 'Holder',
     recordedArea: 'Recorded area (Khatauni)',
-    recordedAreaHint: 'It is compared with the measured area.',
     recordedAreaInvalid: 'Type an area, like 0.2630 hectare or 1-0-11 bigha.',
     lengthUnit: 'Show lengths in',
+    areaUnit: 'Unit',
   },
   save: {
     title: 'Save the measurement',
@@ -171,10 +171,10 @@ export const measure = {
     length: 'Length',
   },
   errors: {
+    plotHasNoPosition: 'A plot measured by tape has no place on the map.',
     cornerDuplicate: 'There is already a corner here.',
     cornerTooFar: 'That is more than {{limitKm}} km from the other corners.',
     cornerLimit: 'An outline can have at most {{limit}} corners.',
-    fixLost: 'GPS was lost, so the corner was not recorded. Try again under open sky.',
     outlineInvalid: 'These corners do not enclose an area.',
   },
 } as const;

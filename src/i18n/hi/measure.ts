@@ -27,10 +27,10 @@ export const measure: Translation<typeof english> = {
     perimeter: 'परिमाप {{length}}',
     segmentCount_one: 'कुल लंबाई, {{count}} खंड',
     segmentCount_other: 'कुल लंबाई, {{count}} खंड',
-    recorded: 'खतौनी {{area}}',
     more: '{{area}} अधिक ({{percent}}%)',
     less: '{{area}} कम ({{percent}}%)',
     equal: 'बराबर',
+    recorded: 'खतौनी {{area}} · {{difference}}',
   },
   prompts: {
     areaTitle: 'कोने लगाएँ',
@@ -76,10 +76,10 @@ export const measure: Translation<typeof english> = {
     permissionDenied: 'लोकेशन की अनुमति हटा दी गई है।',
     unavailable: 'GPS से संकेत नहीं मिल रहा।',
     accuracy: 'GPS ±{{accuracy}} मी',
+    lost: 'GPS का संकेत टूट गया, इसलिए कोना दर्ज नहीं हुआ। खुले आसमान के नीचे फिर कोशिश करें।',
   },
   actions: {
     record: 'कोना दर्ज करें',
-    recording: 'स्थिर खड़े रहें… {{count}}/{{total}}',
     place: 'निशान पर कोना लगाएँ',
     recordAgain: 'यह कोना फिर से दर्ज करें',
     moveHere: 'निशान पर खिसकाएँ',
@@ -89,8 +89,7 @@ export const measure: Translation<typeof english> = {
     dragHint: 'कोने को दबाकर खींच भी सकते हैं।',
     locate: 'मेरी लोकेशन',
     layers: 'नक्शे की परतें',
-    collapse: 'नक्शा बड़ा करें',
-    expand: 'पूरा माप दिखाएँ',
+    recording: 'स्थिर खड़े रहें… {{done}}/{{total}}',
   },
   menu: {
     title: 'माप',
@@ -121,6 +120,7 @@ export const measure: Translation<typeof english> = {
     kept: 'माप अभी सहेजा नहीं गया। बाद में यहीं से जारी रख सकते हैं।',
     pendingEdit: 'इस माप में कुछ बदलाव अभी सहेजे नहीं गए हैं।',
     continue: 'बदलाव जारी रखें',
+    replaced: 'पहले के कोने हटा दिए',
   },
   coordinate: {
     label: 'अक्षांश, देशांतर',
@@ -135,9 +135,9 @@ export const measure: Translation<typeof english> = {
     gata: 'गाटा संख्या',
     holder: 'खातेदार',
     recordedArea: 'खतौनी का रकबा',
-    recordedAreaHint: 'नापे गए रकबे से इसकी तुलना दिखेगी।',
     recordedAreaInvalid: 'रकबा लिखें, जैसे 0.2630 हेक्टेयर या 1-0-11 बीघा।',
     lengthUnit: 'लंबाई की इकाई',
+    areaUnit: 'इकाई',
   },
   save: {
     title: 'माप सहेजें',
@@ -174,10 +174,10 @@ export const measure: Translation<typeof english> = {
     length: 'लंबाई',
   },
   errors: {
+    plotHasNoPosition: 'फीते से नापे खेत की नक्शे पर कोई जगह नहीं होती।',
     cornerDuplicate: 'यहाँ पहले से एक कोना है।',
     cornerTooFar: 'यह जगह बाकी कोनों से {{limitKm}} किमी से अधिक दूर है।',
     cornerLimit: 'एक माप में अधिक से अधिक {{limit}} कोने हो सकते हैं।',
-    fixLost: 'GPS का संकेत टूट गया, इसलिए कोना दर्ज नहीं हुआ। खुले आसमान के नीचे फिर कोशिश करें।',
     outlineInvalid: 'इन कोनों से रकबा नहीं बनता।',
   },
 };

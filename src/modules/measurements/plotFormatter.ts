@@ -1,8 +1,9 @@
 import type { i18n as I18n } from 'i18next';
 
+import { getDistance, listSides } from '@/domain/geometry/planar';
 import type { LatLng } from '@/domain/geometry/types';
 import { MAX_GOOD_ACCURACY_M } from '@/domain/location/freshness';
-import type { Lot, NewCorner } from '@/domain/measurement/divideIntoLots';
+import type { Lot, LotCorner, NewCorner } from '@/domain/measurement/divideIntoLots';
 import type { PlotMetrics } from '@/domain/measurement/plot';
 import { formatNumber } from '@/domain/numbers';
 import type { Language } from '@/i18n/languages';
@@ -28,6 +29,10 @@ export interface PlotFormatter {
   formatLotName(lot: Lot, lotIndex: number): string;
   /** "25.0 m from corner 1, towards 2". */
   formatTapeOffset(corner: NewCorner): string;
+  /** "75.0 m from corner 2": the same point from the other end of its side. */
+  formatCheckOffset(corner: NewCorner): string;
+  /** Each side as "1–A: 25.0 m". */
+  listLotSides(piece: LotCorner[]): string[];
   listWarnings(metrics: PlotMetrics): string[];
 }
 
@@ -75,6 +80,15 @@ export function createPlotFormatter(
         from: nearest.cornerIndex + 1,
         to: farthest.cornerIndex + 1,
       }),
+    formatCheckOffset: ({ tapeOffsets: [, farthest] }) =>
+      t('partition:newCorners.farthest', {
+        length: formatLength(farthest.distanceM),
+        from: farthest.cornerIndex + 1,
+      }),
+    listLotSides: piece =>
+      listSides(piece).map(
+        ({ start, end }) => `${start.label}–${end.label}: ${formatLength(getDistance(start, end))}`,
+      ),
     listWarnings({ inaccurateCornerIndexes: indexes, hasMockedCorner }) {
       const numbers = indexes.slice(0, MAX_LISTED_CORNER_COUNT).map(index => index + 1);
       const corners = numbers.join(', ') + (indexes.length > numbers.length ? '…' : '');

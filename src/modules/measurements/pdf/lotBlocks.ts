@@ -1,7 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import { getDistance, listSides } from '@/domain/geometry/planar';
-import type { Division, Lot, LotCorner } from '@/domain/measurement/divideIntoLots';
+import type { Division, Lot } from '@/domain/measurement/divideIntoLots';
 import {
   createDataTable,
   createHeading,
@@ -12,7 +11,7 @@ import { getLotColor } from '@/theme/lotColors';
 import type { Content } from '@contracts/documentWorker/layoutContent';
 
 import type { PlotAnalysis } from '../analyzePlot';
-import { formatPosition, type PlotFormatter } from '../plotFormatter';
+import { formatPosition } from '../plotFormatter';
 
 type Translate = TFunction<'partition'>;
 
@@ -68,21 +67,13 @@ function createLotTable(t: Translate, analysis: PlotAnalysis, { lots }: Division
   return createDataTable({ columns, rows, totals });
 }
 
-/** Each side as "1–A: 25.0 m". */
-function describeSides(formatter: PlotFormatter, piece: LotCorner[]): string[] {
-  return listSides(piece).map(
-    ({ start, end }) =>
-      `${start.label}–${end.label}: ${formatter.formatLength(getDistance(start, end))}`,
-  );
-}
-
 function createSideTable(t: Translate, { formatter }: PlotAnalysis, { lots }: Division): Content {
   return createDataTable({
     columns: [{ title: t('pdf.lot'), width: LOT_COLUMN_WIDTH }, { title: t('pdf.lotSides') }],
     // A row never breaks across pages, so the sides of a long boundary take several rows.
     rows: lots.flatMap((lot, index) =>
       lot.pieces.flatMap(piece => {
-        const sides = describeSides(formatter, piece);
+        const sides = formatter.listLotSides(piece);
         return Array.from(
           { length: Math.ceil(sides.length / MAX_SIDE_COUNT_PER_ROW) },
           (_, row) => [
@@ -106,15 +97,12 @@ function createNewCornerTable(t: Translate, analysis: PlotAnalysis, division: Di
     { title: t('pdf.check'), width: 'auto' },
     ...(plot.mode === 'tape' ? [] : [{ title: t('pdf.coordinates'), width: 'auto' as const }]),
   ];
-  const rows = division.newCorners.map(corner => {
-    const [, { distanceM, cornerIndex }] = corner.tapeOffsets;
-    return [
-      corner.label,
-      formatter.formatTapeOffset(corner),
-      t('pdf.fromCorner', { length: formatter.formatLength(distanceM), from: cornerIndex + 1 }),
-      corner.position ? formatPosition(corner.position) : '',
-    ];
-  });
+  const rows = division.newCorners.map(corner => [
+    corner.label,
+    formatter.formatTapeOffset(corner),
+    formatter.formatCheckOffset(corner),
+    corner.position ? formatPosition(corner.position) : '',
+  ]);
   return [createHeading(t('newCorners.title')), createDataTable({ columns, rows })];
 }
 

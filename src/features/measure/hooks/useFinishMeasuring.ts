@@ -1,0 +1,58 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useLatest } from '@/hooks/useLatest';
+import { useToast } from '@/hooks/useToast';
+import { deleteDraft } from '@/modules/drafts';
+import { saveMeasurement } from '@/modules/measurements';
+import { useServices } from '@/modules/services';
+import { attachItemsToVisit } from '@/modules/visits/visitAttachments';
+
+import type { SaveTarget } from '../components/SaveSheet';
+import { hasUnsavedWork } from '../services/measureDraft';
+import type { MeasureSession } from './useMeasureSession';
+
+export interface SaveRequest extends SaveTarget {
+  opensPartition: boolean;
+}
+
+/** Saves and leaves the screen. Leaving without saving says that the draft is kept. */
+export function useFinishMeasuring(
+  { start, editor: { plot }, bighaM2 }: MeasureSession,
+  visitId: string | undefined,
+): { save: (request: SaveRequest) => void; isSaving: boolean } {
+  const { t } = useTranslation(['measure', 'common']);
+  const navigation = useNavigation();
+  const services = useServices();
+  const showToast = useToast();
+  const isSavedRef = useRef(false);
+
+  const { mutate, isPending } = useMutation({
+    mutationFn: ({ title, workFileId }: SaveRequest) => {
+      const input = { itemId: start.saved?.itemId, title, workFileId, plot, bighaM2 };
+      return saveMeasurement(services, input, async (transaction, item) => {
+        await deleteDraft(transaction, start.draftId);
+        if (visitId) await attachItemsToVisit(services, visitId, [item.id], transaction);
+      });
+    },
+    onSuccess: (itemId, { opensPartition }) => {
+      isSavedRef.current = true;
+      showToast({ message: t('common:saved') });
+      if (start.saved || visitId) navigation.goBack();
+      else navigation.dispatch(StackActions.replace('Measurement', { itemId }));
+      if (opensPartition) navigation.navigate('Partition', { itemId });
+    },
+  });
+
+  const announceDraftRef = useLatest(() => {
+    if (!isSavedRef.current && hasUnsavedWork(start, plot)) showToast({ message: t('draft.kept') });
+  });
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => announceDraftRef.current()),
+    [navigation, announceDraftRef],
+  );
+
+  return { save: mutate, isSaving: isPending };
+}

@@ -1,0 +1,161 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Network from 'lucide-react-native/icons/network';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  Card,
+  Column,
+  IconButton,
+  ListRow,
+  Row,
+  RowGroup,
+  SectionHeader,
+  Text,
+  TextField,
+} from '@/components/ui';
+import { parseShare } from '@/domain/ansh';
+import { MAX_HOLDER_COUNT, MIN_HOLDER_COUNT } from '@/domain/measurement/divideIntoLots';
+import {
+  appendHolder,
+  equalizeShares,
+  type Holder,
+  removeHolder,
+  swapHolders,
+} from '@/domain/measurement/editHolders';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { useToast } from '@/hooks/useToast';
+import { SharePicker } from '@/modules/familyTrees';
+import type { PlotAnalysis } from '@/modules/measurements';
+import { spacing } from '@/theme';
+
+import { LotFigures, LotSwatch } from '../../components/LotSummary';
+
+interface HolderListProps {
+  holders: Holder[];
+  analysis: PlotAnalysis;
+  workFileId: string | null;
+  onChange: (holders: Holder[]) => void;
+}
+
+type HolderCardProps = Omit<HolderListProps, 'workFileId'> & { holder: Holder; index: number };
+
+function HolderCard({ holder, index, holders, analysis, onChange }: HolderCardProps): ReactElement {
+  const { t } = useTranslation('partition');
+  const number = index + 1;
+  const lot = analysis.division?.lots[index];
+  const isShareInvalid = holder.share.trim() !== '' && !parseShare(holder.share);
+  const changeHolder = (changes: Partial<Holder>) =>
+    onChange(holders.map(other => (other === holder ? { ...holder, ...changes } : other)));
+
+  return (
+    <Card style={styles.card}>
+      <Row gap="xxs" style={styles.header}>
+        <LotSwatch lotIndex={index} />
+        <Text variant="label" style={styles.title}>
+          {t('lot', { number })}
+        </Text>
+        <IconButton
+          icon={ArrowUp}
+          label={t('holders.moveUp', { number })}
+          isDisabled={index === 0}
+          onPress={() => onChange(swapHolders(holders, index, index - 1))}
+        />
+        <IconButton
+          icon={ArrowDown}
+          label={t('holders.moveDown', { number })}
+          isDisabled={number === holders.length}
+          onPress={() => onChange(swapHolders(holders, index, index + 1))}
+        />
+        <IconButton
+          icon={Trash2}
+          color="danger"
+          label={t('holders.remove', { number })}
+          isDisabled={holders.length <= MIN_HOLDER_COUNT}
+          onPress={() => onChange(removeHolder(holders, index))}
+        />
+      </Row>
+      <Row align="flex-start">
+        <View style={styles.name}>
+          <TextField
+            label={t('holders.name')}
+            aria-label={t('holders.numberedName', { number })}
+            value={holder.name}
+            onChangeText={name => changeHolder({ name })}
+          />
+        </View>
+        <Column isFlexible>
+          <TextField
+            label={t('holders.share')}
+            aria-label={t('holders.numberedShare', { number })}
+            value={holder.share}
+            error={isShareInvalid ? t('holders.shareInvalid') : undefined}
+            keyboardType="numbers-and-punctuation"
+            autoCorrect={false}
+            selectTextOnFocus
+            onChangeText={share => changeHolder({ share })}
+          />
+        </Column>
+      </Row>
+      {lot && <LotFigures lot={lot} formatter={analysis.formatter} />}
+    </Card>
+  );
+}
+
+/** The co-holders in the order of their lots. */
+export function HolderList({ workFileId, ...cardProps }: HolderListProps): ReactElement {
+  const { holders, onChange } = cardProps;
+  const { t } = useTranslation('partition');
+  const showToast = useToast();
+  const sharePicker = useDisclosure();
+
+  function replaceHolders(newHolders: Holder[]): void {
+    const limits = { min: MIN_HOLDER_COUNT, max: MAX_HOLDER_COUNT };
+    if (newHolders.length < limits.min || newHolders.length > limits.max) {
+      showToast({ message: t('holders.countInvalid', limits), isError: true });
+    } else {
+      onChange(newHolders.map(({ name, share }) => ({ name, share })));
+    }
+  }
+
+  return (
+    <>
+      <SectionHeader
+        title={t('holders.title')}
+        action={{ label: t('holders.equalize'), onPress: () => onChange(equalizeShares(holders)) }}
+      />
+      <Text variant="caption" color="textSecondary">
+        {t('holders.shareHint')}
+      </Text>
+      {holders.map((holder, index) => (
+        <HolderCard key={index} holder={holder} index={index} {...cardProps} />
+      ))}
+      <RowGroup>
+        <ListRow
+          icon={UserPlus}
+          title={t('holders.add')}
+          trailing={null}
+          onPress={() => replaceHolders(appendHolder(holders))}
+        />
+        <ListRow icon={Network} title={t('holders.fromAnsh')} onPress={sharePicker.open} />
+      </RowGroup>
+      <SharePicker
+        isVisible={sharePicker.isOpen}
+        workFileId={workFileId}
+        onSelect={replaceHolders}
+        onClose={sharePicker.close}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: spacing.xs, paddingBottom: spacing.md, gap: spacing.xs },
+  header: { marginRight: -spacing.md },
+  title: { flex: 1, marginLeft: spacing.sm },
+  name: { flex: 2 },
+});

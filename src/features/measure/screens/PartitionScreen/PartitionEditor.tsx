@@ -1,0 +1,104 @@
+import { useNavigation } from '@react-navigation/native';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Save from 'lucide-react-native/icons/save';
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, ListRow, RowGroup, Screen, Text } from '@/components/ui';
+import { formatShare } from '@/domain/ansh';
+import { getShareBalance, type ShareBalance } from '@/domain/measurement/editHolders';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { type Measurement, type PlotAnalysis, SketchView } from '@/modules/measurements';
+
+import { PlotDetailsSheet } from '../../components/PlotDetailsSheet';
+import { usePartitionEditor } from '../../hooks/usePartitionEditor';
+import { DirectionControls } from './DirectionControls';
+import { HolderList } from './HolderList';
+
+const SKETCH_HEIGHT = 280;
+
+function BalanceText({ balance, analysis }: { balance: ShareBalance; analysis: PlotAnalysis }) {
+  const { t } = useTranslation('partition');
+  const details = 'share' in balance && {
+    share: formatShare(balance.share),
+    area: analysis.formatter.formatHectares(balance.share.valueOf() * analysis.metrics.areaM2),
+  };
+  const color = balance.status === 'complete' ? 'primary' : 'warning';
+  return (
+    <Text variant="captionStrong" color={color} align="center" aria-live="polite">
+      {t(`sum.${balance.status}`, { ...details })}
+    </Text>
+  );
+}
+
+export function PartitionEditor({ measurement }: { measurement: Measurement }): ReactElement {
+  const { t } = useTranslation(['partition', 'measure']);
+  const navigation = useNavigation();
+  const editor = usePartitionEditor(measurement);
+  const { plot, plan, analysis } = editor;
+  const { formatter, metrics } = analysis;
+  const detailsSheet = useDisclosure();
+  const balance = getShareBalance(plan.holders);
+
+  const highlightedSideIndex = plan.direction.kind === 'bearing' ? null : plan.direction.sideIndex;
+  const sketchInput = useMemo(
+    () => ({ ...analysis.sketchInput, highlightedSideIndex }),
+    [analysis, highlightedSideIndex],
+  );
+
+  const detailsSummary = [
+    plot.recordedAreaM2 &&
+      t('recordedShare', { area: formatter.formatHectares(plot.recordedAreaM2) }),
+    formatter.units.getUnitName(plot.lengthUnit),
+  ];
+  const footer = (
+    <>
+      <BalanceText balance={balance} analysis={analysis} />
+      <Button
+        icon={Save}
+        label={t('save')}
+        isDisabled={balance.status !== 'complete'}
+        isBusy={editor.isSaving}
+        onPress={editor.save}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('title')}
+      subtitle={`${measurement.title} · ${formatter.formatHectares(metrics.areaM2)}`}
+      onBack={navigation.goBack}
+      footer={footer}
+    >
+      <SketchView input={sketchInput} height={SKETCH_HEIGHT} />
+      <DirectionControls
+        direction={plan.direction}
+        analysis={analysis}
+        onChange={direction => editor.changePlan({ direction })}
+      />
+      <HolderList
+        holders={plan.holders}
+        analysis={analysis}
+        workFileId={measurement.workFileId}
+        onChange={holders => editor.changePlan({ holders })}
+      />
+      <RowGroup>
+        <ListRow
+          icon={ClipboardList}
+          title={t('measure:menu.details')}
+          subtitle={detailsSummary.filter(Boolean).join(' · ')}
+          onPress={detailsSheet.open}
+        />
+      </RowGroup>
+      <PlotDetailsSheet
+        isVisible={detailsSheet.isOpen}
+        details={plot}
+        bighaM2={measurement.bighaM2}
+        workFileId={measurement.workFileId}
+        onSubmit={editor.changeDetails}
+        onClose={detailsSheet.close}
+      />
+    </Screen>
+  );
+}

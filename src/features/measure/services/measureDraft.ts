@@ -1,0 +1,94 @@
+import { z } from 'zod';
+
+import type { GataEntry } from '@/database/schema/workFiles';
+import { readStoredValue, writeStoredValue } from '@/database/storedValues';
+import { AppError } from '@/domain/AppError';
+import { EMPTY_PLOT, type MapPlot, mapPlotSchema, type Plot } from '@/domain/measurement/plot';
+import { deleteDraft, readDraft, saveDraft } from '@/modules/drafts';
+import { getMeasurement, type Measurement } from '@/modules/measurements';
+import type { Services } from '@/modules/services';
+import { readWorkFile } from '@/modules/workFiles';
+
+const PREFERENCES_KEY = 'measurePreferences';
+const preferencesSchema = mapPlotSchema.pick({ mode: true, lengthUnit: true });
+const draftSchema = z.object({ plot: mapPlotSchema, workFileId: z.string().nullable() });
+
+export interface MeasureStart {
+  draftId: string;
+  workFileId: string | null;
+  /** The measurement that is being edited. */
+  saved: Measurement | null;
+  /** The saved plot, or an empty one. Starting over returns to it. */
+  basePlot: MapPlot;
+  /** Unsaved work from an earlier session. */
+  draftPlot: MapPlot | null;
+}
+
+/** There is one draft for a new measurement, and one for each saved measurement being edited. */
+export function getDraftId(itemId?: string): string {
+  return itemId ? `measurement:${itemId}` : 'measurement';
+}
+
+export function getGataDetails({
+  gata,
+  holder,
+  areaM2,
+}: GataEntry): Pick<Plot, 'gataNumber' | 'holderName' | 'recordedAreaM2'> {
+  return { gataNumber: gata, holderName: holder, recordedAreaM2: areaM2 || null };
+}
+
+async function createEmptyPlot(services: Services, workFileId?: string): Promise<MapPlot> {
+  const { ports, database } = services;
+  const preferences = await readStoredValue(
+    ports.keyValueStore,
+    PREFERENCES_KEY,
+    preferencesSchema,
+  );
+  const [gata, ...otherGatas] = workFileId ? (await readWorkFile(database, workFileId)).gatas : [];
+  // Among several gatas the user chooses: a guess would print the wrong number and recorded area.
+  const details = gata && otherGatas.length === 0 ? getGataDetails(gata) : {};
+  return { ...EMPTY_PLOT, ...preferences, ...details };
+}
+
+export async function loadMeasureStart(
+  services: Services,
+  { itemId, workFileId }: { itemId?: string; workFileId?: string },
+): Promise<MeasureStart> {
+  const draftId = getDraftId(itemId);
+  const draft = await readDraft(services, draftId, draftSchema);
+  if (!itemId) {
+    return {
+      draftId,
+      workFileId: workFileId ?? draft?.workFileId ?? null,
+      saved: null,
+      basePlot: await createEmptyPlot(services, workFileId),
+      draftPlot: draft?.plot ?? null,
+    };
+  }
+
+  const saved = await getMeasurement(services.database, itemId);
+  if (saved.plot.mode === 'tape') {
+    throw new AppError('plotHasNoPosition', `Measurement "${itemId}" has no coordinates.`);
+  }
+  // The partition can have been changed since the draft was written.
+  const draftPlot = draft && { ...draft.plot, partition: saved.plot.partition };
+  return { draftId, workFileId: saved.workFileId, saved, basePlot: saved.plot, draftPlot };
+}
+
+/** False when the plot holds nothing that would be lost: switching the mode alone is no change. */
+export function hasUnsavedWork({ saved, basePlot }: MeasureStart, plot: MapPlot): boolean {
+  if (!saved) return plot.points.length > 0;
+  return JSON.stringify({ ...plot, mode: basePlot.mode }) !== JSON.stringify(basePlot);
+}
+
+export async function storeDraft(
+  services: Services,
+  start: MeasureStart,
+  plot: MapPlot,
+): Promise<void> {
+  const { draftId, workFileId } = start;
+  if (hasUnsavedWork(start, plot)) await saveDraft(services, draftId, { plot, workFileId });
+  else await deleteDraft(services.database, draftId);
+  const { mode, lengthUnit } = plot;
+  await writeStoredValue(services.ports.keyValueStore, PREFERENCES_KEY, { mode, lengthUnit });
+}
