@@ -4,6 +4,7 @@ import type { Plot } from '@/domain/measurement/plot';
 export interface PlotRecord {
   plot: Plot;
   title: string;
+  workFileId: string | null;
   village: string | null;
   bighaM2: number;
   measuredAt: Date;
@@ -11,6 +12,5 @@ export interface PlotRecord {
 
 export interface Measurement extends PlotRecord {
   itemId: string;
-  workFileId: string | null;
   areaM2: number;
 }

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { averageFixes } from '@/domain/location/averageFixes';
@@ -60,6 +60,6 @@ export function useCornerRecorder(
       haptics.trigger('tick');
       setRecording(fix && { samples: [], lastFix: fix });
     },
-    cancel: () => setRecording(null),
+    cancel: useCallback(() => setRecording(null), []),
   };
 }

@@ -8,7 +8,7 @@ import { useToast } from '@/hooks/useToast';
 import { deleteDraft } from '@/modules/drafts';
 import { saveMeasurement } from '@/modules/measurements';
 import { useServices } from '@/modules/services';
-import { attachItemsToVisit } from '@/modules/visits/visitAttachments';
+import { attachItemsToVisit } from '@/modules/visits';
 
 import type { SaveTarget } from '../components/SaveSheet';
 import { hasUnsavedWork } from '../services/measureDraft';

@@ -59,6 +59,9 @@ export function useMeasureSession(start: MeasureStart): MeasureSession {
     if (plot.points.length > 0) camera.canvasRef.current?.fitPoints([...plot.points, corner]);
   }
   const recorder = useCornerRecorder(getFix(gps), handleRecorded);
+  // A recording belongs to the corner for which it was started.
+  const { cancel: cancelRecording } = recorder;
+  useEffect(cancelRecording, [cancelRecording, corners.selectedIndex, plot.points, mode]);
 
   useWakeLock(mode === 'walk' && gps.status !== 'off');
 
@@ -80,7 +83,16 @@ export function useMeasureSession(start: MeasureStart): MeasureSession {
   const currentBighaM2 = useBighaM2();
   const bighaM2 = start.saved?.bighaM2 ?? currentBighaM2;
   return {
-    ...{ start, editor, corners, recorder, camera, neighbours, gps, mode, bighaM2, livePlot },
+    start,
+    editor,
+    corners,
+    recorder,
+    camera,
+    neighbours,
+    gps,
+    mode,
+    bighaM2,
+    livePlot,
     analysis: usePlotAnalysis(livePlot, bighaM2),
     setDrag,
     locateUser: () => {

@@ -16,5 +16,5 @@ export function usePlotRecord({ start, editor: { plot }, bighaM2 }: MeasureSessi
   const title = plot.gataNumber
     ? t('gata', { number: plot.gataNumber })
     : t('defaultTitle', { date: formatDateTime(now) });
-  return { plot, title, village, bighaM2, measuredAt: now };
+  return { plot, title, workFileId: start.workFileId, village, bighaM2, measuredAt: now };
 }

@@ -52,7 +52,11 @@ export function usePlotSharing(record: PlotRecord, isValid: boolean): PlotSharin
         const { path } = await composeDocument(documentWorker, document, {
           signal: controller.signal,
         });
-        navigation.navigate('PdfViewer', { path, name: createFileName(record.title, 'pdf') });
+        navigation.navigate('PdfViewer', {
+          path,
+          name: createFileName(record.title, 'pdf'),
+          workFileId: record.workFileId ?? undefined,
+        });
       } catch (error) {
         if (!controller.signal.aborted) throw error;
       }

@@ -66,10 +66,7 @@ export function MeasureEditor({ start, visitId }: MeasureEditorProps): ReactElem
             { value: 'place', label: t('modes.place'), icon: Pointer },
           ]}
           value={mode}
-          onChange={nextMode => {
-            recorder.cancel();
-            editor.setMode(nextMode);
-          }}
+          onChange={editor.setMode}
         />
       </View>
       <MapControlButton

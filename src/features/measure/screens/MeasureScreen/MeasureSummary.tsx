@@ -38,7 +38,8 @@ function explainDefect(t: Translate, defect: OutlineDefect, { analysis, mode }: 
   const { plot, formatter } = analysis;
   switch (defect.kind) {
     case 'crossing': {
-      const [first, second] = defect.sideIndexes.map(formatter.formatSide);
+      const first = formatter.formatSide(defect.sideIndexes[0]);
+      const second = formatter.formatSide(defect.sideIndexes[1]);
       return {
         title: t('prompts.crossingTitle'),
         message: t('prompts.crossing', { first, second }),

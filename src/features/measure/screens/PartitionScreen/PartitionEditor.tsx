@@ -19,14 +19,19 @@ const SKETCH_HEIGHT = 280;
 
 function BalanceText({ balance, analysis }: { balance: ShareBalance; analysis: PlotAnalysis }) {
   const { t } = useTranslation('partition');
-  const details = 'share' in balance && {
-    share: formatShare(balance.share),
-    area: analysis.formatter.formatHectares(balance.share.valueOf() * analysis.metrics.areaM2),
-  };
+  const text =
+    'share' in balance
+      ? t(`sum.${balance.status}`, {
+          share: formatShare(balance.share),
+          area: analysis.formatter.formatHectares(
+            balance.share.valueOf() * analysis.metrics.areaM2,
+          ),
+        })
+      : t(`sum.${balance.status}`);
   const color = balance.status === 'complete' ? 'primary' : 'warning';
   return (
     <Text variant="captionStrong" color={color} align="center" aria-live="polite">
-      {t(`sum.${balance.status}`, { ...details })}
+      {text}
     </Text>
   );
 }
