@@ -4,6 +4,7 @@ import {
   getQuantile,
   type GreyImage,
   limitSize,
+  releaseImage,
   type RgbaImage,
   WHITE,
 } from './raster';
@@ -93,6 +94,7 @@ export function flattenGreyLighting(page: GreyImage): void {
     const reflectance = (luminance[index] ?? 0) / (illumination.luminance[index] ?? 1);
     luminance[index] = stretchReflectance(reflectance, blackPoint);
   }
+  releaseImage(illumination);
 }
 
 /** Like `flattenGreyLighting`, and keeps the colours of seals and signatures. */
@@ -108,6 +110,7 @@ export function flattenColourLighting(page: RgbaImage): void {
       data[offset] = stretchReflectance(reflectance, blackPoint);
     }
   }
+  [grey, illumination].forEach(releaseImage);
 }
 
 /** After flattening, a pixel darker than this is ink. */

@@ -65,3 +65,25 @@ export function getQuantile(values: Uint8ClampedArray, fraction: number): number
 export function limitSize(size: Size, maxSidePx: number): Size {
   return scaleSize(size, Math.min(1, maxSidePx / Math.max(size.width, size.height)));
 }
+
+/**
+ * Frees the pixels now, which makes `image` unusable. The garbage collector lets several pages
+ * pile up first; a buffer that is transferred to a channel goes when the channel closes.
+ */
+export function releaseImage(image: RgbaImage | GreyImage): void {
+  const { buffer } = 'data' in image ? image.data : image.luminance;
+  const { port1, port2 } = new MessageChannel();
+  port1.postMessage(null, [buffer]);
+  port1.close();
+  port2.close();
+}
+
+/** Returns the result of `convert`, after releasing `image` unless it is that result. */
+export function consumeImage<Source extends RgbaImage | GreyImage, Result>(
+  image: Source,
+  convert: (image: Source) => Result,
+): Result {
+  const result = convert(image);
+  if ((result as unknown) !== image) releaseImage(image);
+  return result;
+}

@@ -1,7 +1,11 @@
 import type { PDFPage, PDFRef } from '@cantoo/pdf-lib';
 
 import type { Size } from '@contracts/documentWorker/files';
-import type { ScanOperations, TextLayout, TextLine } from '@contracts/documentWorker/scanOperations';
+import type {
+  ScanOperations,
+  TextLayout,
+  TextLine,
+} from '@contracts/documentWorker/scanOperations';
 
 import { mapQuad } from '../imaging/homography';
 import { drawXObject } from '../pdf/drawXObject';

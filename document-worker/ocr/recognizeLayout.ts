@@ -5,7 +5,7 @@ import type { TextLayout, TextLine } from '@contracts/documentWorker/scanOperati
 import { scaleSize } from '../images/canvas';
 import { mapQuad, turnQuad } from '../imaging/homography';
 import { flattenGreyLighting } from '../imaging/lighting';
-import type { GreyImage } from '../imaging/raster';
+import { type GreyImage, releaseImage, WHITE } from '../imaging/raster';
 import { resizeGrey } from '../imaging/resize';
 import { warpGrey } from '../imaging/warp';
 
@@ -17,9 +17,19 @@ import { estimateSkew, getSkewedFrame } from './skew';
 /** Smaller images are enlarged, by at most `MAX_ENLARGEMENT`, which helps Tesseract's thresholding. */
 const MIN_SIDE_PX = 2000;
 const MAX_ENLARGEMENT = 2;
+const BORDER_FRACTION = 0.006;
 /** Below this, a lone sign or a whole line is noise: a signature, a seal or the edge of the page. */
 const MIN_WORD_SCORE = 60;
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
+
+/** A crop leaves slivers of the background along its edges, which would be read as letters. */
+function clearBorder({ width, height, luminance }: GreyImage): void {
+  const borderPx = Math.floor(Math.min(width, height) * BORDER_FRACTION);
+  luminance.fill(WHITE, 0, borderPx * width);
+  luminance.fill(WHITE, (height - borderPx) * width);
+  for (let y = 1; y < height; y++)
+    luminance.fill(WHITE, y * width - borderPx, y * width + borderPx);
+}
 
 function isLegible(line: Line): boolean {
   return line.words.some(
@@ -43,7 +53,7 @@ function convertLine({ baseline, rowAttributes, words }: Line): TextLine {
   };
 }
 
-/** Reads a page at any right angle and a slight skew. It changes the pixels of `source`. */
+/** Reads a page at any right angle and a slight skew. `source` is unusable afterwards. */
 export async function recognizeLayout(
   source: GreyImage,
   readLines: LineReader,
@@ -54,6 +64,7 @@ export async function recognizeLayout(
     scaleSize(source, Math.min(MAX_ENLARGEMENT, Math.max(1, enlargement))),
   );
   flattenGreyLighting(page);
+  clearBorder(page);
 
   const orientation = await detectOrientation(page, readLines);
   const quarterTurns = orientation?.quarterTurns ?? 0;
@@ -62,9 +73,11 @@ export async function recognizeLayout(
   const size =
     quarterTurns % 2 === 0 ? skewed.size : { width: skewed.size.height, height: skewed.size.width };
   const upright = warpGrey(page, frame, size);
+  releaseImage(page);
 
   if (orientation) removeRules(upright, orientation.wordHeightPx);
   const lines = await readLines(upright, orientation ? 'block' : 'page');
+  releaseImage(upright);
   return {
     ...size,
     frame: mapQuad(frame, ({ x, y }) => ({ x: x / page.width, y: y / page.height })),

@@ -1,7 +1,7 @@
 import type { ScanOperations } from '@contracts/documentWorker/scanOperations';
 
-import { convertToGrey, type GreyImage, limitSize } from '../imaging/raster';
-import { resizeGrey } from '../imaging/resize';
+import { consumeImage, convertToGrey, type GreyImage } from '../imaging/raster';
+import { reduceRgba } from '../imaging/resize';
 import type { Handler, JobContext } from '../runtime/JobContext';
 import { cropPage } from '../scan/cleanPage';
 import { detectPage } from '../scan/detectPage';
@@ -14,8 +14,10 @@ import { getLayoutText, recognizeLayout } from './recognizeLayout';
 async function readPhotoPage(context: JobContext, path: string): Promise<GreyImage> {
   const photo = await readImage(context, path, PHOTO_SIDE_PX);
   const corners = detectPage(photo);
-  if (corners) return convertToGrey(cropPage(photo, corners, 0, PAGE_SIDE_PX));
-  return resizeGrey(convertToGrey(photo), limitSize(photo, PAGE_SIDE_PX));
+  const page = consumeImage(photo, image =>
+    corners ? cropPage(image, corners, 0, PAGE_SIDE_PX) : reduceRgba(image, PAGE_SIDE_PX),
+  );
+  return consumeImage(page, convertToGrey);
 }
 
 async function recognizeImage(context: JobContext, page: GreyImage) {
@@ -28,7 +30,7 @@ async function recognizeImage(context: JobContext, page: GreyImage) {
 
 export const recognizePage: Handler<ScanOperations['recognize-page']> = async (source, context) => {
   if (source.kind === 'scanPage') {
-    const page = convertToGrey(await readImage(context, source.path, PAGE_SIDE_PX));
+    const page = consumeImage(await readImage(context, source.path, PAGE_SIDE_PX), convertToGrey);
     return recognizeImage(context, page);
   }
   if (source.kind === 'photo') {
@@ -42,5 +44,8 @@ export const recognizePage: Handler<ScanOperations['recognize-page']> = async (s
   if (isEmbeddedTextUsable(embeddedText)) return { text: embeddedText, layout: null };
   const { width, height } = pdf.getPageSize(source.pageIndex);
   const widthPx = (PAGE_SIDE_PX * width) / Math.max(width, height);
-  return recognizeImage(context, convertToGrey(pdf.renderPage(source.pageIndex, widthPx)));
+  return recognizeImage(
+    context,
+    consumeImage(pdf.renderPage(source.pageIndex, widthPx), convertToGrey),
+  );
 };

@@ -1,4 +1,4 @@
-import { type GreyImage, WHITE } from '../imaging/raster';
+import { createGreyImage, type GreyImage, releaseImage, WHITE } from '../imaging/raster';
 
 /** Lighter than the ink threshold, so that a rule's blurred fringe goes with it. */
 const RULE_THRESHOLD = 215;
@@ -17,7 +17,12 @@ interface Axis {
 }
 
 /** Marks dark runs of at least `minLength`. A run may wander by a pixel to either side. */
-function markRuns(luminance: Uint8ClampedArray, axis: Axis, minLength: number, mask: Uint8Array) {
+function markRuns(
+  luminance: Uint8ClampedArray,
+  axis: Axis,
+  minLength: number,
+  mask: Uint8ClampedArray,
+) {
   const { lineCount, lineLength, alongStep, acrossStep } = axis;
   const isDark = (offset: number) => (luminance[offset] ?? WHITE) < RULE_THRESHOLD;
   for (let lineIndex = 0; lineIndex < lineCount; lineIndex++) {
@@ -42,12 +47,13 @@ function markRuns(luminance: Uint8ClampedArray, axis: Axis, minLength: number, m
  * and skips the cells that they enclose.
  */
 export function removeRules({ width, height, luminance }: GreyImage, wordHeightPx: number): void {
-  const mask = new Uint8Array(luminance.length);
+  const mask = createGreyImage({ width, height });
   const rows = { lineCount: height, lineLength: width, alongStep: 1, acrossStep: width };
   const columns = { lineCount: width, lineLength: height, alongStep: width, acrossStep: 1 };
-  markRuns(luminance, rows, wordHeightPx * MIN_HORIZONTAL_LENGTH, mask);
-  markRuns(luminance, columns, wordHeightPx * MIN_VERTICAL_LENGTH, mask);
-  for (let offset = 0; offset < mask.length; offset++) {
-    if (mask[offset]) luminance[offset] = WHITE;
+  markRuns(luminance, rows, wordHeightPx * MIN_HORIZONTAL_LENGTH, mask.luminance);
+  markRuns(luminance, columns, wordHeightPx * MIN_VERTICAL_LENGTH, mask.luminance);
+  for (let offset = 0; offset < luminance.length; offset++) {
+    if (mask.luminance[offset]) luminance[offset] = WHITE;
   }
+  releaseImage(mask);
 }

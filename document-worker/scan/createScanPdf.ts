@@ -8,6 +8,7 @@ import { encodeBilevelPage, type EncodedImage, encodePage } from '../encoding/en
 import { fitToBudget } from '../encoding/fitToBudget';
 import { jpegEncoder } from '../encoding/jpegEncoder';
 import { BEST_QUALITY, MEDIUM_QUALITY, type QualityLevel } from '../encoding/qualityLevels';
+import { releaseImage } from '../imaging/raster';
 import { drawXObject } from '../pdf/drawXObject';
 import { createEmptyPdf, loadPdf } from '../pdf/loadPdf';
 import { writePdf } from '../pdf/savePdf';
@@ -31,19 +32,18 @@ async function encodePageImage(
   page: PageImage,
   level: QualityLevel,
 ): Promise<EncodedImage> {
-  if (page.isBilevel) {
-    const sidePx = level.bilevelSidePx ?? PAGE_SIDE_PX;
-    return encodeBilevelPage(await readImage(context, page.path, sidePx), sidePx);
-  }
-  if (level === BEST_QUALITY) {
+  if (level === BEST_QUALITY && !page.isBilevel) {
     const { width, height } = page;
     return { format: 'colourJpeg', width, height, bytes: await context.readFile(page.path) };
   }
   await context.getResource(jpegEncoder);
-  return encodePage(
-    await readImage(context, page.path, level.bilevelSidePx ?? level.maxSidePx),
-    level,
-  );
+  const sidePx = level.bilevelSidePx ?? (page.isBilevel ? PAGE_SIDE_PX : level.maxSidePx);
+  const image = await readImage(context, page.path, sidePx);
+  const encoded = page.isBilevel
+    ? encodeBilevelPage(image, sidePx)
+    : await encodePage(image, level);
+  releaseImage(image);
+  return encoded;
 }
 
 async function encodePageImages(

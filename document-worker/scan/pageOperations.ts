@@ -2,6 +2,7 @@ import type { ImageOutput } from '@contracts/documentWorker/files';
 import type { ScanOperations, ScanPage } from '@contracts/documentWorker/scanOperations';
 
 import { encodeImage } from '../images/canvas';
+import { releaseImage } from '../imaging/raster';
 import type { Handler, JobContext } from '../runtime/JobContext';
 
 import { applyFilter, cropPage } from './cleanPage';
@@ -20,9 +21,11 @@ export async function writePageImage(
 ): Promise<ImageOutput> {
   const photo = await readImage(context, page.path, (PHOTO_SIDE_PX * maxSidePx) / PAGE_SIDE_PX);
   const image = cropPage(photo, page.corners, page.quarterTurns, maxSidePx);
+  releaseImage(photo);
   applyFilter(image, page.filter);
   const { data, width, height } = image;
   const jpeg = encodeImage(new ImageData(data, width, height), 'image/jpeg', PAGE_JPEG_QUALITY);
+  releaseImage(image);
   return { ...(await context.writeOutput(fileName, jpeg)), width, height };
 }
 

@@ -8,6 +8,7 @@ const MIN_FOCAL_LENGTH = 0.45;
 const MAX_FOCAL_LENGTH = 1.3;
 /** Unless both pairs of sides converge by this much, the focal length estimate is noise. */
 const MIN_CONVERGENCE = 0.06;
+const MIN_PERSPECTIVE = 0.005;
 const A_SERIES_RATIO = Math.SQRT2;
 const A_SERIES_TOLERANCE = 0.04;
 
@@ -32,6 +33,8 @@ export function estimateAspectRatio(quad: Quad, photoSize: Size): number {
   const focalLength = isEstimateUsable ? estimate : TYPICAL_FOCAL_LENGTH;
   const ratio = Math.hypot(b, e, h * focalLength) / Math.hypot(a, d, g * focalLength);
 
+  // With no perspective the ratio is exact, as for a picture that was already cropped.
+  if (Math.hypot(g, h) < MIN_PERSPECTIVE) return ratio;
   const standardRatio = ratio > 1 ? A_SERIES_RATIO : 1 / A_SERIES_RATIO;
   return Math.abs(ratio / standardRatio - 1) < A_SERIES_TOLERANCE ? standardRatio : ratio;
 }

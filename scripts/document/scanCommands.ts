@@ -1,6 +1,12 @@
 import { readFile } from 'node:fs/promises';
 
-import { addTextLayer, createScanPdf, getTargetBytes, joinPageTexts, recognizePdf } from '@/modules/recognition/pipeline';
+import {
+  addTextLayer,
+  createScanPdf,
+  getTargetBytes,
+  joinPageTexts,
+  recognizePdf,
+} from '@/modules/recognition/pipeline';
 import type { DocumentWorker } from '@/ports/documents';
 import type { PdfOutput } from '@contracts/documentWorker/files';
 import {
@@ -13,7 +19,12 @@ import {
 } from '@contracts/documentWorker/scanOperations';
 import { BYTES_PER_KB } from '@contracts/limits';
 
-import { type CommandArguments, type DocumentCommand, getChoiceOption, getIntegerOption } from './command';
+import {
+  type CommandArguments,
+  type DocumentCommand,
+  getChoiceOption,
+  getIntegerOption,
+} from './command';
 
 /** The app's steps from photos to a searchable PDF, with no draft and no queue between them. */
 export async function scanPhotos(
@@ -29,7 +40,9 @@ export async function scanPhotos(
   const scan = await createScanPdf(worker, { pages, size });
   const targetBytes = getTargetBytes(size);
   if (targetBytes !== null && scan.sizeBytes > targetBytes) {
-    throw new Error(`The smallest size reached is ${scan.sizeBytes} bytes; the target is ${targetBytes}.`);
+    throw new Error(
+      `The smallest size reached is ${scan.sizeBytes} bytes; the target is ${targetBytes}.`,
+    );
   }
   const layouts: PageLayout[] = [];
   for (const [pageIndex, path] of scan.pageImagePaths.entries()) {
@@ -63,7 +76,9 @@ export const scanCommands: Record<string, DocumentCommand> = {
         if ((await readFile(source.path)).subarray(0, 1024).includes('%PDF-')) {
           pageTexts.push(...(await recognizePdf(worker, source)).pageTexts);
         } else {
-          pageTexts.push((await worker.run('recognize-page', { kind: 'photo', path: source.path })).text);
+          pageTexts.push(
+            (await worker.run('recognize-page', { kind: 'photo', path: source.path })).text,
+          );
         }
       }
       return joinPageTexts(pageTexts);

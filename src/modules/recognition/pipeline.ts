@@ -1,6 +1,11 @@
 import type { DocumentWorker, JobOptions } from '@/ports/documents';
 import type { PdfOutput, PdfSource } from '@contracts/documentWorker/files';
-import type { PageLayout, ScanOutput, ScanPage, ScanSize } from '@contracts/documentWorker/scanOperations';
+import type {
+  PageLayout,
+  ScanOutput,
+  ScanPage,
+  ScanSize,
+} from '@contracts/documentWorker/scanOperations';
 
 /** A full page of print takes about 2,500 bytes. */
 const TEXT_LAYER_BYTES_PER_PAGE = 3_000;
@@ -29,7 +34,10 @@ export function joinPageTexts(pageTexts: (string | null)[]): string {
 
 /** Reports a step's progress as the part from `start` to `end` of the whole. */
 function scaleProgress(options: JobOptions, start: number, end: number): JobOptions {
-  return { ...options, onProgress: fraction => options.onProgress?.(start + (end - start) * fraction) };
+  return {
+    ...options,
+    onProgress: fraction => options.onProgress?.(start + (end - start) * fraction),
+  };
 }
 
 /** Makes the PDF, leaving room under a target for the text layer that recognition adds later. */
@@ -40,11 +48,19 @@ export async function createScanPdf(
 ): Promise<ScanOutput> {
   if (size.kind !== 'target') return worker.run('scan', { pages, size, existingPdfPath }, options);
 
-  const reservedBytes = Math.min(pages.length * TEXT_LAYER_BYTES_PER_PAGE, size.targetBytes * MAX_TEXT_LAYER_SHARE);
+  const reservedBytes = Math.min(
+    pages.length * TEXT_LAYER_BYTES_PER_PAGE,
+    size.targetBytes * MAX_TEXT_LAYER_SHARE,
+  );
   const targetBytes = Math.floor(size.targetBytes - reservedBytes);
-  if (!existingPdfPath) return worker.run('scan', { pages, size: { ...size, targetBytes } }, options);
+  if (!existingPdfPath)
+    return worker.run('scan', { pages, size: { ...size, targetBytes } }, options);
 
-  const merged = await worker.run('scan', { pages, size: { kind: 'original' }, existingPdfPath }, scaleProgress(options, 0, 0.4));
+  const merged = await worker.run(
+    'scan',
+    { pages, size: { kind: 'original' }, existingPdfPath },
+    scaleProgress(options, 0, 0.4),
+  );
   const { path, sizeBytes } = await worker.run(
     'fit-to-size',
     { path: merged.path, targetBytes, colorMode: 'color' },
@@ -64,7 +80,11 @@ export async function addTextLayer(
 ): Promise<PdfOutput | null> {
   const searchable = await worker.run('add-text-layer', input, options);
   if (targetBytes === null || searchable.sizeBytes <= targetBytes) return searchable;
-  const fitted = await worker.run('fit-to-size', { path: searchable.path, targetBytes, colorMode: 'color' }, options);
+  const fitted = await worker.run(
+    'fit-to-size',
+    { path: searchable.path, targetBytes, colorMode: 'color' },
+    options,
+  );
   return fitted.isWithinTarget ? fitted : null;
 }
 
@@ -78,7 +98,11 @@ export async function recognizePdf(
   const result: RecognizedText = { pageTexts: [], pageLayouts: [] };
   for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
     onProgress?.(pageIndex / pageCount);
-    const { text, layout } = await worker.run('recognize-page', { ...source, kind: 'pdfPage', pageIndex }, { signal });
+    const { text, layout } = await worker.run(
+      'recognize-page',
+      { ...source, kind: 'pdfPage', pageIndex },
+      { signal },
+    );
     result.pageTexts.push(text);
     if (layout) result.pageLayouts.push({ pageIndex, layout });
   }
