@@ -204,6 +204,23 @@ CREATE TABLE `photo_meta` (
 );
 --> statement-breakpoint
 CREATE INDEX `photo_meta_by_item` ON `photo_meta` (`item_id`);--> statement-breakpoint
+CREATE TABLE `recognition_jobs` (
+	`item_id` text PRIMARY KEY NOT NULL,
+	`target_bytes` integer,
+	`failure_kind` text,
+	FOREIGN KEY (`item_id`) REFERENCES `items`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `recognition_pages` (
+	`item_id` text NOT NULL,
+	`page_index` integer NOT NULL,
+	`image_path` text NOT NULL,
+	`text` text,
+	`layout` text,
+	PRIMARY KEY(`item_id`, `page_index`),
+	FOREIGN KEY (`item_id`) REFERENCES `recognition_jobs`(`item_id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `reminders` (
 	`id` text PRIMARY KEY NOT NULL,
 	`created_at` integer NOT NULL,
