@@ -64,7 +64,8 @@ export default typescript.config(
   },
   {
     files: ['**/*.{ts,tsx}'],
-    ignores: TEST_FILES,
+    // A scenario's callback takes its types from the Scenario interface.
+    ignores: [...TEST_FILES, 'scripts/screenshots/scenarios/**'],
     rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
   },
   {

@@ -11,7 +11,6 @@ import { ToastHost } from '@/components/ToastHost';
 import { LockGate } from '@/features/lock/components/LockGate';
 import { OnboardingScreen } from '@/features/onboarding/screens/OnboardingScreen';
 import { useSettings } from '@/modules/settings';
-import { linking } from '@/navigation/linking';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import type { RootRoutes } from '@/navigation/types';
 import { usePorts } from '@/ports/PortsContext';
@@ -39,7 +38,7 @@ export function AppShell({ navigationRef }: AppShellProps): ReactElement {
         <DocumentWorkerHost />
         <LockGate>
           <ConfirmHost>
-            <NavigationContainer ref={navigationRef} linking={linking} theme={navigationTheme}>
+            <NavigationContainer ref={navigationRef} theme={navigationTheme}>
               <BottomSheetModalProvider>
                 {hasOnboarded ? (
                   <>
