@@ -71,6 +71,7 @@ export const camera = {
     captionHint: 'It is searchable, and is printed under the photo in reports.',
     details: 'Details',
     move: 'Move to a work file',
+    tools: 'Edit',
     readText: 'Read text',
     origin: 'Source',
     origins: {
@@ -103,8 +104,6 @@ export const camera = {
   },
   errors: {
     captureFailed: 'The camera could not take the photo. Please take it again.',
-    imageTooLarge:
-      'This picture is larger than {{maxMegapixels}} megapixels. Choose a smaller one.',
     qrCodeNotFound: 'No QR code was found. Choose a sharper picture that shows the whole code.',
   },
 } as const;

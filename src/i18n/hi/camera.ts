@@ -72,6 +72,7 @@ export const camera: Translation<typeof english> = {
     captionHint: 'यह खोज में मिलेगा और आख्या में फोटो के नीचे छपेगा।',
     details: 'जानकारी',
     move: 'दूसरी फाइल में भेजें',
+    tools: 'बदलें',
     readText: 'टेक्स्ट निकालें',
     origin: 'स्रोत',
     origins: {
@@ -104,7 +105,6 @@ export const camera: Translation<typeof english> = {
   },
   errors: {
     captureFailed: 'कैमरा फोटो नहीं ले पाया। कृपया दोबारा लें।',
-    imageTooLarge: 'यह तस्वीर {{maxMegapixels}} मेगापिक्सेल से बड़ी है। छोटी तस्वीर चुनें।',
     qrCodeNotFound: 'QR कोड नहीं मिला। ऐसी साफ़ तस्वीर चुनें जिसमें पूरा कोड दिखे।',
   },
 };

@@ -1,0 +1,47 @@
+import Columns2 from 'lucide-react-native/icons/columns-2';
+import Crop from 'lucide-react-native/icons/crop';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Images from 'lucide-react-native/icons/images';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import Scaling from 'lucide-react-native/icons/scaling';
+
+import type { IconComponent } from '@/components/ui';
+import type { imageTools } from '@/i18n/en/imageTools';
+
+import type { PdfTool } from './pdfTools';
+
+export type ImageToolId = keyof typeof imageTools.tools;
+
+export interface ImageTool extends Omit<PdfTool, 'id'> {
+  id: ImageToolId;
+}
+
+const MAX_BATCH_SIZE = 60;
+
+function defineTool(
+  id: ImageToolId,
+  icon: IconComponent,
+  overrides?: Partial<ImageTool>,
+): ImageTool {
+  return {
+    id,
+    icon,
+    isPro: false,
+    inputKind: 'image',
+    minInputCount: 1,
+    maxInputCount: 1,
+    ...overrides,
+  };
+}
+
+/** The most used come first. Titles are at `imageTools:tools.<id>.title`. */
+export const IMAGE_TOOLS: ImageTool[] = [
+  defineTool('resize', Scaling),
+  defineTool('edit', Crop),
+  defineTool('markUp', PencilLine),
+  defineTool('hideDetails', EyeOff),
+  defineTool('photoSheet', LayoutGrid, { maxInputCount: MAX_BATCH_SIZE }),
+  defineTool('beforeAfter', Columns2, { minInputCount: 2, maxInputCount: 2 }),
+  defineTool('batchResize', Images, { isPro: true, maxInputCount: MAX_BATCH_SIZE }),
+];
