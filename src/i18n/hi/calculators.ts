@@ -29,7 +29,7 @@ export const calculators: Translation<typeof english> = {
     days_other: '{{count}} दिन',
   },
   landUnits: {
-    title: 'भूमि इकाई',
+    title: 'इकाई बदलें',
     area: 'रकबा',
     length: 'लंबाई',
     bighaHint: 'बीघा-बिस्वा-बिस्वांसी ऐसे भी लिख सकते हैं: 2-13-10',

@@ -4,7 +4,8 @@ import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Button, Sheet, type SheetProps, TextField } from '@/components/ui';
+import { FormTextField } from '@/components/FormTextField';
+import { Button, Sheet, type SheetProps } from '@/components/ui';
 import { MAX_TITLE_LENGTH, WorkFileField } from '@/modules/workFiles';
 
 const formSchema = z.object({ title: z.string().trim().min(1), workFileId: z.string().nullable() });
@@ -36,18 +37,12 @@ function SaveItemForm({ defaultValues, isSaving, onSubmit }: SaveItemFormProps):
   const { control, handleSubmit } = useForm({ defaultValues, resolver: zodResolver(formSchema) });
   return (
     <>
-      <Controller
+      <FormTextField
         control={control}
         name="title"
-        render={({ field, fieldState }) => (
-          <TextField
-            label={t('name')}
-            maxLength={MAX_TITLE_LENGTH}
-            value={field.value}
-            onChangeText={field.onChange}
-            error={fieldState.error && t('nameRequired')}
-          />
-        )}
+        label={t('name')}
+        maxLength={MAX_TITLE_LENGTH}
+        invalidMessage={t('nameRequired')}
       />
       <Controller
         control={control}

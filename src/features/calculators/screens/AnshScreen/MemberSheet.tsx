@@ -5,7 +5,8 @@ import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Button, ChipGroup, Field, Sheet, TextField } from '@/components/ui';
+import { FormTextField } from '@/components/FormTextField';
+import { Button, ChipGroup, Field, Sheet } from '@/components/ui';
 import {
   type FamilyMember,
   familyMemberSchema,
@@ -91,19 +92,13 @@ function MemberForm({
 
   return (
     <>
-      <Controller
+      <FormTextField
         control={control}
         name="name"
-        render={({ field, fieldState }) => (
-          <TextField
-            label={t('name')}
-            autoCapitalize="words"
-            maxLength={MAX_NAME_LENGTH}
-            value={field.value}
-            onChangeText={field.onChange}
-            error={fieldState.error && t('nameRequired')}
-          />
-        )}
+        label={t('name')}
+        autoCapitalize="words"
+        maxLength={MAX_NAME_LENGTH}
+        invalidMessage={t('nameRequired')}
       />
       {parent && (
         <Controller

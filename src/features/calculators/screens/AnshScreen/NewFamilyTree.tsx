@@ -59,15 +59,17 @@ export function NewFamilyTree({ modeControl, workFileId }: NewFamilyTreeProps): 
     </Row>
   );
   return (
-    <CalculatorScreen
-      title={t('ansh.title')}
-      isLoaded={isLoaded}
-      result={result}
-      onClear={() => changeWithUndo(EMPTY_FAMILY_TREE)}
-      footer={footer}
-    >
-      {modeControl}
-      <FamilyTreeEditor input={input} units={units} onChange={setInput} />
+    <>
+      <CalculatorScreen
+        title={t('ansh.title')}
+        isLoaded={isLoaded}
+        result={result}
+        onClear={() => changeWithUndo(EMPTY_FAMILY_TREE)}
+        footer={footer}
+      >
+        {modeControl}
+        <FamilyTreeEditor input={input} units={units} onChange={setInput} />
+      </CalculatorScreen>
       <SaveItemSheet
         isVisible={saveSheet.isOpen}
         title={t('familyTree.save')}
@@ -76,6 +78,6 @@ export function NewFamilyTree({ modeControl, workFileId }: NewFamilyTreeProps): 
         isSaving={save.isPending}
         onSubmit={save.mutate}
       />
-    </CalculatorScreen>
+    </>
   );
 }
