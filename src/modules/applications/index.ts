@@ -1,0 +1,2 @@
+export * from './applicationPortals';
+export * from './applicationService';
