@@ -1,0 +1,24 @@
+import { integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+/**
+ * Every version of a row that this install has exported or imported. A merge uses it to tell a
+ * later edit of a row from a concurrent one, which timestamps alone cannot do.
+ */
+export const rowVersions = sqliteTable(
+  'row_versions',
+  {
+    tableName: text().notNull(),
+    rowId: text().notNull(),
+    /** The row's `updatedAt`, in milliseconds. */
+    version: integer().notNull(),
+  },
+  table => [primaryKey({ columns: [table.tableName, table.rowId, table.version] })],
+);
+
+/** Files that an import in progress may create. Rows remain only if it was interrupted. */
+export const importJournal = sqliteTable('import_journal', { path: text().primaryKey() });
+
+export const completedExports = sqliteTable('completed_exports', {
+  archiveId: text().primaryKey(),
+  completedAt: integer({ mode: 'timestamp_ms' }).notNull(),
+});

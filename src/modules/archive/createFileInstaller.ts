@@ -1,0 +1,80 @@
+import { getExtension } from '@/domain/fileNames';
+import type { Services } from '@/modules/services';
+
+import type { RecordRow } from './archiveTables';
+import { listFilePaths, replaceFilePaths } from './filePaths';
+import { openImportJournal, rollBackImport } from './importJournal';
+import type { StagedFile } from './verifyArchive';
+
+/** Puts an archive's files in place, row by row, and never overwrites a file. */
+export interface FileInstaller {
+  /** Returns the row to store: a file whose path is taken by other content gets a new path. */
+  install(row: RecordRow): Promise<RecordRow>;
+  /** Like `install`, but every file gets a new path, so that deleting either row spares the other's. */
+  installCopy(row: RecordRow): Promise<RecordRow>;
+  /** Restores those files of a local row that the phone has lost. */
+  restoreMissing(row: RecordRow): Promise<void>;
+  removeInstalledFiles(): Promise<void>;
+}
+
+export async function createFileInstaller(
+  services: Services,
+  stagedFiles: Map<string, StagedFile>,
+): Promise<FileInstaller> {
+  const { files, createUuid } = services.ports;
+  const missingPaths = new Set<string>();
+  const movedPaths = new Set<string>();
+  const copiedPaths: string[] = [];
+  for (const path of stagedFiles.keys()) {
+    if (!(await files.exists(path))) missingPaths.add(path);
+  }
+  await openImportJournal(services, [...missingPaths]);
+
+  function listRowFiles(row: RecordRow): (StagedFile & { path: string })[] {
+    return listFilePaths(row).flatMap(path => {
+      const stagedFile = stagedFiles.get(path);
+      return stagedFile ? [{ ...stagedFile, path }] : [];
+    });
+  }
+
+  async function restoreMissing(row: RecordRow): Promise<void> {
+    for (const { path, stagedPath } of listRowFiles(row)) {
+      if (!missingPaths.delete(path)) continue;
+      await files.flush(stagedPath);
+      await files.move(stagedPath, path);
+      movedPaths.add(path);
+    }
+  }
+
+  async function copyToNewPaths(
+    row: RecordRow,
+    rowFiles: ReturnType<typeof listRowFiles>,
+  ): Promise<RecordRow> {
+    const newPaths = new Map<string, string>();
+    for (const { path, stagedPath } of rowFiles) {
+      const newPath = `${path.slice(0, path.lastIndexOf('/'))}/${createUuid()}.${getExtension(path)}`;
+      copiedPaths.push(newPath);
+      await files.copy(movedPaths.has(path) ? path : stagedPath, newPath);
+      await files.flush(newPath);
+      newPaths.set(path, newPath);
+    }
+    return newPaths.size > 0 ? replaceFilePaths(row, newPaths) : row;
+  }
+
+  return {
+    restoreMissing,
+    installCopy: row => copyToNewPaths(row, listRowFiles(row)),
+    install: async row => {
+      await restoreMissing(row);
+      const differingFiles = [];
+      for (const file of listRowFiles(row).filter(({ path }) => !movedPaths.has(path))) {
+        if ((await files.getSha256(file.path)) !== file.sha256) differingFiles.push(file);
+      }
+      return copyToNewPaths(row, differingFiles);
+    },
+    removeInstalledFiles: async () => {
+      for (const path of copiedPaths) await files.remove(path);
+      await rollBackImport(services);
+    },
+  };
+}

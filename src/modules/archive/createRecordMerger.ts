@@ -1,0 +1,136 @@
+import { eq, inArray } from 'drizzle-orm';
+
+import type { Database } from '@/database/createDatabase';
+import { items } from '@/database/schema/items';
+import { createRecordFields, type Services } from '@/modules/services';
+
+import { listOwnerKeys, type RecordRow, type RecordTable } from './archiveTables';
+import type { FileInstaller } from './createFileInstaller';
+import { listFilePaths, listStrings } from './filePaths';
+import type { RecordFile } from './recordFiles';
+import { type MergeOutcome, resolveMerge } from './resolveMerge';
+import { readRowVersions, saveIncomingVersions } from './rowVersions';
+
+/** How many work files, items, reports, reminders, applications and diary days had each outcome. */
+export type ImportSummary = Record<MergeOutcome, number>;
+
+interface MergeContext {
+  services: Services;
+  transaction: Database;
+  installer: FileInstaller;
+  /** Marks the title of the incoming side of a conflict, in the user's language. */
+  formatCopyTitle: (title: string) => string;
+}
+
+export interface RecordMerger {
+  mergeFile(recordFile: RecordFile): Promise<void>;
+  summary: ImportSummary;
+  /** Files of items that the archive replaced. Remove them once the transaction has committed. */
+  replacedPaths: string[];
+}
+
+export function createRecordMerger({
+  services,
+  transaction,
+  installer,
+  formatCopyTitle,
+}: MergeContext): RecordMerger {
+  const summary: ImportSummary = { insert: 0, keep: 0, replace: 0, conflict: 0 };
+  const replacedPaths: string[] = [];
+  const copyIdsByOriginalId = new Map<string, string>();
+
+  async function replaceRow(
+    table: RecordTable,
+    localRow: RecordRow,
+    incomingRow: RecordRow,
+  ): Promise<void> {
+    const row = await installer.install(incomingRow);
+    await transaction.update(table).set(row).where(eq(table.id, row.id));
+    if (table !== items) return;
+    const keptPaths = listFilePaths(row);
+    replacedPaths.push(
+      ...listFilePaths([localRow.path, localRow.thumbnailPath]).filter(
+        path => !keptPaths.includes(path),
+      ),
+    );
+  }
+
+  /** The copy has no owner, because the owner already has the original. */
+  function createCopy(row: RecordRow, ownerKeys: string[]): Promise<RecordRow> {
+    const id = services.ports.createUuid();
+    copyIdsByOriginalId.set(row.id, id);
+    const title = typeof row.title === 'string' ? { title: formatCopyTitle(row.title) } : {};
+    return installer.installCopy({
+      ...row,
+      ...title,
+      ...Object.fromEntries(ownerKeys.map(key => [key, null])),
+      id,
+    });
+  }
+
+  /** Copies a row along with its owner. Resolves to undefined if no owner of the row was copied. */
+  async function copyWithOwner(
+    row: RecordRow,
+    ownerKeys: string[],
+  ): Promise<RecordRow | undefined> {
+    let copy = row;
+    for (const ownerKey of ownerKeys) {
+      const ownerId = String(row[ownerKey]);
+      const ownerCopyId = copyIdsByOriginalId.get(ownerId);
+      if (ownerCopyId === undefined) continue;
+      // Some tables derive a row's id from its owner's.
+      const id = row.id.includes(ownerId)
+        ? copy.id.replace(ownerId, ownerCopyId)
+        : services.ports.createUuid();
+      copy = { ...copy, [ownerKey]: ownerCopyId, id };
+    }
+    return copy === row ? undefined : installer.installCopy(copy);
+  }
+
+  async function insertAsNote({ id, content }: RecordRow): Promise<void> {
+    const body = listStrings((content as { values?: unknown }).values)
+      .filter(Boolean)
+      .join('\n');
+    await transaction
+      .insert(items)
+      .values({ ...createRecordFields(services), kind: 'note', title: formatCopyTitle(id), body });
+  }
+
+  async function mergeFile({ table, onConflict, records }: RecordFile): Promise<void> {
+    const rowIds = records.map(({ row }) => row.id);
+    const localRows = (await transaction
+      .select()
+      .from(table)
+      .where(inArray(table.id, rowIds))) as RecordRow[];
+    const getVersions = await readRowVersions(transaction, table, rowIds);
+    const ownerKeys = listOwnerKeys(table);
+    const newRows: RecordRow[] = [];
+
+    for (const incoming of records) {
+      const ownedCopy = await copyWithOwner(incoming.row, ownerKeys);
+      if (ownedCopy) {
+        newRows.push(ownedCopy);
+        continue;
+      }
+      const localRow = localRows.find(row => row.id === incoming.row.id);
+      const outcome = resolveMerge(
+        localRow && { row: localRow, versions: getVersions(localRow.id) },
+        incoming,
+      );
+      if (onConflict !== 'newest') summary[outcome]++;
+
+      if (!localRow) newRows.push(await installer.install(incoming.row));
+      else if (outcome === 'keep') await installer.restoreMissing(localRow);
+      else if (outcome === 'replace') await replaceRow(table, localRow, incoming.row);
+      else if (onConflict === 'copy') newRows.push(await createCopy(incoming.row, ownerKeys));
+      else if (onConflict === 'note') await insertAsNote(incoming.row);
+      else if (incoming.row.updatedAt > localRow.updatedAt)
+        await replaceRow(table, localRow, incoming.row);
+    }
+
+    if (newRows.length > 0) await transaction.insert(table).values(newRows);
+    await saveIncomingVersions(transaction, table, records);
+  }
+
+  return { mergeFile, summary, replacedPaths };
+}
