@@ -15,6 +15,22 @@ CREATE TABLE `applications` (
 );
 --> statement-breakpoint
 CREATE INDEX `applications_by_due_date` ON `applications` (`deleted_at`,`status`,`due_at`);--> statement-breakpoint
+CREATE TABLE `completed_exports` (
+	`archive_id` text PRIMARY KEY NOT NULL,
+	`completed_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `import_journal` (
+	`path` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `row_versions` (
+	`table_name` text NOT NULL,
+	`row_id` text NOT NULL,
+	`version` integer NOT NULL,
+	PRIMARY KEY(`table_name`, `row_id`, `version`)
+);
+--> statement-breakpoint
 CREATE TABLE `bigha_values` (
 	`id` text PRIMARY KEY NOT NULL,
 	`created_at` integer NOT NULL,
