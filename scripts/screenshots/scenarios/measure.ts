@@ -13,7 +13,7 @@ async function tapMap({ page }: ScenarioSession, points: [x: number, y: number][
   }
 }
 
-function setPosition({ page }: ScenarioSession, position: SimulatedPosition): Promise<void> {
+function setPosition({ page }: ScenarioSession, position: SimulatedPosition | null): Promise<void> {
   return page.evaluate(fix => window.sihadda.ports.location.setPosition(fix), position);
 }
 
@@ -49,6 +49,7 @@ export const scenarios: Scenario[] = [
       await press(t('measure:target.set'));
       await capture('measure.target');
       await press(t('measure:target.placed', { count: 5 }));
+      await setPosition(session, null);
       await press(t('measure:modes.walk'));
       await waitForText(t('measure:gps.searching'));
       await capture('measure.searching');

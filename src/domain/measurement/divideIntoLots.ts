@@ -5,13 +5,13 @@ import { getCutBearing, getTapeOffsets, type TapeOffset } from '../geometry/cutD
 import { createLocalProjection } from '../geometry/localProjection';
 import { partitionRing, type PartitionVertex } from '../geometry/partitionRing';
 import { listSides } from '../geometry/planar';
-import type { LatLng, PlanarPoint } from '../geometry/types';
+import type { LatLng } from '../geometry/types';
 import type { PartitionPlan, Plot, PlotMetrics } from './plot';
 
 export const MIN_HOLDER_COUNT = 2;
 export const MAX_HOLDER_COUNT = 50;
 
-export interface LotCorner extends PlanarPoint {
+export interface LotCorner extends PartitionVertex {
   /** The plot's corners are numbered from 1; new corners are lettered from A. */
   label: string;
   /** Null for a plot measured by tape. */
@@ -78,7 +78,9 @@ export function divideIntoLots(plot: Plot, metrics: PlotMetrics): Division | nul
     const label = vertex.isNew
       ? getLetterLabel(newCorners.indexOf(vertex))
       : String(vertex.sideIndex + 1);
-    return { x: vertex.x, y: vertex.y, label, position: projection?.unproject(vertex) ?? null };
+    const { x, y, isNew } = vertex;
+    const position = projection?.unproject(vertex) ?? null;
+    return { x, y, isNew, sideIndex: vertex.sideIndex, label, position };
   }
 
   const areasM2 = apportionTotal(Math.round(metrics.areaM2), shares);

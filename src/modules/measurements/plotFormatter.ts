@@ -27,9 +27,9 @@ export interface PlotFormatter {
   /** "2–3". */
   formatSide(sideIndex: number): string;
   formatLotName(lot: Lot, lotIndex: number): string;
-  /** "25.0 m from corner 1, towards 2". */
+  /** "25.00 m from corner 1, towards 2". */
   formatTapeOffset(corner: NewCorner): string;
-  /** "75.0 m from corner 2": the same point from the other end of its side. */
+  /** "75.00 m from corner 2": the same point from the other end of its side. */
   formatCheckOffset(corner: NewCorner): string;
   /** Each side as "1–A: 25.0 m". */
   listLotSides(piece: LotCorner[]): string[];
@@ -52,6 +52,8 @@ export function createPlotFormatter(
   const t = i18n.getFixedT(language, ['measure', 'partition']);
   const units = createUnitFormatter(i18n.getFixedT(language, 'units'), bighaM2);
   const formatLength = (lengthM: number) => units.formatLength(lengthM, plot.lengthUnit);
+  // Along a 100 m cut, rounding its ends to 0.1 m would move up to 5 m² between two lots.
+  const formatTapeLength = (lengthM: number) => units.formatLength(lengthM, plot.lengthUnit, 2);
   const formatWholeM2 = (areaM2: number) => units.formatArea(Math.round(areaM2), 'squareMetre');
 
   return {
@@ -76,13 +78,13 @@ export function createPlotFormatter(
       lot.holderName || t('partition:lot', { number: lotIndex + 1 }),
     formatTapeOffset: ({ tapeOffsets: [nearest, farthest] }) =>
       t('partition:newCorners.nearest', {
-        length: formatLength(nearest.distanceM),
+        length: formatTapeLength(nearest.distanceM),
         from: nearest.cornerIndex + 1,
         to: farthest.cornerIndex + 1,
       }),
     formatCheckOffset: ({ tapeOffsets: [, farthest] }) =>
       t('partition:newCorners.farthest', {
-        length: formatLength(farthest.distanceM),
+        length: formatTapeLength(farthest.distanceM),
         from: farthest.cornerIndex + 1,
       }),
     listLotSides: piece =>

@@ -6,11 +6,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, Banner } from '@/components/ui';
+import { Badge } from '@/components/ui';
 import { MAX_GOOD_ACCURACY_M } from '@/domain/location/freshness';
 import type { LocationFix } from '@/ports/location';
 
 import type { GpsState } from '../hooks/useGps';
+import { MapNotice } from './MapNotice';
 
 function AccuracyBadge({ fix }: { fix: LocationFix }): ReactElement {
   const { t } = useTranslation('measure');
@@ -23,17 +24,24 @@ function AccuracyBadge({ fix }: { fix: LocationFix }): ReactElement {
   );
 }
 
-function ProblemBanner({ gps }: { gps: GpsState }): ReactElement {
+function ProblemNotice({ gps }: { gps: GpsState }): ReactElement {
   const { t } = useTranslation(['measure', 'common']);
   if (gps.status !== 'blocked' && gps.status !== 'failed') {
-    return <Banner icon={Satellite} title={t('gps.searching')} message={t('gps.searchingHint')} />;
+    return (
+      <MapNotice
+        tone="info"
+        icon={Satellite}
+        title={t('gps.searching')}
+        message={t('gps.searchingHint')}
+      />
+    );
   }
   const action =
     gps.status === 'blocked'
       ? { label: t('common:openSettings'), onPress: gps.openSettings }
       : { label: t('common:retry'), onPress: gps.retry };
   return (
-    <Banner tone="warning" icon={LocateOff} message={t(`gps.${gps.reason}`)} action={action} />
+    <MapNotice tone="warning" icon={LocateOff} message={t(`gps.${gps.reason}`)} action={action} />
   );
 }
 
@@ -42,7 +50,7 @@ export function GpsNotice({ gps }: { gps: GpsState }): ReactElement | null {
   if (gps.status === 'off') return null;
   return (
     <View style={gps.status === 'fixed' && styles.badge}>
-      {gps.status === 'fixed' ? <AccuracyBadge fix={gps.fix} /> : <ProblemBanner gps={gps} />}
+      {gps.status === 'fixed' ? <AccuracyBadge fix={gps.fix} /> : <ProblemNotice gps={gps} />}
     </View>
   );
 }

@@ -55,7 +55,7 @@ export function usePlotSharing(record: PlotRecord, isValid: boolean): PlotSharin
         navigation.navigate('PdfViewer', {
           path,
           name: createFileName(record.title, 'pdf'),
-          workFileId: record.workFileId ?? undefined,
+          workFileId: record.workFileId,
         });
       } catch (error) {
         if (!controller.signal.aborted) throw error;

@@ -11,7 +11,7 @@ import { readWorkFile } from '@/modules/workFiles';
 
 const PREFERENCES_KEY = 'measurePreferences';
 const preferencesSchema = mapPlotSchema.pick({ mode: true, lengthUnit: true });
-const draftSchema = z.object({ plot: mapPlotSchema, workFileId: z.string().nullable() });
+export const draftSchema = z.object({ plot: mapPlotSchema, workFileId: z.string().nullable() });
 
 export interface MeasureStart {
   draftId: string;

@@ -1,9 +1,9 @@
 import { getDistance, getSignedArea, listSides } from '@/domain/geometry/planar';
 import type { PlanarPoint } from '@/domain/geometry/types';
-import type { LotCorner } from '@/domain/measurement/divideIntoLots';
 import { getLotColor, LOT_TEXT_COLOR } from '@/theme/lotColors';
 
 import {
+  estimateTextWidth,
   fitLotLabel,
   getLabelDiscs,
   getUprightAngle,
@@ -93,31 +93,41 @@ function drawLotLabels({ input: { division, lotLabels }, style, toSketch, space 
   );
 }
 
-function drawLengths({ input, style, toSketch, space }: Drawing): SketchElement[] {
-  const { points, shape, division, formatLength } = input;
-  const rings: Omit<LotCorner, 'position'>[][] = division
-    ? division.lots.flatMap(lot => lot.pieces)
-    : [points.map((point, index) => ({ ...point, label: `${index + 1}` }))];
-  const edges = rings.flatMap(ring => {
-    const isClockwise = getSignedArea(ring) < 0;
-    return listSides(ring, shape).map(({ start, end }) => {
-      const key = [start.label, end.label].sort().join();
-      return { start, end, isClockwise, key };
-    });
-  });
-  // Two lots share each cut, which is labelled once, over a lot's fill.
-  const uniqueEdges = new Map<string, (typeof edges)[number] & { isCut: boolean }>();
-  for (const edge of edges)
-    uniqueEdges.set(edge.key, { ...edge, isCut: uniqueEdges.has(edge.key) });
+interface Edge {
+  start: PlanarPoint;
+  end: PlanarPoint;
+  isCut: boolean;
+  isClockwise: boolean;
+}
 
-  return [...uniqueEdges.values()].flatMap(({ start, end, isClockwise, isCut }) => {
+/** The plot's sides, or the edges of its lots with each cut listed once. */
+function listEdges({ points, shape, division }: SketchInput): Edge[] {
+  const isClockwise = getSignedArea(points) < 0;
+  if (!division)
+    return listSides(points, shape).map(side => ({ ...side, isCut: false, isClockwise }));
+  const sides = division.lots.flatMap(lot => lot.pieces.flatMap(piece => listSides(piece)));
+  const sidesByKey = new Map(
+    sides.map(side => [[side.start.label, side.end.label].sort().join(), side]),
+  );
+  return [...sidesByKey.values()].map(({ start, end }) => {
+    const nextSideIndex = (start.sideIndex + 1) % points.length;
+    const isOnBoundary = end.sideIndex === (end.isNew ? start.sideIndex : nextSideIndex);
+    return { start, end, isCut: !isOnBoundary, isClockwise };
+  });
+}
+
+/** A side's length is written outside the plot, and a cut's inside the lot that it bounds. */
+function drawLengths({ input, style, toSketch, space }: Drawing): SketchElement[] {
+  const { fontSize, colors } = style;
+  return listEdges(input).flatMap(({ start, end, isCut, isClockwise }) => {
     const edge = { start: toSketch(start), end: toSketch(end) };
-    if (getDistance(edge.start, edge.end) < style.fontSize) return [];
-    const text = formatLength(getDistance(start, end));
-    const label = listEdgeLabels(edge, text, { isClockwise, fontSize: style.fontSize }).find(
-      candidate => space.reserve(getLabelDiscs(candidate, style.fontSize)),
+    if (getDistance(edge.start, edge.end) < fontSize) return [];
+    const text = input.formatLength(getDistance(start, end));
+    const isOnLeft = isClockwise !== isCut;
+    const label = listEdgeLabels(edge, text, { isOnLeft, fontSize }).find(candidate =>
+      space.reserve(getLabelDiscs(candidate, fontSize)),
     );
-    return label ? createText(label, isCut ? LOT_TEXT_COLOR : style.colors.text) : [];
+    return label ? createText(label, isCut ? LOT_TEXT_COLOR : colors.text) : [];
   });
 }
 
@@ -148,10 +158,11 @@ function drawScaleBar({ input, style }: Drawing, scale: number): SketchElement[]
     { x: right, y },
     { x: right, y: y - 4 },
   ];
-  const center = { x: right + 2.6 * fontSize, y: y - 3 };
+  const text = input.formatLength(lengthM);
+  const center = { x: right + (estimateTextWidth(text, fontSize) + fontSize) / 2, y: y - 3 };
   return [
     createShape('polyline', { points: formatPoints(bar), fill: 'none', stroke: colors.text }),
-    createText({ center, lines: [input.formatLength(lengthM)], angleDeg: 0 }, colors.text),
+    createText({ center, lines: [text], angleDeg: 0 }, colors.text),
   ];
 }
 

@@ -91,22 +91,23 @@ export function fitLotLabel(
 }
 
 /**
- * Labels beside the edge from `start` to `end`, outside its ring, in order of preference. There are
+ * Labels beside the edge from `start` to `end`, in order of preference. There are
  * none when the edge is shorter than the text.
  */
 export function listEdgeLabels(
   { start, end }: { start: SketchPoint; end: SketchPoint },
   text: string,
-  { isClockwise, fontSize }: { isClockwise: boolean; fontSize: number },
+  { isOnLeft, fontSize }: { isOnLeft: boolean; fontSize: number },
 ): SketchLabel[] {
   const length = getDistance(start, end);
   if (length < estimateTextWidth(text, fontSize)) return [];
   const edgeAngleDeg = (Math.atan2(end.y - start.y, end.x - start.x) * 180) / Math.PI;
-  const outwards = (isClockwise ? -1 : 1) * fontSize;
+  const sideways = (isOnLeft ? -1 : 1) * fontSize;
   const placements = [
-    { ratio: 0.5, across: 0.9 * outwards },
-    { ratio: 0.22, across: 0.9 * outwards },
-    { ratio: 0.5, across: 1.6 * outwards },
+    { ratio: 0.5, across: 0.9 * sideways },
+    { ratio: 0.22, across: 0.9 * sideways },
+    { ratio: 0.78, across: 0.9 * sideways },
+    { ratio: 0.5, across: 1.6 * sideways },
   ];
   return placements.map(({ ratio, across }) => ({
     center: offsetPoint(start, edgeAngleDeg, ratio * length, across),

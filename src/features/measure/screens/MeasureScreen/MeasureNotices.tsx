@@ -1,11 +1,13 @@
+import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, Banner } from '@/components/ui';
+import { Badge } from '@/components/ui';
 
 import { GpsNotice } from '../../components/GpsNotice';
+import { MapNotice } from '../../components/MapNotice';
 import type { MeasureSession } from '../../hooks/useMeasureSession';
 
 /** They float over the map, because a panel that changed height would move the crosshair. */
@@ -26,7 +28,9 @@ export function MeasureNotices({ session }: { session: MeasureSession }): ReactE
         </View>
       ))}
       {isUntouchedDraft && (
-        <Banner
+        <MapNotice
+          tone="info"
+          icon={Info}
           message={t('draft.resumed')}
           action={{
             label: t('draft.startNew'),
