@@ -58,11 +58,14 @@ export function createWebViewTransport(preparePage: () => Promise<WorkerPage>): 
   const connect: ConnectWorker = async listener => {
     const page = await preparePage();
     const key = ++instanceCount;
+    const close = () => unmountInstance(key);
+    const onCrash = () => {
+      close();
+      listener.onCrash();
+    };
     return new Promise(resolve => {
-      const close = () => unmountInstance(key);
-      store.setState({
-        instance: { key, page, listener, onLoad: send => resolve({ send, close }) },
-      });
+      const onLoad: PageInstance['onLoad'] = send => resolve({ send, close });
+      store.setState({ instance: { key, page, listener: { ...listener, onCrash }, onLoad } });
     });
   };
 

@@ -220,7 +220,7 @@ export const pdfTools: Translation<typeof english> = {
     previous: 'पिछला पृष्ठ',
     next: 'अगला पृष्ठ',
     zoom: 'ज़ूम बदलें',
-    box: 'खाना {{number}}',
+    box: 'बॉक्स {{number}}',
     resize: 'आकार बदलें',
     remove: 'हटाएँ',
     allPages: 'हर पृष्ठ पर',
@@ -232,7 +232,7 @@ export const pdfTools: Translation<typeof english> = {
     addHint: 'नीचे के बटन से जोड़ें।',
     markHint: 'खींचकर जगह या आकार बदलें।',
     redactHint: 'जो मिटाना है उसे छूकर ढकें।',
-    addBox: 'खाना जोड़ें',
+    addBox: 'बॉक्स जोड़ें',
     redacted: 'इस प्रति से चिह्नित भाग मिट गए हैं। मूल फ़ाइल में वे अब भी हैं।',
   },
   marks: {

@@ -65,6 +65,8 @@ const useStyles = createStyleHook(({ colors }) => ({
     width: THUMBNAIL_SIZE,
     height: THUMBNAIL_SIZE,
     borderRadius: radii.small,
+    borderWidth: 1,
+    borderColor: colors.divider,
     backgroundColor: colors.divider,
   },
   pageFrame: {

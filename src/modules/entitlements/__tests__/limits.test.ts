@@ -1,0 +1,66 @@
+import { createTestPlatform } from '@test/harness/createTestServices';
+
+import { getRemainingCount, readUsage, recordBreak, recordUse } from '../dailyUsage';
+import { ENTITLEMENT_KEY, readIsPro } from '../entitlement';
+
+function createPorts(now = new Date(2027, 0, 14, 10)) {
+  const ports = createTestPlatform();
+  ports.clock.set(now);
+  return ports;
+}
+
+const readRemaining = async (ports, tool = 'compressPdf') =>
+  getRemainingCount(await readUsage(ports, tool));
+
+describe('daily uses', () => {
+  test('start at five', async () => {
+    expect(await readRemaining(createPorts())).toBe(5);
+  });
+
+  test('are counted per tool', async () => {
+    const ports = createPorts();
+    await recordUse(ports, 'compressPdf');
+    expect([await readRemaining(ports), await readRemaining(ports, 'readText')]).toEqual([4, 5]);
+  });
+
+  test('do not reset at midnight UTC', async () => {
+    const ports = createPorts(new Date('2027-01-14T23:59:00Z'));
+    await recordUse(ports, 'compressPdf');
+    ports.clock.set(new Date('2027-01-15T00:01:00Z'));
+    expect(await readRemaining(ports)).toBe(4);
+  });
+
+  test('reset at local midnight, together with the bonus', async () => {
+    const ports = createPorts(new Date(2027, 0, 14, 23, 59));
+    await recordBreak(ports, 'compressPdf');
+    await recordUse(ports, 'compressPdf');
+    ports.clock.set(new Date(2027, 0, 15, 0, 0));
+    expect(await readRemaining(ports)).toBe(5);
+  });
+
+  test('grow by five with each of two breaks, and not with a third', async () => {
+    const ports = createPorts();
+    const remainingCounts = [];
+    for (let breakIndex = 0; breakIndex < 3; breakIndex++) {
+      await recordBreak(ports, 'compressPdf');
+      remainingCounts.push(await readRemaining(ports));
+    }
+    expect(remainingCounts).toEqual([10, 15, 15]);
+  });
+});
+
+describe('the entitlement', () => {
+  const record = { tier: 'pro', startsAt: '2027-01-01T00:00:00Z', endsAt: '2027-01-31T00:00:00Z' };
+
+  test.each([
+    ['no record', undefined, false],
+    ['a current Pro record', record, true],
+    ['an ended record', { ...record, endsAt: '2027-01-10T00:00:00Z' }, false],
+    ['a record without dates', { tier: 'pro' }, false],
+  ])('with %s', async (_name, cachedRecord, isPro) => {
+    const ports = createPorts();
+    if (cachedRecord)
+      await ports.keyValueStore.setItem(ENTITLEMENT_KEY, JSON.stringify(cachedRecord));
+    expect(await readIsPro(ports)).toBe(isPro);
+  });
+});
