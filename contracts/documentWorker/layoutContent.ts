@@ -44,6 +44,8 @@ export interface Table {
   widths: Width[];
   heights?: number | number[];
   headerRows?: number;
+  /** Body rows that must fit on the page of the header. */
+  keepWithHeaderRows?: number;
   dontBreakRows?: boolean;
 }
 

@@ -2,7 +2,10 @@ import { AppError } from '@/domain/AppError';
 import type { Size } from '@contracts/documentWorker/files';
 import { MAX_IMAGE_PIXEL_COUNT } from '@contracts/limits';
 
+import { releaseImage } from '../imaging/raster';
 import { createCanvas, releaseCanvas, scaleSize } from './canvas';
+
+const STRIP_HEIGHT_PX = 256;
 
 function loadImageElement(url: string): Promise<HTMLImageElement> {
   return new Promise((resolve, reject) => {
@@ -14,6 +17,30 @@ function loadImageElement(url: string): Promise<HTMLImageElement> {
 }
 
 /**
+ * Drawing an image element leaves its pixels in the renderer's cache, which grows to 500 MB, and
+ * shows a truncated file as partly blank. A bitmap does neither. Strips avoid a third full copy.
+ */
+async function readPixels(blob: Blob, { width, height }: Size): Promise<ImageData> {
+  const options = { resizeWidth: width, resizeHeight: height, resizeQuality: 'high' } as const;
+  const bitmap = await createImageBitmap(blob, options).catch(() => {
+    throw new AppError('imageUnreadable', 'The image cannot be decoded.');
+  });
+  const pixels = new ImageData(width, height);
+  const context = createCanvas({ width, height: STRIP_HEIGHT_PX });
+  context.imageSmoothingEnabled = false;
+  context.globalCompositeOperation = 'copy';
+  for (let top = 0; top < height; top += STRIP_HEIGHT_PX) {
+    context.drawImage(bitmap, 0, -top, width, height);
+    const strip = context.getImageData(0, 0, width, Math.min(STRIP_HEIGHT_PX, height - top));
+    pixels.data.set(strip.data, top * width * 4);
+    releaseImage(strip);
+  }
+  bitmap.close();
+  releaseCanvas(context);
+  return pixels;
+}
+
+/**
  * Decodes an image upright, following its EXIF orientation. `getScale` receives the upright size
  * and returns the factor to reduce it by; the image is never enlarged.
  */
@@ -21,7 +48,8 @@ export async function decodeImage(
   bytes: Uint8Array<ArrayBuffer>,
   getScale: (size: Size) => number,
 ): Promise<ImageData> {
-  const url = URL.createObjectURL(new Blob([bytes]));
+  const blob = new Blob([bytes]);
+  const url = URL.createObjectURL(blob);
   try {
     const image = await loadImageElement(url);
     const { naturalWidth: width, naturalHeight: height } = image;
@@ -31,11 +59,7 @@ export async function decodeImage(
       });
     }
     const size = scaleSize({ width, height }, Math.min(1, getScale({ width, height })));
-    const context = createCanvas(size);
-    context.drawImage(image, 0, 0, size.width, size.height);
-    const pixels = context.getImageData(0, 0, size.width, size.height);
-    releaseCanvas(context);
-    return pixels;
+    return await readPixels(blob, size);
   } finally {
     URL.revokeObjectURL(url);
   }

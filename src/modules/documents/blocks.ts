@@ -86,6 +86,7 @@ export function createDataTable({ columns, rows, totals }: DataTable): Content {
     table: {
       widths: columns.map(column => column.width ?? '*'),
       headerRows: 1,
+      keepWithHeaderRows: 1,
       dontBreakRows: true,
       body: [
         createRow(titles, emphasis),
