@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import FilePlus from 'lucide-react-native/icons/file-plus';
+import Pencil from 'lucide-react-native/icons/pencil';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
@@ -29,6 +30,11 @@ export function ItemViewer({ itemId }: { itemId: string }): ReactElement {
           file={convertItemToToolFile(item)}
           pageCount={item.pageCount}
           menuActions={[
+            item.kind === 'report' && {
+              icon: Pencil,
+              label: t('viewer.editReport'),
+              onPress: () => navigation.navigate('ReportForm', { itemId }),
+            },
             {
               icon: ScanText,
               label: t('viewer.readText'),
