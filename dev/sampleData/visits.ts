@@ -18,8 +18,23 @@ const VISIT_FIELDS = {
 
 /** From yesterday backwards. */
 const DIARY_DAYS: [DiaryEntry['formatId'], Record<string, string>][] = [
-  ['fieldTour', { villages: 'रामपुर, सराय', distanceKm: '18', workDone: 'ग्राम सभा की भूमि का निरीक्षण किया।', pendingItems: 'चकमार्ग गाटा 92मि की आख्या' }],
-  ['office', { occasion: 'संपूर्ण समाधान दिवस', workDone: 'लंबित आख्याएँ कार्यालय में जमा कीं।', ordersReceived: 'खिरिया के गाटा 214 की पैमाइश' }],
+  [
+    'fieldTour',
+    {
+      villages: 'रामपुर, सराय',
+      distanceKm: '18',
+      workDone: 'ग्राम सभा की भूमि का निरीक्षण किया।',
+      pendingItems: 'चकमार्ग गाटा 92मि की आख्या',
+    },
+  ],
+  [
+    'office',
+    {
+      occasion: 'संपूर्ण समाधान दिवस',
+      workDone: 'लंबित आख्याएँ कार्यालय में जमा कीं।',
+      ordersReceived: 'खिरिया के गाटा 214 की पैमाइश',
+    },
+  ],
   ['leave', { leaveKind: 'आकस्मिक अवकाश' }],
   ['cropSurvey', { villages: 'खिरिया', season: 'रबी', gataCount: '140' }],
 ];
@@ -28,7 +43,10 @@ export const loadSampleData: SampleDataLoader = async (services, { demarcation }
   const visit = await createNewVisit(services, demarcation);
   Object.assign(visit.values.fields, VISIT_FIELDS);
   await saveVisit(services, visit, 'मौका जाँच');
-  const attachments = await listItems(services.database, { workFileId: demarcation, kinds: ['photo', 'measurement'] });
+  const attachments = await listItems(services.database, {
+    workFileId: demarcation,
+    kinds: ['photo', 'measurement'],
+  });
   await attachItemsToVisit(services, visit.id, attachments.map(item => item.id).reverse());
 
   for (const [index, [formatId, fields]] of DIARY_DAYS.entries()) {

@@ -76,14 +76,19 @@ describe('field visit', () => {
     await press(/Father or husband: शिव/);
     await press('Take signature');
     const pad = screen.getByLabelText('Signature pad');
-    await fireEventAsync(pad, 'responderGrant', { nativeEvent: { pageX: 30, pageY: 330, locationX: 10, locationY: 30 } });
+    await fireEventAsync(pad, 'responderGrant', {
+      nativeEvent: { pageX: 30, pageY: 330, locationX: 10, locationY: 30 },
+    });
     await fireEventAsync(pad, 'responderMove', { nativeEvent: { pageX: 130, pageY: 350 } });
     await press('Use this signature');
     await press('Done');
     await goBack(app);
 
     await waitFor(async () => {
-      const { values } = await readVisit(app.services.database, (await waitForItem(app, 'visit')).id);
+      const { values } = await readVisit(
+        app.services.database,
+        (await waitForItem(app, 'visit')).id,
+      );
       expect(values.tables.people).toEqual([
         {
           cells: { name: 'राम', relativeName: 'शिव', role: 'Applicant' },
@@ -108,14 +113,20 @@ describe('field visit', () => {
     const app = await renderApp({ now: VISIT_TIME });
     const workFile = await createDemarcationFile(app.services);
     const visitId = await createVisit(app.services);
-    const voice = await createItem(app.services, { kind: 'voice', title: 'बयान', workFileId: null });
+    const voice = await createItem(app.services, {
+      kind: 'voice',
+      title: 'बयान',
+      workFileId: null,
+    });
     await attachItemsToVisit(app.services, visitId, [voice.id]);
     await app.navigate('FieldVisit', { itemId: visitId });
 
     await press(/Unfiled/);
     await press(/खिरिया पैमाइश/);
 
-    await waitFor(async () => expect((await readItem(app.services.database, voice.id)).workFileId).toBe(workFile.id));
+    await waitFor(async () =>
+      expect((await readItem(app.services.database, voice.id)).workFileId).toBe(workFile.id),
+    );
   });
 
   it('keeps a title that the user gave it', async () => {
@@ -131,7 +142,9 @@ describe('field visit', () => {
   });
 
   it('hides voice notes when the microphone is denied', async () => {
-    const app = await renderApp({ prepare: ({ ports }) => (ports.permissions.statuses.microphone = 'denied') });
+    const app = await renderApp({
+      prepare: ({ ports }) => (ports.permissions.statuses.microphone = 'denied'),
+    });
     await app.navigate('FieldVisit');
     await screen.findByText('From files');
 
@@ -163,7 +176,9 @@ describe('voice notes', () => {
     await screen.findByText('0:00 / 1:24');
 
     const visit = await waitForItem(app, 'visit');
-    expect(await listVisitAttachments(app.services.database, visit.id)).toMatchObject([{ kind: 'voice', durationMs: 84_000 }]);
+    expect(await listVisitAttachments(app.services.database, visit.id)).toMatchObject([
+      { kind: 'voice', durationMs: 84_000 },
+    ]);
   });
 
   it('continues the same recording after a pause', async () => {
@@ -197,9 +212,14 @@ describe('voice notes', () => {
   it('recovers the recording after the process is killed', async () => {
     const app = await startRecording(7_000);
 
+    app.ports.audioRecorder.kill();
     await app.relaunch();
 
-    expect(await waitForItem(app, 'voice')).toMatchObject({ title: 'Voice note 14/01/2027 10:42', durationMs: 7_000, sizeBytes: 28_000 });
+    expect(await waitForItem(app, 'voice')).toMatchObject({
+      title: 'Voice note 14/01/2027 10:42',
+      durationMs: 7_000,
+      sizeBytes: 28_000,
+    });
   });
 
   it('leaves no file after a discarded recording', async () => {
@@ -259,7 +279,10 @@ describe('diary', () => {
 
     await waitFor(async () => {
       const [entry] = await listDiaryEntries(app.services.database, '2027-01-14', '2027-01-14');
-      expect(entry?.values.fields).toEqual({ villages: 'खिरिया', workDone: 'Field visit: village खिरिया, gata 214\nखतौनी मिलान' });
+      expect(entry?.values.fields).toEqual({
+        villages: 'खिरिया',
+        workDone: 'Field visit: village खिरिया, gata 214\nखतौनी मिलान',
+      });
     });
   });
 
@@ -286,7 +309,9 @@ describe('diary', () => {
 
     await waitFor(async () => {
       const entries = await listDiaryEntries(app.services.database, '2027-01-01', '2027-01-31');
-      expect(entries).toMatchObject([{ day: '2027-01-14', values: { fields: { workDone: 'बैठक' } } }]);
+      expect(entries).toMatchObject([
+        { day: '2027-01-14', values: { fields: { workDone: 'बैठक' } } },
+      ]);
     });
   });
 
@@ -305,6 +330,8 @@ describe('diary', () => {
 
     const { path } = app.navigationRef.getCurrentRoute()!.params;
     const { pageTexts } = await app.ports.documentWorker.run('extract-text', { path });
-    expect(pageTexts[0]!.replace(/\s/g, '')).toContain('12/01/2027मंगलवारखिरियाक्षेत्रभ्रमण·यात्रा(किमी):18');
+    expect(pageTexts[0]!.replace(/\s/g, '')).toContain(
+      '12/01/2027मंगलवारखिरियाक्षेत्रभ्रमण·यात्रा(किमी):18',
+    );
   });
 });

@@ -48,7 +48,7 @@ export function SignaturePicker({
 
   return (
     <>
-      <Sheet isVisible={isVisible} title={t('own')} onClose={onClose}>
+      <Sheet isVisible={isVisible && !dialog.isOpen} title={t('own')} onClose={onClose}>
         <KeptSignatureList onSelect={selectSignature} />
         <Button icon={PenLine} label={t('create')} onPress={dialog.open} />
       </Sheet>

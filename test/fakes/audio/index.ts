@@ -13,6 +13,8 @@ export interface FakeAudioRecorder extends AudioRecorder {
   status: 'stopped' | 'recording' | 'paused';
   /** Appends `durationMs` of sound to the open recording, unless it is paused. */
   captureSound(durationMs: number): Promise<void>;
+  /** Ends the recorder as a process kill does: its later calls never complete. */
+  kill(): void;
 }
 
 export interface FakeAudioPlayer extends AudioPlayer {
@@ -23,7 +25,9 @@ export interface FakeAudioPlayer extends AudioPlayer {
 function createFakeRecorder(files: FileSystem): FakeAudioRecorder {
   let target: { path: string; onProgress: (progress: RecordingProgress) => void } | null = null;
   let totalDurationMs = 0;
+  let isKilled = false;
   const createStatusSetter = (status: FakeAudioRecorder['status']) => async () => {
+    if (isKilled) await new Promise(() => {});
     recorder.status = status;
   };
   const recorder: FakeAudioRecorder = {
@@ -39,6 +43,9 @@ function createFakeRecorder(files: FileSystem): FakeAudioRecorder {
         resume: createStatusSetter('recording'),
         stop: createStatusSetter('stopped'),
       };
+    },
+    kill() {
+      isKilled = true;
     },
     async captureSound(durationMs) {
       if (!target || recorder.status !== 'recording') return;

@@ -27,13 +27,17 @@ describe.each(TEMPLATE_IDS)('template %s', templateId => {
   });
 
   it.each(['hi', 'en'] as const)('leaves no blank in its %s sentences once filled', language => {
-    expect(createReportText(createFilledReport(templateId, language), BARE_RESOURCES)).not.toMatch(/___|{{/);
+    expect(createReportText(createFilledReport(templateId, language), BARE_RESOURCES)).not.toMatch(
+      /___|{{/,
+    );
   });
 
   it('prints no Hindi wording in English', () => {
     const profile = { name: 'A', post: '', halka: '12', tehsil: 'Sadar' };
 
-    expect(createReportText(createFilledReport(templateId, 'en'), { profile, enclosures: [] })).not.toMatch(/[\u0900-\u097F]/);
+    expect(
+      createReportText(createFilledReport(templateId, 'en'), { profile, enclosures: [] }),
+    ).not.toMatch(/[\u0900-\u097F]/);
   });
 
   it('lays out as a PDF that ends with the official', async () => {
@@ -52,7 +56,9 @@ describe('a crop damage report of 60 farmers', () => {
   });
 
   it('has the unofficial label and the page number on every page', () => {
-    const footers = pages.map(text => /Thisisnotanofficialdocument.*Page(\d)of(\d)/.exec(text)?.slice(1));
+    const footers = pages.map(text =>
+      /Thisisnotanofficialdocument.*Page(\d)of(\d)/.exec(text)?.slice(1),
+    );
 
     expect(footers).toEqual(pages.map((_text, index) => [`${index + 1}`, `${pages.length}`]));
   });

@@ -47,7 +47,7 @@ export function RowSheet({
 
   return (
     <>
-      <Sheet isVisible title={title} onClose={table.closeRow}>
+      <Sheet isVisible={!signatureDialog.isOpen} title={title} onClose={table.closeRow}>
         <CellInputs
           key={rowIndex}
           section={section}

@@ -70,7 +70,7 @@ export function RecorderView({
       item ? onSaved(item) : showToast({ message: t('tooShort'), isError: true }),
     );
 
-  const handleDiscard = async (): Promise<void> => {
+  const confirmDiscard = async (): Promise<void> => {
     const question = {
       title: t('discard.title'),
       message: t('discard.message'),
@@ -93,7 +93,7 @@ export function RecorderView({
         icon={Trash}
         label={t('discard.action')}
         isDisabled={status === 'idle'}
-        onPress={handleDiscard}
+        onPress={() => void confirmDiscard()}
       />
       <Button
         isFlexible
