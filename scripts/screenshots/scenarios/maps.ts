@@ -1,5 +1,7 @@
 import { strToU8 } from 'fflate';
 
+import { createKml, createPlacemark, SQUARE_RING } from '@test/fixtures/geoFiles';
+
 import type { Scenario, ScenarioSession } from '../scenario';
 
 async function waitForMap({ page }: ScenarioSession) {
@@ -79,7 +81,7 @@ export const scenarios: Scenario[] = [
           ++requestCount === 8 ? Promise.reject(new Error('reset')) : fetchTile(url, signal);
       });
       await press(t('maps:download.start'));
-      await press(t('maps:download.confirm'));
+      await press(t('save'));
       await waitForText(t('maps:download.resume'));
       await capture('area-download.stopped');
       await press(t('maps:download.resume'));
@@ -113,6 +115,30 @@ export const scenarios: Scenario[] = [
       await press(t('done'));
       await waitForText(t('maps:offline.shown'));
       await capture('offline-maps.list');
+      await navigate('Measure', {});
+      await press(t('measure:actions.layers'));
+      await captureMap(session, 'map-layers.overlay');
+    },
+  },
+  {
+    name: 'outlines',
+    run: async session => {
+      const { t, navigate, press, capture, waitForText } = session;
+      const ring = SQUARE_RING.join(' ');
+      const plots = Array.from({ length: 60 }, (_, index) =>
+        createPlacemark(`${201 + index}`, ring, index === 2 ? ring : ''),
+      );
+      await navigate('Measure', {});
+      await press(t('more'));
+      await pickFile(session, t('measure:menu.import'), 'empty.kml', strToU8(createKml('')));
+      await waitForText(t('maps:outlines.failed'));
+      await capture('outline-import.error');
+      const village = strToU8(createKml(plots.join('')));
+      await pickFile(session, t('maps:outlines.pickAnother'), 'village.kml', village);
+      await waitForText(t('maps:outlines.choosing'));
+      await capture('outline-import.choice');
+      await press('202');
+      await captureMap(session, 'outline-import.done');
     },
   },
   {
@@ -121,7 +147,7 @@ export const scenarios: Scenario[] = [
       await session.page.evaluate(() => {
         window.sihadda.ports.tileSource.defaultServer = null;
       });
-      await session.navigate('AreaDownload');
+      await session.navigate('Measure', {});
       await captureMap(session, 'map.grid');
     },
   },

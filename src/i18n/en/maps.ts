@@ -78,7 +78,6 @@ export const maps = {
     tooLarge: 'Area too large',
     zoomIn: 'Zoom in to a few villages',
     start: 'Download',
-    confirm: 'Start download',
     defaultName: 'Area of {{date}}',
     running: 'Downloading: {{percent}}%',
     stopped: 'Stopped at {{percent}}%',
@@ -90,7 +89,6 @@ export const maps = {
   naming: {
     title: 'Name this map',
     label: 'Name',
-    hint: 'The village’s name is easiest to find later',
   },
   pack: {
     worksOffline: 'Works offline',

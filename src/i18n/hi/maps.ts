@@ -78,7 +78,6 @@ export const maps: Translation<typeof english> = {
     tooLarge: 'इलाका बहुत बड़ा है',
     zoomIn: 'ज़ूम करके कुछ गाँव चुनें',
     start: 'डाउनलोड करें',
-    confirm: 'डाउनलोड शुरू करें',
     defaultName: 'इलाका {{date}}',
     running: 'डाउनलोड हो रहा है: {{percent}}%',
     stopped: '{{percent}}% पर रुक गया',
@@ -90,7 +89,6 @@ export const maps: Translation<typeof english> = {
   naming: {
     title: 'नक्शे का नाम',
     label: 'नाम',
-    hint: 'गाँव का नाम रखने से बाद में ढूँढना आसान रहेगा',
   },
   pack: {
     worksOffline: 'बिना इंटरनेट चलेगा',

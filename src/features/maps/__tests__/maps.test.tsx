@@ -1,9 +1,16 @@
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
-import { strToU8, zipSync } from 'fflate';
+import { strFromU8, strToU8, zipSync } from 'fflate';
 
 import { getBoundsSizeM, getBounds } from '@/domain/maps/mercator';
 import { createTileBytes } from '@test/fakes/map/createFakeTileSource';
-import { createGroundOverlay, createKml, createPmtiles, SQUARE } from '@test/fixtures/geoFiles';
+import {
+  createGroundOverlay,
+  createKml,
+  createPlacemark,
+  createPmtiles,
+  SQUARE,
+  SQUARE_RING,
+} from '@test/fixtures/geoFiles';
 import { createQuadrantPhoto } from '@test/fixtures/photos';
 import { renderApp } from '@test/harness/renderApp';
 import { press, typeInto } from '@test/harness/userActions';
@@ -145,7 +152,7 @@ describe('area download', () => {
   async function startDownload() {
     await press('Download');
     await typeInto('Name', 'Khiriya');
-    await press('Start download');
+    await press('Save');
   }
 
   it('saves the visible area as a named pack', async () => {
@@ -324,5 +331,67 @@ describe('cadastral overlay', () => {
 
       expect(screen.getByText(/^The cross is outside the picture/)).toBeVisible();
     });
+  });
+});
+
+describe('on the Measure screen', () => {
+  async function importKml(body: string) {
+    const app = await renderApp();
+    await app.navigate('Measure', {});
+    await screen.findByTestId('map-view');
+    app.ports.pickers.nextFiles = [{ name: 'plots.KML', bytes: strToU8(createKml(body)) }];
+    await press('More options');
+    await press(/^Import an outline/);
+    return app;
+  }
+
+  it("imports a file's only outline at once", async () => {
+    await importKml(createPlacemark('214'));
+
+    expect(await screen.findByText(/^1\.0000/)).toBeVisible();
+  });
+
+  it('finds a gata in a village file by Devanagari digits', async () => {
+    await importKml(Array.from({ length: 60 }, (_, index) => createPlacemark(`${index}`)).join(''));
+    await typeInto('Search by name or gata number', '५७');
+    await press(/^57/);
+
+    expect(await screen.findByText(/^1\.0000/)).toBeVisible();
+  });
+
+  it('gives the reason for refusing an outline with a hole', async () => {
+    const hole = '80.9502,26.8502 80.9504,26.8502 80.9504,26.8504';
+    await importKml(createPlacemark('214', SQUARE_RING.join(' '), hole));
+
+    expect(await screen.findByText(/it has a hole/)).toBeVisible();
+    expect(screen.queryByTestId(/^map-marker/, { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('says so when a file has no outline', async () => {
+    await importKml('');
+
+    expect(await screen.findByText('This file has no plot outline or line.')).toBeVisible();
+  });
+
+  it('sends the outline as GeoJSON', async () => {
+    const { shareSheet } = (await importKml(createPlacemark('214'))).ports;
+    await screen.findByText(/^1\.0000/);
+    await press('More options');
+    await press('Send as GeoJSON');
+
+    await waitFor(() => expect(shareSheet.sentFiles).toHaveLength(1));
+    const { features } = JSON.parse(strFromU8(shareSheet.sentFiles[0].bytes));
+    expect(features[0].geometry.coordinates).toEqual([SQUARE_RING]);
+  });
+
+  it('swaps imagery for the grid from the layers sheet', async () => {
+    const app = await openOfflineMaps({ hasServer: true });
+    await app.navigate('Measure', {});
+    await press('Map layers');
+    await press(/^Satellite imagery/);
+    await press('Close');
+
+    await screen.findByText('1 square = 20 m');
+    expect(findSource(app, 'tileServer')).toBeUndefined();
   });
 });

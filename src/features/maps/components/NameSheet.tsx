@@ -1,51 +1,25 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Sheet, TextField } from '@/components/ui';
+import { TextPromptSheet } from '@/components/TextPromptSheet';
 
 const MAX_NAME_LENGTH = 80;
 
-interface NameFormProps {
-  defaultName: string;
-  submitLabel: string;
+interface NameSheetProps {
+  isVisible: boolean;
+  initialText: string;
   onSubmit: (name: string) => void;
+  onClose: () => void;
 }
 
-function NameForm({ defaultName, submitLabel, onSubmit }: NameFormProps) {
-  const { t } = useTranslation('maps');
-  const [name, setName] = useState(defaultName);
-  return (
-    <>
-      <TextField
-        label={t('naming.label')}
-        hint={t('naming.hint')}
-        selectTextOnFocus
-        maxLength={MAX_NAME_LENGTH}
-        value={name}
-        onChangeText={setName}
-      />
-      <Button label={submitLabel} onPress={() => onSubmit(name.trim() || defaultName)} />
-    </>
-  );
-}
-
-/** Asks for a map's name, and closes on submit. */
-export function NameSheet({
-  isVisible,
-  onClose,
-  onSubmit,
-  ...formProps
-}: NameFormProps & { isVisible: boolean; onClose: () => void }): ReactElement {
+export function NameSheet(props: NameSheetProps): ReactElement {
   const { t } = useTranslation('maps');
   return (
-    <Sheet isVisible={isVisible} title={t('naming.title')} onClose={onClose}>
-      <NameForm
-        {...formProps}
-        onSubmit={name => {
-          onClose();
-          onSubmit(name);
-        }}
-      />
-    </Sheet>
+    <TextPromptSheet
+      title={t('naming.title')}
+      label={t('naming.label')}
+      maxLength={MAX_NAME_LENGTH}
+      {...props}
+    />
   );
 }

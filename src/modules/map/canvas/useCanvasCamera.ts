@@ -18,7 +18,7 @@ import type { MapCanvasProps, MapInsets } from '../types';
 const PLOT_ZOOM = 17.5;
 const MAX_FIT_ZOOM = 20;
 /** Leaves room for corner markers, side labels and the floating controls. */
-const FIT_MARGIN = 64;
+const FIT_MARGIN = 80;
 const MIN_FIT_SIZE = 96;
 /** During a movement, the grid and the scale are redrawn after this much change. */
 const REDRAW_ZOOM_CHANGE = 0.2;

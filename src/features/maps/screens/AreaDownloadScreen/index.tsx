@@ -53,8 +53,7 @@ export function AreaDownloadScreen({ navigation }: ScreenProps<'AreaDownload'>):
       </View>
       <NameSheet
         isVisible={nameSheet.isOpen}
-        defaultName={t('download.defaultName', { date: formatDate(today) })}
-        submitLabel={t('download.confirm')}
+        initialText={t('download.defaultName', { date: formatDate(today) })}
         onSubmit={name => plan && download.start(plan, name)}
         onClose={nameSheet.close}
       />

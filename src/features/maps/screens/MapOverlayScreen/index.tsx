@@ -59,8 +59,7 @@ function OverlayEditor({ overlay, onBack }: { overlay: MapOverlay; onBack: () =>
       <LocatingCanvas ref={canvasRef} initialPoints={getOverlayCorners(overlay)} />
       <NameSheet
         isVisible={nameSheet.isOpen}
-        defaultName={overlay.name}
-        submitLabel={t('common:save')}
+        initialText={overlay.name}
         onSubmit={rename}
         onClose={nameSheet.close}
       />

@@ -100,8 +100,7 @@ export function OverlayAlignmentScreen({
       )}
       <NameSheet
         isVisible={nameSheet.isOpen}
-        defaultName={picture.name}
-        submitLabel={t('common:save')}
+        initialText={picture.name}
         onSubmit={name => placedImage && saving.mutate({ name, image: placedImage })}
         onClose={nameSheet.close}
       />

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, Screen, Slider, TextField } from '@/components/ui';
+import { FormTextField } from '@/components/FormTextField';
+import { Banner, Button, Screen, Slider } from '@/components/ui';
 import {
   TILE_SERVER_ZOOM_RANGE,
   type TileServer,
@@ -47,35 +48,23 @@ export function TileServerScreen({ navigation }: ScreenProps<'TileServer'>): Rea
       footer={<Button label={t('common:save')} onPress={handleSubmit(saveServer)} />}
     >
       <Banner message={t(server && !userServer ? 'server.replacesDefault' : 'server.intro')} />
-      <Controller
+      <FormTextField
         control={control}
         name="urlTemplate"
-        render={({ field, fieldState }) => (
-          <TextField
-            label={t('server.address')}
-            hint={t('server.addressHint')}
-            error={fieldState.error && t('server.addressInvalid')}
-            inputMode="url"
-            autoCapitalize="none"
-            autoCorrect={false}
-            multiline
-            value={field.value}
-            onChangeText={field.onChange}
-          />
-        )}
+        label={t('server.address')}
+        hint={t('server.addressHint')}
+        invalidMessage={t('server.addressInvalid')}
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+        multiline
       />
-      <Controller
+      <FormTextField
         control={control}
         name="attribution"
-        render={({ field, fieldState }) => (
-          <TextField
-            label={t('server.attribution')}
-            hint={t('server.attributionHint')}
-            error={fieldState.error && t('server.attributionMissing')}
-            value={field.value}
-            onChangeText={field.onChange}
-          />
-        )}
+        label={t('server.attribution')}
+        hint={t('server.attributionHint')}
+        invalidMessage={t('server.attributionMissing')}
       />
       <Controller
         control={control}
