@@ -144,23 +144,25 @@ describe('applications', () => {
 });
 
 describe('export and import', () => {
-  function renderWithNote(createdAt: Date) {
+  function renderWithWorkFile(createdAt: Date) {
     return renderApp({
-      now,
-      prepare: services =>
-        createItem(services, { kind: 'note', title: 'Note', workFileId: null, createdAt }),
+      now: createdAt,
+      prepare: async services => {
+        await createWorkFile(services, { title: 'Demarcation' });
+        services.ports.clock.set(now);
+      },
     });
   }
 
   it('does not remind the user within 30 days of the first work', async () => {
-    await renderWithNote(new Date(2026, 11, 16));
-    await screen.findByText('Note');
+    await renderWithWorkFile(new Date(2026, 11, 16));
+    await screen.findByText('Demarcation');
 
     expect(screen.queryByText('Your work has no copy yet')).toBeNull();
   });
 
   it('reminds the user after 30 days, until a copy is saved', async () => {
-    await renderWithNote(new Date(2026, 11, 15));
+    await renderWithWorkFile(new Date(2026, 11, 15));
     await expectText('Your work has no copy yet');
 
     await press('Make a copy');
@@ -173,7 +175,7 @@ describe('export and import', () => {
   });
 
   it('imports the copy that it saved', async () => {
-    const app = await renderWithNote(now);
+    const app = await renderWithWorkFile(now);
     await app.navigate('DataExport');
     await press('Make a copy');
     await press('Done');

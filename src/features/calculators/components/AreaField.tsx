@@ -52,7 +52,7 @@ export function AreaField({
           />
         }
       />
-      {isBigha && (
+      {isBigha && (!isInvalid || areaText === '') && (
         <Text variant="caption" color="textSecondary">
           {t('landUnits.bighaHint')}
         </Text>

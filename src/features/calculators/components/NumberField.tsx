@@ -49,7 +49,6 @@ export function NumberField({
       keyboardType="decimal-pad"
       returnKeyType="done"
       autoCorrect={false}
-      selectTextOnFocus
       maxLength={MAX_TEXT_LENGTH}
       value={value}
       onChangeText={onChangeText}

@@ -7,6 +7,7 @@ import { Button } from '@/components/ui';
 import type { PlanarPoint } from '@/domain/geometry/types';
 import { convertToMetres, type LengthUnit } from '@/domain/units';
 import { useDisclosure } from '@/hooks/useDisclosure';
+import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { useToday } from '@/hooks/useToday';
 import { formatDate } from '@/i18n/dates';
 import { useSaveTapePlot } from '@/modules/measurements';
@@ -24,6 +25,7 @@ export function SavePlotButton({ corners, lengthUnit }: SavePlotButtonProps): Re
   const { t } = useTranslation('calculators');
   const navigation = useNavigation();
   const today = useToday();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const sheet = useDisclosure();
   const saveTapePlot = useSaveTapePlot();
 
@@ -45,7 +47,8 @@ export function SavePlotButton({ corners, lengthUnit }: SavePlotButtonProps): Re
 
   return (
     <>
-      <Button icon={Save} label={t('plotArea.save')} onPress={sheet.open} />
+      {/* Above the keyboard there is room for the fields and the result only. */}
+      {!isKeyboardVisible && <Button icon={Save} label={t('plotArea.save')} onPress={sheet.open} />}
       <SaveItemSheet
         isVisible={sheet.isOpen}
         title={t('plotArea.save')}

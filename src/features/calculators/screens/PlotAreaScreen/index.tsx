@@ -33,7 +33,7 @@ export function PlotAreaScreen(): ReactElement {
     onPress: () => updateInputs({ shape: 'quadrilateral' }),
   };
 
-  function renderOutcome(): ReactElement {
+  function renderFooter(): ReactElement {
     if (solution.status === 'impossible') {
       return (
         <Banner
@@ -52,7 +52,12 @@ export function PlotAreaScreen(): ReactElement {
         />
       );
     }
-    return <ResultCard result={result} prompt={t('plotArea.prompt')} />;
+    return (
+      <>
+        <ResultCard result={result} prompt={t('plotArea.prompt')} />
+        {corners && <SavePlotButton corners={corners} lengthUnit={lengthUnit} />}
+      </>
+    );
   }
 
   return (
@@ -61,7 +66,7 @@ export function PlotAreaScreen(): ReactElement {
       isLoaded={isLoaded}
       result={result}
       onClear={() => clearInputs(EMPTY_PLOT_LENGTHS)}
-      footer={renderOutcome()}
+      footer={renderFooter()}
     >
       <FieldRow
         first={
@@ -98,7 +103,6 @@ export function PlotAreaScreen(): ReactElement {
       {shape === 'trapezium' && result && (
         <Banner message={t('plotArea.outlineUnknown')} action={diagonalAction} />
       )}
-      {corners && <SavePlotButton corners={corners} lengthUnit={lengthUnit} />}
       <ResultDetails result={result} />
       {result && <BighaRow />}
     </CalculatorScreen>
