@@ -96,3 +96,7 @@ export function rotateCanvas(canvas: SkCanvas, size: Size, quarterTurnCount: num
 export function scaleImage(image: SkImage, size: Size): SkImage {
   return renderImage(size, canvas => drawScaledImage(canvas, image, size));
 }
+
+export function rasterizeImage(image: SkImage): SkImage {
+  return renderImage(getImageSize(image), canvas => canvas.drawImage(image, 0, 0));
+}

@@ -3,8 +3,8 @@ import type { SkImage } from '@shopify/react-native-skia';
 import { AppError } from '@/domain/AppError';
 import { BYTES_PER_KB } from '@contracts/limits';
 
-import { consumeImage, encodeJpeg, getImageSize, scaleImage } from './bitmap';
-import { limitLongEdge, type Size } from './geometry';
+import { drawScaledImage, encodeJpeg, getImageSize, renderJpeg, scaleImage } from './bitmap';
+import { fitSize, limitLongEdge, type Size } from './geometry';
 
 const MAX_QUALITY = 92;
 /** Below this quality, fewer pixels look better than more compression. */
@@ -17,8 +17,15 @@ const SCALE_MARGIN = 0.95;
 /** Awaited before each encoding. It lets the UI respond, and throws to cancel. */
 export type Checkpoint = () => Promise<void>;
 
+/** The result has exactly `size`. Other proportions get white margins, never a stretch. */
 export function resizeImage(image: SkImage, size: Size, quality?: number): Uint8Array {
-  return consumeImage(scaleImage(image, size), scaled => encodeJpeg(scaled, quality));
+  const fitted = fitSize(getImageSize(image), size);
+  // A difference of one pixel comes from rounding, and would show as a white line.
+  const isSameShape = size.width - fitted.width <= 1 && size.height - fitted.height <= 1;
+  const target = isSameShape
+    ? size
+    : { ...fitted, x: (size.width - fitted.width) / 2, y: (size.height - fitted.height) / 2 };
+  return renderJpeg(size, canvas => drawScaledImage(canvas, image, target), quality);
 }
 
 /** The largest size, estimated from trial encodings, that fits at the preferred quality. */

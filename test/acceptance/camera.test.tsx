@@ -10,6 +10,7 @@ import { createQuadrantPhoto, readColorName } from '@test/fixtures/photos';
 import { createQrPhoto } from '@test/fixtures/qrCodes';
 import { readExif } from '@test/fixtures/readExif';
 import { readStampText } from '@test/fixtures/readStampText';
+import { addCleanup } from '@test/harness/createTestServices';
 import { renderApp } from '@test/harness/renderApp';
 import { changeAppState, press, typeInto } from '@test/harness/userActions';
 
@@ -19,10 +20,21 @@ const NOW = new Date(2027, 0, 14, 10, 42);
 const POSITION = { lat: 26.850214, lng: 80.949871, accuracyM: 4 };
 const POINT_ON_STAMP = { x: 0.9, y: 0.965 };
 
+/** Reports a fix every second, as a phone does. Returns the function that stops it. */
+function startReceiver({ ports }: App, position = POSITION) {
+  const timer = setInterval(() => ports.location.emitFix(position), 1000);
+  const stopReceiver = () => clearInterval(timer);
+  addCleanup(stopReceiver);
+  return stopReceiver;
+}
+
 async function openCamera(app: App, params?: object, position = POSITION) {
-  app.ports.location.setPosition(position);
   await app.navigate('GpsCamera', params);
+  await waitFor(() => expect(app.ports.location.isWatched()).toBe(true));
+  act(() => app.ports.location.emitFix(position));
+  const stopReceiver = startReceiver(app, position);
   await screen.findByLabelText(/26\.850214° N/);
+  return stopReceiver;
 }
 
 async function launchCamera(position = POSITION) {
@@ -137,8 +149,9 @@ describe('GPS camera', () => {
   });
 
   it('takes no photo when the fix has expired and the user chooses to wait', async () => {
-    const app = await launchCamera();
-    app.ports.location.setPosition(null);
+    const app = await renderApp();
+    const stopReceiver = await openCamera(app);
+    stopReceiver();
     app.ports.clock.advance(300_000);
 
     await press('Take photo');

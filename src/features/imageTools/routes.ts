@@ -1,7 +1,12 @@
+import type { ImageToolId, ToolInputParams } from '@/modules/toolFlow';
 import type { ScreenTable } from '@/navigation/types';
 
+import { ImageToolScreen } from './screens/ImageToolScreen';
+
 export interface ImageToolsRoutes {
-  ImageTool: { tool: string; itemIds?: string[] };
+  ImageTool: { tool: ImageToolId } & ToolInputParams;
 }
 
-export const imageToolsScreens: ScreenTable<ImageToolsRoutes> = {};
+export const imageToolsScreens: ScreenTable<ImageToolsRoutes> = {
+  ImageTool: () => ImageToolScreen,
+};

@@ -54,8 +54,8 @@ export function Viewfinder({ camera, hasGrid, renderOverlay }: ViewfinderProps):
         <>
           <FocusablePreview camera={camera} />
           {hasGrid && <ThirdsGrid />}
-          {camera.capabilities.maxZoom > 1 && <ZoomButton camera={camera} />}
           {renderOverlay?.(frameSize)}
+          {camera.capabilities.maxZoom > 1 && <ZoomButton camera={camera} />}
         </>
       )}
     </FittedFrame>

@@ -3,3 +3,4 @@ export * from './importPhoto';
 export * from './photoQueries';
 export * from './savePhoto';
 export * from './useImageFonts';
+export * from './useImageSize';

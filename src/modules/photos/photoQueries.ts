@@ -34,6 +34,19 @@ export async function listPhotos(database: Database, itemIds: string[]): Promise
   });
 }
 
+/** The photos that own these files. A picture from the gallery has no entry. */
+export function usePhotosByPath(paths: string[]): UseQueryResult<Photo[]> {
+  return useDatabaseQuery({
+    key: ['photosByPath', paths],
+    tables: [items, photoMeta],
+    keepsPreviousData: true,
+    read: async ({ database }) => {
+      const rows = await database.select({ id: items.id }).from(items).where(inArray(items.path, paths));
+      return listPhotos(database, rows.map(row => row.id));
+    },
+  });
+}
+
 export function usePhoto(itemId: string): UseQueryResult<Photo> {
   return useDatabaseQuery({
     key: ['photo', itemId],

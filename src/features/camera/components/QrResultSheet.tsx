@@ -70,7 +70,7 @@ export function QrResultSheet({
           variant={link ? 'secondary' : 'primary'}
           icon={Copy}
           label={t('common:copy')}
-          onPress={copyText}
+          onPress={() => void copyText()}
         />
         {link && (
           <Button

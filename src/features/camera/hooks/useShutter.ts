@@ -23,7 +23,7 @@ interface ShutterOptions {
 export interface Shutter {
   remainingSeconds: number | null;
   /** Takes a photo, starts the timer, or stops a running timer. */
-  press: () => Promise<void>;
+  press: () => void;
 }
 
 export function useShutter(options: ShutterOptions): Shutter {
@@ -66,11 +66,11 @@ export function useShutter(options: ShutterOptions): Shutter {
 
   const countdown = useCountdown(options.isEnabled, capture);
 
-  async function press(): Promise<void> {
+  async function handlePress(): Promise<void> {
     if (countdown.remainingSeconds !== null) countdown.cancel();
     else if (options.timerSeconds === 0) await capture();
     else if (await confirmLocation()) countdown.start(options.timerSeconds);
   }
 
-  return { remainingSeconds: countdown.remainingSeconds, press };
+  return { remainingSeconds: countdown.remainingSeconds, press: () => void handlePress() };
 }

@@ -1,6 +1,6 @@
-import { useQuery } from '@tanstack/react-query';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Info from 'lucide-react-native/icons/info';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,10 +9,9 @@ import { QueryScreen } from '@/components/QueryView';
 import { Button, Row, Screen } from '@/components/ui';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useItemActions } from '@/modules/items';
-import { type Photo, usePhoto } from '@/modules/photos';
-import { useWorkFileTitle } from '@/modules/workFiles';
+import { type Photo, useImageSize, usePhoto } from '@/modules/photos';
+import { convertItemToToolFile, ToolChooser } from '@/modules/toolFlow';
 import type { ScreenProps } from '@/navigation/types';
-import { usePorts } from '@/ports/PortsContext';
 
 import { CaptionSheet } from '../../components/CaptionSheet';
 import { PhotoDetailsSheet } from '../../components/PhotoDetailsSheet';
@@ -33,22 +32,18 @@ export function PhotoScreen({ route, navigation }: ScreenProps<'Photo'>): ReactE
 function PhotoViewer({ photo, onBack }: { photo: Photo; onBack: () => void }): ReactElement {
   const { t } = useTranslation(['camera', 'common']);
   const { item } = photo;
-  const { imageResizer } = usePorts();
   const { sendItems } = useItemActions();
-  const workFileTitle = useWorkFileTitle(item.workFileId);
-  const sizeQuery = useQuery({
-    queryKey: ['imageSize', item.path],
-    queryFn: () => imageResizer.getSize(item.path),
-  });
+  const sizeQuery = useImageSize(item.path);
   const captionSheet = useDisclosure();
   const detailsSheet = useDisclosure();
+  const toolChooser = useDisclosure();
   const menu = useDisclosure();
 
   return (
     <Screen
       isScrollable={false}
       title={t('viewer.title')}
-      subtitle={`${item.title} · ${workFileTitle}`}
+      subtitle={item.title}
       onBack={onBack}
       actions={[
         { icon: Info, label: t('viewer.details'), onPress: detailsSheet.open },
@@ -58,6 +53,7 @@ function PhotoViewer({ photo, onBack }: { photo: Photo; onBack: () => void }): R
         <>
           <PhotoSummary photo={photo} onEditCaption={captionSheet.open} />
           <Row>
+<Button isFlexible variant="secondary" icon={Pencil} label={t('viewer.tools')} onPress={toolChooser.open} />
             <Button
               isFlexible
               icon={Send}
@@ -76,6 +72,7 @@ function PhotoViewer({ photo, onBack }: { photo: Photo; onBack: () => void }): R
         imageSize={sizeQuery.data}
         onClose={detailsSheet.close}
       />
+<ToolChooser isVisible={toolChooser.isOpen} files={[convertItemToToolFile(item)]} onClose={toolChooser.close} />
       <PhotoMenu isVisible={menu.isOpen} item={item} onClose={menu.close} />
     </Screen>
   );
