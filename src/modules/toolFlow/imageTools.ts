@@ -7,15 +7,10 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Scaling from 'lucide-react-native/icons/scaling';
 
 import type { IconComponent } from '@/components/ui';
-import type { imageTools } from '@/i18n/en/imageTools';
 
-import type { PdfTool } from './pdfTools';
+import { type ImageToolId, type Tool, TOOL_DEFAULTS } from './tools';
 
-export type ImageToolId = keyof typeof imageTools.tools;
-
-export interface ImageTool extends Omit<PdfTool, 'id'> {
-  id: ImageToolId;
-}
+type ImageTool = Tool<ImageToolId>;
 
 const MAX_BATCH_SIZE = 60;
 
@@ -24,15 +19,8 @@ function defineTool(
   icon: IconComponent,
   overrides?: Partial<ImageTool>,
 ): ImageTool {
-  return {
-    id,
-    icon,
-    isPro: false,
-    inputKind: 'image',
-    minInputCount: 1,
-    maxInputCount: 1,
-    ...overrides,
-  };
+  const textKey = `imageTools:tools.${id}` as const;
+  return { ...TOOL_DEFAULTS, id, textKey, icon, inputKind: 'image', ...overrides };
 }
 
 /** The most used come first. Titles are at `imageTools:tools.<id>.title`. */

@@ -17,31 +17,14 @@ import Stamp from 'lucide-react-native/icons/stamp';
 import Type from 'lucide-react-native/icons/type';
 
 import type { IconComponent } from '@/components/ui';
-import type { pdfTools } from '@/i18n/en/pdfTools';
 
-import type { ToolFileKind } from './toolFiles';
+import { type PdfToolId, type Tool, TOOL_DEFAULTS } from './tools';
 
-export type PdfToolId = keyof typeof pdfTools.tools;
+type PdfTool = Tool<PdfToolId>;
 
-export interface PdfTool {
-  id: PdfToolId;
-  icon: IconComponent;
-  isPro: boolean;
-  inputKind: ToolFileKind;
-  minInputCount: number;
-  maxInputCount: number;
-}
-
-function defineTool(id: PdfToolId, icon: IconComponent, overrides: Partial<PdfTool> = {}): PdfTool {
-  return {
-    id,
-    icon,
-    isPro: false,
-    inputKind: 'pdf',
-    minInputCount: 1,
-    maxInputCount: 1,
-    ...overrides,
-  };
+function defineTool(id: PdfToolId, icon: IconComponent, overrides?: Partial<PdfTool>): PdfTool {
+  const textKey = `pdfTools:tools.${id}` as const;
+  return { ...TOOL_DEFAULTS, id, textKey, icon, inputKind: 'pdf', ...overrides };
 }
 
 /** The most used come first. Titles are at `pdfTools:tools.<id>.title`. */
@@ -64,9 +47,3 @@ export const PDF_TOOLS: PdfTool[] = [
   defineTool('addPassword', Lock, { isPro: true }),
   defineTool('pagesPerSheet', Grid2x2, { isPro: true }),
 ];
-
-export function getPdfTool(id: PdfToolId): PdfTool {
-  const tool = PDF_TOOLS.find(candidate => candidate.id === id);
-  if (!tool) throw new Error(`No PDF tool has id "${id}".`);
-  return tool;
-}

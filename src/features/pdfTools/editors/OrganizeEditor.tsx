@@ -19,13 +19,13 @@ import {
   rotatePages,
 } from '@/domain/pdf/pageOrder';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import type { ToolFormProps } from '@/modules/toolFlow';
 import { spacing } from '@/theme';
 import { A4_SIZE } from '@contracts/documentWorker/layout';
 
 import { Toolbar } from '../components/Toolbar';
 import { useOperation } from '../hooks/useOperation';
 import { usePageOrder } from '../hooks/usePageOrder';
-import type { ToolFormProps } from '../types';
 import { PageTile } from './PageTile';
 
 const COLUMN_COUNT = 3;

@@ -12,11 +12,11 @@ import { Button, IconButton, Row, Screen, Text } from '@/components/ui';
 import type { PagePoint } from '@/domain/pdf/pageBoxes';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useToast } from '@/hooks/useToast';
+import type { ToolFormProps } from '@/modules/toolFlow';
 import { spacing } from '@/theme';
 
 import { Toolbar, type ToolbarAction } from '../components/Toolbar';
 import type { Placements } from '../hooks/usePlacements';
-import type { ToolFormProps } from '../types';
 import { PageStage } from './PageStage';
 
 export interface PlacementEditorProps {
@@ -40,7 +40,7 @@ export function PlacementEditor({
   onPressPage,
   onSubmit,
 }: PlacementEditorProps): ReactElement {
-  const { t } = useTranslation(['pdfTools', 'documents']);
+  const { t } = useTranslation(['pdfTools', 'imageTools', 'documents']);
   const navigation = useNavigation();
   const showToast = useToast();
   const { pageIndex, selected } = placements;
@@ -64,7 +64,7 @@ export function PlacementEditor({
   };
   return (
     <Screen
-      title={t(`tools.${form.tool.id}.title`)}
+      title={t(`${form.tool.textKey}.title`)}
       subtitle={hint}
       onBack={navigation.goBack}
       actions={[{ icon: ZoomIn, label: t('editor.zoom'), onPress: placements.cycleZoom }]}
@@ -75,7 +75,7 @@ export function PlacementEditor({
             actions={[...addActions, ...(pageCount > 1 ? [copyAction] : []), removeAction]}
           />
           <Button
-            label={t(`tools.${form.tool.id}.action`)}
+            label={t(`${form.tool.textKey}.action`)}
             isBusy={isBusy}
             isDisabled={placements.all.length === 0}
             onPress={onSubmit}

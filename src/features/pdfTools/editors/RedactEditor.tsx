@@ -2,9 +2,10 @@ import SquarePlus from 'lucide-react-native/icons/square-plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { ToolFormProps } from '@/modules/toolFlow';
+
 import { useOperation } from '../hooks/useOperation';
 import { usePlacements } from '../hooks/usePlacements';
-import type { ToolFormProps } from '../types';
 import { PlacementEditor } from './PlacementEditor';
 
 export function RedactEditor(props: ToolFormProps): ReactElement {

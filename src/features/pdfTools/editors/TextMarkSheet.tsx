@@ -5,14 +5,13 @@ import { DateTimeField } from '@/components/DateTimeField';
 import { Button, ChipGroup, Column, RowGroup, Sheet, SwitchRow, TextField } from '@/components/ui';
 import type { Disclosure } from '@/hooks/useDisclosure';
 import { formatDate } from '@/i18n/dates';
+import { ChipField } from '@/modules/toolFlow';
 import { usePorts } from '@/ports/PortsContext';
 import {
   INK_COLORS,
   type InkColor,
   type MarkContent,
 } from '@contracts/documentWorker/pdfToolOperations';
-
-import { ChipField } from '../components/ChipField';
 
 const MAX_TEXT_LENGTH = 2_000;
 const MAX_STAMP_LENGTH = 80;

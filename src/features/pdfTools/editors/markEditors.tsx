@@ -7,9 +7,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { SignaturePicker } from '@/modules/signatures';
+import type { ToolFormProps } from '@/modules/toolFlow';
 
 import { useMarkEditor } from '../hooks/useMarkEditor';
-import type { ToolFormProps } from '../types';
 import { MarkPictureSheet } from './MarkPictureSheet';
 import { PlacementEditor } from './PlacementEditor';
 import { TextMarkSheet } from './TextMarkSheet';

@@ -2,12 +2,10 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { parsePageRanges } from '@/domain/pdf/pageRanges';
+import { ChipField, OptionsScreen, type ToolFormProps } from '@/modules/toolFlow';
 
-import { ChipField } from '../components/ChipField';
-import { OptionsScreen } from '../components/OptionsScreen';
 import { PageRangeField } from '../components/PageRangeField';
 import { useOperation } from '../hooks/useOperation';
-import type { ToolFormProps } from '../types';
 
 const DOTS_PER_INCH = { normal: 150, high: 300 };
 

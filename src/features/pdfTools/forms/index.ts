@@ -1,11 +1,10 @@
 import type { ComponentType } from 'react';
 
-import type { PdfToolId } from '@/modules/toolFlow';
+import type { PdfToolId, ToolFormProps } from '@/modules/toolFlow';
 
 import { SignEditor, StampEditor, TypeTextEditor } from '../editors/markEditors';
 import { OrganizeEditor } from '../editors/OrganizeEditor';
 import { RedactEditor } from '../editors/RedactEditor';
-import type { ToolFormProps } from '../types';
 import { CardSheetForm, ImagesToPdfForm, PdfToImagesForm } from './imageForms';
 import { PageNumbersForm, WatermarkForm } from './overlayForms';
 import { MergeForm, PagesPerSheetForm, SplitForm } from './pageForms';

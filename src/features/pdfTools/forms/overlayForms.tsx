@@ -3,13 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Slider, TextField } from '@/components/ui';
 import { parseCount } from '@/domain/numbers';
+import { ChipField, OptionsScreen, type ToolFormProps } from '@/modules/toolFlow';
 import { formatPageLabel } from '@contracts/documentWorker/layout';
 import { NUMBER_POSITIONS, type NumberPosition } from '@contracts/documentWorker/pdfToolOperations';
 
-import { ChipField } from '../components/ChipField';
-import { OptionsScreen } from '../components/OptionsScreen';
 import { useOperation } from '../hooks/useOperation';
-import type { ToolFormProps } from '../types';
 
 const MAX_FIRST_NUMBER = 99_999;
 const MAX_WATERMARK_LENGTH = 60;

@@ -4,13 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { SegmentedControl, Text, TextField } from '@/components/ui';
 import { parseCount } from '@/domain/numbers';
 import { groupPages, parsePageRanges } from '@/domain/pdf/pageRanges';
+import { ChipField, OptionsScreen, type ToolFormProps } from '@/modules/toolFlow';
 import { PAGES_PER_SHEET, type PagesPerSheet } from '@contracts/documentWorker/pdfToolOperations';
 
-import { ChipField } from '../components/ChipField';
-import { OptionsScreen } from '../components/OptionsScreen';
 import { PageRangeField } from '../components/PageRangeField';
 import { useOperation } from '../hooks/useOperation';
-import type { ToolFormProps } from '../types';
 
 export function MergeForm(props: ToolFormProps): ReactElement {
   const runOperation = useOperation(props);

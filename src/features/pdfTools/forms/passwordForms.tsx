@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, Text } from '@/components/ui';
 import { PasswordField } from '@/modules/documents';
+import { OptionsScreen, type ToolFormProps } from '@/modules/toolFlow';
 
-import { OptionsScreen } from '../components/OptionsScreen';
 import { useOperation } from '../hooks/useOperation';
-import type { ToolFormProps } from '../types';
 
 /** AES-256 uses the first 127 bytes, and a Devanagari letter takes three. */
 const MAX_PASSWORD_LENGTH = 40;

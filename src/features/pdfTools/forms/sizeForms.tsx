@@ -5,6 +5,7 @@ import { TextField } from '@/components/ui';
 import { parsePositiveNumber } from '@/domain/numbers';
 import { formatByteSize } from '@/i18n/quantities';
 import { RemainingUses } from '@/modules/entitlements';
+import { ChipField, OptionsScreen, type ToolFormProps } from '@/modules/toolFlow';
 import { usePorts } from '@/ports/PortsContext';
 import {
   COLOR_MODES,
@@ -13,10 +14,7 @@ import {
 } from '@contracts/documentWorker/pdfToolOperations';
 import { BYTES_PER_KB, MAX_PDF_BYTES } from '@contracts/limits';
 
-import { ChipField } from '../components/ChipField';
-import { OptionsScreen } from '../components/OptionsScreen';
 import { useSizeReduction } from '../hooks/useSizeReduction';
-import type { ToolFormProps } from '../types';
 
 const PRESET_BYTES = [50, 100, 200, 500, 1_000, 2_000].map(kilobytes => kilobytes * BYTES_PER_KB);
 const LEVELS: CompressionLevel[] = ['light', 'medium', 'strong'];

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import type { MarkPicture } from '@/database/schema/markPictures';
 import { prepareJpeg } from '@/modules/photos';
 import { useServices } from '@/modules/services';
+import type { ToolFormProps } from '@/modules/toolFlow';
 import type { MarkContent } from '@contracts/documentWorker/pdfToolOperations';
 
 import type { PlacementEditorProps } from '../editors/PlacementEditor';
 import { keepMarkPicture } from '../services/markPictures';
-import type { ToolFormProps } from '../types';
 import { useOperation } from './useOperation';
 import { usePlacements } from './usePlacements';
 

@@ -1,8 +1,7 @@
+import type { ToolFormProps, ToolOutcome } from '@/modules/toolFlow';
 import { usePorts } from '@/ports/PortsContext';
 import type { OperationInput } from '@contracts/documentWorker/operations';
 import type { PdfToolOperations } from '@contracts/documentWorker/pdfToolOperations';
-
-import type { ToolFormProps, ToolOutcome } from '../types';
 
 type FileOperationName = Exclude<keyof PdfToolOperations, 'create-mark'>;
 

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { formatByteSize } from '@/i18n/quantities';
 import { useDailyLimit } from '@/modules/entitlements';
+import type { ToolFormProps, ToolOutcome } from '@/modules/toolFlow';
 import type { JobOptions } from '@/ports/documents';
 import type { ColorMode, ReducedPdf } from '@contracts/documentWorker/pdfToolOperations';
-
-import type { ToolFormProps, ToolOutcome } from '../types';
 
 interface Reduction {
   /** Absent when compressing. */

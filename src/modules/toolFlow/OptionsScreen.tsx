@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Column, Screen } from '@/components/ui';
 
-import type { ToolSetup } from '../types';
 import { InputChooser } from './InputChooser';
 import { InputList } from './InputList';
+import type { ToolSetup } from './types';
 
 interface OptionsScreenProps {
   setup: ToolSetup;
@@ -24,18 +24,18 @@ export function OptionsScreen({
   footnote,
   children,
 }: OptionsScreenProps): ReactElement {
-  const { t } = useTranslation('pdfTools');
+  const { t } = useTranslation(['pdfTools', 'imageTools']);
   const navigation = useNavigation();
   const isReady = inputs.list.length >= tool.minInputCount && !inputs.isOpening;
   return (
     <Screen
-      title={t(`tools.${tool.id}.title`)}
+      title={t(`${tool.textKey}.title`)}
       onBack={navigation.goBack}
       footer={
         <>
           <Button
             icon={tool.icon}
-            label={t(`tools.${tool.id}.action`)}
+            label={t(`${tool.textKey}.action`)}
             isDisabled={!isReady || !onSubmit}
             onPress={() => onSubmit?.()}
           />

@@ -1,44 +1,41 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { type ComponentType, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Banner, Screen, Sheet, Text } from '@/components/ui';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { PasswordForm } from '@/modules/documents';
-import {
-  type PdfTool,
-  type ToolInputParams,
-  ToolProgressScreen,
-  ToolResultScreen,
-  type ToolTask,
-  useToolJob,
-} from '@/modules/toolFlow';
 
-import { TOOL_FORMS } from '../forms';
-import { useToolInputs } from '../hooks/useToolInputs';
-import type { ToolInput, ToolOutcome } from '../types';
 import { InputChooser } from './InputChooser';
+import type { ToolInputParams } from './toolFiles';
 import { ToolIntroduction } from './ToolIntroduction';
+import { ToolProgressScreen } from './ToolProgress';
+import { ToolResultScreen } from './ToolResultScreen';
+import type { Tool } from './tools';
+import type { ToolFormProps, ToolInput, ToolOutcome } from './types';
+import { useToolInputs } from './useToolInputs';
+import type { ToolTask } from './useToolJob';
+import { useToolJob } from './useToolJob';
 
-/** The flow of every PDF tool: pick files, set options, wait, then look at the result. */
-export function ToolSteps({
-  tool,
-  initialInputs,
-}: {
-  tool: PdfTool;
+export interface ToolFlowProps {
+  tool: Tool;
+  /** The tool's options or editor. */
+  Form: ComponentType<ToolFormProps>;
   initialInputs: ToolInputParams;
-}): ReactElement {
-  const { t } = useTranslation(['pdfTools', 'documents']);
+}
+
+/** The flow of every tool: pick files, set options, wait, then look at the result. */
+export function ToolSteps({ tool, Form, initialInputs }: ToolFlowProps): ReactElement {
+  const { t } = useTranslation(['pdfTools', 'imageTools', 'documents']);
   const navigation = useNavigation();
   const inputs = useToolInputs(tool, initialInputs);
   const [outcome, setOutcome] = useState<ToolOutcome>();
   const job = useToolJob(setOutcome);
   const releaseGuard = useDiscardGuard(outcome !== undefined);
-  const title = t(`tools.${tool.id}.title`);
+  const title = t(`${tool.textKey}.title`);
   const [firstInput] = inputs.list;
   const { passwordRequest } = inputs;
-  const Form = TOOL_FORMS[tool.id];
 
   function run(task: ToolTask<ToolOutcome>): void {
     Keyboard.dismiss();
@@ -53,7 +50,7 @@ export function ToolSteps({
 
   function renderResult({ outputs, password, notice }: ToolOutcome, input: ToolInput) {
     const hasLostPassword = !password && inputs.list.some(({ source }) => source.password);
-    const resultTitle = t(`tools.${tool.id}.resultName`, { name: input.title });
+    const resultTitle = t(`${tool.textKey}.resultName`, { name: input.title });
     const notices = [notice, hasLostPassword && { message: t('passwordDropped') }].filter(
       banner => !!banner,
     );

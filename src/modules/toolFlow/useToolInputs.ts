@@ -6,23 +6,19 @@ import { useConfirm } from '@/hooks/useConfirm';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { isPasswordError } from '@/modules/documents';
 import { useServices } from '@/modules/services';
-import {
-  type PdfTool,
-  prepareImageInput,
-  readToolInputs,
-  type ToolFile,
-  type ToolInputParams,
-} from '@/modules/toolFlow';
 import type { PdfInfo } from '@contracts/documentWorker/coreOperations';
 
-import type { InputProblem, ToolInput, ToolInputs } from '../types';
+import { prepareImageInput, readToolInputs } from './toolFiles';
+import type { ToolFile, ToolInputParams } from './toolFiles';
+import type { Tool } from './tools';
+import type { InputProblem, ToolInput, ToolInputs } from './types';
 import { type PasswordRequest, usePasswordPrompt } from './usePasswordPrompt';
 
 type OpenedInput = Omit<ToolInput, 'key'>;
 
 /** Checks each picked file, asking for a password or consent where the file needs one. */
 export function useToolInputs(
-  tool: PdfTool,
+  tool: Tool,
   initialInputs: ToolInputParams,
 ): ToolInputs & { passwordRequest: PasswordRequest | undefined } {
   const { t } = useTranslation('pdfTools');

@@ -1,9 +1,12 @@
 import type { ComponentProps } from 'react';
 
 import type { Banner } from '@/components/ui';
-import type { PdfTool, ToolFile, ToolTask } from '@/modules/toolFlow';
 import type { PdfInfo } from '@contracts/documentWorker/coreOperations';
 import type { OutputFile, PdfSource, Size } from '@contracts/documentWorker/files';
+
+import type { ToolFile } from './toolFiles';
+import type { Tool } from './tools';
+import type { ToolTask } from './useToolJob';
 
 /** A file that has been checked and can be opened. */
 export interface ToolInput extends ToolFile {
@@ -37,7 +40,7 @@ export interface ToolOutcome {
 }
 
 export interface ToolSetup {
-  tool: PdfTool;
+  tool: Tool;
   inputs: ToolInputs;
 }
 

@@ -6,10 +6,10 @@ import { StyleSheet } from 'react-native';
 
 import { IconButton, ListRow, Row, RowGroup } from '@/components/ui';
 import { formatByteSize } from '@/i18n/quantities';
-import { ImageThumbnail, PdfThumbnail } from '@/modules/toolFlow';
 import { spacing } from '@/theme';
 
-import type { ToolInputs } from '../types';
+import { ImageThumbnail, PdfThumbnail } from './ToolFilePreview';
+import type { ToolInputs } from './types';
 
 export function InputList({ inputs }: { inputs: ToolInputs }): ReactElement {
   const { t } = useTranslation(['pdfTools', 'documents']);

@@ -3,20 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { Banner, Row, SectionHeader, Text } from '@/components/ui';
-import { type PdfTool, ToolInputPicker } from '@/modules/toolFlow';
 import { useTheme } from '@/theme';
 
-import type { ToolSetup } from '../types';
+import { ToolInputPicker } from './ToolInputPicker';
+import type { Tool } from './tools';
+import type { ToolSetup } from './types';
 
-function getPromptKey({ inputKind, minInputCount }: PdfTool, inputCount: number) {
-  if (inputCount >= minInputCount) return 'addMore';
-  if (inputKind === 'pdf') return minInputCount > 1 ? 'choosePdfs' : 'choosePdf';
-  return minInputCount > 1 ? 'chooseSides' : 'chooseImages';
+function getPromptKey({ id, inputKind, minInputCount }: Tool, inputCount: number) {
+  if (inputCount >= minInputCount) return 'input.addMore';
+  if (id === 'beforeAfter') return 'imageTools:chooseBeforeAfter';
+  if (inputKind === 'pdf') return minInputCount > 1 ? 'input.choosePdfs' : 'input.choosePdf';
+  return minInputCount > 1 ? 'input.chooseSides' : 'input.chooseImages';
 }
 
 /** What went wrong with the last pick, and the picker while the tool can take more files. */
 export function InputChooser({ tool, inputs }: ToolSetup): ReactElement {
-  const { t } = useTranslation('pdfTools');
+  const { t } = useTranslation(['pdfTools', 'imageTools']);
   const { colors } = useTheme();
   const inputCount = inputs.list.length;
   return (
@@ -34,7 +36,7 @@ export function InputChooser({ tool, inputs }: ToolSetup): ReactElement {
       )}
       {inputCount < tool.maxInputCount && (
         <>
-          <SectionHeader title={t(`input.${getPromptKey(tool, inputCount)}`)} />
+          <SectionHeader title={t(getPromptKey(tool, inputCount))} />
           <ToolInputPicker
             kind={tool.inputKind}
             isMultiple={tool.maxInputCount > 1}
