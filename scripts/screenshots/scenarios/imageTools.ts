@@ -45,7 +45,10 @@ export const scenarios: Scenario[] = [
       await capture('imageTool.crop');
       await press(t('imageTools:edit.rotate'));
       await press(t('imageTools:edit.lightTab'));
-      await page.getByRole('slider').first().click({ position: { x: 95, y: 20 } });
+      await page
+        .getByRole('slider')
+        .first()
+        .click({ position: { x: 95, y: 20 } });
       await capture('imageTool.light');
       await captureResult(session, 'edit');
 

@@ -2,119 +2,120 @@ import type { imageTools as english } from '../en/imageTools';
 import type { Translation } from '../types';
 
 export const imageTools: Translation<typeof english> = {
-  "tools": {
-    "edit": {
-      "title": "काटें, सुधारें",
-      "description": "फोटो काटें, घुमाएँ, चमक और कंट्रास्ट ठीक करें",
-      "action": "लागू करें",
-      "resultName": "{{name}} (सुधारी हुई)"
+  tools: {
+    edit: {
+      title: 'काटें, सुधारें',
+      description: 'फोटो काटें, घुमाएँ, चमक और कंट्रास्ट ठीक करें',
+      action: 'लागू करें',
+      resultName: '{{name}} (सुधारी हुई)',
     },
-    "resize": {
-      "title": "फोटो का साइज़",
-      "description": "फोटो को पोर्टल की KB या पिक्सेल सीमा में लाएँ",
-      "action": "साइज़ बदलें",
-      "resultName": "{{name}} (नया साइज़)"
+    resize: {
+      title: 'फोटो का साइज़',
+      description: 'फोटो को पोर्टल की KB या पिक्सेल सीमा में लाएँ',
+      action: 'साइज़ बदलें',
+      resultName: '{{name}} (नया साइज़)',
     },
-    "markUp": {
-      "title": "निशान लगाएँ",
-      "description": "पेन, तीर, घेरे और लिखावट से फोटो पर जगह दिखाएँ",
-      "action": "लागू करें",
-      "resultName": "{{name}} (निशान सहित)"
+    markUp: {
+      title: 'निशान लगाएँ',
+      description: 'पेन, तीर, घेरे और लिखावट से फोटो पर जगह दिखाएँ',
+      action: 'लागू करें',
+      resultName: '{{name}} (निशान सहित)',
     },
-    "hideDetails": {
-      "title": "जानकारी छिपाएँ",
-      "description": "फोटो से चेहरा, नाम या नंबर हमेशा के लिए मिटाएँ",
-      "action": "हमेशा के लिए छिपाएँ",
-      "resultName": "{{name}} (जानकारी छिपाई)"
+    hideDetails: {
+      title: 'जानकारी छिपाएँ',
+      description: 'फोटो से चेहरा, नाम या नंबर हमेशा के लिए मिटाएँ',
+      action: 'हमेशा के लिए छिपाएँ',
+      resultName: '{{name}} (जानकारी छिपाई)',
     },
-    "photoSheet": {
-      "title": "फोटो शीट",
-      "description": "फोटो उनके विवरण के साथ A4 पन्नों पर लगाएँ",
-      "action": "PDF बनाएँ",
-      "resultName": "फोटो शीट"
+    photoSheet: {
+      title: 'फोटो शीट',
+      description: 'फोटो उनके विवरण के साथ A4 पन्नों पर लगाएँ',
+      action: 'PDF बनाएँ',
+      resultName: 'फोटो शीट',
     },
-    "beforeAfter": {
-      "title": "पहले और बाद",
-      "description": "एक ही जगह की दो फोटो एक तस्वीर में दिखाएँ",
-      "action": "साथ जोड़ें",
-      "resultName": "पहले और बाद"
+    beforeAfter: {
+      title: 'पहले और बाद',
+      description: 'एक ही जगह की दो फोटो एक तस्वीर में दिखाएँ',
+      action: 'साथ जोड़ें',
+      resultName: 'पहले और बाद',
     },
-    "batchResize": {
-      "title": "कई फोटो का साइज़",
-      "description": "कई फोटो एक साथ एक ही साइज़ में लाएँ",
-      "action": "सबका साइज़ बदलें",
-      "resultName": "नए साइज़ की फोटो"
-    }
+    batchResize: {
+      title: 'कई फोटो का साइज़',
+      description: 'कई फोटो एक साथ एक ही साइज़ में लाएँ',
+      action: 'सबका साइज़ बदलें',
+      resultName: 'नए साइज़ की फोटो',
+    },
   },
-  "chooseBeforeAfter": "पहले पुरानी, फिर नई फोटो चुनें",
-  "edit": {
-    "rotate": "घुमाएँ",
-    "reset": "पहले जैसा",
-    "cropTab": "काटें",
-    "lightTab": "रोशनी",
-    "cropHint": "काटने के लिए कोने खींचें",
-    "brightness": "चमक",
-    "contrast": "कंट्रास्ट"
+  chooseBeforeAfter: 'पहले पुरानी, फिर नई फोटो चुनें',
+  edit: {
+    rotate: 'घुमाएँ',
+    reset: 'पहले जैसा',
+    cropTab: 'काटें',
+    lightTab: 'रोशनी',
+    cropHint: 'काटने के लिए कोने खींचें',
+    brightness: 'चमक',
+    contrast: 'कंट्रास्ट',
   },
-  "markUp": {
-    "kinds": {
-      "pen": "पेन",
-      "arrow": "तीर",
-      "box": "चौखाना",
-      "circle": "घेरा",
-      "text": "लिखें"
+  markUp: {
+    kinds: {
+      pen: 'पेन',
+      arrow: 'तीर',
+      box: 'चौखाना',
+      circle: 'घेरा',
+      text: 'लिखें',
     },
-    "colors": {
-      "red": "लाल",
-      "yellow": "पीला",
-      "blue": "नीला",
-      "white": "सफ़ेद",
-      "black": "काला"
+    colors: {
+      red: 'लाल',
+      yellow: 'पीला',
+      blue: 'नीला',
+      white: 'सफ़ेद',
+      black: 'काला',
     },
-    "dragHint": "बनाने के लिए फोटो पर उँगली चलाएँ",
-    "textHint": "जहाँ लिखना है वहाँ छुएँ",
-    "textLabel": "फोटो पर क्या लिखना है",
-    "undo": "पिछला निशान हटाएँ"
+    dragHint: 'बनाने के लिए फोटो पर उँगली चलाएँ',
+    textHint: 'जहाँ लिखना है वहाँ छुएँ',
+    textLabel: 'फोटो पर क्या लिखना है',
+    undo: 'पिछला निशान हटाएँ',
   },
-  "hideDetails": {
-    "hint": "जो छिपाना है उस पर उँगली खींचें",
-    "explanation": "नई प्रति में काले खानों के नीचे कुछ नहीं बचेगा, न ही छिपी हुई लोकेशन। जगह भी छिपानी हो तो मुहर को ढकें।",
-    "done": "इस प्रति से ढके हुए हिस्से और छिपी हुई लोकेशन हट गई है। मूल फोटो जैसी थी वैसी है।"
+  hideDetails: {
+    hint: 'जो छिपाना है उस पर उँगली खींचें',
+    explanation:
+      'नई प्रति में काले खानों के नीचे कुछ नहीं बचेगा, न ही छिपी हुई लोकेशन। जगह भी छिपानी हो तो मुहर को ढकें।',
+    done: 'इस प्रति से ढके हुए हिस्से और छिपी हुई लोकेशन हट गई है। मूल फोटो जैसी थी वैसी है।',
   },
-  "resize": {
-    "modes": {
-      "kilobytes": "KB में",
-      "pixels": "पिक्सेल में"
+  resize: {
+    modes: {
+      kilobytes: 'KB में',
+      pixels: 'पिक्सेल में',
     },
-    "maxSize": "अधिकतम साइज़",
-    "width": "चौड़ाई",
-    "height": "ऊँचाई",
-    "longEdge": "लंबी भुजा",
-    "pixelUnit": "px",
-    "keepProportions": "अनुपात बनाए रखें",
-    "exactSize": "मनचाही चौड़ाई-ऊँचाई",
-    "paddingHint": "फोटो खिंचेगी नहीं: बची जगह सफ़ेद रहेगी।",
-    "rangeError": "{{min}} से {{max}} तक की पूरी संख्या लिखें",
-    "resultSize": "{{width}} × {{height}} पिक्सेल, {{size}} (पहले {{originalSize}})",
-    "unchanged": "यह फोटो पहले से सीमा में है, इसलिए वैसी ही रखी गई है।"
+    maxSize: 'अधिकतम साइज़',
+    width: 'चौड़ाई',
+    height: 'ऊँचाई',
+    longEdge: 'लंबी भुजा',
+    pixelUnit: 'px',
+    keepProportions: 'अनुपात बनाए रखें',
+    exactSize: 'मनचाही चौड़ाई-ऊँचाई',
+    paddingHint: 'फोटो खिंचेगी नहीं: बची जगह सफ़ेद रहेगी।',
+    rangeError: '{{min}} से {{max}} तक की पूरी संख्या लिखें',
+    resultSize: '{{width}} × {{height}} पिक्सेल, {{size}} (पहले {{originalSize}})',
+    unchanged: 'यह फोटो पहले से सीमा में है, इसलिए वैसी ही रखी गई है।',
   },
-  "photoSheet": {
-    "heading": "शीर्षक",
-    "defaultHeading": "मौके के फोटो",
-    "photosPerPage": "एक पन्ने पर फोटो",
-    "caption": "फोटो {{number}} का विवरण"
+  photoSheet: {
+    heading: 'शीर्षक',
+    defaultHeading: 'मौके के फोटो',
+    photosPerPage: 'एक पन्ने पर फोटो',
+    caption: 'फोटो {{number}} का विवरण',
   },
-  "beforeAfter": {
-    "before": "पहले",
-    "after": "बाद में",
-    "firstLabel": "पहली फोटो पर लिखें",
-    "secondLabel": "दूसरी फोटो पर लिखें",
-    "layouts": {
-      "sideBySide": "अगल-बगल",
-      "stacked": "ऊपर-नीचे"
-    }
+  beforeAfter: {
+    before: 'पहले',
+    after: 'बाद में',
+    firstLabel: 'पहली फोटो पर लिखें',
+    secondLabel: 'दूसरी फोटो पर लिखें',
+    layouts: {
+      sideBySide: 'अगल-बगल',
+      stacked: 'ऊपर-नीचे',
+    },
   },
-  "errors": {
-    "imageTargetTooSmall": "फोटो इतनी छोटी नहीं हो सकती। सबसे छोटा साइज़ {{smallestKb}} KB बना।"
-  }
+  errors: {
+    imageTargetTooSmall: 'फोटो इतनी छोटी नहीं हो सकती। सबसे छोटा साइज़ {{smallestKb}} KB बना।',
+  },
 };

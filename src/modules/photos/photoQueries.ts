@@ -41,8 +41,14 @@ export function usePhotosByPath(paths: string[]): UseQueryResult<Photo[]> {
     tables: [items, photoMeta],
     keepsPreviousData: true,
     read: async ({ database }) => {
-      const rows = await database.select({ id: items.id }).from(items).where(inArray(items.path, paths));
-      return listPhotos(database, rows.map(row => row.id));
+      const rows = await database
+        .select({ id: items.id })
+        .from(items)
+        .where(inArray(items.path, paths));
+      return listPhotos(
+        database,
+        rows.map(row => row.id),
+      );
     },
   });
 }

@@ -23,7 +23,11 @@ type App = Awaited<ReturnType<typeof renderApp>>;
 
 const SIZE = { width: 300, height: 400 };
 const STAMP_TEXT = '26.850214° N, 80.949871° E';
-const PRO_ENTITLEMENT = { tier: 'pro', startsAt: '2020-01-01T00:00:00Z', endsAt: '2099-01-01T00:00:00Z' };
+const PRO_ENTITLEMENT = {
+  tier: 'pro',
+  startsAt: '2020-01-01T00:00:00Z',
+  endsAt: '2099-01-01T00:00:00Z',
+};
 
 async function openTool(tool: ImageToolId, photos = [createQuadrantPhoto(SIZE)], isPro = false) {
   const app = await renderApp({
@@ -33,7 +37,13 @@ async function openTool(tool: ImageToolId, photos = [createQuadrantPhoto(SIZE)],
   const items = [];
   for (const jpeg of photos) {
     const sourcePath = await writeTemporaryJpeg(app.services, jpeg);
-    const photo = { title: 'Field', caption: 'East boundary', body: STAMP_TEXT, workFileId: null, sourcePath };
+    const photo = {
+      title: 'Field',
+      caption: 'East boundary',
+      body: STAMP_TEXT,
+      workFileId: null,
+      sourcePath,
+    };
     items.push(await savePhoto(app.services, photo, { origin: 'camera', stampText: STAMP_TEXT }));
   }
   await app.navigate('ImageTool', { tool, itemIds: items.map(item => item.id) });
@@ -86,7 +96,12 @@ describe('crop and adjust', () => {
     await screen.findByText('Done');
 
     const [copy] = await listItems(services.database, {});
-    expect(readQuadrants(await ports.files.read(copy!.path!))).toEqual(['blue', 'red', 'yellow', 'green']);
+    expect(readQuadrants(await ports.files.read(copy!.path!))).toEqual([
+      'blue',
+      'red',
+      'yellow',
+      'green',
+    ]);
     expect(await ports.files.getSha256(items[0]!.path!)).toBe(items[0]!.sha256);
   });
 });
@@ -146,7 +161,10 @@ describe('hide details', () => {
 
     const [copy] = await listItems(services.database, {});
     const images = await Promise.all([copy!.path!, copy!.thumbnailPath!].map(ports.files.read));
-    expect(images.map(jpeg => readColorName(jpeg, { x: 0.25, y: 0.25 }))).toEqual(['black', 'black']);
+    expect(images.map(jpeg => readColorName(jpeg, { x: 0.25, y: 0.25 }))).toEqual([
+      'black',
+      'black',
+    ]);
     expect(copy).toMatchObject({ body: null, caption: null });
   });
 });
@@ -224,17 +242,27 @@ describe('resize', () => {
 describe('photo sheet', () => {
   async function readPageTexts(app: App) {
     await app.ports.files.write('tmp/sheet.pdf', await sendResult(app, 'Make the PDF'));
-    const { pageTexts } = await app.ports.documentWorker.run('extract-text', { path: 'tmp/sheet.pdf' });
+    const { pageTexts } = await app.ports.documentWorker.run('extract-text', {
+      path: 'tmp/sheet.pdf',
+    });
     return pageTexts;
   }
 
   it('prints saved and typed captions, the stamp and the unofficial label', async () => {
-    const app = await openTool('photoSheet', [createQuadrantPhoto(SIZE), createQuadrantPhoto(SIZE)]);
+    const app = await openTool('photoSheet', [
+      createQuadrantPhoto(SIZE),
+      createQuadrantPhoto(SIZE),
+    ]);
 
     await typeInto('Caption of photo 2', 'Boundary stone');
 
     const [text] = await readPageTexts(app);
-    for (const expectedText of ['1. East boundary', '2. Boundary stone', STAMP_TEXT, 'not an official']) {
+    for (const expectedText of [
+      '1. East boundary',
+      '2. Boundary stone',
+      STAMP_TEXT,
+      'not an official',
+    ]) {
       expect(text).toContain(expectedText);
     }
   });
@@ -251,9 +279,17 @@ describe('photo sheet', () => {
 });
 
 it('puts two photos side by side, upright', async () => {
-  const app = await openTool('beforeAfter', [createQuadrantPhoto(SIZE), createQuadrantPhoto(SIZE, 8)]);
+  const app = await openTool('beforeAfter', [
+    createQuadrantPhoto(SIZE),
+    createQuadrantPhoto(SIZE, 8),
+  ]);
 
   const jpeg = await sendResult(app, 'Combine');
 
-  expect([0.1, 0.4, 0.6, 0.9].map(x => readColorName(jpeg, { x, y: 0.3 }))).toEqual(['red', 'green', 'red', 'green']);
+  expect([0.1, 0.4, 0.6, 0.9].map(x => readColorName(jpeg, { x, y: 0.3 }))).toEqual([
+    'red',
+    'green',
+    'red',
+    'green',
+  ]);
 });

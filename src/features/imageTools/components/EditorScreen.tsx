@@ -17,7 +17,12 @@ interface EditorScreenProps extends Omit<HeaderProps, 'onBack'> {
 }
 
 /** A photo on a black stage, between the header and a tool's controls. */
-export function EditorScreen({ imagePath, footer, children, ...header }: EditorScreenProps): ReactElement {
+export function EditorScreen({
+  imagePath,
+  footer,
+  children,
+  ...header
+}: EditorScreenProps): ReactElement {
   const navigation = useNavigation();
   const preview = usePreviewImage(imagePath);
   if (preview.isError) {
@@ -38,5 +43,10 @@ export function EditorScreen({ imagePath, footer, children, ...header }: EditorS
 
 const styles = StyleSheet.create({
   // The padding keeps a drag at the photo's edge clear of Android's back gesture.
-  stage: { flex: 1, justifyContent: 'center', padding: spacing.xl, backgroundColor: imageColors.black },
+  stage: {
+    flex: 1,
+    justifyContent: 'center',
+    padding: spacing.xl,
+    backgroundColor: imageColors.black,
+  },
 });

@@ -36,7 +36,12 @@ export function AdjustForm({ source, hasResult, run }: ToolFormProps): ReactElem
   const apply = (): void =>
     run(async options => ({
       outputs: [
-        await editImage(services, source.path, image => renderAdjustedImage(image, adjustments), options),
+        await editImage(
+          services,
+          source.path,
+          image => renderAdjustedImage(image, adjustments),
+          options,
+        ),
       ],
     }));
 
@@ -97,11 +102,18 @@ export function AdjustForm({ source, hasResult, run }: ToolFormProps): ReactElem
             onChange={setTab}
           />
           {tab === 'crop' ? cropControls : lightControls}
-          <Button icon={Check} label={t('tools.edit.action')} isDisabled={!isChanged} onPress={apply} />
+          <Button
+            icon={Check}
+            label={t('tools.edit.action')}
+            isDisabled={!isChanged}
+            onPress={apply}
+          />
         </>
       }
     >
-      {image => <AdjustStage image={image} adjustments={adjustments} onCrop={crop => change({ crop })} />}
+      {image => (
+        <AdjustStage image={image} adjustments={adjustments} onCrop={crop => change({ crop })} />
+      )}
     </EditorScreen>
   );
 }

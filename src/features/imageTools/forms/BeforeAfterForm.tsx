@@ -36,8 +36,18 @@ export function BeforeAfterForm(props: ToolFormProps): ReactElement {
         value={layout}
         onChange={setLayout}
       />
-      <TextField label={t('beforeAfter.firstLabel')} maxLength={MAX_LABEL_LENGTH} value={firstLabel} onChangeText={setFirstLabel} />
-      <TextField label={t('beforeAfter.secondLabel')} maxLength={MAX_LABEL_LENGTH} value={secondLabel} onChangeText={setSecondLabel} />
+      <TextField
+        label={t('beforeAfter.firstLabel')}
+        maxLength={MAX_LABEL_LENGTH}
+        value={firstLabel}
+        onChangeText={setFirstLabel}
+      />
+      <TextField
+        label={t('beforeAfter.secondLabel')}
+        maxLength={MAX_LABEL_LENGTH}
+        value={secondLabel}
+        onChangeText={setSecondLabel}
+      />
     </OptionsScreen>
   );
 }

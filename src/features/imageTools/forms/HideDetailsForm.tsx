@@ -19,7 +19,9 @@ export function HideDetailsForm(props: ToolFormProps): ReactElement {
       title={t('tools.hideDetails.title')}
       subtitle={t('hideDetails.hint')}
       imagePath={props.source.path}
-      actions={[{ icon: Undo2, label: t('markUp.undo'), isDisabled: isEmpty, onPress: annotations.undo }]}
+      actions={[
+        { icon: Undo2, label: t('markUp.undo'), isDisabled: isEmpty, onPress: annotations.undo },
+      ]}
       footer={
         <>
           <Text variant="caption" color="textSecondary">
@@ -35,7 +37,12 @@ export function HideDetailsForm(props: ToolFormProps): ReactElement {
       }
     >
       {image => (
-        <AnnotationStage image={image} annotations={annotations} strokeKind="redaction" color={imageColors.black} />
+        <AnnotationStage
+          image={image}
+          annotations={annotations}
+          strokeKind="redaction"
+          color={imageColors.black}
+        />
       )}
     </EditorScreen>
   );

@@ -31,12 +31,19 @@ export function MarkUpForm(props: ToolFormProps): ReactElement {
         title={t('tools.markUp.title')}
         subtitle={t(kind === 'text' ? 'markUp.textHint' : 'markUp.dragHint')}
         imagePath={props.source.path}
-        actions={[{ icon: Undo2, label: t('markUp.undo'), isDisabled: isEmpty, onPress: annotations.undo }]}
+        actions={[
+          { icon: Undo2, label: t('markUp.undo'), isDisabled: isEmpty, onPress: annotations.undo },
+        ]}
         footer={
           <>
             <MarkKindChooser value={kind} onChange={setKind} />
             <MarkColorChooser value={colorName} onChange={setColorName} />
-            <Button icon={Check} label={t('tools.markUp.action')} isDisabled={isEmpty} onPress={annotations.apply} />
+            <Button
+              icon={Check}
+              label={t('tools.markUp.action')}
+              isDisabled={isEmpty}
+              onPress={annotations.apply}
+            />
           </>
         }
       >

@@ -10,7 +10,11 @@ import { useSettings } from '@/modules/settings';
 import { ChipField, ImageThumbnail, OptionsScreen, type ToolFormProps } from '@/modules/toolFlow';
 import { usePorts } from '@/ports/PortsContext';
 
-import { createPhotoSheet, PHOTOS_PER_PAGE_CHOICES, type PhotosPerPage } from '../services/photoSheet';
+import {
+  createPhotoSheet,
+  PHOTOS_PER_PAGE_CHOICES,
+  type PhotosPerPage,
+} from '../services/photoSheet';
 
 const MAX_HEADING_LENGTH = 80;
 const MAX_CAPTION_LENGTH = 300;

@@ -129,7 +129,10 @@ function ResizeOptions({ form, pixelTarget, children }: ResizeOptionsProps): Rea
           />
           <ChipGroup
             isWrapping
-            options={KILOBYTE_PRESETS.map(value => ({ value, label: formatByteSize(value * BYTES_PER_KB) }))}
+            options={KILOBYTE_PRESETS.map(value => ({
+              value,
+              label: formatByteSize(value * BYTES_PER_KB),
+            }))}
             value={kilobytes}
             onChange={value => setKilobytesText(String(value))}
           />

@@ -38,7 +38,11 @@ export function useAnnotations({ source, hasResult, run }: ToolFormProps): Annot
     list,
     add,
     startStroke: (kind, color, point) =>
-      add(kind === 'pen' ? { kind, color, points: [point] } : { kind, color, start: point, end: point }),
+      add(
+        kind === 'pen'
+          ? { kind, color, points: [point] }
+          : { kind, color, start: point, end: point },
+      ),
     extendStroke: point =>
       setList(current => [
         ...current.slice(0, -1),

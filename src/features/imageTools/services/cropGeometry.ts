@@ -33,7 +33,8 @@ function dragEdge(edge: CropHandle['x'], start: number, length: number, offset: 
     const newStart = clamp(start + offset, 0, start + length - MIN_CROP_FRACTION);
     return { start: newStart, length: start + length - newStart };
   }
-  if (edge === 'end') return { start, length: clamp(length + offset, MIN_CROP_FRACTION, 1 - start) };
+  if (edge === 'end')
+    return { start, length: clamp(length + offset, MIN_CROP_FRACTION, 1 - start) };
   return { start, length };
 }
 
@@ -49,5 +50,10 @@ export function dragCrop(crop: Rect, handle: CropHandle, offset: Point): Rect {
   }
   const horizontal = dragEdge(handle.x, crop.x, crop.width, offset.x);
   const vertical = dragEdge(handle.y, crop.y, crop.height, offset.y);
-  return { x: horizontal.start, width: horizontal.length, y: vertical.start, height: vertical.length };
+  return {
+    x: horizontal.start,
+    width: horizontal.length,
+    y: vertical.start,
+    height: vertical.length,
+  };
 }

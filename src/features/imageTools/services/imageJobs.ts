@@ -1,7 +1,14 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
 import { AppError } from '@/domain/AppError';
-import { consumeImage, decodeImage, encodeJpeg, getImageSize, rasterizeImage, renderJpeg } from '@/imaging/bitmap';
+import {
+  consumeImage,
+  decodeImage,
+  encodeJpeg,
+  getImageSize,
+  rasterizeImage,
+  renderJpeg,
+} from '@/imaging/bitmap';
 import {
   COMPARISON_PHOTO_EDGE,
   type ComparisonLayout,
@@ -52,7 +59,8 @@ export async function editImage(
 
 async function encodeToTarget(image: SkImage, target: ResizeTarget, checkpoint: Checkpoint) {
   if ('maxBytes' in target) return fitImageToBytes(image, target.maxBytes, checkpoint);
-  const size = 'size' in target ? target.size : limitLongEdge(getImageSize(image), target.maxLongEdge);
+  const size =
+    'size' in target ? target.size : limitLongEdge(getImageSize(image), target.maxLongEdge);
   return resizeImage(image, size);
 }
 

@@ -19,7 +19,10 @@ export function createPhotoSheet(photos: CaptionedPhoto[], photosPerPage: Photos
   }));
   const pageCount = Math.ceil(photos.length / photosPerPage);
   return Array.from({ length: pageCount }, (_, pageIndex): Content => {
-    const pagePhotos = numberedPhotos.slice(pageIndex * photosPerPage, (pageIndex + 1) * photosPerPage);
+    const pagePhotos = numberedPhotos.slice(
+      pageIndex * photosPerPage,
+      (pageIndex + 1) * photosPerPage,
+    );
     return {
       stack: [createPhotoGrid(pagePhotos, GRIDS[photosPerPage])],
       pageBreak: pageIndex > 0 ? 'before' : undefined,

@@ -53,7 +53,13 @@ function PhotoViewer({ photo, onBack }: { photo: Photo; onBack: () => void }): R
         <>
           <PhotoSummary photo={photo} onEditCaption={captionSheet.open} />
           <Row>
-<Button isFlexible variant="secondary" icon={Pencil} label={t('viewer.tools')} onPress={toolChooser.open} />
+            <Button
+              isFlexible
+              variant="secondary"
+              icon={Pencil}
+              label={t('viewer.tools')}
+              onPress={toolChooser.open}
+            />
             <Button
               isFlexible
               icon={Send}
@@ -72,7 +78,11 @@ function PhotoViewer({ photo, onBack }: { photo: Photo; onBack: () => void }): R
         imageSize={sizeQuery.data}
         onClose={detailsSheet.close}
       />
-<ToolChooser isVisible={toolChooser.isOpen} files={[convertItemToToolFile(item)]} onClose={toolChooser.close} />
+      <ToolChooser
+        isVisible={toolChooser.isOpen}
+        files={[convertItemToToolFile(item)]}
+        onClose={toolChooser.close}
+      />
       <PhotoMenu isVisible={menu.isOpen} item={item} onClose={menu.close} />
     </Screen>
   );

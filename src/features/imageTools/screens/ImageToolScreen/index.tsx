@@ -1,6 +1,12 @@
 import type { ComponentType, ReactElement } from 'react';
 
-import { findTool, IMAGE_TOOLS, type ImageToolId, ToolFlow, type ToolFormProps } from '@/modules/toolFlow';
+import {
+  findTool,
+  IMAGE_TOOLS,
+  type ImageToolId,
+  ToolFlow,
+  type ToolFormProps,
+} from '@/modules/toolFlow';
 import type { ScreenProps } from '@/navigation/types';
 
 import { AdjustForm } from '../../forms/AdjustForm';
