@@ -343,6 +343,14 @@ describe('lock', () => {
     expect(await screen.findByText('Subject')).toBeVisible();
   });
 
+  it('comes before the import of a shared file', async () => {
+    const app = await renderApp({ prepare: enableLock });
+    const subscribe = jest.spyOn(app.ports.shareReceiver, 'subscribe');
+    await enterPin(PIN);
+    // The phone adapter keeps a shared file until this first subscription.
+    await waitFor(() => expect(subscribe).toHaveBeenCalledTimes(1));
+  });
+
   it('hides names from notifications that were scheduled before it was turned on', async () => {
     const app = await openHearing();
     await app.navigate('PinSetup', { purpose: 'enable' });

@@ -5,7 +5,7 @@ export const scenarios: Scenario[] = [
     name: 'first-hearing',
     run: async ({ t, navigate, press, typeInto, waitForText, capture }) => {
       await navigate('Reminders');
-      await waitForText(t('reminders:list.emptyTitle'));
+      await waitForText(t('reminders:empty.open.title'));
       await capture('reminders.empty');
       await press(t('reminders:add'));
       await press(t('save'));

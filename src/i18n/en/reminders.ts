@@ -21,10 +21,17 @@ export const reminders = {
     open: 'To do',
     done: 'Finished',
     overdue: 'Overdue',
-    emptyTitle: 'No reminders',
-    emptyMessage: 'Add a hearing and you will be reminded the day before and on the day.',
-    noneDoneTitle: 'Nothing finished yet',
-    noneDoneMessage: 'Hearings and tasks that you tick off are kept here.',
+    recentlyDone: 'Recently finished',
+  },
+  empty: {
+    open: {
+      title: 'No reminders',
+      message: 'Add a hearing and you will be reminded the day before and on the day.',
+    },
+    done: {
+      title: 'Nothing finished yet',
+      message: 'Hearings and tasks that you tick off are kept here.',
+    },
   },
   add: 'New reminder',
   edit: 'Edit reminder',

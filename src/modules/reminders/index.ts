@@ -1,4 +1,5 @@
 export * from './agenda';
+export * from './AgendaBrowser';
 export * from './AgendaRow';
 export * from './agendaStatus';
 export * from './DeliveryNotice';

@@ -6,7 +6,8 @@ import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Button, Column, Sheet, TextField } from '@/components/ui';
+import { FormTextField } from '@/components/FormTextField';
+import { Button, Column, Sheet } from '@/components/ui';
 import type { Reminder } from '@/database/schema/reminders';
 import { carryHearingForward } from '@/modules/reminders';
 import { useServices } from '@/modules/services';
@@ -68,18 +69,12 @@ function NextDateForm({ hearing, onSaved }: NextDateFormProps): ReactElement {
           />
         )}
       />
-      <Controller
+      <FormTextField
         control={control}
         name="outcome"
-        render={({ field }) => (
-          <TextField
-            label={t('nextDate.outcome')}
-            multiline
-            maxLength={MAX_OUTCOME_LENGTH}
-            value={field.value}
-            onChangeText={field.onChange}
-          />
-        )}
+        label={t('nextDate.outcome')}
+        multiline
+        maxLength={MAX_OUTCOME_LENGTH}
       />
       <Button
         label={t('nextDate.save')}

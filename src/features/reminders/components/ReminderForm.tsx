@@ -6,6 +6,7 @@ import { type Control, Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { FormTextField } from '@/components/FormTextField';
 import {
   Button,
   ChipGroup,
@@ -103,19 +104,13 @@ export function ReminderForm<Result>({
           />
         )}
       />
-      <Controller
+      <FormTextField
         control={control}
         name="title"
-        render={({ field, fieldState }) => (
-          <TextField
-            label={t('form.title')}
-            placeholder={t(`form.placeholders.${kind}`)}
-            maxLength={MAX_TEXT_LENGTH}
-            value={field.value}
-            onChangeText={field.onChange}
-            error={fieldState.error && t('form.titleRequired')}
-          />
-        )}
+        label={t('form.title')}
+        placeholder={t(`form.placeholders.${kind}`)}
+        maxLength={MAX_TEXT_LENGTH}
+        invalidMessage={t('form.titleRequired')}
       />
       <Controller
         control={control}
@@ -142,19 +137,13 @@ function CaseFields({ control }: { control: Control<FormValues> }): ReactElement
   );
   return (
     <>
-      <Controller
+      <FormTextField
         control={control}
         name="caseRef"
-        render={({ field }) => (
-          <TextField
-            label={t('form.caseRef')}
-            autoCapitalize="characters"
-            autoCorrect={false}
-            maxLength={MAX_TEXT_LENGTH}
-            value={field.value}
-            onChangeText={field.onChange}
-          />
-        )}
+        label={t('form.caseRef')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        maxLength={MAX_TEXT_LENGTH}
       />
       <Controller
         control={control}

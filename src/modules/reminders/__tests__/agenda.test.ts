@@ -12,16 +12,14 @@ function addTask(services: Services, dueAt: string) {
 }
 
 async function addApplication(services: Services, status: ApplicationStatus, dueAt: Date | null) {
-  await services.database
-    .insert(applications)
-    .values({
-      ...createRecordFields(services),
-      number: '1',
-      portal: '',
-      applicant: status,
-      status,
-      dueAt,
-    });
+  await services.database.insert(applications).values({
+    ...createRecordFields(services),
+    number: '1',
+    portal: '',
+    applicant: status,
+    status,
+    dueAt,
+  });
 }
 
 async function readTitles({ database }: Services) {
