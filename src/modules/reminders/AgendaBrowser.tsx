@@ -11,7 +11,7 @@ import { formatRelativeDay, formatWeekday } from '@/i18n/dates';
 import { useDatabaseQuery } from '@/modules/services';
 import { spacing } from '@/theme';
 
-import { AGENDA_TABLES, type AgendaEntry, convertReminder, listAgenda } from './agenda';
+import { AGENDA_TABLES, type AgendaEntry, convertReminders, listAgenda } from './agenda';
 import { AgendaRow } from './AgendaRow';
 import { DeliveryNotice } from './DeliveryNotice';
 import { listRecentlyFinished } from './reminderService';
@@ -71,7 +71,7 @@ function FilteredList({ filter, filterControl }: FilteredListProps): ReactElemen
     read: async ({ database }) =>
       filter === 'open'
         ? listAgenda(database, { limit })
-        : (await listRecentlyFinished(database, limit)).map(convertReminder),
+        : convertReminders(database, await listRecentlyFinished(database, limit)),
     keepsPreviousData: true,
   });
   const entries = query.data ?? [];
@@ -79,7 +79,7 @@ function FilteredList({ filter, filterControl }: FilteredListProps): ReactElemen
   function getSectionTitle({ dueAt, isDone }: AgendaEntry): string {
     if (isDone) return t('list.recentlyDone');
     if (dueAt < today) return t('list.overdue');
-    return `${formatRelativeDay(tCommon, dueAt, today)} · ${formatWeekday(tCommon, dueAt)}`;
+    return `${formatRelativeDay(tCommon, dueAt, today)}, ${formatWeekday(tCommon, dueAt)}`;
   }
 
   const emptyState = (

@@ -31,10 +31,7 @@ export function AgendaRow({ entry, today, showsDay = false }: AgendaRowProps): R
   const navigation = useNavigation();
   const { id, kind, title, detail, dueAt } = entry;
   const status = getAgendaStatus(t, entry, today);
-  const subtitle = [
-    showsDay && formatRelativeDay(tCommon, dueAt, today),
-    detail || t(`kinds.${kind}`),
-  ]
+  const subtitle = [showsDay && formatRelativeDay(tCommon, dueAt, today), detail]
     .filter(Boolean)
     .join(' · ');
 
@@ -57,9 +54,11 @@ export function AgendaRow({ entry, today, showsDay = false }: AgendaRowProps): R
           <Text variant="label" numberOfLines={3}>
             {title}
           </Text>
-          <Text variant="caption" color="textSecondary" numberOfLines={2}>
-            {subtitle}
-          </Text>
+          {subtitle !== '' && (
+            <Text variant="caption" color="textSecondary" numberOfLines={2}>
+              {subtitle}
+            </Text>
+          )}
         </Column>
         <Badge {...status} icon={kind === 'hearing' ? KIND_ICONS.hearing : undefined} />
       </Touchable>

@@ -8,6 +8,7 @@ import {
   OPEN_APPLICATION_STATUSES,
 } from '@/database/schema/applications';
 import { type Reminder, type ReminderKind, reminders } from '@/database/schema/reminders';
+import { workFiles } from '@/database/schema/workFiles';
 
 /** A reminder, or the due date of an application. */
 export interface AgendaEntry {
@@ -47,15 +48,28 @@ const HOME_TODAY_LIMIT = 6;
 const HOME_UPCOMING_LIMIT = 3;
 const UPCOMING_DAY_COUNT = 7;
 
-export const AGENDA_TABLES = [reminders, applications];
+export const AGENDA_TABLES = [reminders, applications, workFiles];
 
 export function describeCase({ court, caseRef }: Reminder): string {
   return [court, caseRef].filter(Boolean).join(' · ');
 }
 
-export function convertReminder(reminder: Reminder): AgendaEntry {
-  const { id, kind, title, dueAt, doneAt } = reminder;
-  return { id, kind, title, dueAt, detail: describeCase(reminder), isDone: doneAt !== null };
+/** An entry's detail is its case, or else the title of its work file. */
+export async function convertReminders(
+  database: Database,
+  rows: Reminder[],
+): Promise<AgendaEntry[]> {
+  const workFileIds = [...new Set(rows.flatMap(row => row.workFileId ?? []))];
+  const linkedFiles = await database
+    .select({ id: workFiles.id, title: workFiles.title })
+    .from(workFiles)
+    .where(and(inArray(workFiles.id, workFileIds), isNull(workFiles.deletedAt)));
+  const fileTitles = new Map<string | null, string>(linkedFiles.map(file => [file.id, file.title]));
+  return rows.map(row => {
+    const { id, kind, title, dueAt, doneAt, workFileId } = row;
+    const detail = describeCase(row) || (fileTitles.get(workFileId) ?? '');
+    return { id, kind, title, dueAt, detail, isDone: doneAt !== null };
+  });
 }
 
 function convertApplication(application: Application): AgendaEntry[] {
@@ -66,7 +80,7 @@ function convertApplication(application: Application): AgendaEntry[] {
 }
 
 function matchDue(
-  table: (typeof AGENDA_TABLES)[number],
+  table: typeof reminders | typeof applications,
   { start, end }: DueRange,
 ): SQL | undefined {
   return and(
@@ -89,7 +103,10 @@ export function listOpenReminders(database: Database, query: DueQuery): Promise<
 }
 
 export async function listAgenda(database: Database, query: DueQuery): Promise<AgendaEntry[]> {
-  const openReminders = await listOpenReminders(database, query);
+  const reminderEntries = await convertReminders(
+    database,
+    await listOpenReminders(database, query),
+  );
   const openApplications = await database
     .select()
     .from(applications)
@@ -97,7 +114,7 @@ export async function listAgenda(database: Database, query: DueQuery): Promise<A
     .orderBy((query.isLatestFirst ? desc : asc)(applications.dueAt))
     .limit(query.limit);
   const direction = query.isLatestFirst ? -1 : 1;
-  return [...openReminders.map(convertReminder), ...openApplications.flatMap(convertApplication)]
+  return [...reminderEntries, ...openApplications.flatMap(convertApplication)]
     .sort((first, second) => direction * (first.dueAt.getTime() - second.dueAt.getTime()))
     .slice(0, query.limit);
 }

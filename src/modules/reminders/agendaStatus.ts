@@ -13,7 +13,7 @@ export interface AgendaStatus {
 /** When an entry is due, in a few words that name no person or case. */
 export function getAgendaStatus(
   t: TFunction<'reminders'>,
-  { kind, dueAt, isDone }: AgendaEntry,
+  { kind, dueAt, isDone }: Pick<AgendaEntry, 'kind' | 'dueAt' | 'isDone'>,
   today: Date,
 ): AgendaStatus {
   if (isDone) return { label: formatDate(dueAt), tone: 'primary' };

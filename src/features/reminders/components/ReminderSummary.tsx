@@ -10,7 +10,7 @@ import { Badge, Card, ListRow, Row, RowGroup, Text } from '@/components/ui';
 import type { Reminder } from '@/database/schema/reminders';
 import { useToday } from '@/hooks/useToday';
 import { formatDate, formatRelativeDay, formatTime, formatWeekday } from '@/i18n/dates';
-import { convertReminder, DeliveryNotice, getAgendaStatus } from '@/modules/reminders';
+import { DeliveryNotice, getAgendaStatus } from '@/modules/reminders';
 import { useWorkFile } from '@/modules/workFiles';
 import { usePorts } from '@/ports/PortsContext';
 
@@ -51,7 +51,7 @@ export function ReminderSummary({ reminder }: { reminder: Reminder }): ReactElem
           {fireTimes.length > 0 && (
             <ListRow
               icon={Bell}
-              title={fireTimes.map(time => `${formatDay(time)} ${formatTime(time)}`).join(' · ')}
+              title={fireTimes.map(time => `${formatDay(time)}, ${formatTime(time)}`).join('\n')}
               subtitle={t('notifyAt')}
             />
           )}
@@ -74,5 +74,5 @@ function StateBadge({ reminder, today }: { reminder: Reminder; today: Date }): R
   if (reminder.doneAt)
     return <Badge label={t('finishedOn', { date: formatDate(reminder.doneAt) })} />;
   if (reminder.dueAt >= today) return null;
-  return <Badge {...getAgendaStatus(t, convertReminder(reminder), today)} />;
+  return <Badge {...getAgendaStatus(t, { ...reminder, isDone: false }, today)} />;
 }

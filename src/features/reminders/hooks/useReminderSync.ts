@@ -2,11 +2,13 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { applications } from '@/database/schema/applications';
+import { reminders } from '@/database/schema/reminders';
 import { usePermission } from '@/hooks/usePermission';
 import { useToast } from '@/hooks/useToast';
 import { useToday } from '@/hooks/useToday';
 import { useLockMode } from '@/modules/lock';
-import { AGENDA_TABLES, useCanScheduleExactAlarms } from '@/modules/reminders';
+import { useCanScheduleExactAlarms } from '@/modules/reminders';
 import { useDatabaseQuery } from '@/modules/services';
 import { useSettings } from '@/modules/settings';
 import { usePorts } from '@/ports/PortsContext';
@@ -28,7 +30,7 @@ export function useReminderSync(): void {
   const { data: syncState } = useDatabaseQuery({
     // The permissions are in the key because triggers must be set again once one is granted.
     key: ['reminderSync', lang, lockMode, today, permissionStatus, canScheduleExactAlarms],
-    tables: AGENDA_TABLES,
+    tables: [reminders, applications],
     read: services => readSyncState(services, lang, lockMode),
     isEnabled: permissionStatus !== undefined && canScheduleExactAlarms !== undefined,
   });
