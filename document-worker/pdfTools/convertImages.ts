@@ -5,6 +5,7 @@ import { A4_SIZE } from '@contracts/documentWorker/layout';
 
 import { encodeImage, hasTransparency } from '../images/canvas';
 import { decodeImage } from '../images/decodeImage';
+import { releaseImage } from '../imaging/raster';
 import { fitRectangle } from '../pdf/geometry';
 import { createEmptyPdf } from '../pdf/loadPdf';
 import { writePdf } from '../pdf/savePdf';
@@ -37,6 +38,7 @@ async function embedImage(
   const embedded = hasTransparency(image)
     ? await pdf.embedPng(encodeImage(image, 'image/png'))
     : await pdf.embedJpg(encodeImage(image, 'image/jpeg', JPEG_QUALITY));
+  releaseImage(image);
   // Writes it now, which frees a PNG's decoded pixels.
   await embedded.embed();
   return embedded;
@@ -95,6 +97,7 @@ export const convertPdfToImages: ToolHandler<'pdf-to-images'> = async (input, co
     const jpeg = encodeImage(image, 'image/jpeg', JPEG_QUALITY);
     const file = await context.writeOutput(`${outputs.length + 1}.jpg`, jpeg);
     outputs.push({ ...file, width: image.width, height: image.height });
+    releaseImage(image);
   }
   return outputs;
 };

@@ -5,7 +5,8 @@ import { encodeBilevelPage, type EncodedImage, encodePage } from '../encoding/en
 import { jpegEncoder } from '../encoding/jpegEncoder';
 import type { QualityLevel } from '../encoding/qualityLevels';
 import { flattenGreyLighting } from '../imaging/lighting';
-import { convertToGrey, copyGreyToRgba } from '../imaging/raster';
+import { convertToGrey, copyGreyToRgba, getQuantile, releaseImage } from '../imaging/raster';
+import { reduceRgba } from '../imaging/resize';
 import type { JobContext } from '../runtime/JobContext';
 import { decodePdfImage, type PdfImage } from './pdfImages';
 
@@ -13,6 +14,10 @@ import { decodePdfImage, type PdfImage } from './pdfImages';
 const MAX_BILEVEL_SIDE_PX = 3508;
 /** Smaller images are logos and signatures, which must not be treated as scanned pages. */
 const MIN_PAGE_SIDE_PX = 700;
+const SAMPLE_SIDE_PX = 200;
+const MIN_PAPER_LEVEL = 120;
+const MAX_PAPER_CHROMA = 60;
+const MIN_PAPER_FRACTION = 0.65;
 /** Below this resolution or quality, text in a JPEG page visibly blurs. */
 const MIN_SHARP_LEVEL = { maxSidePx: 1754, jpegQuality: 50 };
 
@@ -22,6 +27,21 @@ export interface RecompressedImage {
   /** Absent if the original is kept. */
   encoded?: EncodedImage;
   isBlurredText: boolean;
+}
+
+/** Mostly bright, pale paper. Unlike `classifyPage`, it allows any amount of coloured ink. */
+function isTextPage(image: PdfImage, pixels: ImageData): boolean {
+  if (Math.max(image.width, image.height) < MIN_PAGE_SIDE_PX) return false;
+  const sample = reduceRgba(pixels, SAMPLE_SIDE_PX);
+  const { luminance } = convertToGrey(sample);
+  const minPaperLevel = Math.max(MIN_PAPER_LEVEL, 0.75 * getQuantile(luminance, 0.95));
+  const paperPixels = luminance.filter((level, index) => {
+    const channels = sample.data.subarray(index * 4, index * 4 + 3);
+    return (
+      level >= minPaperLevel && Math.max(...channels) - Math.min(...channels) <= MAX_PAPER_CHROMA
+    );
+  });
+  return paperPixels.length >= MIN_PAPER_FRACTION * luminance.length;
 }
 
 function removeColor(pixels: ImageData, isText: boolean): void {
@@ -41,8 +61,8 @@ export async function recompressImage(
   const { maxSidePx, jpegQuality, bilevelSidePx = MAX_BILEVEL_SIDE_PX } = level;
   const mayBeBilevel = image.isBilevel || colorMode === 'bilevel';
   const pixels = await decodePdfImage(image, mayBeBilevel ? bilevelSidePx : maxSidePx, context);
-  const { isText: isPaper, hasColour } = classifyPage(pixels);
-  const isText = isPaper && Math.max(image.width, image.height) >= MIN_PAGE_SIDE_PX;
+  const { hasColour } = classifyPage(pixels);
+  const isText = isTextPage(image, pixels);
 
   let encoded: EncodedImage;
   if (isText && (colorMode === 'bilevel' || (image.isBilevel && !hasColour))) {
@@ -52,6 +72,7 @@ export async function recompressImage(
     await context.getResource(jpegEncoder);
     encoded = await encodePage(pixels, { maxSidePx, jpegQuality });
   }
+  releaseImage(pixels);
 
   const original = image.stream.contents;
   const mustLoseColor = colorMode !== 'color' && hasColour;

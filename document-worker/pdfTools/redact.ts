@@ -8,7 +8,7 @@ import type { PageBox } from '@contracts/documentWorker/pdfToolOperations';
 import { createImageStream } from '../encoding/createImageStream';
 import { encodePage } from '../encoding/encodePage';
 import { jpegEncoder } from '../encoding/jpegEncoder';
-import { createCanvas, releaseCanvas } from '../images/canvas';
+import { releaseImage } from '../imaging/raster';
 import { fontFamilies } from '../layout/fonts';
 import { drawPageForm } from '../pdf/drawPageForm';
 import { drawXObject } from '../pdf/drawXObject';
@@ -23,6 +23,8 @@ import type { ToolHandler } from './types';
 
 /** A4 at 200 dots per inch. */
 const PAGE_QUALITY = { maxSidePx: 2339, jpegQuality: 70 };
+/** RGBA bytes, read as one little-endian word. */
+const OPAQUE_BLACK = 0xff000000;
 /** The body font's line height over its font size. */
 const LINE_HEIGHT = 1.5;
 
@@ -36,20 +38,17 @@ function areTouching(first: PageBox, second: PageBox): boolean {
   );
 }
 
-function paintBoxes(image: ImageData, boxes: PageBox[]): ImageData {
-  const canvas = createCanvas(image);
-  canvas.putImageData(image, 0, 0);
-  for (const { x, y, width, height } of boxes) {
-    // Whole pixels only: an anti-aliased edge would let the original show through.
-    const left = Math.floor(x * image.width);
-    const top = Math.floor(y * image.height);
-    const right = Math.ceil((x + width) * image.width);
-    const bottom = Math.ceil((y + height) * image.height);
-    canvas.fillRect(left, top, right - left, bottom - top);
+/** Blackens every pixel that a box touches, so that nothing shows through at its edges. */
+function paintBoxes({ data, width, height }: ImageData, boxes: PageBox[]): void {
+  const pixels = new Uint32Array(data.buffer);
+  for (const box of boxes) {
+    const left = Math.max(0, Math.floor(box.x * width));
+    const right = Math.min(width, Math.ceil((box.x + box.width) * width));
+    const bottom = Math.min(height, Math.ceil((box.y + box.height) * height));
+    for (let y = Math.max(0, Math.floor(box.y * height)); y < bottom; y++) {
+      pixels.fill(OPAQUE_BLACK, y * width + left, y * width + right);
+    }
   }
-  const painted = canvas.getImageData(0, 0, image.width, image.height);
-  releaseCanvas(canvas);
-  return painted;
 }
 
 /** Joins the visible words that no box touches into runs, which end at a line's end or a box. */
@@ -118,7 +117,10 @@ export const redact: ToolHandler<'redact'> = async (input, context) => {
     }
     const size = reader.getPageSize(pageIndex);
     const widthPx = (PAGE_QUALITY.maxSidePx * size.width) / Math.max(size.width, size.height);
-    await appendImagePage(redacted, paintBoxes(reader.renderPage(pageIndex, widthPx), boxes), size);
+    const image = reader.renderPage(pageIndex, widthPx);
+    paintBoxes(image, boxes);
+    await appendImagePage(redacted, image, size);
+    releaseImage(image);
     const runs = getRemainingRuns(readWords(reader, pageIndex), boxes);
     if (runs.length > 0)
       textLayers.push({ pageIndex, textPage: createInvisibleText(runs, size, Body.normal) });
