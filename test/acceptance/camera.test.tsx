@@ -106,6 +106,7 @@ describe('GPS camera', () => {
 
     await press('ग्राम और गाटा बदलें');
     await typeInto('गाटा संख्या (वैकल्पिक)', ' २१४ ');
+    await press('हो गया');
     await press('फोटो लें');
 
     const { item, meta } = await waitForPhoto(app);
@@ -330,6 +331,15 @@ describe('photo viewer', () => {
     await press('Details');
 
     expect(await screen.findByText('26.850214° N, 80.949871° E')).toBeTruthy();
+  });
+
+  it('passes the photo to an image tool', async () => {
+    await openNewPhoto();
+
+    await press('Edit');
+    await press('Mark up');
+
+    expect(await screen.findByText('Drag on the photo to draw')).toBeTruthy();
   });
 
   it('sends the stamped file', async () => {

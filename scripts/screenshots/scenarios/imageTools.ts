@@ -31,6 +31,9 @@ async function drag({ page }: ScenarioSession, testId: string, from: Fractions, 
 async function captureResult(session: ScenarioSession, tool: ImageToolId) {
   await session.press(session.t(`imageTools:tools.${tool}.action`));
   await session.waitForText(session.t('documents:flow.ready'));
+  if (tool === 'photoSheet') {
+    await session.page.getByLabel(session.t('documents:page', { page: 1 })).waitFor();
+  }
   await session.capture(`imageTool.${tool}Result`);
 }
 

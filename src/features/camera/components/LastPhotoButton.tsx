@@ -8,7 +8,7 @@ import { useItems } from '@/modules/items';
 import { ItemThumbnail } from '@/modules/itemViews';
 import { useTheme } from '@/theme';
 
-import { useIsFinishingCaptures } from '../hooks/useCaptureFinisher';
+import { useIsSavingPhotos } from '../hooks/useCaptureFinisher';
 
 const THUMBNAIL_SIZE = 52;
 
@@ -22,7 +22,7 @@ export function LastPhotoButton({
   const { colors } = useTheme();
   const navigation = useNavigation();
   const item = useItems({ workFileId, kinds: ['photo'], limit: 1 }).data?.[0];
-  const isSaving = useIsFinishingCaptures();
+  const isSaving = useIsSavingPhotos();
 
   if (isSaving) return <ActivityIndicator aria-label={t('controls.saving')} color={colors.text} />;
   if (!item) return null;

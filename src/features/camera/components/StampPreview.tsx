@@ -31,7 +31,7 @@ export function StampPreview({
   const { t } = useTranslation('camera');
   const { clock } = usePorts();
   const fonts = useImageFonts();
-  const [now, setNow] = useState(clock.now);
+  const [now, setNow] = useState(() => clock.now());
 
   useEffect(() => {
     const timer = setInterval(() => setNow(clock.now()), CLOCK_REFRESH_INTERVAL_MS);

@@ -6,7 +6,7 @@ import { useServices } from '@/modules/services';
 
 import { finishCapture } from '../services/pendingCaptures';
 
-const MUTATION_KEY = ['finishCapture'];
+export const SAVE_PHOTO_MUTATION_KEY = ['savePhoto'];
 
 /**
  * Returns the function that queues a stored capture for stamping. The queue outlives the screen,
@@ -17,7 +17,7 @@ export function useCaptureFinisher(): (captureId: string) => Promise<void> {
   const services = useServices();
   const loadFonts = useImageFontLoader();
   return useMutation({
-    mutationKey: MUTATION_KEY,
+    mutationKey: SAVE_PHOTO_MUTATION_KEY,
     scope: { id: 'finishCapture' },
     // A finite value would poll on a timer for as long as a queued capture has no observer.
     gcTime: Infinity,
@@ -29,6 +29,6 @@ export function useCaptureFinisher(): (captureId: string) => Promise<void> {
   }).mutateAsync;
 }
 
-export function useIsFinishingCaptures(): boolean {
-  return useIsMutating({ mutationKey: MUTATION_KEY }) > 0;
+export function useIsSavingPhotos(): boolean {
+  return useIsMutating({ mutationKey: SAVE_PHOTO_MUTATION_KEY }) > 0;
 }

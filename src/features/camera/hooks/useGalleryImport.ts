@@ -6,6 +6,7 @@ import { importPhoto } from '@/modules/photos';
 import { useServices } from '@/modules/services';
 import { attachItemsToVisit } from '@/modules/visits';
 
+import { SAVE_PHOTO_MUTATION_KEY } from './useCaptureFinisher';
 import type { CaptureTarget } from './useCaptureTarget';
 
 /** Returns the function that adds gallery pictures to the target, unstamped. */
@@ -31,6 +32,7 @@ export function useGalleryImport({ workFileId, visitId }: CaptureTarget): () => 
   }
 
   const { mutate } = useMutation({
+    mutationKey: SAVE_PHOTO_MUTATION_KEY,
     mutationFn: importPickedImages,
     onSuccess: count => count > 0 && showToast({ message: t('imported', { count }) }),
   });

@@ -53,7 +53,7 @@ export async function storeCapture(
   const captureId = createUuid();
   await files.write(getRecordPath(captureId), strToU8(JSON.stringify(record)));
   await takePhoto(getPhotoPath(captureId));
-  await Promise.all([getRecordPath(captureId), getPhotoPath(captureId)].map(files.flush));
+  await Promise.all([files.flush(getRecordPath(captureId)), files.flush(getPhotoPath(captureId))]);
   return captureId;
 }
 

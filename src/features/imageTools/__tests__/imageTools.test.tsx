@@ -60,11 +60,7 @@ async function drag(gestureId: string, from: Point, to: Point, margin = 0) {
   await screen.findByRole('img', { name: 'Photo' });
   const start = toFramePoint(from, margin);
   const end = toFramePoint(to, margin);
-  const startEvent = { ...start, translationX: 0, translationY: 0 };
-  const endEvent = { ...end, translationX: end.x - start.x, translationY: end.y - start.y };
-  await act(async () =>
-    fireGestureHandler(getByGestureTestId(gestureId), [startEvent, startEvent, endEvent, endEvent]),
-  );
+  await act(async () => fireGestureHandler(getByGestureTestId(gestureId), [start, end, end, end]));
 }
 
 async function sendResults(app: App, actionLabel: string) {
@@ -126,6 +122,19 @@ describe('mark up', () => {
 
     const jpeg = await sendResult(app, 'Apply');
     expect([0.2, 0.4].map(y => readColorName(jpeg, { x: 0.2, y }))).toEqual(['white', 'red']);
+  });
+
+  it('places typed text where the user tapped', async () => {
+    const app = await openTool('markUp');
+    for (const label of ['White', 'Text']) await press(label);
+    await screen.findByRole('img', { name: 'Photo' });
+    const tap = toFramePoint({ x: 0.25, y: 0.2 });
+
+    await act(async () => fireGestureHandler(getByGestureTestId('annotation-tap'), [tap, tap, tap]));
+    await typeInto('Text on the photo', 'a      a');
+    await press('Save');
+
+    expect(readColorName(await sendResult(app, 'Apply'), { x: 0.25, y: 0.2 })).toBe('white');
   });
 
   it('asks before marks are discarded', async () => {

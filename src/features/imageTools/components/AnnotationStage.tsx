@@ -1,5 +1,5 @@
 import type { SkImage } from '@shopify/react-native-skia';
-import { type ReactElement, useCallback } from 'react';
+import { type ReactElement, useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -45,6 +45,7 @@ function DrawingSurface({
 }: AnnotationStageProps & { frameSize: Size }): ReactElement {
   const { t } = useTranslation('camera');
   const fonts = useImageFonts();
+  const touchDownPoint = useRef<Point>({ x: 0, y: 0 });
   const { list } = annotations;
   const draw = useCallback<Drawing>(
     (canvas, size) => fonts && drawAnnotatedImage(canvas, size, image, list, fonts),
@@ -61,9 +62,11 @@ function DrawingSurface({
     enabled: strokeKind !== null,
     minDistance: 2,
     maxPointers: 1,
-    onActivate: ({ x, y, translationX, translationY }) => {
-      const start = toFractions(x - translationX, y - translationY);
-      if (strokeKind) annotations.startStroke(strokeKind, color, start);
+    // The translation restarts from zero on activation, by which time a quick finger has moved on.
+    onBegin: ({ x, y }) => void (touchDownPoint.current = toFractions(x, y)),
+    onActivate: ({ x, y }) => {
+      if (strokeKind) annotations.startStroke(strokeKind, color, touchDownPoint.current);
+      annotations.extendStroke(toFractions(x, y));
     },
     onUpdate: ({ x, y }) => annotations.extendStroke(toFractions(x, y)),
   });

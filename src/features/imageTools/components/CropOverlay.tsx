@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanima
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { ThirdsGrid } from '@/components/ThirdsGrid';
-import type { Rect, Size } from '@/imaging/geometry';
+import type { Point, Rect, Size } from '@/imaging/geometry';
 import { radii } from '@/theme';
 import { imageColors } from '@/theme/imageColors';
 
@@ -32,17 +32,20 @@ export function CropOverlay({ frameSize, crop, onChange }: CropOverlayProps): Re
   const { width, height } = frameSize;
   const liveCrop = useSharedValue(crop);
   const handle = useSharedValue<CropHandle>({ x: null, y: null });
+  const touchDownPoint = useSharedValue<Point>({ x: 0, y: 0 });
   useEffect(() => liveCrop.set(crop), [liveCrop, crop]);
 
   const pan = usePanGesture({
     testID: 'crop-pan',
     minDistance: 1,
     onBegin: ({ x, y }) => {
+      touchDownPoint.set({ x, y });
       const touch = { x: x - HANDLE_REACH, y: y - HANDLE_REACH };
       handle.set(findCropHandle(crop, touch, { width, height }));
     },
-    onUpdate: ({ translationX, translationY }) => {
-      const offset = { x: translationX / width, y: translationY / height };
+    onUpdate: ({ x, y }) => {
+      const start = touchDownPoint.get();
+      const offset = { x: (x - start.x) / width, y: (y - start.y) / height };
       liveCrop.set(dragCrop(crop, handle.get(), offset));
     },
     onDeactivate: () => scheduleOnRN(onChange, liveCrop.get()),
