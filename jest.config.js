@@ -1,18 +1,12 @@
 // The app's users are in India, and tests of local midnight must not depend on the machine.
 process.env.TZ = 'Asia/Kolkata';
 
-const sharedConfig = {
-  moduleNameMapper: {
-    '^@/(.*)$': '<rootDir>/src/$1',
-    '^@(contracts|dev|test)/(.*)$': '<rootDir>/$1/$2',
-  },
-  modulePathIgnorePatterns: ['<rootDir>/build/'],
-};
-
 // Large CommonJS packages. Every other package is transformed, since many ship only ES modules.
 const precompiledPackages = [
   '@babel',
   '@cantoo',
+  '@google-cloud',
+  '@grpc',
   '@shopify/react-native-skia/lib/commonjs',
   '@tanstack',
   '@testing-library',
@@ -22,6 +16,8 @@ const precompiledPackages = [
   'drizzle-orm',
   'esbuild',
   'fast-check',
+  'firebase-admin',
+  'google-gax',
   'i18next',
   'playwright-core',
   'react',
@@ -30,28 +26,65 @@ const precompiledPackages = [
   'zod',
 ].join('|');
 
+const sharedConfig = {
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^@functions/(.*)$': '<rootDir>/functions/src/$1',
+    '^@(contracts|dev|test)/(.*)$': '<rootDir>/$1/$2',
+  },
+  modulePathIgnorePatterns: ['<rootDir>/build/'],
+  transform: { '\\.m?[jt]sx?$': '<rootDir>/test/setup/transformer.js' },
+  transformIgnorePatterns: [`/node_modules/(${precompiledPackages})/`],
+};
+
+// Projects with the same id share their transform cache.
+const appConfig = {
+  id: 'sihadda-app',
+  ...sharedConfig,
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFilesAfterEnv: ['<rootDir>/test/setup/skia.ts', '<rootDir>/test/setup/app.ts'],
+};
+
+const nodeConfig = {
+  id: 'sihadda-node',
+  ...sharedConfig,
+  setupFilesAfterEnv: ['<rootDir>/test/setup/skia.ts'],
+};
+
+// Jest runs these hooks only when a test of their project is selected.
+const emulatorHooks = {
+  globalSetup: '<rootDir>/test/backend/globalSetup.js',
+  globalTeardown: '<rootDir>/test/backend/globalTeardown.js',
+};
+
 module.exports = {
   testTimeout: 60_000,
   workerIdleMemoryLimit: '1500MB',
   projects: [
     {
-      ...sharedConfig,
+      ...appConfig,
       displayName: 'app',
-      preset: '@react-native/jest-preset',
-      resolver: 'react-native-reanimated/jest/resolver',
       testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/src/adapters/**/*.test.ts'],
-      setupFilesAfterEnv: ['<rootDir>/test/setup/skia.ts', '<rootDir>/test/setup/app.ts'],
-      transform: { '\\.m?[jt]sx?$': 'babel-jest' },
-      transformIgnorePatterns: [`/node_modules/(${precompiledPackages})/`],
+      testPathIgnorePatterns: ['/node_modules/', '\\.emulator\\.'],
     },
     {
-      ...sharedConfig,
+      ...nodeConfig,
       displayName: 'node',
       testMatch: ['<rootDir>/**/*.test.ts'],
-      setupFilesAfterEnv: ['<rootDir>/test/setup/skia.ts'],
-      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/adapters/'],
-      transform: { '\\.m?[jt]sx?$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
-      transformIgnorePatterns: [`/node_modules/(${precompiledPackages})/`],
+      testPathIgnorePatterns: ['/node_modules/', '\\.emulator\\.', '<rootDir>/src/adapters/'],
+    },
+    {
+      ...appConfig,
+      ...emulatorHooks,
+      displayName: 'app+emulators',
+      testMatch: ['<rootDir>/**/*.emulator.test.tsx'],
+    },
+    {
+      ...nodeConfig,
+      ...emulatorHooks,
+      displayName: 'node+emulators',
+      testMatch: ['<rootDir>/**/*.emulator.test.ts'],
     },
   ],
 };
