@@ -38,7 +38,7 @@ export default typescript.config(
       react: { version: 'detect' },
       'import-x/extensions': ['.ts', '.tsx'],
       'import-x/parsers': { '@typescript-eslint/parser': ['.ts', '.tsx'] },
-      'import-x/internal-regex': '^@(contracts|dev|test)?/',
+      'import-x/internal-regex': '^@(contracts|dev|functions|test)?/',
       'import-x/ignore': ['node_modules'],
       'import-x/resolver-next': [createTypeScriptImportResolver({ project: 'tsconfig.json' })],
     },
@@ -69,7 +69,7 @@ export default typescript.config(
     rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
   },
   {
-    files: ['index.js', '{src,contracts,document-worker}/**/*.{ts,tsx}'],
+    files: ['index.js', '{src,contracts,document-worker,functions,portal-scripts}/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     rules: {
       'import-x/no-cycle': ['error', { ignoreExternal: true }],

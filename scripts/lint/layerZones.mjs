@@ -8,7 +8,7 @@ const LAYERS = [
   ['navigation'],
   ['features'],
   ['modules'],
-  ['components', 'hooks', 'database', 'imaging', 'theme', 'i18n', 'config'],
+  ['api', 'components', 'hooks', 'database', 'imaging', 'theme', 'i18n', 'config'],
   ['domain', 'ports'],
 ].map(names => names.map(name => `./src/${name}`));
 
@@ -42,7 +42,14 @@ export const layerZones = [
   { target: LAYERS.flat(), from: './src/adapters', message: 'Get adapters from usePorts().' },
   { target: './contracts', from: './src', message: 'Contracts depend on no application code.' },
   {
-    target: ['./index.js', './src', './contracts', './document-worker'],
+    target: [
+      './index.js',
+      './src',
+      './contracts',
+      './document-worker',
+      './functions',
+      './portal-scripts',
+    ],
     from: ['./dev', './test'],
     message: 'Shipped code never imports dev/ or test/.',
   },

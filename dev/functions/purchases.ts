@@ -1,0 +1,5 @@
+import type { PurchaseDependencies } from '@functions/purchases/dependencies';
+
+export function createDevPurchaseDependencies(): PurchaseDependencies {
+  return {};
+}

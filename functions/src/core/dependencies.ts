@@ -1,0 +1,24 @@
+import type { Auth } from 'firebase-admin/auth';
+import type { Firestore } from 'firebase-admin/firestore';
+
+import type { MediaStore } from '@contracts/mediaStore';
+
+import type { PurchaseDependencies } from '../purchases/dependencies';
+
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+/** Everything outside the functions' code. Each entry point and test supplies its own. */
+export interface Dependencies extends PurchaseDependencies {
+  auth: Auth;
+  firestore: Firestore;
+  mediaStore: MediaStore;
+  sendMail(mail: Mail): Promise<unknown>;
+  /** Keys the hashes of sign-in codes, and wraps the stored encryption keys. */
+  serverSecret: string;
+  maxHourlyCodesPerCaller: number;
+  now(): Date;
+}

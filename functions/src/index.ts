@@ -1,0 +1,41 @@
+// The production entry. docs/backend.md describes each parameter.
+import { initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+import { defineSecret, defineString } from 'firebase-functions/params';
+import { createTransport } from 'nodemailer';
+
+import { createFunctions } from './createFunctions';
+import { createS3MediaStore } from './media/createS3MediaStore';
+import { createPurchaseDependencies, PURCHASE_SECRETS } from './purchases/production';
+
+const serverSecret = defineSecret('SERVER_SECRET');
+const smtpUrl = defineSecret('SMTP_URL');
+const s3SecretAccessKey = defineSecret('S3_SECRET_ACCESS_KEY');
+const mailFrom = defineString('MAIL_FROM');
+const s3BucketUrl = defineString('S3_BUCKET_URL');
+const s3Region = defineString('S3_REGION');
+const s3AccessKeyId = defineString('S3_ACCESS_KEY_ID');
+
+initializeApp();
+
+export const { api, maintenance } = createFunctions(
+  () => ({
+    ...createPurchaseDependencies(),
+    auth: getAuth(),
+    firestore: getFirestore(),
+    mediaStore: createS3MediaStore({
+      bucketUrl: s3BucketUrl.value(),
+      region: s3Region.value(),
+      accessKeyId: s3AccessKeyId.value(),
+      secretAccessKey: s3SecretAccessKey.value(),
+    }),
+    sendMail: mail =>
+      createTransport(smtpUrl.value()).sendMail({ ...mail, from: mailFrom.value() }),
+    serverSecret: serverSecret.value(),
+    // Mobile carriers put many users behind one address.
+    maxHourlyCodesPerCaller: 60,
+    now: () => new Date(),
+  }),
+  [serverSecret, smtpUrl, s3SecretAccessKey, ...PURCHASE_SECRETS],
+);

@@ -1,0 +1,6 @@
+import type { ServerModule } from '../core/routing';
+
+export const purchasesModule: ServerModule = {
+  addRoutes() {},
+  async deleteAccountData() {},
+};

@@ -1,0 +1,7 @@
+import type { PurchaseDependencies } from './dependencies';
+
+export const PURCHASE_SECRETS = [];
+
+export function createPurchaseDependencies(): PurchaseDependencies {
+  return {};
+}

@@ -1,0 +1,6 @@
+import type { ServerModule } from '../core/routing';
+
+export const sharesModule: ServerModule = {
+  addRoutes() {},
+  async deleteAccountData() {},
+};
