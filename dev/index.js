@@ -3,4 +3,6 @@
 import { createPhonePorts } from '@/adapters/createPhonePorts';
 import { registerApp } from '@/app/registerApp';
 
-registerApp(createPhonePorts());
+import { createEmulatorConfig, DEFAULT_PORTS } from './backend/addresses';
+
+registerApp(createPhonePorts(createEmulatorConfig(DEFAULT_PORTS)));

@@ -1,3 +1,5 @@
+import { randomInt } from 'node:crypto';
+
 import type { i18n } from 'i18next';
 import type { Browser, Page } from 'playwright-core';
 
@@ -5,6 +7,8 @@ import { createI18n } from '@/i18n/createI18n';
 import type { Settings } from '@/modules/settings';
 import type { RootRoutes } from '@/navigation/types';
 import type {} from '@dev/preview/previewHandle';
+import type { EmulatorPorts } from '@dev/backend/addresses';
+import { readSignInCode, seedEntitlement } from '@dev/backend/testLogins';
 
 const ACTION_TIMEOUT_MS = 45_000;
 
@@ -22,18 +26,21 @@ export interface PreviewSession {
   waitForText(text: string | RegExp): Promise<void>;
   /** Creates the sample work files and runs the named files of dev/sampleData, or all of them. */
   loadSampleData(areaNames?: string[]): Promise<void>;
+  /** Signs in with a new address through the sign-in screen, and returns it. Needs the emulators. */
+  signIn(options?: { isPro: boolean }): Promise<string>;
 }
 
 export interface SessionOptions {
   origin: string;
   settings: Partial<Settings> & Pick<Settings, 'lang'>;
+  emulatorPorts?: EmulatorPorts;
   width?: number;
   deviceScaleFactor?: number;
 }
 
 export async function openPreviewSession(
   browser: Browser,
-  { origin, settings, width = 360, deviceScaleFactor = 1 }: SessionOptions,
+  { origin, settings, emulatorPorts, width = 360, deviceScaleFactor = 1 }: SessionOptions,
 ): Promise<PreviewSession> {
   const page = await browser.newPage({
     viewport: { width, height: 780 },
@@ -46,12 +53,14 @@ export async function openPreviewSession(
   page.on('pageerror', error => pageErrors.push(error));
   const settingsJson = JSON.stringify({ hasOnboarded: true, ...settings });
   await page.addInitScript(`localStorage.settings ??= ${JSON.stringify(settingsJson)}`);
+  if (emulatorPorts)
+    await page.addInitScript(`localStorage.emulatorPorts = '${JSON.stringify(emulatorPorts)}'`);
   await page.goto(`${origin}/app.html`);
   await page.waitForSelector('body[data-started]').catch(error => {
     throw pageErrors[0] ?? error;
   });
 
-  return {
+  const session: PreviewSession = {
     page,
     pageErrors,
     t: createI18n(settings.lang).t,
@@ -75,5 +84,19 @@ export async function openPreviewSession(
     waitForText: text => page.getByText(text).filter({ visible: true }).first().waitFor(),
     loadSampleData: areaNames =>
       page.evaluate(names => window.sihadda.loadSampleData(names), areaNames),
+    signIn: async options => {
+      if (!emulatorPorts) throw new Error('signIn needs emulatorPorts.');
+      const { t, navigate, typeInto, press, waitForText } = session;
+      const email = `lekhpal${randomInt(1e6)}@sihadda.test`;
+      if (options?.isPro) await seedEntitlement(emulatorPorts, email);
+      await navigate('SignIn');
+      await typeInto(t('account:signIn.email'), email);
+      await press(t('account:signIn.sendCode'));
+      await waitForText(t('account:signIn.resend'));
+      await typeInto(t('account:signIn.code'), await readSignInCode(emulatorPorts, email));
+      await waitForText(t('account:signIn.done'));
+      return email;
+    },
   };
+  return session;
 }

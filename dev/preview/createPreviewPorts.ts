@@ -1,16 +1,22 @@
 import { createStandInArchivePorts } from '@dev/standIns/createStandInArchivePorts';
 
 import { createPreviewAudioPorts } from './audio';
+import { createPreviewBackendPorts } from './backend';
+import { createPreviewBillingPorts } from './billing';
 import { createPreviewCameraPorts } from './camera';
 import { createPreviewDocumentPorts } from './documents';
 import { createPreviewMapPorts } from './map';
 import type { PreviewPlatformPorts } from './platform';
+import { createPreviewPortalPorts } from './portals';
 import { createPreviewReminderPorts } from './reminders';
 import { createPreviewSecurityPorts } from './security';
 
 export type PreviewPorts = PreviewPlatformPorts &
   ReturnType<typeof createStandInArchivePorts> &
   ReturnType<typeof createPreviewAudioPorts> &
+  ReturnType<typeof createPreviewBillingPorts> &
+  ReturnType<typeof createPreviewPortalPorts> &
+  ReturnType<typeof createPreviewBackendPorts> &
   ReturnType<typeof createPreviewCameraPorts> &
   ReturnType<typeof createPreviewDocumentPorts> &
   ReturnType<typeof createPreviewMapPorts> &
@@ -22,6 +28,9 @@ export function createPreviewPorts(platform: PreviewPlatformPorts): PreviewPorts
     ...platform,
     ...createStandInArchivePorts(platform),
     ...createPreviewAudioPorts(platform),
+    ...createPreviewBillingPorts(platform),
+    ...createPreviewPortalPorts(platform),
+    ...createPreviewBackendPorts(platform),
     ...createPreviewCameraPorts(platform),
     ...createPreviewDocumentPorts(platform),
     ...createPreviewMapPorts(platform),

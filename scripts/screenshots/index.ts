@@ -5,6 +5,8 @@ import { parseArgs } from 'node:util';
 
 import type { Browser } from 'playwright-core';
 
+import { readEmulatorPorts } from '@dev/backend/readEmulatorPorts';
+import { startSharedBackend } from '@dev/backend/startSharedBackend';
 import { launchChromium } from '@dev/node/launchChromium';
 import { openPreviewSession, type SessionOptions } from '@dev/node/openPreviewSession';
 import { servePreview } from '@dev/node/servePreview';
@@ -40,7 +42,12 @@ async function runScenario(
   if (!variant)
     throw new Error(`Unknown variant "${variantName}": ${Object.keys(VARIANTS).join(', ')}`);
   const settings = { ...variant.settings, ...scenario.settings };
-  const session = await openPreviewSession(browser, { ...variant, origin, settings });
+  const session = await openPreviewSession(browser, {
+    ...variant,
+    origin,
+    settings,
+    emulatorPorts: readEmulatorPorts(),
+  });
   const { page, pageErrors } = session;
   const captures: Capture[] = [];
 
@@ -90,6 +97,7 @@ async function takeScreenshots(): Promise<void> {
   const server = await servePreview();
   const browser = await launchChromium();
   const allCaptures: Capture[] = [];
+  let stopBackend: (() => Promise<void>) | undefined;
 
   for (const areaName of positionals.length > 0 ? positionals : allAreaNames) {
     const { scenarios } = (await import(path.join(SCENARIO_DIRECTORY, areaName))) as {
@@ -98,6 +106,8 @@ async function takeScreenshots(): Promise<void> {
     for (const variantName of values.variant?.split(',') ?? Object.keys(VARIANTS)) {
       const captures: Capture[] = [];
       for (const scenario of scenarios.filter(({ name }) => name === (values.only ?? name))) {
+        if (scenario.needsBackend)
+          stopBackend ??= await startSharedBackend('build/screenshot-backend');
         captures.push(...(await runScenario(browser, server.origin, scenario, variantName)));
       }
       const sheetPrefix = path.join(OUTPUT_DIRECTORY, 'sheets', `${areaName}.${variantName}`);
@@ -114,6 +124,7 @@ async function takeScreenshots(): Promise<void> {
     await checkRouteCoverage(browser, server.origin, allCaptures);
   await browser.close();
   server.close();
+  await stopBackend?.();
 }
 
 void takeScreenshots();

@@ -10,5 +10,7 @@ export interface ScenarioSession extends PreviewSession {
 export interface Scenario {
   name: string;
   settings?: Partial<Settings>;
+  /** Starts the emulators, once for the whole run. */
+  needsBackend?: boolean;
   run(session: ScenarioSession): Promise<void>;
 }

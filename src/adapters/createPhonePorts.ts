@@ -1,20 +1,27 @@
+import { buildConfig } from '@/config/buildConfig';
 import type { Ports } from '@/ports/types';
 
 import { createArchivePorts } from './archive';
 import { createAudioPorts } from './audio';
+import { createBackendPorts } from './backend';
+import { createBillingPorts } from './billing';
 import { createCameraPorts } from './camera';
 import { createDocumentPorts } from './documents';
 import { createMapPorts } from './map';
 import { createPlatformPorts } from './platform';
+import { createPortalPorts } from './portals';
 import { createReminderPorts } from './reminders';
 import { createSecurityPorts } from './security';
 
-export function createPhonePorts(): Ports {
+export function createPhonePorts(backendConfig = buildConfig.backend): Ports {
   const platform = createPlatformPorts();
   return {
     ...platform,
     ...createArchivePorts(),
     ...createAudioPorts(platform),
+    ...createBillingPorts(platform),
+    ...createPortalPorts(platform),
+    ...createBackendPorts(platform, backendConfig),
     ...createCameraPorts(platform),
     ...createDocumentPorts(platform),
     ...createMapPorts(platform),

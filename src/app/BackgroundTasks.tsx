@@ -1,8 +1,12 @@
 import type { ReactElement } from 'react';
 
+import { useAccountSync } from '@/features/account/hooks/useAccountSync';
+import { useAutomaticBackup } from '@/features/backup/hooks/useAutomaticBackup';
 import { usePendingCaptures } from '@/features/camera/hooks/usePendingCaptures';
+import { usePendingPurchases } from '@/features/passes/hooks/usePendingPurchases';
 import { useReminderSync } from '@/features/reminders/hooks/useReminderSync';
 import { useRecognitionQueue } from '@/features/scanner/hooks/useRecognitionQueue';
+import { useShareLinks } from '@/features/shares/hooks/useShareLinks';
 import { useInterruptedRecordings } from '@/features/voiceNotes/hooks/useInterruptedRecordings';
 import { SharedFileReceiver } from '@/features/work/components/SharedFileReceiver';
 import { useTrashExpiry } from '@/features/work/hooks/useTrashExpiry';
@@ -13,6 +17,10 @@ export function BackgroundTasks(): ReactElement {
   usePendingCaptures();
   useRecognitionQueue();
   useReminderSync();
+  useAccountSync();
+  useAutomaticBackup();
+  usePendingPurchases();
+  useShareLinks();
   useTrashExpiry();
   return <SharedFileReceiver />;
 }

@@ -1,6 +1,7 @@
 import type { i18n } from 'i18next';
 
 import { AppError } from '@/domain/AppError';
+import { MediaStoreError } from '@contracts/mediaStore';
 
 import * as en from './en';
 
@@ -17,6 +18,7 @@ function isDatabaseFull(error: unknown): boolean {
 
 /** Looks `AppError.kind` up in the `errors` object of every namespace. */
 export function getErrorMessage(instance: i18n, error: unknown): string {
+  if (error instanceof MediaStoreError) return getErrorMessage(instance, error.cause);
   if (isDatabaseFull(error)) return instance.t('errors.storageFull');
   const fallback = instance.t('errors.unknown');
   if (!(error instanceof AppError)) return fallback;

@@ -2,7 +2,9 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 
+import type { AccountRoutes } from '@/features/account/routes';
 import type { ApplicationsRoutes } from '@/features/applications/routes';
+import type { BackupRoutes } from '@/features/backup/routes';
 import type { CalculatorsRoutes } from '@/features/calculators/routes';
 import type { CameraRoutes } from '@/features/camera/routes';
 import type { DataExportRoutes } from '@/features/dataExport/routes';
@@ -11,13 +13,18 @@ import type { ImageToolsRoutes } from '@/features/imageTools/routes';
 import type { LockRoutes } from '@/features/lock/routes';
 import type { MapsRoutes } from '@/features/maps/routes';
 import type { MeasureRoutes } from '@/features/measure/routes';
+import type { PassesRoutes } from '@/features/passes/routes';
 import type { PdfToolsRoutes } from '@/features/pdfTools/routes';
 import type { PdfViewerRoutes } from '@/features/pdfViewer/routes';
+import type { RecordsRoutes } from '@/features/records/routes';
 import type { RemindersRoutes } from '@/features/reminders/routes';
 import type { ReportsRoutes } from '@/features/reports/routes';
 import type { ScannerRoutes } from '@/features/scanner/routes';
 import type { SearchRoutes } from '@/features/search/routes';
 import type { SettingsRoutes } from '@/features/settings/routes';
+import type { SharesRoutes } from '@/features/shares/routes';
+import type { SurveyRoutes } from '@/features/survey/routes';
+import type { VillageMapsRoutes } from '@/features/villageMaps/routes';
 import type { VisitsRoutes } from '@/features/visits/routes';
 import type { VoiceNotesRoutes } from '@/features/voiceNotes/routes';
 import type { WorkRoutes } from '@/features/work/routes';
@@ -42,6 +49,13 @@ type AllRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & Applic
   SettingsRoutes &
   VisitsRoutes &
   VoiceNotesRoutes &
+  AccountRoutes &
+  BackupRoutes &
+  SharesRoutes &
+  PassesRoutes &
+  SurveyRoutes &
+  RecordsRoutes &
+  VillageMapsRoutes &
   WorkRoutes;
 
 export type RootRoutes = { [Name in keyof AllRoutes]: AllRoutes[Name] };

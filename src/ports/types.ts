@@ -1,9 +1,12 @@
 import type { ArchivePorts } from './archive';
 import type { AudioPorts } from './audio';
+import type { BackendPorts } from './backend';
+import type { BillingPorts } from './billing';
 import type { CameraPorts } from './camera';
 import type { DocumentPorts } from './documents';
 import type { MapPorts } from './map';
 import type { PlatformPorts } from './platform';
+import type { PortalPorts } from './portals';
 import type { ReminderPorts } from './reminders';
 import type { SecurityPorts } from './security';
 
@@ -11,6 +14,9 @@ import type { SecurityPorts } from './security';
 export type Ports = PlatformPorts &
   ArchivePorts &
   AudioPorts &
+  BillingPorts &
+  PortalPorts &
+  BackendPorts &
   CameraPorts &
   DocumentPorts &
   MapPorts &

@@ -1,3 +1,4 @@
+import { readEmulatorPorts } from '@dev/backend/readEmulatorPorts';
 import { launchChromium } from '@dev/node/launchChromium';
 import { openPreviewSession } from '@dev/node/openPreviewSession';
 import { servePreview } from '@dev/node/servePreview';
@@ -10,5 +11,9 @@ export async function openPreview(settings = { lang: 'hi' }) {
   addCleanup(server.close);
   const browser = await launchChromium();
   addCleanup(() => browser.close());
-  return openPreviewSession(browser, { origin: server.origin, settings });
+  return openPreviewSession(browser, {
+    origin: server.origin,
+    settings,
+    emulatorPorts: readEmulatorPorts(),
+  });
 }

@@ -9,9 +9,12 @@ import { createStandInArchivePorts } from '@dev/standIns/createStandInArchivePor
 import { DateTimeDialog } from '@dev/standIns/DateTimeDialog';
 
 import { createFakeAudioPorts } from '../fakes/audio';
+import { createFakeBackendPorts } from '../fakes/backend';
+import { createFakeBillingPorts } from '../fakes/billing';
 import { createFakeCameraPorts } from '../fakes/camera';
 import { createFakeDocumentPorts } from '../fakes/documents';
 import { createFakeMapPorts } from '../fakes/map';
+import { createFakePortalPorts } from '../fakes/portals';
 import { createFakeReminderPorts } from '../fakes/reminders';
 import { createFakeSecurityPorts } from '../fakes/security';
 import { addCleanup, createTestPlatform } from './createTestServices';
@@ -22,6 +25,9 @@ function createTestPorts() {
     ...platform,
     ...createStandInArchivePorts(platform),
     ...createFakeAudioPorts(platform),
+    ...createFakeBillingPorts(platform),
+    ...createFakePortalPorts(platform),
+    ...createFakeBackendPorts(platform),
     ...createFakeCameraPorts(platform),
     ...createFakeDocumentPorts(platform),
     ...createFakeMapPorts(platform),

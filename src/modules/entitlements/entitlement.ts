@@ -1,37 +1,22 @@
-import { useQuery } from '@tanstack/react-query';
-import { z } from 'zod';
-
-import { readStoredValue } from '@/database/storedValues';
-import type { PlatformPorts } from '@/ports/platform';
+import { readCachedAccount, useAccount } from '@/modules/account';
 import { usePorts } from '@/ports/PortsContext';
+import type { Ports } from '@/ports/types';
+import type { Account } from '@contracts/api/accounts';
+import { hasActivePro } from '@contracts/api/entitlements';
 
-/** The cached copy of the server's record. Nothing in the app grants Pro by itself. */
-export const ENTITLEMENT_KEY = 'entitlement';
+/** Pro works offline until it ends, on the devices that hold one of its slots. */
+function isProOnThisDevice(account: Account | null | undefined, now: Date): boolean {
+  if (!account?.devices.some(device => device.isCurrent && device.hasProSlot)) return false;
+  return hasActivePro(account.entitlements, now);
+}
 
-const entitlementSchema = z.object({
-  tier: z.enum(['free', 'pro']),
-  startsAt: z.iso.datetime(),
-  endsAt: z.iso.datetime(),
-});
-
-export async function readIsPro({
-  keyValueStore,
-  clock,
-}: Pick<PlatformPorts, 'keyValueStore' | 'clock'>): Promise<boolean> {
-  const record = await readStoredValue(keyValueStore, ENTITLEMENT_KEY, entitlementSchema);
-  const now = clock.now();
-  return (
-    record?.tier === 'pro' && new Date(record.startsAt) <= now && now < new Date(record.endsAt)
-  );
+export async function readIsPro(ports: Pick<Ports, 'keyValueStore' | 'clock'>): Promise<boolean> {
+  return isProOnThisDevice(await readCachedAccount(ports), ports.clock.now());
 }
 
 /** Reports the free tier until a server record is cached, and while that is being read. */
 export function useEntitlement(): { isPro: boolean; isLoaded: boolean } {
-  const ports = usePorts();
-  const { data, isPending } = useQuery({
-    queryKey: [ENTITLEMENT_KEY],
-    queryFn: () => readIsPro(ports),
-    refetchOnWindowFocus: true,
-  });
-  return { isPro: data ?? false, isLoaded: !isPending };
+  const { clock } = usePorts();
+  const { data: account, isPending } = useAccount();
+  return { isPro: isProOnThisDevice(account, clock.now()), isLoaded: !isPending };
 }

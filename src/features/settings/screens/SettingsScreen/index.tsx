@@ -16,13 +16,16 @@ import { IconTile, ListRow, RowGroup, Screen, SectionHeader } from '@/components
 import { useProfile } from '@/modules/profile';
 import { useDistrictOptions, useSettings, useUpdateSettings } from '@/modules/settings';
 import { useUnitFormatter } from '@/modules/units';
+import { usePorts } from '@/ports/PortsContext';
 
+import { AccountSettings } from '../../components/AccountSettings';
 import { ChoiceRow } from '../../components/ChoiceRow';
 import { DisplaySettings } from '../../components/DisplaySettings';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation('settings');
   const { navigate } = useNavigation();
+  const { backend } = usePorts();
   const { districtCode } = useSettings();
   const updateSettings = useUpdateSettings();
   const districtOptions = useDistrictOptions();
@@ -39,6 +42,8 @@ export function SettingsScreen(): ReactElement {
           onPress={() => navigate('Profile')}
         />
       </RowGroup>
+
+      {backend && <AccountSettings />}
 
       <SectionHeader title={t('groups.display')} />
       <DisplaySettings />

@@ -5,6 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen, SectionHeader, type Tile, TileGrid } from '@/components/ui';
+import { IMAGE_TOOLS } from '@/modules/toolFlow/imageTools';
 import { PDF_TOOLS } from '@/modules/toolFlow/pdfTools';
 import { useRouteTile } from '@/modules/toolTiles';
 
@@ -40,6 +41,12 @@ export function ToolsScreen(): ReactElement {
     badge: isPro ? t('pro') : undefined,
     onPress: () => navigate('PdfTool', { tool: id }),
   }));
+  const imageTiles = IMAGE_TOOLS.map(({ id, icon, isPro }): Tile => ({
+    icon,
+    label: t(`imageTools:tools.${id}.title`),
+    badge: isPro ? t('pro') : undefined,
+    onPress: () => navigate('ImageTool', { tool: id }),
+  }));
   const expandTile = {
     icon: LayoutGrid,
     label: t('allTools'),
@@ -61,6 +68,8 @@ export function ToolsScreen(): ReactElement {
           arePdfToolsExpanded ? pdfTiles : [...pdfTiles.slice(0, COLLAPSED_TILE_COUNT), expandTile]
         }
       />
+      <SectionHeader title={t('groups.images')} />
+      <TileGrid tiles={imageTiles} />
     </Screen>
   );
 }

@@ -88,7 +88,7 @@ export function TrashScreen({ navigation }: ScreenProps<'Trash'>): ReactElement 
             icon={Trash}
             label={t('trash.empty')}
             isBusy={purge.isPending}
-            onPress={confirmPurge}
+            onPress={() => void confirmPurge()}
           />
         )
       }

@@ -1,0 +1,5 @@
+import type { BillingPorts } from '@/ports/billing';
+
+export function createBillingPorts(_platform: object): BillingPorts {
+  return {};
+}

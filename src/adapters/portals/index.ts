@@ -1,0 +1,5 @@
+import type { PortalPorts } from '@/ports/portals';
+
+export function createPortalPorts(_platform: object): PortalPorts {
+  return {};
+}

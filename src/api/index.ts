@@ -1,0 +1,2 @@
+export * from './createMediaStore';
+export * from './sendApiRequest';

@@ -1,0 +1,81 @@
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner, IconButton, ListRow, RowGroup, SectionHeader } from '@/components/ui';
+import { useConfirm } from '@/hooks/useConfirm';
+import { formatDateTime } from '@/i18n/dates';
+import { removeDevice, useAccountMutation } from '@/modules/account';
+import { usePorts } from '@/ports/PortsContext';
+import { type Account, MAX_PRO_DEVICE_COUNT } from '@contracts/api/accounts';
+import { hasActivePro } from '@contracts/api/entitlements';
+
+type Device = Account['devices'][number];
+
+export function DeviceList({ account }: { account: Account }): ReactElement {
+  const { t } = useTranslation('account');
+  const { clock } = usePorts();
+  const confirm = useConfirm();
+  const remove = useAccountMutation(removeDevice);
+  const isProAccount = hasActivePro(account.entitlements, clock.now());
+  const isOverLimit =
+    isProAccount && account.devices.some(device => device.isCurrent && !device.hasProSlot);
+  const devices = [...account.devices].sort((first, second) =>
+    second.lastSeen.localeCompare(first.lastSeen),
+  );
+
+  async function confirmRemoval({ id, name }: Device): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('devices.remove', { name }),
+      message: t('devices.removeMessage'),
+      confirmLabel: t('devices.confirmRemove'),
+      isDestructive: true,
+    });
+    if (isConfirmed) remove.mutate(id);
+  }
+
+  const describeDevice = ({ isCurrent, lastSeen, hasProSlot }: Device): string =>
+    [
+      isCurrent
+        ? t('devices.current')
+        : t('devices.lastSeen', { time: formatDateTime(new Date(lastSeen)) }),
+      isProAccount && hasProSlot && t('tiers.pro'),
+    ]
+      .filter(Boolean)
+      .join(' · ');
+
+  return (
+    <>
+      <SectionHeader title={t('devices.title')} />
+      {isOverLimit && (
+        <Banner
+          tone="warning"
+          title={t('devices.limitTitle', { limit: MAX_PRO_DEVICE_COUNT })}
+          message={t('devices.limitMessage')}
+        />
+      )}
+      <RowGroup>
+        {devices.map(device => (
+          <ListRow
+            key={device.id}
+            icon={Smartphone}
+            title={device.name}
+            subtitle={describeDevice(device)}
+            trailing={
+              !device.isCurrent && (
+                <IconButton
+                  icon={Trash}
+                  color="danger"
+                  label={t('devices.remove', { name: device.name })}
+                  isDisabled={remove.isPending}
+                  onPress={() => void confirmRemoval(device)}
+                />
+              )
+            }
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}

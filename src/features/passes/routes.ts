@@ -1,0 +1,8 @@
+import type { ScreenTable } from '@/navigation/types';
+
+export interface PassesRoutes {
+  Passes: undefined;
+  Pro: undefined;
+}
+
+export const passesScreens: ScreenTable<PassesRoutes> = {};

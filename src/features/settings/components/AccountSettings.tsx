@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import AtSign from 'lucide-react-native/icons/at-sign';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge, ListRow, RowGroup } from '@/components/ui';
+import { useAccount } from '@/modules/account';
+import { useEntitlement } from '@/modules/entitlements';
+
+export function AccountSettings(): ReactElement {
+  const { t } = useTranslation('account');
+  const { navigate } = useNavigation();
+  const { data: account } = useAccount();
+  const { isPro } = useEntitlement();
+  return (
+    <RowGroup>
+      <ListRow
+        icon={AtSign}
+        title={t('title')}
+        subtitle={account?.email ?? t('signedOutHint')}
+        trailing={account ? <Badge label={t(isPro ? 'tiers.pro' : 'tiers.free')} /> : undefined}
+        onPress={() => navigate(account ? 'Account' : 'SignIn')}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,3 @@
+export * from './AccountGate';
+export * from './accountService';
+export * from './useAccount';
