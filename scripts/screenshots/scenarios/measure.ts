@@ -6,6 +6,12 @@ import type { Scenario, ScenarioSession } from '../scenario';
 /** maplibre-gl reads two taps in quick succession as a zoom. */
 const TAP_INTERVAL_MS = 600;
 
+async function captureMap({ page, capture }: ScenarioSession, name: string): Promise<void> {
+  await page.waitForTimeout(TAP_INTERVAL_MS);
+  await page.locator('[data-map-state=idle]').filter({ visible: true }).waitFor();
+  await capture(name);
+}
+
 async function tapMap({ page }: ScenarioSession, points: [x: number, y: number][]): Promise<void> {
   for (const [x, y] of points) {
     await page.getByTestId('map-view').last().click({ position: { x, y } });
@@ -47,7 +53,7 @@ export const scenarios: Scenario[] = [
       const { t, navigate, press, capture, waitForText } = session;
       await navigate('Measure');
       await press(t('measure:target.set'));
-      await capture('measure.target');
+      await captureMap(session, 'measure.target');
       await press(t('measure:target.placed', { count: 5 }));
       await setPosition(session, null);
       await press(t('measure:modes.walk'));
@@ -56,7 +62,7 @@ export const scenarios: Scenario[] = [
       for (const corner of SAMPLE_WALK) await recordCorner(session, corner);
       const lastCorner = { lat: 26.84998, lng: 80.94968 };
       await setPosition(session, lastCorner);
-      await capture('measure.walk');
+      await captureMap(session, 'measure.walk');
       await setPosition(session, { ...lastCorner, accuracyM: 14 });
       await press(t('measure:actions.record'));
       await capture('measure.recording');
@@ -70,7 +76,7 @@ export const scenarios: Scenario[] = [
       const { t, page, navigate, press, capture } = session;
       await navigate('Measure');
       await page.getByTestId('map-view').waitFor();
-      await capture('measure.empty');
+      await captureMap(session, 'measure.empty');
       await tapMap(session, [
         [70, 170],
         [230, 150],
@@ -99,16 +105,17 @@ export const scenarios: Scenario[] = [
       await press(t('close'));
       await press(t('back'));
       await navigate('Measure');
-      await capture('measure.resumed');
+      await captureMap(session, 'measure.resumed');
     },
   },
   {
     name: 'denied',
-    run: async ({ t, page, navigate, waitForText, capture }) => {
+    run: async session => {
+      const { t, page, navigate, waitForText } = session;
       await page.evaluate(() => (window.sihadda.ports.permissions.statuses.location = 'denied'));
       await navigate('Measure');
       await waitForText(t('measure:gps.denied'));
-      await capture('measure.denied');
+      await captureMap(session, 'measure.denied');
     },
   },
   {
@@ -133,7 +140,7 @@ export const scenarios: Scenario[] = [
       await press(t('measure:corner', { label: 'A' }));
       await setPosition(session, { lat: 26.85105, lng: 80.94945 });
       await session.waitForText(t('partition:compass.NE'));
-      await capture('stakeOut.walking');
+      await captureMap(session, 'stakeOut.walking');
       await press(t('back'));
       await press(t('measure:saved.partition'));
       await capture('partition.perpendicular');
