@@ -41,7 +41,7 @@ async function openSample(session: ScenarioSession, gataNumber: string): Promise
 
 async function scrollTo({ page }: ScenarioSession, text: string): Promise<void> {
   await page
-    .getByText(text)
+    .getByText(text, { exact: true })
     .last()
     .evaluate(element => element.scrollIntoView({ block: 'start' }));
 }

@@ -58,12 +58,12 @@ export function getBounds(points: readonly PlanarPoint[]): { min: PlanarPoint; m
 }
 
 /**
- * A point inside `ring` that can carry a label: the middle of the longest horizontal chord at half
- * height. Unlike the centroid, it is inside concave rings too.
+ * A point inside `ring` that can carry a label: the middle of the longest horizontal chord at
+ * `heightRatio` of its height. Unlike the centroid, it is inside concave rings too.
  */
-export function findInteriorPoint(ring: readonly PlanarPoint[]): PlanarPoint {
+export function findInteriorPoint(ring: readonly PlanarPoint[], heightRatio = 0.5): PlanarPoint {
   const { min, max } = getBounds(ring);
-  const y = (min.y + max.y) / 2;
+  const { y } = interpolatePoint(min, max, heightRatio);
   const crossingXValues = listSides(ring)
     .filter(({ start, end }) => start.y > y !== end.y > y)
     .map(({ start, end }) => interpolatePoint(start, end, (y - start.y) / (end.y - start.y)).x)

@@ -5,6 +5,7 @@ import { getGuidance } from '@/domain/geometry/guidance';
 import { createPlacedCorner } from '@/domain/measurement/editPlot';
 import { EMPTY_PLOT } from '@/domain/measurement/plot';
 import { readDraft, saveDraft } from '@/modules/drafts';
+import { createFamilyTree } from '@/modules/familyTrees';
 import { listItems } from '@/modules/items';
 import { getMeasurement } from '@/modules/measurements';
 import { saveBighaM2 } from '@/modules/units';
@@ -22,7 +23,7 @@ import {
 } from '@test/fixtures/plots';
 import { type App, openMeasure, placeCorners, saveSquare } from '@test/harness/measureActions';
 import { renderApp } from '@test/harness/renderApp';
-import { press, typeInto } from '@test/harness/userActions';
+import { changeAppState, press, typeInto } from '@test/harness/userActions';
 
 import { draftSchema } from '../services/measureDraft';
 
@@ -198,6 +199,17 @@ describe('walking', () => {
     expect(app.ports.wakeLock.holderCount).toBe(0);
   });
 
+  it('does not ask again when Android reports a refused permission as requestable', async () => {
+    const app = await startMeasuring([]);
+    const request = jest.spyOn(app.ports.permissions, 'request').mockResolvedValue('denied');
+    await press('Walk');
+    await screen.findByText('Walk needs the location permission.');
+    await changeAppState('background');
+    await changeAppState('active');
+    await act(() => new Promise(resolve => setTimeout(resolve, 50)));
+    expect(request).toHaveBeenCalledTimes(1);
+  });
+
   it.each([
     ['denied', 'Walk needs the location permission.'],
     ['approximate', /Walk needs precise location/],
@@ -322,6 +334,22 @@ describe('partition', () => {
     await press('Move lot 1 down');
     await press('Save the partition');
     expect(await screen.findByText('25.00 m from corner 2, towards 1')).toBeOnTheScreen();
+  });
+
+  it('takes the co-holders from a saved family tree', async () => {
+    const app = await openSaved('Partition');
+    const members = ['क', 'ख', 'ग'].map(name => ({
+      id: name,
+      parentId: null,
+      name,
+      relation: null,
+      shareText: '',
+    }));
+    const tree = { members, areaText: '', areaUnit: 'hectare', bighaM2: 2_529.3 } as const;
+    await createFamilyTree(app.services, tree, { title: 'वंशवृक्ष', workFileId: null });
+    await press('Take from the ansh calculator');
+    await press(/वंशवृक्ष/);
+    expect(await screen.findAllByDisplayValue('1/3')).toHaveLength(3);
   });
 
   it('asks before discarding a changed partition', async () => {

@@ -21,12 +21,14 @@ export function LotSwatch({ lotIndex }: { lotIndex: number }): ReactElement {
   );
 }
 
+export type LotOutcome = Pick<Lot, 'areaM2' | 'recordedAreaM2' | 'frontageM' | 'pieces'>;
+
 /** A lot's measured area, its share of the Khatauni area, and its frontage. */
 export function LotFigures({
   lot,
   formatter,
 }: {
-  lot: Lot;
+  lot: LotOutcome;
   formatter: PlotFormatter;
 }): ReactElement {
   const { t } = useTranslation('partition');

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
+import { useIsInForeground } from '@/hooks/useIsInForeground';
 import { usePermission } from '@/hooks/usePermission';
 import { useFreshFix } from '@/modules/location';
 import type { LocationFailure, LocationFix } from '@/ports/location';
@@ -14,12 +15,20 @@ export type GpsState =
 /** While `isRequested` and the screen is on top, asks for the permission and runs the receiver. */
 export function useGps(isRequested: boolean): GpsState {
   const isActive = useIsFocused() && isRequested;
-  const { status: permission, request, openSettings } = usePermission('location');
-  const { fix, failure, retry } = useFreshFix(isActive && permission === 'granted');
+  const isInForeground = useIsInForeground();
+  const { status, request, openSettings } = usePermission('location');
+  // Android reports a refused permission as requestable again, which must not repeat the prompt.
+  const [prompt, setPrompt] = useState<'unshown' | 'shown' | 'answered'>('unshown');
+  const permission = status === 'requestable' && prompt === 'answered' ? 'denied' : status;
+  const { fix, failure, retry } = useFreshFix(
+    isActive && isInForeground && permission === 'granted',
+  );
 
   useEffect(() => {
-    if (isActive && permission === 'requestable') void request();
-  }, [isActive, permission, request]);
+    if (!isActive || status !== 'requestable' || prompt !== 'unshown') return;
+    setPrompt('shown');
+    void request().finally(() => setPrompt('answered'));
+  }, [isActive, status, prompt, request]);
 
   if (permission === 'denied' || permission === 'approximate') {
     return { status: 'blocked', reason: permission, openSettings };

@@ -8,11 +8,14 @@ import {
   getLabelDiscs,
   getUprightAngle,
   LabelSpace,
+  listDisplacedPositions,
   listEdgeLabels,
 } from './labelLayout';
 import { createSketchTransform, type Frame, getFittingScale, getRoundLength } from './sketchScale';
 import { createShape, createText, formatPoints, type SketchElement } from './sketchElements';
 import type { SketchInput, SketchPoint, SketchStyle } from './types';
+
+const MAX_FULLY_NUMBERED_CORNER_COUNT = 40;
 
 interface Drawing {
   input: SketchInput;
@@ -62,16 +65,23 @@ function drawCorners({ input, style, toSketch, space }: Drawing): SketchElement[
     ...input.points.map((point, index) => ({ ...point, label: `${index + 1}`, isNew: false })),
   ];
   // With many corners, only those that leave the outline visible between them are numbered.
-  const spacingRatio = corners.length > 40 ? 2 : 1;
-  return corners.flatMap(({ label, isNew, ...point }) => {
-    const center = toSketch(point);
+  const isDense = corners.length > MAX_FULLY_NUMBERED_CORNER_COUNT;
+  const sketchCenter = { x: style.width / 2, y: style.height / 2 };
+  return corners.flatMap(({ label, isNew, ...corner }) => {
+    const point = toSketch(corner);
     const radius = fontSize * (label.length > 2 ? 1.05 : 0.8);
-    if (!space.reserve([{ ...center, radius: radius * spacingRatio }])) return [];
+    const alternatives = isDense ? [] : listDisplacedPositions(point, sketchCenter, 2.1 * radius);
+    const center = [point, ...alternatives].find(position =>
+      space.reserve([{ ...position, radius: isDense ? 1.5 * radius : radius }]),
+    );
+    if (!center) return [];
+    const leader = { points: formatPoints([point, center]), fill: 'none', stroke: colors.text };
     const [fill, textColor] = isNew
       ? [colors.text, colors.background]
       : [colors.background, colors.text];
     const stroke = isNew ? colors.background : colors.line;
     return [
+      ...(center === point ? [] : [createShape('polyline', leader)]),
       createShape('circle', { cx: center.x, cy: center.y, r: radius, fill, stroke }),
       createText({ center, lines: [label], angleDeg: 0 }, textColor),
     ];

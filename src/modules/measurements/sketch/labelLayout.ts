@@ -5,6 +5,8 @@ import type { SketchLabel, SketchPoint } from './types';
 export const LINE_HEIGHT_RATIO = 1.35;
 /** The mean advance of a character relative to the font size. SVG text cannot be measured here. */
 const CHARACTER_WIDTH_RATIO = 0.54;
+/** Where a lot's label is tried, as fractions of the lot's height. */
+const LABEL_HEIGHT_RATIOS = [0.5, 0.3, 0.7];
 
 export interface Disc extends SketchPoint {
   radius: number;
@@ -17,6 +19,10 @@ export function estimateTextWidth(text: string, fontSize: number): number {
 /** The angle of text that runs along the direction `angleDeg` and reads from left to right. */
 export function getUprightAngle(angleDeg: number): number {
   return ((((angleDeg + 90) % 180) + 180) % 180) - 90;
+}
+
+function getAngle(start: SketchPoint, end: SketchPoint): number {
+  return (Math.atan2(end.y - start.y, end.x - start.x) * 180) / Math.PI;
 }
 
 function offsetPoint(origin: SketchPoint, angleDeg: number, along: number, across: number) {
@@ -65,8 +71,7 @@ function containsPoint(ring: SketchPoint[], { x, y }: SketchPoint): boolean {
 
 function fitsInside(ring: SketchPoint[], label: SketchLabel, fontSize: number): boolean {
   const widths = label.lines.map(line => estimateTextWidth(line, fontSize));
-  // The margin leaves room for the length of a cut, which is written beside it.
-  const halfWidth = Math.max(...widths) / 2 + fontSize;
+  const halfWidth = (Math.max(...widths) + fontSize) / 2;
   const halfHeight = (label.lines.length * fontSize * LINE_HEIGHT_RATIO) / 2;
   return [-halfWidth, halfWidth].every(along =>
     [-halfHeight, halfHeight].every(across =>
@@ -82,12 +87,27 @@ export function fitLotLabel(
   fallbackText: string,
   { cutAngleDeg, fontSize }: { cutAngleDeg: number; fontSize: number },
 ): SketchLabel {
-  const center = findInteriorPoint(piece);
-  const candidates = [lines, [lines.join(' · ')], lines.slice(0, 1)].flatMap(candidateLines =>
-    [0, cutAngleDeg].map(angleDeg => ({ center, lines: candidateLines, angleDeg })),
+  const centers = LABEL_HEIGHT_RATIOS.map(ratio => findInteriorPoint(piece, ratio));
+  const candidates = [lines, [lines.join(' · ')], lines.slice(0, 1), [fallbackText]].flatMap(
+    candidateLines =>
+      centers.flatMap(center =>
+        [0, cutAngleDeg].map(angleDeg => ({ center, lines: candidateLines, angleDeg })),
+      ),
   );
-  const fallback = { center, lines: [fallbackText], angleDeg: 0 };
+  const fallback = { center: findInteriorPoint(piece), lines: [fallbackText], angleDeg: 0 };
   return candidates.find(label => fitsInside(piece, label, fontSize)) ?? fallback;
+}
+
+/** Positions for the badge of a corner whose own position is taken, away from `sketchCenter` first. */
+export function listDisplacedPositions(
+  point: SketchPoint,
+  sketchCenter: SketchPoint,
+  distance: number,
+): SketchPoint[] {
+  const outwardsDeg = getAngle(sketchCenter, point);
+  return [0, 45, -45, 90, -90].map(turnDeg =>
+    offsetPoint(point, outwardsDeg + turnDeg, distance, 0),
+  );
 }
 
 /**
@@ -101,7 +121,7 @@ export function listEdgeLabels(
 ): SketchLabel[] {
   const length = getDistance(start, end);
   if (length < estimateTextWidth(text, fontSize)) return [];
-  const edgeAngleDeg = (Math.atan2(end.y - start.y, end.x - start.x) * 180) / Math.PI;
+  const edgeAngleDeg = getAngle(start, end);
   const sideways = (isOnLeft ? -1 : 1) * fontSize;
   const placements = [
     { ratio: 0.5, across: 0.9 * sideways },

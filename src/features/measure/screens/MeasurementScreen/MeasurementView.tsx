@@ -37,7 +37,7 @@ export function MeasurementView({ measurement }: { measurement: Measurement }): 
 
   const subtitle = [
     village && t('village', { name: village }),
-    plot.gataNumber && t('gata', { number: plot.gataNumber }),
+    !measurement.title.includes(plot.gataNumber) && t('gata', { number: plot.gataNumber }),
     plot.holderName,
   ];
   const footer = (

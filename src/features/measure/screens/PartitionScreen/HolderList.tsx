@@ -5,7 +5,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import {
   Card,
@@ -31,9 +31,9 @@ import { useDisclosure } from '@/hooks/useDisclosure';
 import { useToast } from '@/hooks/useToast';
 import { SharePicker } from '@/modules/familyTrees';
 import type { PlotAnalysis } from '@/modules/measurements';
-import { spacing } from '@/theme';
+import { createStyleHook, spacing } from '@/theme';
 
-import { LotFigures, LotSwatch } from '../../components/LotSummary';
+import { LotFigures, type LotOutcome, LotSwatch } from '../../components/LotSummary';
 
 interface HolderListProps {
   holders: Holder[];
@@ -44,11 +44,19 @@ interface HolderListProps {
 
 type HolderCardProps = Omit<HolderListProps, 'workFileId'> & { holder: Holder; index: number };
 
+/** What a share comes to while the shares do not yet add up, and there are no lots. */
+function estimateLot(share: number, { plot, metrics }: PlotAnalysis): LotOutcome {
+  const recordedAreaM2 = plot.recordedAreaM2 && share * plot.recordedAreaM2;
+  return { areaM2: share * metrics.areaM2, recordedAreaM2, frontageM: null, pieces: [] };
+}
+
 function HolderCard({ holder, index, holders, analysis, onChange }: HolderCardProps): ReactElement {
   const { t } = useTranslation('partition');
+  const styles = useStyles();
   const number = index + 1;
-  const lot = analysis.division?.lots[index];
-  const isShareInvalid = holder.share.trim() !== '' && !parseShare(holder.share);
+  const share = parseShare(holder.share);
+  const lot = analysis.division?.lots[index] ?? (share && estimateLot(share.valueOf(), analysis));
+  const isShareInvalid = holder.share.trim() !== '' && !share;
   const changeHolder = (changes: Partial<Holder>) =>
     onChange(holders.map(other => (other === holder ? { ...holder, ...changes } : other)));
 
@@ -97,11 +105,13 @@ function HolderCard({ holder, index, holders, analysis, onChange }: HolderCardPr
             keyboardType="numbers-and-punctuation"
             autoCorrect={false}
             selectTextOnFocus
-            onChangeText={share => changeHolder({ share })}
+            onChangeText={text => changeHolder({ share: text })}
           />
         </Column>
       </Row>
-      {lot && <LotFigures lot={lot} formatter={analysis.formatter} />}
+      <View style={styles.figures}>
+        {lot && <LotFigures lot={lot} formatter={analysis.formatter} />}
+      </View>
     </Card>
   );
 }
@@ -153,9 +163,11 @@ export function HolderList({ workFileId, ...cardProps }: HolderListProps): React
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(({ typography }) => ({
   card: { paddingTop: spacing.xs, paddingBottom: spacing.md, gap: spacing.xs },
   header: { marginRight: -spacing.md },
   title: { flex: 1, marginLeft: spacing.sm },
   name: { flex: 2 },
-});
+  // Two lines are reserved, so that the fields do not move while a share is being typed.
+  figures: { minHeight: 2 * typography.caption.lineHeight + spacing.xxs },
+}));
