@@ -27,6 +27,7 @@ export const partition = {
     add: 'Add a co-holder',
     equalize: 'Equal shares',
     fromAnsh: 'Take from the ansh calculator',
+    taken: 'Shares taken from the family tree',
     countInvalid: 'A partition has {{min}} to {{max}} co-holders.',
     moveUp: 'Move lot {{number}} up',
     moveDown: 'Move lot {{number}} down',

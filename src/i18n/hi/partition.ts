@@ -29,6 +29,7 @@ export const partition: Translation<typeof english> = {
     add: 'सहखातेदार जोड़ें',
     equalize: 'बराबर अंश',
     fromAnsh: 'अंश कैलकुलेटर से लें',
+    taken: 'वंशवृक्ष से अंश ले लिए',
     countInvalid: 'बँटवारे में {{min}} से {{max}} तक सहखातेदार हो सकते हैं।',
     moveUp: 'कुर्रा {{number}} ऊपर करें',
     moveDown: 'कुर्रा {{number}} नीचे करें',

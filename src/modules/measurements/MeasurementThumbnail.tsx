@@ -7,8 +7,8 @@ import type { Plot } from '@/domain/measurement/plot';
 import { createStyleHook, lightColors, radii } from '@/theme';
 
 import { useMeasurement } from './measurementQueries';
-import { createSketchTransform } from './sketch/sketchScale';
 import { formatPoints } from './sketch/sketchElements';
+import { createSketchTransform } from './sketch/sketchScale';
 
 const MARGIN_RATIO = 0.2;
 

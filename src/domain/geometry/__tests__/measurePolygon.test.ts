@@ -22,11 +22,14 @@ import { findInteriorPoint } from '../planar';
 import { REFERENCE_POLYGONS } from './referencePolygons';
 
 describe('measurePolygon', () => {
-  it.each(REFERENCE_POLYGONS)('is within 0.001% of GeographicLib for $name', polygon => {
-    const { areaM2, perimeterM } = measurePolygon(polygon.points);
-    expect(Math.abs(areaM2 / polygon.areaM2 - 1)).toBeLessThan(1e-5);
-    expect(Math.abs(perimeterM / polygon.perimeterM - 1)).toBeLessThan(1e-5);
-  });
+  it.each(REFERENCE_POLYGONS)(
+    'is within one part in 100,000 of GeographicLib for $name',
+    polygon => {
+      const { areaM2, perimeterM } = measurePolygon(polygon.points);
+      expect(Math.abs(areaM2 / polygon.areaM2 - 1)).toBeLessThan(1e-5);
+      expect(Math.abs(perimeterM / polygon.perimeterM - 1)).toBeLessThan(1e-5);
+    },
+  );
 
   it('measures the 100 m square as 10,000 m² with 100.0 m sides', () => {
     const { areaM2, sideLengthsM } = measurePolygon(SQUARE);

@@ -1,16 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Column, Row } from '@/components/ui';
 import { MapControlButton, type MapInsets } from '@/modules/map';
-import { createStyleHook, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
+import {
+  createStyleHook,
+  createTheme,
+  MIN_TOUCH_SIZE,
+  radii,
+  spacing,
+  ThemeContext,
+  useTheme,
+} from '@/theme';
 
 /** The panel's rounded corners lie over the map. */
 const PANEL_OVERLAP = radii.sheet;
+/** Larger text over the map would hide the plot. The panel follows the user's size in full. */
+const MAX_MAP_TEXT_SCALE = 1.15;
 
 interface MapLayoutProps {
   /** A MapCanvas with the insets of `useMapInsets`. */
@@ -36,23 +46,33 @@ export function MapLayout(props: MapLayoutProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
+  const { colorScheme, textScale } = useTheme();
+  const mapTheme = useMemo(
+    () => ({
+      ...createTheme(colorScheme, Math.min(textScale, MAX_MAP_TEXT_SCALE)),
+      maxSystemFontScale: 1,
+    }),
+    [colorScheme, textScale],
+  );
   const { top, bottom } = useSafeAreaInsets();
   return (
     <View style={styles.screen}>
-      <View style={styles.map}>
-        {props.map}
-        <View style={[styles.statusBar, { height: top }]} />
-        <Column gap="sm" style={[styles.overlay, { top }]}>
-          <Row style={styles.toolbar}>
-            <MapControlButton icon={ArrowLeft} label={t('back')} onPress={navigation.goBack} />
-            {props.toolbar}
-          </Row>
-          {props.notices}
-        </Column>
-        <Column gap="sm" style={styles.controls}>
-          {props.controls}
-        </Column>
-      </View>
+      <ThemeContext value={mapTheme}>
+        <View style={styles.map}>
+          {props.map}
+          <View style={[styles.statusBar, { height: top }]} />
+          <Column gap="sm" style={[styles.overlay, { top }]}>
+            <Row style={styles.toolbar}>
+              <MapControlButton icon={ArrowLeft} label={t('back')} onPress={navigation.goBack} />
+              {props.toolbar}
+            </Row>
+            {props.notices}
+          </Column>
+          <Column gap="sm" style={styles.controls}>
+            {props.controls}
+          </Column>
+        </View>
+      </ThemeContext>
       <Column gap="sm" style={[styles.panel, { paddingBottom: bottom + spacing.md }]}>
         <ScrollView contentContainerStyle={styles.panelContent}>{props.children}</ScrollView>
         {props.footer && (

@@ -4,15 +4,15 @@ import { getLotColor, LOT_TEXT_COLOR } from '@/theme/lotColors';
 
 import {
   estimateTextWidth,
-  fitLotLabel,
   getLabelDiscs,
   getUprightAngle,
   LabelSpace,
   listDisplacedPositions,
   listEdgeLabels,
+  listLotLabels,
 } from './labelLayout';
-import { createSketchTransform, type Frame, getFittingScale, getRoundLength } from './sketchScale';
 import { createShape, createText, formatPoints, type SketchElement } from './sketchElements';
+import { createSketchTransform, type Frame, getFittingScale, getRoundLength } from './sketchScale';
 import type { SketchInput, SketchPoint, SketchStyle } from './types';
 
 const MAX_FULLY_NUMBERED_CORNER_COUNT = 40;
@@ -96,9 +96,10 @@ function drawLotLabels({ input: { division, lotLabels }, style, toSketch, space 
     pieces.flatMap(piece => {
       // The area belongs to the whole lot, so a separate piece shows only the name.
       const lines = (lotLabels[index] ?? []).slice(0, pieces.length > 1 ? 1 : undefined);
-      const label = fitLotLabel(piece.map(toSketch), lines, `${index + 1}`, options);
-      const isFree = space.reserve(getLabelDiscs(label, fontSize));
-      return isFree ? createText(label, LOT_TEXT_COLOR) : [];
+      const label = listLotLabels(piece.map(toSketch), lines, `${index + 1}`, options).find(
+        candidate => space.reserve(getLabelDiscs(candidate, fontSize)),
+      );
+      return label ? createText(label, LOT_TEXT_COLOR) : [];
     }),
   );
 }
@@ -141,7 +142,7 @@ function drawLengths({ input, style, toSketch, space }: Drawing): SketchElement[
   });
 }
 
-function drawNorthArrow({ input: { northLabel }, style }: Drawing): SketchElement[] {
+function drawNorthArrow({ input: { northLabel }, style, space }: Drawing): SketchElement[] {
   if (northLabel === null) return [];
   const { fontSize, width, colors } = style;
   const x = width - 1.2 * fontSize;
@@ -151,6 +152,7 @@ function drawNorthArrow({ input: { northLabel }, style }: Drawing): SketchElemen
     { x, y: 3.1 * fontSize },
     { x: x - 0.5 * fontSize, y: 3.5 * fontSize },
   ];
+  space.reserve([{ x, y: 2.4 * fontSize, radius: fontSize }]);
   const label = { center: { x, y: fontSize }, lines: [northLabel], angleDeg: 0 };
   return [
     createShape('polygon', { points: formatPoints(arrow), fill: colors.text }),
@@ -187,10 +189,10 @@ export function drawSketch(
   // The order is the priority for space: corner numbers, then lot names, then lengths.
   return [
     ...drawShapes(drawing),
+    ...drawNorthArrow(drawing),
     ...drawCorners(drawing),
     ...drawLotLabels(drawing),
     ...drawLengths(drawing),
-    ...drawNorthArrow(drawing),
     ...drawScaleBar(drawing, scale),
   ];
 }

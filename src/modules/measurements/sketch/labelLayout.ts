@@ -80,13 +80,13 @@ function fitsInside(ring: SketchPoint[], label: SketchLabel, fontSize: number): 
   );
 }
 
-/** The fullest label that fits inside `piece`, level or along the cuts; else `fallbackText`. */
-export function fitLotLabel(
+/** The labels that fit inside `piece`, level or along the cuts, fullest first; `fallbackText` is last. */
+export function listLotLabels(
   piece: SketchPoint[],
   lines: string[],
   fallbackText: string,
   { cutAngleDeg, fontSize }: { cutAngleDeg: number; fontSize: number },
-): SketchLabel {
+): SketchLabel[] {
   const centers = LABEL_HEIGHT_RATIOS.map(ratio => findInteriorPoint(piece, ratio));
   const candidates = [lines, [lines.join(' · ')], lines.slice(0, 1), [fallbackText]].flatMap(
     candidateLines =>
@@ -95,7 +95,7 @@ export function fitLotLabel(
       ),
   );
   const fallback = { center: findInteriorPoint(piece), lines: [fallbackText], angleDeg: 0 };
-  return candidates.find(label => fitsInside(piece, label, fontSize)) ?? fallback;
+  return [...candidates.filter(label => fitsInside(piece, label, fontSize)), fallback];
 }
 
 /** Positions for the badge of a corner whose own position is taken, away from `sketchCenter` first. */

@@ -16,6 +16,7 @@ import { CornerStepper } from '../../components/CornerStepper';
 import { Footnote } from '../../components/Footnote';
 import { FIX_COUNT_PER_CORNER } from '../../hooks/useCornerRecorder';
 import type { MeasureSession } from '../../hooks/useMeasureSession';
+import { useOptionalIcon } from '../../hooks/useOptionalIcon';
 import { MIN_FIGURES_HEIGHT } from './MeasureSummary';
 
 interface SessionProps {
@@ -52,6 +53,7 @@ export function SelectedCorner({ session }: SessionProps): ReactElement | null {
 
 export function CornerEditButtons({ session }: SessionProps): ReactElement {
   const { t } = useTranslation(['measure', 'common']);
+  const getIcon = useOptionalIcon();
   const { corners, editor } = session;
   const { points, shape } = editor.plot;
   const isOutlineClosed = shape === 'area' && points.length > 2;
@@ -61,14 +63,14 @@ export function CornerEditButtons({ session }: SessionProps): ReactElement {
       <Button
         isFlexible
         variant="danger"
-        icon={Trash2}
+        icon={getIcon(Trash2)}
         label={t('common:delete')}
         onPress={corners.deleteSelectedCorner}
       />
       <Button
         isFlexible
         variant="secondary"
-        icon={BetweenHorizontalStart}
+        icon={getIcon(BetweenHorizontalStart)}
         label={t('actions.insertAfter')}
         isDisabled={!hasNextSide}
         onPress={corners.splitSide}

@@ -19,6 +19,7 @@ import { PdfProgressSheet } from '../../components/PdfProgressSheet';
 import { SaveSheet } from '../../components/SaveSheet';
 import { useFinishMeasuring } from '../../hooks/useFinishMeasuring';
 import { useMeasureSession } from '../../hooks/useMeasureSession';
+import { useOptionalIcon } from '../../hooks/useOptionalIcon';
 import { usePlotRecord } from '../../hooks/usePlotRecord';
 import { usePlotSharing } from '../../hooks/usePlotSharing';
 import type { MeasureStart } from '../../services/measureDraft';
@@ -35,6 +36,7 @@ interface MeasureEditorProps {
 
 export function MeasureEditor({ start, visitId }: MeasureEditorProps): ReactElement {
   const { t } = useTranslation(['measure', 'common']);
+  const getIcon = useOptionalIcon();
   const session = useMeasureSession(start);
   const { editor, corners, recorder, gps, mode } = session;
   const isValid = session.analysis.metrics.defect === null;
@@ -60,10 +62,10 @@ export function MeasureEditor({ start, visitId }: MeasureEditorProps): ReactElem
             {
               value: 'walk',
               label: t('modes.walk'),
-              icon: Footprints,
+              icon: getIcon(Footprints),
               isDisabled: gps.status === 'blocked',
             },
-            { value: 'place', label: t('modes.place'), icon: Pointer },
+            { value: 'place', label: t('modes.place'), icon: getIcon(Pointer) },
           ]}
           value={mode}
           onChange={editor.setMode}
@@ -96,7 +98,7 @@ export function MeasureEditor({ start, visitId }: MeasureEditorProps): ReactElem
       <Button
         isFlexible
         variant="secondary"
-        icon={Save}
+        icon={getIcon(Save)}
         label={t('common:save')}
         isDisabled={!isValid || isRecording}
         isBusy={isSaving}
@@ -105,7 +107,7 @@ export function MeasureEditor({ start, visitId }: MeasureEditorProps): ReactElem
       <Button
         isFlexible
         variant="secondary"
-        icon={Send}
+        icon={getIcon(Send)}
         label={t('sendPdf')}
         isDisabled={!isValid || isRecording}
         isBusy={sharing.isComposing}

@@ -16,6 +16,7 @@ import { type Measurement, SketchView } from '@/modules/measurements';
 import { Footnote } from '../../components/Footnote';
 import { PdfProgressSheet } from '../../components/PdfProgressSheet';
 import { PlotFigures } from '../../components/PlotFigures';
+import { useOptionalIcon } from '../../hooks/useOptionalIcon';
 import { usePlotAnalysis } from '../../hooks/usePlotAnalysis';
 import { usePlotSharing } from '../../hooks/usePlotSharing';
 import { getDraftId } from '../../services/measureDraft';
@@ -31,6 +32,7 @@ export function MeasurementView({ measurement }: { measurement: Measurement }): 
   const analysis = usePlotAnalysis(plot, measurement.bighaM2);
   const { division, formatter } = analysis;
   const sharing = usePlotSharing(measurement, true);
+  const getIcon = useOptionalIcon();
   const menu = useDisclosure();
   const hasPendingEdit = useDraftList().data?.some(draft => draft.id === getDraftId(itemId));
   const editCorners = () => navigation.navigate('Measure', { itemId });
@@ -54,14 +56,14 @@ export function MeasurementView({ measurement }: { measurement: Measurement }): 
         <Button
           isFlexible
           variant="secondary"
-          icon={ChartPie}
+          icon={getIcon(ChartPie)}
           label={t('saved.partition')}
           onPress={() => navigation.navigate('Partition', { itemId })}
         />
       )}
       <Button
         isFlexible
-        icon={Send}
+        icon={getIcon(Send)}
         label={t('sendPdf')}
         isBusy={sharing.isComposing}
         onPress={sharing.sendPdf}

@@ -119,17 +119,23 @@ function HolderCard({ holder, index, holders, analysis, onChange }: HolderCardPr
 /** The co-holders in the order of their lots. */
 export function HolderList({ workFileId, ...cardProps }: HolderListProps): ReactElement {
   const { holders, onChange } = cardProps;
-  const { t } = useTranslation('partition');
+  const { t } = useTranslation(['partition', 'common']);
   const showToast = useToast();
   const sharePicker = useDisclosure();
 
-  function replaceHolders(newHolders: Holder[]): void {
+  function replaceHolders(newHolders: Holder[]): boolean {
     const limits = { min: MIN_HOLDER_COUNT, max: MAX_HOLDER_COUNT };
     if (newHolders.length < limits.min || newHolders.length > limits.max) {
       showToast({ message: t('holders.countInvalid', limits), isError: true });
-    } else {
-      onChange(newHolders.map(({ name, share }) => ({ name, share })));
+      return false;
     }
+    onChange(newHolders.map(({ name, share }) => ({ name, share })));
+    return true;
+  }
+
+  function takeHolders(heirs: Holder[]): void {
+    const action = { label: t('common:undo'), onPress: () => onChange(holders) };
+    if (replaceHolders(heirs)) showToast({ message: t('holders.taken'), action });
   }
 
   return (
@@ -156,7 +162,7 @@ export function HolderList({ workFileId, ...cardProps }: HolderListProps): React
       <SharePicker
         isVisible={sharePicker.isOpen}
         workFileId={workFileId}
-        onSelect={replaceHolders}
+        onSelect={takeHolders}
         onClose={sharePicker.close}
       />
     </>
