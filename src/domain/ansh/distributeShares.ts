@@ -1,9 +1,15 @@
 import Fraction from 'fraction.js';
 
-import { roundToInteger } from '../numbers';
 import { apportionTotal } from './apportionTotal';
 import { type FamilyMember, listHeirs } from './familyTree';
 import { getRemainingShare, normalizeShares, parseShare } from './shares';
+
+/** An area in the smallest step of each notation. Both are whole numbers. */
+export interface RecordedArea {
+  /** One square metre is 0.0001 ha. */
+  areaM2: number;
+  biswansiCount: number;
+}
 
 export interface MemberShare {
   member: FamilyMember;
@@ -14,8 +20,8 @@ export interface MemberShare {
   share: Fraction;
   /** False once the member's share has passed to heirs. */
   isHolder: boolean;
-  /** Whole square metres, which is 0.0001 ha. Null unless the member is a holder and an area is given. */
-  areaM2: number | null;
+  /** Null unless the member is a holder and a total area is given. */
+  area: RecordedArea | null;
 }
 
 export interface ShareDistribution {
@@ -23,7 +29,7 @@ export interface ShareDistribution {
   rows: MemberShare[];
   /** What the typed shares leave to nobody. */
   unallocatedShare: Fraction;
-  unallocatedAreaM2: number | null;
+  unallocatedArea: RecordedArea | null;
   /** Parents whose heirs' typed shares exceed the whole; null stands for the recorded holders. */
   overallocatedParents: (FamilyMember | null)[];
 }
@@ -42,10 +48,18 @@ function resolveSiblingShares(siblings: readonly FamilyMember[]): Fraction[] | n
     : null;
 }
 
-/** Multiplies shares down the tree exactly, then apportions `totalAreaM2` so that the parts add up. */
+function apportionArea(totalArea: RecordedArea, shares: Fraction[]): RecordedArea[] {
+  const biswansiCounts = apportionTotal(totalArea.biswansiCount, shares);
+  return apportionTotal(totalArea.areaM2, shares).map((areaM2, index) => ({
+    areaM2,
+    biswansiCount: biswansiCounts[index] ?? 0,
+  }));
+}
+
+/** Multiplies shares down the tree exactly, then apportions `totalArea` so that the parts add up. */
 export function distributeShares(
   members: readonly FamilyMember[],
-  totalAreaM2: number | null,
+  totalArea: RecordedArea | null,
 ): ShareDistribution {
   const overallocatedParents: (FamilyMember | null)[] = [];
 
@@ -64,7 +78,7 @@ export function distributeShares(
         factors,
         share: factors.reduce((product, factor) => product.mul(factor)),
         isHolder: descendantRows.length === 0,
-        areaM2: null,
+        area: null,
       };
       return [row, ...descendantRows];
     });
@@ -74,14 +88,11 @@ export function distributeShares(
   const holderRows = rows.filter(row => row.isHolder);
   const holderShares = holderRows.map(row => row.share);
   const unallocatedShare = getRemainingShare(holderShares);
-  const areasM2 =
-    totalAreaM2 === null
-      ? []
-      : apportionTotal(roundToInteger(totalAreaM2), [...holderShares, unallocatedShare]);
+  const areas = totalArea ? apportionArea(totalArea, [...holderShares, unallocatedShare]) : [];
   return {
-    rows: rows.map(row => ({ ...row, areaM2: areasM2[holderRows.indexOf(row)] ?? null })),
+    rows: rows.map(row => ({ ...row, area: areas[holderRows.indexOf(row)] ?? null })),
     unallocatedShare,
-    unallocatedAreaM2: areasM2.at(-1) ?? null,
+    unallocatedArea: areas.at(-1) ?? null,
     overallocatedParents,
   };
 }

@@ -33,11 +33,6 @@ export function formatShare(share: Fraction): string {
   return share.toFraction();
 }
 
-/** Unrounded. Bigha are truncated from this area, so that half of 2 bigha is exactly 1 bigha. */
-export function getShareAreaM2(totalAreaM2: number, share: Fraction): number {
-  return totalAreaM2 * share.valueOf();
-}
-
 export function sumShares(shares: readonly Fraction[]): Fraction {
   return shares.reduce((sum, share) => sum.add(share), new Fraction(0));
 }

@@ -52,19 +52,30 @@ export function formatBigha(areaM2: number, bighaM2: number): string {
 }
 
 /** Truncates to whole biswansi. */
-export function getBighaParts(areaM2: number, bighaM2: number): BighaParts {
-  const totalBiswansi = truncateToInteger((areaM2 / bighaM2) * BISWANSI_PER_BIGHA);
+export function countBiswansi(areaM2: number, bighaM2: number): number {
+  return truncateToInteger((areaM2 / bighaM2) * BISWANSI_PER_BIGHA);
+}
+
+function splitBiswansi(biswansiCount: number): BighaParts {
   return {
-    bigha: Math.floor(totalBiswansi / BISWANSI_PER_BIGHA),
-    biswa: Math.floor(totalBiswansi / SUBUNITS_PER_UNIT) % SUBUNITS_PER_UNIT,
-    biswansi: totalBiswansi % SUBUNITS_PER_UNIT,
+    bigha: Math.floor(biswansiCount / BISWANSI_PER_BIGHA),
+    biswa: Math.floor(biswansiCount / SUBUNITS_PER_UNIT) % SUBUNITS_PER_UNIT,
+    biswansi: biswansiCount % SUBUNITS_PER_UNIT,
   };
 }
 
+export function getBighaParts(areaM2: number, bighaM2: number): BighaParts {
+  return splitBiswansi(countBiswansi(areaM2, bighaM2));
+}
+
 /** The notation of older records: `2-13-10`. */
-export function formatBighaNotation(areaM2: number, bighaM2: number): string {
-  const { bigha, biswa, biswansi } = getBighaParts(areaM2, bighaM2);
+export function formatBiswansiCount(biswansiCount: number): string {
+  const { bigha, biswa, biswansi } = splitBiswansi(biswansiCount);
   return `${bigha}-${biswa}-${biswansi}`;
+}
+
+export function formatBighaNotation(areaM2: number, bighaM2: number): string {
+  return formatBiswansiCount(countBiswansi(areaM2, bighaM2));
 }
 
 /**

@@ -135,7 +135,7 @@ export const calculators = {
       'The holders’ shares add up to more than 1, or leave one of them nothing.',
     heirsOverallocated:
       'The shares of {{name}}’s heirs add up to more than 1, or leave one of them nothing.',
-    roundingNote: 'Leftover ten-thousandths of a hectare are handed out so that the parts add up.',
+    roundingNote: 'Rounding remainders are handed out so that the parts add up.',
     caution: 'The heirs and their shares were chosen by the user. This does not decide succession.',
     save: 'Save to a work file',
     sendPdf: 'Send PDF',

@@ -1,7 +1,7 @@
 import Fraction from 'fraction.js';
 
-import { formatShare, getShareAreaM2 } from '@/domain/ansh';
-import { formatBighaNotation } from '@/domain/units';
+import { formatShare, type RecordedArea } from '@/domain/ansh';
+import { formatBiswansiCount } from '@/domain/units';
 import { createI18n } from '@/i18n/createI18n';
 import type { Language } from '@/i18n/languages';
 import {
@@ -13,7 +13,7 @@ import {
 import { createUnitFormatter } from '@/modules/units/createUnitFormatter';
 import type { Content } from '@contracts/documentWorker/layoutContent';
 
-import { describeRelation, distributeFamilyTree, getTotalAreaM2 } from './describeFamilyTree';
+import { describeRelation, distributeFamilyTree, getTotalArea } from './describeFamilyTree';
 import { drawFamilyTree } from './drawFamilyTree';
 import type { FamilyTree } from './familyTreeService';
 
@@ -25,33 +25,33 @@ export function createFamilyTreeBlocks(tree: FamilyTree, language: Language): Co
   const i18n = createI18n(language);
   const t = i18n.getFixedT(language, 'calculators');
   const units = createUnitFormatter(i18n.getFixedT(language, 'units'), tree.bighaM2);
-  const { rows, unallocatedShare, unallocatedAreaM2 } = distributeFamilyTree(tree);
-  const totalAreaM2 = getTotalAreaM2(tree);
+  const { rows, unallocatedShare, unallocatedArea } = distributeFamilyTree(tree);
+  const totalArea = getTotalArea(tree);
   const drawing = drawFamilyTree(t, rows);
 
-  const formatShareCells = (share: Fraction, areaM2: number | null): string[] =>
-    areaM2 === null || totalAreaM2 === null
-      ? [formatShare(share)]
-      : [
+  const formatShareCells = (share: Fraction, area: RecordedArea | null): string[] =>
+    area
+      ? [
           formatShare(share),
-          units.formatArea(areaM2, 'hectare'),
-          formatBighaNotation(getShareAreaM2(totalAreaM2, share), tree.bighaM2),
-        ];
+          units.formatArea(area.areaM2, 'hectare'),
+          formatBiswansiCount(area.biswansiCount),
+        ]
+      : [formatShare(share)];
   const areaColumns: DataTable['columns'] = [
-    { title: t('familyTree.area'), width: 'auto', alignment: 'right' },
-    { title: t('familyTree.bighaNotation'), width: 'auto', alignment: 'right' },
+    { title: t('familyTree.area'), width: 68, alignment: 'right' },
+    { title: t('familyTree.bighaNotation'), width: 104, alignment: 'right' },
   ];
   const holderRows = rows
     .filter(row => row.isHolder)
-    .map(({ member, share, areaM2 }) => [
+    .map(({ member, share, area }) => [
       member.name,
       describeRelation(t, tree.members, member),
-      ...formatShareCells(share, areaM2),
+      ...formatShareCells(share, area),
     ]);
   const unallocatedRow = [
     t('familyTree.unallocated'),
     '',
-    ...formatShareCells(unallocatedShare, unallocatedAreaM2),
+    ...formatShareCells(unallocatedShare, unallocatedArea),
   ];
 
   return [
@@ -65,14 +65,14 @@ export function createFamilyTreeBlocks(tree: FamilyTree, language: Language): Co
       columns: [
         { title: t('familyTree.name') },
         { title: t('familyTree.relation') },
-        { title: t('familyTree.share'), width: 'auto', alignment: 'right' },
-        ...(totalAreaM2 === null ? [] : areaColumns),
+        { title: t('familyTree.share'), width: 44, alignment: 'right' },
+        ...(totalArea === null ? [] : areaColumns),
       ],
       rows: unallocatedShare.gt(0) ? [...holderRows, unallocatedRow] : holderRows,
-      totals: [t('familyTree.total'), '', ...formatShareCells(new Fraction(1), totalAreaM2)],
+      totals: [t('familyTree.total'), '', ...formatShareCells(new Fraction(1), totalArea)],
     }),
     createNotice(
-      totalAreaM2 === null
+      totalArea === null
         ? t('familyTree.caution')
         : `${t('familyTree.caution')} ${units.formatBighaDefinition()}`,
     ),

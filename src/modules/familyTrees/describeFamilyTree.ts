@@ -4,9 +4,11 @@ import {
   distributeShares,
   type FamilyMember,
   formatShare,
+  type RecordedArea,
   type ShareDistribution,
 } from '@/domain/ansh';
-import { parseAreaM2 } from '@/domain/units';
+import { roundToInteger } from '@/domain/numbers';
+import { countBiswansi, parseAreaM2 } from '@/domain/units';
 
 import type { FamilyTree } from './familyTreeService';
 
@@ -20,12 +22,14 @@ export interface ShareHolder {
   areaM2: number | null;
 }
 
-export function getTotalAreaM2({ areaText, areaUnit, bighaM2 }: FamilyTree): number | null {
-  return parseAreaM2(areaText, areaUnit, bighaM2);
+export function getTotalArea({ areaText, areaUnit, bighaM2 }: FamilyTree): RecordedArea | null {
+  const areaM2 = parseAreaM2(areaText, areaUnit, bighaM2);
+  if (areaM2 === null) return null;
+  return { areaM2: roundToInteger(areaM2), biswansiCount: countBiswansi(areaM2, bighaM2) };
 }
 
 export function distributeFamilyTree(tree: FamilyTree): ShareDistribution {
-  return distributeShares(tree.members, getTotalAreaM2(tree));
+  return distributeShares(tree.members, getTotalArea(tree));
 }
 
 /** The member's relation to the person from whom the share comes. */
@@ -43,10 +47,10 @@ export function describeRelation(
 export function listShareHolders(t: TFunction<'calculators'>, tree: FamilyTree): ShareHolder[] {
   return distributeFamilyTree(tree)
     .rows.filter(row => row.isHolder)
-    .map(({ member, share, areaM2 }) => ({
+    .map(({ member, share, area }) => ({
       name: member.name,
       relation: describeRelation(t, tree.members, member),
       share: formatShare(share),
-      areaM2,
+      areaM2: area?.areaM2 ?? null,
     }));
 }

@@ -9,7 +9,7 @@ const BOX_WIDTH = 112;
 const BOX_HEIGHT = 34;
 const SIBLING_GAP = 8;
 const GENERATION_GAP = 22;
-const MAX_NAME_LENGTH = 22;
+const MAX_NAME_LENGTH = 20;
 /** A wider tree is drawn left to right, so that its text stays legible on a portrait page. */
 const MAX_TOP_DOWN_HOLDER_COUNT = 5;
 

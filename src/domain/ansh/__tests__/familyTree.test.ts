@@ -7,9 +7,9 @@ function createMember(id: string, parentId: string | null, shareText = ''): Fami
 }
 
 function listHoldings(members: FamilyMember[], totalAreaM2: number) {
-  return distributeShares(members, totalAreaM2)
+  return distributeShares(members, { areaM2: totalAreaM2, biswansiCount: 0 })
     .rows.filter(row => row.isHolder)
-    .map(row => [row.member.id, formatShare(row.share), row.areaM2]);
+    .map(row => [row.member.id, formatShare(row.share), row.area?.areaM2]);
 }
 
 const THREE_GENERATIONS = [
@@ -46,10 +46,13 @@ describe('distributeShares', () => {
   });
 
   it('reports the share that typed shares leave to nobody', () => {
-    const distribution = distributeShares([createMember('a', null, '1/4')], 1000);
+    const distribution = distributeShares([createMember('a', null, '1/4')], {
+      areaM2: 1000,
+      biswansiCount: 160,
+    });
 
     expect(formatShare(distribution.unallocatedShare)).toBe('3/4');
-    expect(distribution.unallocatedAreaM2).toBe(750);
+    expect(distribution.unallocatedArea).toEqual({ areaM2: 750, biswansiCount: 120 });
   });
 
   it.each([
@@ -69,15 +72,23 @@ describe('distributeShares', () => {
   it('gives areas that add up to the total in any tree', () => {
     const parentSeeds = fc.array(fc.nat(), { minLength: 1, maxLength: 40 });
     fc.assert(
-      fc.property(parentSeeds, fc.nat(1_000_000), (seeds, totalAreaM2) => {
-        const members = seeds.map((seed, index) => {
-          const parentIndex = seed % (index + 1);
-          return createMember(String(index), parentIndex === index ? null : String(parentIndex));
-        });
-        const { rows } = distributeShares(members, totalAreaM2);
+      fc.property(
+        parentSeeds,
+        fc.nat(1_000_000),
+        fc.nat(100_000),
+        (seeds, areaM2, biswansiCount) => {
+          const members = seeds.map((seed, index) => {
+            const parentIndex = seed % (index + 1);
+            return createMember(String(index), parentIndex === index ? null : String(parentIndex));
+          });
+          const { rows } = distributeShares(members, { areaM2, biswansiCount });
 
-        expect(rows.reduce((sum, row) => sum + (row.areaM2 ?? 0), 0)).toBe(totalAreaM2);
-      }),
+          expect(rows.reduce((sum, row) => sum + (row.area?.areaM2 ?? 0), 0)).toBe(areaM2);
+          expect(rows.reduce((sum, row) => sum + (row.area?.biswansiCount ?? 0), 0)).toBe(
+            biswansiCount,
+          );
+        },
+      ),
       { seed: 1 },
     );
   });

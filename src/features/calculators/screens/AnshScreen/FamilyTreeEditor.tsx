@@ -4,8 +4,14 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, RowGroup, StateView, Text, ValueRow } from '@/components/ui';
-import { type FamilyMember, formatShare, removeMember, upsertMember } from '@/domain/ansh';
-import { distributeFamilyTree, type FamilyTreeInput, getTotalAreaM2 } from '@/modules/familyTrees';
+import {
+  type FamilyMember,
+  formatShare,
+  type RecordedArea,
+  removeMember,
+  upsertMember,
+} from '@/domain/ansh';
+import { distributeFamilyTree, type FamilyTreeInput, getTotalArea } from '@/modules/familyTrees';
 import type { UnitFormatter } from '@/modules/units';
 
 import { AreaField } from '../../components/AreaField';
@@ -25,8 +31,8 @@ export function FamilyTreeEditor({ input, units, onChange }: FamilyTreeEditorPro
   const changeWithUndo = useUndoableChange(input, onChange);
   const { members } = input;
   const tree = { ...input, bighaM2: units.bighaM2 };
-  const totalAreaM2 = getTotalAreaM2(tree);
-  const { rows, overallocatedParents, unallocatedShare, unallocatedAreaM2 } =
+  const totalArea = getTotalArea(tree);
+  const { rows, overallocatedParents, unallocatedShare, unallocatedArea } =
     distributeFamilyTree(tree);
   const isOverallocated = overallocatedParents.length > 0;
 
@@ -36,8 +42,8 @@ export function FamilyTreeEditor({ input, units, onChange }: FamilyTreeEditorPro
       { ...input, members: removeMember(members, member.id) },
       t('familyTree.removed', { name: member.name }),
     );
-  const formatPart = (shareText: string, areaM2: number | null): string =>
-    areaM2 === null ? shareText : `${shareText} · ${units.formatArea(areaM2, 'hectare')}`;
+  const formatPart = (shareText: string, area: RecordedArea | null): string =>
+    area ? `${shareText} · ${units.formatArea(area.areaM2, 'hectare')}` : shareText;
 
   return (
     <>
@@ -72,7 +78,6 @@ export function FamilyTreeEditor({ input, units, onChange }: FamilyTreeEditorPro
                 key={row.member.id}
                 row={row}
                 units={units}
-                totalAreaM2={totalAreaM2}
                 onEdit={() => setTarget({ parentId: row.member.parentId, member: row.member })}
                 onAddHeir={() => setTarget({ parentId: row.member.id })}
               />
@@ -80,11 +85,11 @@ export function FamilyTreeEditor({ input, units, onChange }: FamilyTreeEditorPro
             {!isOverallocated && unallocatedShare.gt(0) && (
               <ValueRow
                 label={t('familyTree.unallocated')}
-                value={formatPart(formatShare(unallocatedShare), unallocatedAreaM2)}
+                value={formatPart(formatShare(unallocatedShare), unallocatedArea)}
               />
             )}
             {!isOverallocated && (
-              <ValueRow label={t('familyTree.total')} value={formatPart('1', totalAreaM2)} />
+              <ValueRow label={t('familyTree.total')} value={formatPart('1', totalArea)} />
             )}
           </RowGroup>
           <Button

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Column, Icon, IconButton, Row, Text, Touchable } from '@/components/ui';
-import { getShareAreaM2, type MemberShare } from '@/domain/ansh';
-import { formatBighaNotation } from '@/domain/units';
+import { type MemberShare } from '@/domain/ansh';
+import { formatBiswansiCount } from '@/domain/units';
 import type { UnitFormatter } from '@/modules/units';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 
@@ -18,20 +18,13 @@ const MAX_INDENT_DEPTH = 5;
 interface MemberRowProps {
   row: MemberShare;
   units: UnitFormatter;
-  totalAreaM2: number | null;
   onEdit: () => void;
   onAddHeir: () => void;
 }
 
-export function MemberRow({
-  row,
-  units,
-  totalAreaM2,
-  onEdit,
-  onAddHeir,
-}: MemberRowProps): ReactElement {
+export function MemberRow({ row, units, onEdit, onAddHeir }: MemberRowProps): ReactElement {
   const { t } = useTranslation('calculators');
-  const { member, depth, share, isHolder, areaM2 } = row;
+  const { member, depth, share, isHolder, area } = row;
   const hasShare = share.gt(0);
   const indent = Math.max(0, Math.min(depth, MAX_INDENT_DEPTH) - 1) * spacing.lg;
   const details = [
@@ -39,7 +32,6 @@ export function MemberRow({
     hasShare && `${t('familyTree.share')} ${formatShareProduct(row)}`,
     !isHolder && t('familyTree.passedToHeirs'),
   ];
-  const bighaText = `${formatBighaNotation(getShareAreaM2(totalAreaM2 ?? 0, share), units.bighaM2)} ${units.getUnitSymbol('bigha')}`;
 
   return (
     <Row gap="xxs" style={styles.row}>
@@ -60,13 +52,13 @@ export function MemberRow({
           <Text variant="caption" color="textSecondary">
             {details.filter(Boolean).join(' · ')}
           </Text>
-          {hasShare && areaM2 !== null && (
+          {hasShare && area && (
             <Row isWrapping align="baseline" style={styles.areas}>
               <Text variant="heading" color="primary">
-                {units.formatArea(areaM2, 'hectare')}
+                {units.formatArea(area.areaM2, 'hectare')}
               </Text>
               <Text variant="caption" color="textSecondary">
-                {bighaText}
+                {`${formatBiswansiCount(area.biswansiCount)} ${units.getUnitSymbol('bigha')}`}
               </Text>
             </Row>
           )}

@@ -2,13 +2,12 @@ import {
   apportionTotal,
   formatShare,
   getRemainingShare,
-  getShareAreaM2,
   type MemberShare,
   parseShare,
 } from '@/domain/ansh';
 import { formatTrimmedNumber, roundToInteger } from '@/domain/numbers';
 import { formatHectares } from '@/domain/units';
-import { distributeFamilyTree, type FamilyTree, getTotalAreaM2 } from '@/modules/familyTrees';
+import { distributeFamilyTree, type FamilyTree, getTotalArea } from '@/modules/familyTrees';
 import type { UnitFormatter } from '@/modules/units';
 
 import type { CalculatorResult, CalculatorTranslator } from '../../calculatorResult';
@@ -26,7 +25,8 @@ export function describeSingleShare(
     share,
     remainingShare,
   ]);
-  const exactAreaM2 = getShareAreaM2(totalAreaM2, share);
+  // Bigha are truncated from the unrounded area, so that half of 2 bigha is exactly 1 bigha.
+  const exactAreaM2 = totalAreaM2 * share.valueOf();
   return {
     figure: formatHectares(areaM2),
     unit: units.getUnitName('hectare').toLowerCase(),
@@ -61,18 +61,17 @@ export function describeFamilyTree(
 ): CalculatorResult | null {
   const { rows, overallocatedParents, unallocatedShare } = distributeFamilyTree(tree);
   if (rows.length === 0 || overallocatedParents.length > 0) return null;
-  const totalAreaM2 = getTotalAreaM2(tree);
+  const totalArea = getTotalArea(tree);
   const holderRows = rows.filter(row => row.isHolder);
   const steps = holderRows.map(row => {
-    const areaSuffix = row.areaM2 === null ? '' : `, ${units.formatArea(row.areaM2, 'hectare')}`;
+    const areaSuffix = row.area ? `, ${units.formatArea(row.area.areaM2, 'hectare')}` : '';
     return `${row.member.name}: ${formatShareProduct(row)}${areaSuffix}`;
   });
   return {
     figure: t('familyTree.holderCount', { count: holderRows.length }),
-    detail:
-      totalAreaM2 === null
-        ? undefined
-        : `${t('ansh.totalArea')}: ${units.formatArea(totalAreaM2, 'hectare')}`,
+    detail: totalArea
+      ? `${t('ansh.totalArea')}: ${units.formatArea(totalArea.areaM2, 'hectare')}`
+      : undefined,
     steps: unallocatedShare.gt(0)
       ? [...steps, `${t('familyTree.unallocated')}: ${formatShare(unallocatedShare)}`]
       : steps,
