@@ -73,7 +73,7 @@ describe('field visit', () => {
   it('stores the signature of a party who is present', async () => {
     const app = await openNewVisit();
     await press('Add राम');
-    await press(/Father or husband: शिव/);
+    await press(/शिव · Applicant/);
     await press('Take signature');
     const pad = screen.getByLabelText('Signature pad');
     await fireEventAsync(pad, 'responderGrant', {
@@ -127,6 +127,20 @@ describe('field visit', () => {
     await waitFor(async () =>
       expect((await readItem(app.services.database, voice.id)).workFileId).toBe(workFile.id),
     );
+  });
+
+  it('puts a removed attachment back once on Undo', async () => {
+    const app = await renderApp({ now: VISIT_TIME });
+    const visitId = await createVisit(app.services);
+    const voice = await createItem(app.services, { kind: 'voice', title: 'बयान', workFileId: null });
+    await attachItemsToVisit(app.services, visitId, [voice.id]);
+    await app.navigate('FieldVisit', { itemId: visitId });
+    await press('Remove बयान');
+    await waitFor(() => expect(screen.queryByLabelText('Remove बयान')).toBeNull());
+
+    await press('Undo');
+
+    expect(await screen.findAllByLabelText('Remove बयान')).toHaveLength(1);
   });
 
   it('keeps a title that the user gave it', async () => {

@@ -19,8 +19,7 @@ async function makePdf() {
 
 async function pasteFarmers(app: App, list: string) {
   app.ports.clipboard.setText(list);
-  await press('Affected farmers: paste or export');
-  await press(/^Paste a list/);
+  await press('Paste a list');
   await press('Paste the copied list');
   await press(/^Add \d+ rows?$/);
 }
@@ -108,7 +107,7 @@ describe('repeating rows', () => {
   it('edits the copy, not the original, after Duplicate', async () => {
     const app = await openCropDamage();
     await pasteFarmers(app, 'राम,,,214');
-    await press(/Gata no.: 214/);
+    await press(/Gata no. 214/);
 
     await press('Duplicate row');
     await typeInto('Farmer', 'श्याम');

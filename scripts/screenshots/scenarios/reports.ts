@@ -110,7 +110,7 @@ export const scenarios: Scenario[] = [
       await scrollTo(session, 'कृषक 60');
       await capture('rows.totals');
       await press('कृषक 3');
-      await scrollTo(session, t('forms:attachments.takePhoto'));
+      await session.page.getByText(t('forms:issues.aboveMaximum')).scrollIntoViewIfNeeded();
       await capture('rows.invalid');
     },
   },
@@ -147,7 +147,7 @@ export const scenarios: Scenario[] = [
       await capture('diary.entry');
       await press(t('done'));
       await press(t('diary:monthlyPdf'));
-      await press(t('tabs.Work') === 'Work' ? 'English' : 'हिंदी');
+      await press('हिंदी');
       await waitForText(t('send'));
       await capture('diary.pdf');
     },

@@ -10,6 +10,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { QueryView } from '@/components/QueryView';
 import {
+  ActionBar,
   ActionSheet,
   Button,
   Column,
@@ -70,13 +71,13 @@ export function DiaryList(): ReactElement {
           {diaryMonth => <MonthDays month={month} {...diaryMonth} />}
         </QueryView>
       </ScrollView>
-      <Column style={styles.footer}>
+      <ActionBar>
         <Button
           icon={NotebookPen}
           label={t('writeToday')}
           onPress={() => navigation.navigate('DiaryEntry')}
         />
-      </Column>
+      </ActionBar>
     </Column>
   );
 }
@@ -124,7 +125,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.xs,
+    paddingBottom: spacing.lg,
   },
-  footer: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

@@ -52,7 +52,7 @@ export const LAND_SECTION: TableSection = {
   id: 'land',
   title: { hi: 'भूमि का विवरण', en: 'Particulars of the land' },
   addRowLabel: { hi: 'गाटा जोड़ें', en: 'Add gata' },
-  titleColumnId: GATA.id,
+  summaryColumnIds: [GATA.id, KHATA.id, AREA.id, HOLDER.id],
   columns: [KHATA, GATA, AREA, HOLDER],
 };
 

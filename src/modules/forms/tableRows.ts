@@ -1,7 +1,7 @@
 import { parseNumber } from '@/domain/numbers';
 import type { Language } from '@/i18n/languages';
 
-import { findFieldIssue, formatFieldValue } from './fieldValues';
+import { findFieldIssue, formatFieldValue, isNumericField } from './fieldValues';
 import type { Field, FormValues, Section, TableRow, TableSection } from './types';
 
 export const SERIAL_LABEL = { hi: 'क्र.', en: 'No.' };
@@ -48,4 +48,17 @@ export function formatColumnTotal(column: Field, rows: TableRow[]): string {
 export function formatTotals(section: TableSection, rows: TableRow[]): string[] | null {
   const totals = section.columns.map(column => formatColumnTotal(column, rows));
   return rows.length > 1 && totals.some(Boolean) ? totals : null;
+}
+
+/** The row's filled summary cells. Text stands alone; a number follows its column's label. */
+export function describeRow(section: TableSection, row: TableRow, language: Language): string[] {
+  const { columns, summaryColumnIds = columns.map(column => column.id) } = section;
+  return summaryColumnIds
+    .flatMap(columnId => columns.filter(column => column.id === columnId))
+    .flatMap(column => {
+      const text = formatFieldValue(column, row.cells[column.id], language);
+      const needsLabel = column.type === 'identifier' || isNumericField(column);
+      if (text === '') return [];
+      return needsLabel ? `${column.label[language]} ${text}` : text;
+    });
 }

@@ -55,8 +55,10 @@ export interface TableSection {
   title: LocalizedText;
   addRowLabel: LocalizedText;
   columns: Field[];
-  /** The column that names a row in the form, when it is not the first. */
-  titleColumnId?: string;
+  /** The columns that describe a row in the form, its title first. Defaults to all. */
+  summaryColumnIds?: string[];
+  /** Offers Paste beside the title as well as in the menu. */
+  isLongList?: boolean;
   /** The ID of the known table that prefills this one, when it is not `id`. */
   sourceId?: string;
   rowAttachment?: 'photo' | 'signature';

@@ -5,8 +5,20 @@ import { visitAttachments } from '@/database/schema/fieldwork';
 import { type Item, items } from '@/database/schema/items';
 import { createRecordFields, type Services } from '@/modules/services/services';
 
-function createAttachmentId(visitId: string, itemId: string): string {
-  return `${visitId}:${itemId}`;
+/** Resolves to false if the item has never been attached to the visit. */
+async function updateAttachment(
+  database: Database,
+  { visitId, itemId }: { visitId: string; itemId: string },
+  changes: { updatedAt: Date; deletedAt: Date | null },
+): Promise<boolean> {
+  // An import compares visits by their item's `updatedAt`.
+  await database.update(items).set({ updatedAt: changes.updatedAt }).where(eq(items.id, visitId));
+  const rows = await database
+    .update(visitAttachments)
+    .set(changes)
+    .where(and(eq(visitAttachments.visitId, visitId), eq(visitAttachments.itemId, itemId)))
+    .returning();
+  return rows.length > 0;
 }
 
 /** Attaching an item twice has no further effect. Pass `transaction` when inside one. */
@@ -17,28 +29,16 @@ export async function attachItemsToVisit(
   transaction: Database = services.database,
 ): Promise<void> {
   for (const itemId of itemIds) {
-    const fields = { ...createRecordFields(services), id: createAttachmentId(visitId, itemId) };
-    await transaction
-      .insert(visitAttachments)
-      .values({ ...fields, visitId, itemId })
-      .onConflictDoUpdate({
-        target: visitAttachments.id,
-        set: { updatedAt: fields.updatedAt, deletedAt: null },
-      });
+    const row = { ...createRecordFields(services), visitId, itemId };
+    const isUpdated = await updateAttachment(transaction, row, { updatedAt: row.updatedAt, deletedAt: null });
+    if (!isUpdated) await transaction.insert(visitAttachments).values(row);
   }
 }
 
 /** The item stays in its work file. */
-export async function detachItemFromVisit(
-  { database, ports }: Services,
-  visitId: string,
-  itemId: string,
-): Promise<void> {
+export async function detachItemFromVisit({ database, ports }: Services, visitId: string, itemId: string): Promise<void> {
   const now = ports.clock.now();
-  await database
-    .update(visitAttachments)
-    .set({ updatedAt: now, deletedAt: now })
-    .where(eq(visitAttachments.id, createAttachmentId(visitId, itemId)));
+  await updateAttachment(database, { visitId, itemId }, { updatedAt: now, deletedAt: now });
 }
 
 /** In the order in which they were attached, without those in the trash. */

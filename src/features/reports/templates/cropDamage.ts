@@ -54,6 +54,8 @@ export const cropDamage: ReportTemplate = {
       title: { hi: 'प्रभावित कृषक', en: 'Affected farmers' },
       addRowLabel: { hi: 'कृषक जोड़ें', en: 'Add farmer' },
       rowAttachment: 'photo',
+      isLongList: true,
+      summaryColumnIds: ['name', 'gata', 'crop', 'damagedArea', 'damagePercent'],
       columns: [
         { id: 'name', type: 'text', label: { hi: 'कृषक का नाम', en: 'Farmer' }, sourceId: 'holder' },
         RELATIVE_NAME,

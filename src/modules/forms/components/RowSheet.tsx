@@ -40,7 +40,7 @@ export function RowSheet({
   onTakePhoto,
 }: RowSheetProps): ReactElement {
   const { t } = useTranslation(['forms', 'common']);
-  const title = `${section.title[useSettings().lang]} · ${rowIndex + 1}`;
+  const title = `${section.title[useSettings().lang]} (${rowIndex + 1})`;
   const signatureDialog = useDisclosure();
   const photoPicker = useDisclosure();
   const row = table.rows[rowIndex] ?? { cells: {} };

@@ -7,8 +7,7 @@ import { Badge, Icon, ListRow, Text } from '@/components/ui';
 import { useSettings } from '@/modules/settings';
 import { SignatureView } from '@/modules/signatures';
 
-import { joinCells } from '../printedSections';
-import { formatRow, hasRowIssue } from '../tableRows';
+import { describeRow, hasRowIssue } from '../tableRows';
 import type { TableRow, TableSection } from '../types';
 
 interface RowSummaryProps {
@@ -27,18 +26,7 @@ export const RowSummary = memo(function RowSummary({
 }: RowSummaryProps): ReactElement {
   const { t } = useTranslation('forms');
   const language = useSettings().lang;
-  const { columns } = section;
-  const cells = formatRow(section, row, language);
-  const titleIndex = Math.max(
-    0,
-    columns.findIndex(column => column.id === section.titleColumnId),
-  );
-  const titleColumn = columns[titleIndex];
-  const titleText =
-    cells[titleIndex] && titleColumn?.type === 'identifier'
-      ? `${titleColumn.label[language]} ${cells[titleIndex]}`
-      : cells[titleIndex];
-  const otherCells = cells.map((text, index) => (index === titleIndex ? '' : text));
+  const [title = t('rows.numbered', { number: rowIndex + 1 }), ...details] = describeRow(section, row, language);
 
   const renderMark = (): ReactElement | undefined => {
     if (hasRowIssue(section, row))
@@ -54,8 +42,8 @@ export const RowSummary = memo(function RowSummary({
           {rowIndex + 1}
         </Text>
       }
-      title={titleText || t('rows.numbered', { number: rowIndex + 1 })}
-      subtitle={joinCells(columns, otherCells, language)}
+      title={title}
+      subtitle={details.join(' · ')}
       trailing={renderMark()}
       onPress={() => onPress(rowIndex)}
     />

@@ -23,7 +23,7 @@ import { usePhotoCapture } from '@/modules/attachments';
 import { useSettings } from '@/modules/settings';
 
 import { formatTotals, hasRowIssue, TOTAL_LABEL } from '../tableRows';
-import type { TableSection } from '../types';
+import type { TableRow, TableSection } from '../types';
 import type { FormBinding } from './FormBinding';
 import { PasteSheet } from './PasteSheet';
 import { RowSheet } from './RowSheet';
@@ -62,19 +62,15 @@ export function TableEditor({
     ({ cells }) => !rows.some(row => row.cells.name === cells.name),
   );
 
+  const renderRow = ([index, row]: [number, TableRow]): ReactElement => (
+    <RowSummary key={index} section={section} row={row} rowIndex={index} onPress={table.openRow} />
+  );
+
   return (
     <>
-      <SectionHeader title={title} />
+      <SectionHeader title={title} action={section.isLongList ? { label: t('paste.title'), onPress: pasteSheet.open } : undefined} />
       <RowGroup>
-        {visibleRows.map(([index, row]) => (
-          <RowSummary
-            key={index}
-            section={section}
-            row={row}
-            rowIndex={index}
-            onPress={table.openRow}
-          />
-        ))}
+        {visibleRows.slice(0, -1).map(renderRow)}
         {visibleRows.length < rows.length && (
           <Button
             variant="text"
@@ -82,6 +78,7 @@ export function TableEditor({
             onPress={() => setVisibleRowCount(visibleRowCount + VISIBLE_ROW_INCREMENT)}
           />
         )}
+        {visibleRows.slice(-1).map(renderRow)}
         {section.columns.map(
           (column, index) =>
             Boolean(totals[index]) && (

@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryScreen } from '@/components/QueryView';
-import { Banner, Button, IconButton, Row, Screen } from '@/components/ui';
+import { Banner, Button, Row, Screen } from '@/components/ui';
 import { items } from '@/database/schema/items';
 import { formatByteSize } from '@/i18n/quantities';
 import { PdfReader } from '@/modules/documents';
@@ -49,21 +49,11 @@ export function ReportPreviewScreen({
                 message={t('size.notReached', { target: formatByteSize(maxSizeBytes), size })}
               />
             )}
-            <Row>
-              <IconButton
-                variant="outlined"
-                icon={Pencil}
-                label={t('edit')}
-                onPress={navigation.goBack}
-              />
-              <IconButton
-                variant="outlined"
-                icon={Copy}
-                label={t('copyText')}
-                onPress={() => copyText(report.content)}
-              />
-              <Button isFlexible icon={Send} label={t('send')} onPress={() => sendItems([item])} />
-            </Row>
+            <Row align="stretch">
+<Button isFlexible variant="secondary" icon={Pencil} label={t('edit')} onPress={navigation.goBack} />
+<Button isFlexible variant="secondary" icon={Copy} label={t('copyText')} onPress={() => copyText(report.content)} />
+</Row>
+<Button icon={Send} label={t('send')} onPress={() => sendItems([item])} />
           </>
         );
         return (
