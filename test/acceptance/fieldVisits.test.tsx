@@ -132,7 +132,11 @@ describe('field visit', () => {
   it('puts a removed attachment back once on Undo', async () => {
     const app = await renderApp({ now: VISIT_TIME });
     const visitId = await createVisit(app.services);
-    const voice = await createItem(app.services, { kind: 'voice', title: 'बयान', workFileId: null });
+    const voice = await createItem(app.services, {
+      kind: 'voice',
+      title: 'बयान',
+      workFileId: null,
+    });
     await attachItemsToVisit(app.services, visitId, [voice.id]);
     await app.navigate('FieldVisit', { itemId: visitId });
     await press('Remove बयान');

@@ -30,13 +30,20 @@ export async function attachItemsToVisit(
 ): Promise<void> {
   for (const itemId of itemIds) {
     const row = { ...createRecordFields(services), visitId, itemId };
-    const isUpdated = await updateAttachment(transaction, row, { updatedAt: row.updatedAt, deletedAt: null });
+    const isUpdated = await updateAttachment(transaction, row, {
+      updatedAt: row.updatedAt,
+      deletedAt: null,
+    });
     if (!isUpdated) await transaction.insert(visitAttachments).values(row);
   }
 }
 
 /** The item stays in its work file. */
-export async function detachItemFromVisit({ database, ports }: Services, visitId: string, itemId: string): Promise<void> {
+export async function detachItemFromVisit(
+  { database, ports }: Services,
+  visitId: string,
+  itemId: string,
+): Promise<void> {
   const now = ports.clock.now();
   await updateAttachment(database, { visitId, itemId }, { updatedAt: now, deletedAt: now });
 }

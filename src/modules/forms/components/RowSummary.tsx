@@ -26,7 +26,11 @@ export const RowSummary = memo(function RowSummary({
 }: RowSummaryProps): ReactElement {
   const { t } = useTranslation('forms');
   const language = useSettings().lang;
-  const [title = t('rows.numbered', { number: rowIndex + 1 }), ...details] = describeRow(section, row, language);
+  const [title = t('rows.numbered', { number: rowIndex + 1 }), ...details] = describeRow(
+    section,
+    row,
+    language,
+  );
 
   const renderMark = (): ReactElement | undefined => {
     if (hasRowIssue(section, row))

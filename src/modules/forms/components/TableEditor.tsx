@@ -68,7 +68,12 @@ export function TableEditor({
 
   return (
     <>
-      <SectionHeader title={title} action={section.isLongList ? { label: t('paste.title'), onPress: pasteSheet.open } : undefined} />
+      <SectionHeader
+        title={title}
+        action={
+          section.isLongList ? { label: t('paste.title'), onPress: pasteSheet.open } : undefined
+        }
+      />
       <RowGroup>
         {visibleRows.slice(0, -1).map(renderRow)}
         {visibleRows.length < rows.length && (

@@ -50,10 +50,22 @@ export function ReportPreviewScreen({
               />
             )}
             <Row align="stretch">
-<Button isFlexible variant="secondary" icon={Pencil} label={t('edit')} onPress={navigation.goBack} />
-<Button isFlexible variant="secondary" icon={Copy} label={t('copyText')} onPress={() => copyText(report.content)} />
-</Row>
-<Button icon={Send} label={t('send')} onPress={() => sendItems([item])} />
+              <Button
+                isFlexible
+                variant="secondary"
+                icon={Pencil}
+                label={t('edit')}
+                onPress={navigation.goBack}
+              />
+              <Button
+                isFlexible
+                variant="secondary"
+                icon={Copy}
+                label={t('copyText')}
+                onPress={() => copyText(report.content)}
+              />
+            </Row>
+            <Button icon={Send} label={t('send')} onPress={() => sendItems([item])} />
           </>
         );
         return (
