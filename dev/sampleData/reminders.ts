@@ -25,7 +25,12 @@ export const loadSampleData: SampleDataLoader = async (services, workFileIds) =>
     dueAt: getTime(0, 11),
     outcome: 'प्रतिवादी ने आपत्ति के लिए समय माँगा।',
   });
-  await createReminder(services, { kind: 'task', title: 'IGRS आख्या भेजें', dueAt: getTime(-1, 17) });
+  await createReminder(services, {
+    kind: 'task',
+    title: 'IGRS आख्या भेजें',
+    dueAt: getTime(-1, 17),
+    workFileId: workFileIds.encroachment,
+  });
   await createReminder(services, {
     kind: 'task',
     title: 'वरासत सत्यापन',

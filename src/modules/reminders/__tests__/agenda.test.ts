@@ -1,5 +1,6 @@
 import { applications, type ApplicationStatus } from '@/database/schema/applications';
 import { createRecordFields, type Services } from '@/modules/services/services';
+import { createWorkFile } from '@/modules/workFiles/workFileService';
 import { createTestServices } from '@test/harness/createTestServices';
 
 import { readHomeAgenda } from '../agenda';
@@ -72,4 +73,16 @@ it('finds the reminders finished on a day, whenever they were due', async () => 
   await updateReminder(services, await addTask(services, '2027-01-14T10:00'), { doneAt: nextDay });
   const finished = await listRemindersFinishedBetween(services.database, TODAY, nextDay);
   expect(finished.map(({ title }) => title)).toEqual(['2027-01-02T10:00']);
+});
+
+it('describes a task by its work file', async () => {
+  const services = await createTestServices();
+  const workFile = await createWorkFile(services, { title: 'खिरिया पैमाइश' });
+  await createReminder(services, {
+    kind: 'task',
+    title: 'a',
+    dueAt: TODAY,
+    workFileId: workFile.id,
+  });
+  expect((await readHomeAgenda(services.database, TODAY)).entries[0]?.detail).toBe('खिरिया पैमाइश');
 });
