@@ -106,7 +106,7 @@ describe('reminders', () => {
     await expectFireTimes(app, ['Mon 18 09:00', 'Tue 19 11:00']);
   });
 
-  it.each(['Mark as done', 'Delete'])('cancels both notifications on "%s"', async action => {
+  it.each(['Finish', 'Delete'])('cancels both notifications on "%s"', async action => {
     const app = await openHearing();
     await press(action);
     await expectFireTimes(app, []);

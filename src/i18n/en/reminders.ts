@@ -35,7 +35,7 @@ export const reminders = {
   },
   add: 'New reminder',
   edit: 'Edit reminder',
-  markDone: 'Mark as done',
+  markDone: 'Finish',
   tick: 'Done: {{title}}',
   reopen: 'Reopen',
   finished: 'Marked as done',
