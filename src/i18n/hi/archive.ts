@@ -46,12 +46,12 @@ export const archive: Translation<typeof english> = {
   },
   storage: {
     title: 'मेमोरी का उपयोग',
-    used: 'सिहद्दा के डेटा ने ली है',
+    used: 'सिहद्दा का कुल डेटा',
     free: 'फोन में {{size}} खाली है',
     lowTitle: 'फोन लगभग भर गया है',
     lowMessage: 'कूड़ेदान खाली करें या ऑफलाइन नक्शे हटाएँ, ताकि नई फोटो और स्कैन सहेजे जा सकें।',
-    itemCount_one: '{{count}} चीज',
-    itemCount_other: '{{count}} चीजें',
+    itemCount_one: '{{count}} सामग्री',
+    itemCount_other: '{{count}} सामग्री',
     categories: {
       photos: 'फोटो',
       documents: 'स्कैन और PDF',

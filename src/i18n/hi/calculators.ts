@@ -49,7 +49,7 @@ export const calculators: Translation<typeof english> = {
     note: 'हर जनपद का मान अलग याद रखा जाता है। सहेजी हुई माप में वही मान रहता है जिससे वह बनी थी।',
   },
   plotArea: {
-    title: 'खेत का रकबा',
+    title: 'रकबा',
     shapes: {
       rectangle: 'आयत',
       triangle: 'त्रिभुज',

@@ -1,9 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { Column, Row } from '@/components/ui';
-import { useTheme } from '@/theme';
 
-const MAX_SIDE_BY_SIDE_TEXT_SCALE = 1.15;
+import { useHasLargeText } from '../hooks/useHasLargeText';
 
 /** Fields side by side, or one under the other when the text is large. */
 export function FieldRow({
@@ -13,8 +12,8 @@ export function FieldRow({
   first: ReactNode;
   second?: ReactNode;
 }): ReactElement {
-  const { textScale } = useTheme();
-  if (textScale > MAX_SIDE_BY_SIDE_TEXT_SCALE) {
+  const hasLargeText = useHasLargeText();
+  if (hasLargeText) {
     return (
       <Column gap="md">
         {first}

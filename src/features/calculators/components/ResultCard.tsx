@@ -9,6 +9,7 @@ import { usePorts } from '@/ports/PortsContext';
 import { spacing } from '@/theme';
 
 import { type CalculatorResult, formatAnswer } from '../calculatorResult';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 
 /** A longer figure is set smaller, so that it does not break across lines. */
 const MAX_LARGE_FIGURE_LENGTH = 10;
@@ -22,18 +23,20 @@ interface ResultCardProps {
 export function ResultCard({ result, prompt }: ResultCardProps): ReactElement {
   const { t } = useTranslation(['calculators', 'common']);
   const { clipboard } = usePorts();
+  const hasLargeText = useHasLargeText();
   const showToast = useToast();
 
   if (!result) {
     return (
-      <Card tone="primary">
-        <Text variant="detail" color="textSecondary">
+      <Card tone="primary" style={styles.prompt}>
+        <Text variant="detail" color="textSecondary" align="center">
           {prompt}
         </Text>
       </Card>
     );
   }
 
+  const isFigureCompact = hasLargeText || result.figure.length > MAX_LARGE_FIGURE_LENGTH;
   const copyAnswer = (): void => {
     clipboard.setText(formatAnswer(result));
     showToast({ message: t('common:copied') });
@@ -42,10 +45,7 @@ export function ResultCard({ result, prompt }: ResultCardProps): ReactElement {
     <Card tone="primary" style={styles.card}>
       <Row gap="xs" align="flex-start">
         <Column isFlexible accessible aria-live="polite" style={styles.headline}>
-          <Text
-            variant={result.figure.length > MAX_LARGE_FIGURE_LENGTH ? 'title' : 'figure'}
-            color="primary"
-          >
+          <Text variant={isFigureCompact ? 'title' : 'figure'} color="primary">
             {result.figure}
             {result.unit && (
               <Text variant="heading" color="primary" style={styles.unit}>{` ${result.unit}`}</Text>
@@ -61,6 +61,8 @@ export function ResultCard({ result, prompt }: ResultCardProps): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingTop: spacing.sm, paddingBottom: spacing.md, paddingRight: spacing.xs },
+  // As tall as a result, so that a pinned card does not grow over the field being typed in.
+  prompt: { minHeight: 92, justifyContent: 'center' },
   headline: { alignSelf: 'center' },
   // On Android a nested line height would apply to the whole line, and clip the figure.
   unit: { lineHeight: undefined },

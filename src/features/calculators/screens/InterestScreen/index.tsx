@@ -12,6 +12,7 @@ import { NumberField } from '../../components/NumberField';
 import { ResultCard } from '../../components/ResultCard';
 import { ResultDetails } from '../../components/ResultDetails';
 import { useCalculatorInputs } from '../../hooks/useCalculatorInputs';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import {
   COMPOUNDING_COUNTS,
   describeInterest,
@@ -47,10 +48,15 @@ export function InterestScreen(): ReactElement {
     interestInputSchema,
     DEFAULT_INPUTS,
   );
+  const hasLargeText = useHasLargeText();
   const terms = parseInterestTerms(inputs);
   const result = terms && describeInterest(t, terms);
   const getError = (text: string): string | undefined =>
     parsePositiveNumber(text) === null ? t('invalid.positiveNumber') : undefined;
+  // Pinned above the keyboard, unless large text leaves no room for it there.
+  const resultCard = (
+    <ResultCard result={result} prompt={t(terms ? 'interest.tooLarge' : 'interest.prompt')} />
+  );
 
   return (
     <CalculatorScreen
@@ -58,9 +64,7 @@ export function InterestScreen(): ReactElement {
       isLoaded={isLoaded}
       result={result}
       onClear={() => clearInputs(EMPTY_TEXTS)}
-      footer={
-        <ResultCard result={result} prompt={t(terms ? 'interest.tooLarge' : 'interest.prompt')} />
-      }
+      footer={!hasLargeText && resultCard}
     >
       <SegmentedControl
         options={INTEREST_KINDS.map(value => ({ value, label: t(`interest.kinds.${value}`) }))}
@@ -109,6 +113,7 @@ export function InterestScreen(): ReactElement {
         />
       )}
       <TimeFields inputs={inputs} onChange={updateInputs} />
+      {hasLargeText && resultCard}
       <ResultDetails result={result} />
     </CalculatorScreen>
   );

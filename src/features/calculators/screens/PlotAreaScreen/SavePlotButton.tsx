@@ -15,8 +15,8 @@ import { useSaveTapePlot } from '@/modules/measurements';
 import { type ItemDestination, SaveItemSheet } from '../../components/SaveItemSheet';
 
 interface SavePlotButtonProps {
-  /** In `lengthUnit`. */
-  corners: PlanarPoint[];
+  /** In `lengthUnit`. Null until the lengths give an outline. */
+  corners: PlanarPoint[] | null;
   lengthUnit: LengthUnit;
 }
 
@@ -30,6 +30,7 @@ export function SavePlotButton({ corners, lengthUnit }: SavePlotButtonProps): Re
   const saveTapePlot = useSaveTapePlot();
 
   const savePlot = (destination: ItemDestination): void => {
+    if (!corners) return;
     const cornersM = corners.map(({ x, y }) => ({
       x: convertToMetres(x, lengthUnit),
       y: convertToMetres(y, lengthUnit),
@@ -48,7 +49,9 @@ export function SavePlotButton({ corners, lengthUnit }: SavePlotButtonProps): Re
   return (
     <>
       {/* Above the keyboard there is room for the fields and the result only. */}
-      {!isKeyboardVisible && <Button icon={Save} label={t('plotArea.save')} onPress={sheet.open} />}
+      {!isKeyboardVisible && (
+        <Button icon={Save} label={t('plotArea.save')} isDisabled={!corners} onPress={sheet.open} />
+      )}
       <SaveItemSheet
         isVisible={sheet.isOpen}
         title={t('plotArea.save')}

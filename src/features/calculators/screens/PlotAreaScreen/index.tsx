@@ -12,6 +12,7 @@ import { FieldRow } from '../../components/FieldRow';
 import { ResultCard } from '../../components/ResultCard';
 import { ResultDetails } from '../../components/ResultDetails';
 import { UnitField } from '../../components/UnitField';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { describeImpossiblePlot, describeSolvedPlot } from './describePlot';
 import { LengthFields } from './LengthFields';
 import { PlotDiagram } from './PlotDiagram';
@@ -22,18 +23,20 @@ export function PlotAreaScreen(): ReactElement {
   const { t } = useTranslation('calculators');
   const units = useUnitFormatter();
   const { inputs, isLoaded, updateInputs, clearInputs, plot, solution } = usePlotArea();
+  const hasLargeText = useHasLargeText();
   const { shape, lengthUnit } = inputs;
   const result =
     solution.status === 'solved'
       ? describeSolvedPlot(t, units, { plot, solution, lengthUnit })
       : null;
   const corners = solution.status === 'solved' ? solution.corners : null;
+  const canSaveShape = shape !== 'average' && shape !== 'trapezium';
   const diagonalAction = {
     label: t('plotArea.addDiagonal'),
     onPress: () => updateInputs({ shape: 'quadrilateral' }),
   };
 
-  function renderFooter(): ReactElement {
+  function renderSolution(): ReactElement {
     if (solution.status === 'impossible') {
       return (
         <Banner
@@ -52,13 +55,16 @@ export function PlotAreaScreen(): ReactElement {
         />
       );
     }
-    return (
-      <>
-        <ResultCard result={result} prompt={t('plotArea.prompt')} />
-        {corners && <SavePlotButton corners={corners} lengthUnit={lengthUnit} />}
-      </>
-    );
+    return <ResultCard result={result} prompt={t('plotArea.prompt')} />;
   }
+
+  // Pinned above the keyboard, unless large text leaves no room for it there.
+  const outcome = (
+    <>
+      {renderSolution()}
+      {canSaveShape && <SavePlotButton corners={corners} lengthUnit={lengthUnit} />}
+    </>
+  );
 
   return (
     <CalculatorScreen
@@ -66,7 +72,7 @@ export function PlotAreaScreen(): ReactElement {
       isLoaded={isLoaded}
       result={result}
       onClear={() => clearInputs(EMPTY_PLOT_LENGTHS)}
-      footer={renderFooter()}
+      footer={!hasLargeText && outcome}
     >
       <FieldRow
         first={
@@ -92,6 +98,7 @@ export function PlotAreaScreen(): ReactElement {
       />
       <PlotDiagram plot={plot} solution={solution} />
       <LengthFields inputs={inputs} onChange={updateInputs} />
+      {hasLargeText && outcome}
       {shape === 'average' && (
         <Banner
           tone="warning"

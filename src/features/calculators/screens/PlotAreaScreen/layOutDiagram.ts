@@ -10,7 +10,7 @@ import {
   type TapePlot,
 } from '@/domain/plotArea';
 
-export const DIAGRAM_SIZE = { width: 320, height: 190 };
+export const DIAGRAM_SIZE = { width: 320, height: 170 };
 /** Room for the labels around the outline. */
 const MARGIN = { x: 36, y: 20 };
 /** A long thin plot is widened to this share of the available size, so that its labels stay apart. */

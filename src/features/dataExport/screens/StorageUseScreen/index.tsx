@@ -71,7 +71,7 @@ function StorageBreakdown({ categories, usedBytes, freeBytes }: StorageUse): Rea
   const renderCategory = (category: StorageCategory): ReactElement => {
     const { sizeBytes, itemCount } = categories[category];
     const routeName = CATEGORY_ROUTES[category];
-    const countText = itemCount === undefined ? null : t('storage.itemCount', { count: itemCount });
+    const countText = itemCount && t('storage.itemCount', { count: itemCount });
     return (
       <ListRow
         key={category}
