@@ -14,11 +14,9 @@ export interface Adjustments {
   contrast: number;
 }
 
-export const FULL_CROP: Rect = { x: 0, y: 0, width: 1, height: 1 };
-
 export const NO_ADJUSTMENTS: Adjustments = {
   quarterTurnCount: 0,
-  crop: FULL_CROP,
+  crop: { x: 0, y: 0, width: 1, height: 1 },
   brightness: 0,
   contrast: 0,
 };

@@ -33,7 +33,6 @@ export function layOutText(
   maxWidth: number,
   fonts: ImageFonts,
 ): SkParagraph {
-  // The native builder rejects keys whose value is undefined.
   const paragraphStyle = style.maxLineCount ? { maxLines: style.maxLineCount, ellipsis: '…' } : {};
   const paragraph = Skia.ParagraphBuilder.Make(paragraphStyle, fonts)
     .pushStyle({

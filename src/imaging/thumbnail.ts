@@ -1,6 +1,6 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
-import { consumeImage, decodeImage, encodeJpeg, getImageSize, scaleImage } from './bitmap';
+import { consumeImage, encodeJpeg, getImageSize, scaleImage } from './bitmap';
 import { limitLongEdge } from './geometry';
 
 const THUMBNAIL_EDGE = 400;
@@ -9,9 +9,4 @@ const THUMBNAIL_QUALITY = 75;
 export function renderThumbnail(image: SkImage): Uint8Array {
   const size = limitLongEdge(getImageSize(image), THUMBNAIL_EDGE);
   return consumeImage(scaleImage(image, size), scaled => encodeJpeg(scaled, THUMBNAIL_QUALITY));
-}
-
-/** Returns an upright JPEG. Fails with an `AppError` of kind `imageUnreadable`. */
-export function createThumbnail(imageBytes: Uint8Array): Uint8Array {
-  return consumeImage(decodeImage(imageBytes), renderThumbnail);
 }

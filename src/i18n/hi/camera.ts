@@ -28,7 +28,7 @@ export const camera: Translation<typeof english> = {
     hideGrid: 'ग्रिड हटाएँ',
     timerOff: 'टाइमर बंद',
     timer: 'टाइमर {{seconds}} सेकंड',
-    seconds: '{{seconds}} सेकंड',
+    seconds: '{{seconds}} से.',
     stopTimer: 'टाइमर रोकें',
     lastPhoto: 'पिछली फोटो खोलें',
     saving: 'फोटो सहेजी जा रही है',

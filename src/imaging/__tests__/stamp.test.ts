@@ -11,7 +11,7 @@ import {
 import { consumeImage, decodeImage, encodeJpeg } from '../bitmap';
 import { renderStampedImage, type StampLine } from '../stamp';
 import { type ImageFonts, layOutText, loadImageFonts } from '../text';
-import { createThumbnail } from '../thumbnail';
+import { renderThumbnail } from '../thumbnail';
 
 const SIZE = { width: 360, height: 480 };
 const LINES: StampLine[] = [
@@ -59,14 +59,16 @@ it('shapes a conjunct into a glyph narrower than its separate letters', () => {
 });
 
 it('makes an upright thumbnail whose long edge is 400 pixels', () => {
-  const thumbnail = createThumbnail(createQuadrantPhoto({ width: 600, height: 800 }, 6));
+  const thumbnail = renderThumbnail(
+    decodeImage(createQuadrantPhoto({ width: 600, height: 800 }, 6)),
+  );
 
   expect(readImageSize(thumbnail)).toEqual({ width: 300, height: 400 });
   expect(readQuadrants(thumbnail)).toEqual(UPRIGHT_QUADRANTS);
 });
 
 it('refuses bytes that are not an image', () => {
-  expect(() => createThumbnail(Uint8Array.from([1, 2, 3]))).toThrow(
+  expect(() => decodeImage(Uint8Array.from([1, 2, 3]))).toThrow(
     expect.objectContaining({ kind: 'imageUnreadable' }),
   );
 });

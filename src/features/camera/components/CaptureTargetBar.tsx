@@ -27,7 +27,7 @@ export function CaptureTargetBar({
   const title = useWorkFileTitle(target.workFileId);
   const subjectText = [target.subject.village, target.subject.gata].filter(Boolean).join(' · ');
   return (
-    <Row gap="xxs" style={styles.bar}>
+    <Row isWrapping gap="xxs" style={styles.bar}>
       <CaptureChip
         icon={Folder}
         text={title}

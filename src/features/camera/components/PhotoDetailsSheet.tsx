@@ -40,7 +40,7 @@ export function PhotoDetailsSheet({
       label: t(meta?.takenAt ? 'viewer.takenAt' : 'viewer.addedAt'),
       value: formatDateTime(meta?.takenAt ?? item.createdAt),
     },
-    { label: t('viewer.coordinates'), value: position && formatCoordinates(position) },
+    { label: t('viewer.coordinates'), value: position && formatCoordinates(position, ',\n') },
     { label: t('viewer.accuracy'), value: position && formatAccuracy(t, position.accuracyM) },
     { label: t('viewer.workFile'), value: workFileTitle },
     {

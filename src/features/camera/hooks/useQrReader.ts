@@ -18,7 +18,11 @@ export interface QrReader {
   reset: () => void;
 }
 
-async function decodeFrame(services: Services, camera: Camera): Promise<string | null> {
+async function decodeFrame(
+  services: Services,
+  camera: Camera,
+  signal: AbortSignal,
+): Promise<string | null> {
   const { documentWorker, files } = services.ports;
   const path = createTemporaryPath(services, 'jpg');
   try {
@@ -28,7 +32,7 @@ async function decodeFrame(services: Services, camera: Camera): Promise<string |
     return null;
   }
   try {
-    return (await documentWorker.run('decode-qr', { path })).text;
+    return (await documentWorker.run('decode-qr', { path }, { signal })).text;
   } finally {
     await files.remove(path);
   }
@@ -59,12 +63,13 @@ export function useQrReader(camera: Camera): QrReader {
 
   useEffect(() => {
     if (!isScanning) return;
-    let isStopped = false;
+    const controller = new AbortController();
+    const { signal } = controller;
 
     async function scanFrames(): Promise<void> {
-      while (!isStopped) {
-        const decodedText = await decodeFrame(services, cameraRef.current);
-        if (decodedText !== null && !isStopped) {
+      while (!signal.aborted) {
+        const decodedText = await decodeFrame(services, cameraRef.current, signal);
+        if (decodedText !== null && !signal.aborted) {
           services.ports.haptics.trigger('success');
           return setText(decodedText);
         }
@@ -72,8 +77,8 @@ export function useQrReader(camera: Camera): QrReader {
       }
     }
 
-    scanFrames().catch(error => isStopped || setFrameError(error));
-    return () => void (isStopped = true);
+    scanFrames().catch(error => signal.aborted || setFrameError(error));
+    return () => controller.abort();
   }, [isScanning, services, cameraRef]);
 
   return {

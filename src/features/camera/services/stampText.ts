@@ -10,10 +10,10 @@ export interface StampSubject {
   gata: string;
 }
 
-export function formatCoordinates({ lat, lng }: LatLng): string {
+export function formatCoordinates({ lat, lng }: LatLng, separator = ', '): string {
   const latitude = `${Math.abs(lat).toFixed(6)}° ${lat < 0 ? 'S' : 'N'}`;
   const longitude = `${Math.abs(lng).toFixed(6)}° ${lng < 0 ? 'W' : 'E'}`;
-  return `${latitude}, ${longitude}`;
+  return latitude + separator + longitude;
 }
 
 /** Rounds up, so that a stamp never claims more accuracy than the receiver reported. */

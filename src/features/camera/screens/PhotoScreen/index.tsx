@@ -11,6 +11,7 @@ import { useDisclosure } from '@/hooks/useDisclosure';
 import { useItemActions } from '@/modules/items';
 import { type Photo, useImageSize, usePhoto } from '@/modules/photos';
 import { convertItemToToolFile, ToolChooser } from '@/modules/toolFlow';
+import { useWorkFileTitle } from '@/modules/workFiles';
 import type { ScreenProps } from '@/navigation/types';
 
 import { CaptionSheet } from '../../components/CaptionSheet';
@@ -33,6 +34,7 @@ function PhotoViewer({ photo, onBack }: { photo: Photo; onBack: () => void }): R
   const { t } = useTranslation(['camera', 'common']);
   const { item } = photo;
   const { sendItems } = useItemActions();
+  const workFileTitle = useWorkFileTitle(item.workFileId);
   const sizeQuery = useImageSize(item.path);
   const captionSheet = useDisclosure();
   const detailsSheet = useDisclosure();
@@ -42,7 +44,7 @@ function PhotoViewer({ photo, onBack }: { photo: Photo; onBack: () => void }): R
   return (
     <Screen
       isScrollable={false}
-      title={t('viewer.title')}
+      title={workFileTitle}
       subtitle={item.title}
       onBack={onBack}
       actions={[
