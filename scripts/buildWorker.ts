@@ -6,6 +6,7 @@ import { build } from 'esbuild';
 
 import { CORE_ASSETS } from '../document-worker/assets';
 import { SCAN_ASSETS } from '../document-worker/scan/assets';
+import { bundlePortalScripts } from './bundlePortalScripts';
 
 const PROJECT_DIRECTORY = path.resolve(__dirname, '..');
 export const WORKER_OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'build/document-worker');
@@ -30,6 +31,8 @@ async function collectFiles(): Promise<Map<string, Uint8Array>> {
   const files = new Map([
     ['worker.js', await bundleScript()],
     ['index.html', await readFile(path.join(PROJECT_DIRECTORY, 'document-worker/index.html'))],
+    // Both native builds and the preview package this directory, so the portal scripts ship in it.
+    ...(await bundlePortalScripts()),
   ]);
   for (const [fileName, specifier] of Object.entries({ ...CORE_ASSETS, ...SCAN_ASSETS })) {
     files.set(fileName, await readFile(path.join(PROJECT_DIRECTORY, 'node_modules', specifier)));

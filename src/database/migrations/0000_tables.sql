@@ -280,7 +280,11 @@ CREATE TABLE `villages` (
 	`created_at` integer NOT NULL,
 	`updated_at` integer NOT NULL,
 	`deleted_at` integer,
-	`name` text NOT NULL
+	`name` text NOT NULL,
+	`district_code` text,
+	`tehsil_code` text,
+	`tehsil_name` text,
+	`village_code` text
 );
 --> statement-breakpoint
 CREATE TABLE `work_files` (

@@ -11,8 +11,15 @@ export const profiles = sqliteTable('profiles', {
   tehsil: text().notNull(),
 });
 
-/** Villages that the user has typed, offered again by the village picker. */
-export const villages = sqliteTable('villages', { ...recordColumns, name: text().notNull() });
+/** The user's villages. One chosen from a portal's list has its codes; a typed one has none. */
+export const villages = sqliteTable('villages', {
+  ...recordColumns,
+  name: text().notNull(),
+  districtCode: text(),
+  tehsilCode: text(),
+  tehsilName: text(),
+  villageCode: text(),
+});
 
 /** Unfinished work. The id names the draft, such as `measurement` or `scan`. */
 export const drafts = sqliteTable('drafts', {

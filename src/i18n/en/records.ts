@@ -1,1 +1,91 @@
-export const records = {} as const;
+export const records = {
+  portals: {
+    bhulekh: 'UP Bhulekh',
+    khasra: 'e-Khasra',
+    bhuNaksha: 'BhuNaksha',
+    revenueCourts: 'Revenue courts',
+    districtCourts: 'District courts (eCourts)',
+    highCourtAllahabad: 'High Court, Allahabad',
+    highCourtLucknow: 'High Court, Lucknow bench',
+    circleRates: 'Circle rates (IGRSUP)',
+    bhulekhLogin: 'Bhulekh staff login',
+    ansh: 'Ansh correction',
+    eKhasraLogin: 'e-Khasra staff login',
+    rccms: 'RCCMS lekhpal dashboard',
+    cropSurvey: 'AgriStack crop survey',
+    varasat: 'Varasat status',
+    igrs: 'Jansunwai (IGRS)',
+    eDistrict: 'eDistrict',
+    boardOfRevenue: 'Board of Revenue',
+    farmerRegistry: 'Farmer registry',
+    pmKisan: 'PM-KISAN',
+    svamitva: 'SVAMITVA',
+    relief: 'Relief Commissioner',
+    weather: 'Weather warnings (IMD)',
+    disasterAlerts: 'Disaster alerts (Sachet)',
+  },
+  village: {
+    label: 'Village',
+    mine: 'My villages',
+    add: 'Add a village',
+    district: 'District',
+    tehsil: 'Tehsil',
+    change: 'Change',
+    findDistrict: 'Find the district',
+    findTehsil: 'Find the tehsil',
+    findVillage: 'Village name in Hindi, or code',
+    noMatches: 'Nothing matches. Try fewer letters.',
+    narrowSearch: 'Type a name to see the rest.',
+    refresh: 'Update the list from the portal',
+    loading: 'Getting the list from BhuNaksha. It stays on this phone for next time.',
+  },
+  browser: {
+    retry: 'Try again',
+    openInBrowser: 'Open in browser',
+    backToPortal: 'Back to the portal',
+    previousPage: 'Previous page',
+    reload: 'Reload',
+    menu: 'Page options',
+    loading: 'Loading the page',
+    external: {
+      title: 'Leave the app?',
+      message:
+        '{{address}} is not one of the listed official portals. It will open in another app.',
+      confirm: 'Open',
+    },
+    failures: {
+      offline: {
+        title: 'No connection',
+        message: 'Portals need the internet. Saved records, measuring and the camera still work.',
+      },
+      network: {
+        title: 'The portal is not responding',
+        message: '{{host}} could not be reached. It may be busy, or the signal may be weak.',
+      },
+      server: {
+        title: 'The portal has a problem',
+        message: '{{host}} answered with an error. Try again in a few minutes.',
+      },
+      crash: {
+        title: 'The page stopped',
+        message: 'The phone ran short of memory. Close other apps and try again.',
+      },
+      certificate: {
+        title: 'The connection is not secure',
+        message:
+          'The certificate of {{host}} is not valid, so the page was not opened. Check the date on this phone.',
+      },
+      unlistedHost: {
+        title: 'This is not a listed portal',
+        message: 'The page moved to {{host}}, so it was stopped.',
+      },
+    },
+  },
+  errors: {
+    portalOffline: 'No connection. Portals need the internet.',
+    portalUnavailable: 'The portal is not responding. Try again in a few minutes.',
+    portalPageChanged: 'The portal moved to another page. Try again.',
+    portalScriptFailed: 'The portal did not answer as expected. Try again later.',
+    portalLinkUnsupported: 'No app on this phone can open that link.',
+  },
+} as const;

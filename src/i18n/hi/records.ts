@@ -1,4 +1,92 @@
 import type { records as english } from '../en/records';
 import type { Translation } from '../types';
 
-export const records: Translation<typeof english> = {};
+export const records: Translation<typeof english> = {
+  portals: {
+    bhulekh: 'उ.प्र. भूलेख',
+    khasra: 'ई-खसरा',
+    bhuNaksha: 'भू-नक्शा',
+    revenueCourts: 'राजस्व न्यायालय',
+    districtCourts: 'जिला न्यायालय (ई-कोर्ट्स)',
+    highCourtAllahabad: 'उच्च न्यायालय, इलाहाबाद',
+    highCourtLucknow: 'उच्च न्यायालय, लखनऊ खंडपीठ',
+    circleRates: 'सर्किल रेट (मूल्यांकन सूची)',
+    bhulekhLogin: 'भूलेख कर्मचारी लॉगिन',
+    ansh: 'अंश संशोधन',
+    eKhasraLogin: 'ई-खसरा कर्मचारी लॉगिन',
+    rccms: 'RCCMS लेखपाल डैशबोर्ड',
+    cropSurvey: 'एग्रीस्टैक फसल सर्वे',
+    varasat: 'वरासत की स्थिति',
+    igrs: 'जनसुनवाई (IGRS)',
+    eDistrict: 'ई-डिस्ट्रिक्ट',
+    boardOfRevenue: 'राजस्व परिषद',
+    farmerRegistry: 'फार्मर रजिस्ट्री',
+    pmKisan: 'पीएम-किसान',
+    svamitva: 'स्वामित्व (घरौनी)',
+    relief: 'राहत आयुक्त',
+    weather: 'मौसम चेतावनी (IMD)',
+    disasterAlerts: 'आपदा अलर्ट (सचेत)',
+  },
+  village: {
+    label: 'गाँव',
+    mine: 'मेरे गाँव',
+    add: 'नया गाँव जोड़ें',
+    district: 'जनपद',
+    tehsil: 'तहसील',
+    change: 'बदलें',
+    findDistrict: 'जनपद खोजें',
+    findTehsil: 'तहसील खोजें',
+    findVillage: 'गाँव का नाम या कोड',
+    noMatches: 'कुछ नहीं मिला। कम अक्षर लिखकर देखें।',
+    narrowSearch: 'बाकी देखने के लिए नाम लिखें।',
+    refresh: 'पोर्टल से सूची ताज़ा करें',
+    loading: 'भू-नक्शा से सूची आ रही है। अगली बार के लिए यह फ़ोन में रहेगी।',
+  },
+  browser: {
+    retry: 'फिर कोशिश करें',
+    openInBrowser: 'ब्राउज़र में खोलें',
+    backToPortal: 'पोर्टल पर लौटें',
+    previousPage: 'पिछला पेज',
+    reload: 'फिर लोड करें',
+    menu: 'पेज के विकल्प',
+    loading: 'पेज खुल रहा है',
+    external: {
+      title: 'ऐप से बाहर जाएँ?',
+      message: '{{address}} सरकारी पोर्टलों की सूची में नहीं है। यह दूसरे ऐप में खुलेगा।',
+      confirm: 'खोलें',
+    },
+    failures: {
+      offline: {
+        title: 'इंटरनेट नहीं है',
+        message: 'पोर्टल के लिए इंटरनेट चाहिए। सहेजे अभिलेख, नाप और कैमरा अब भी चलते हैं।',
+      },
+      network: {
+        title: 'पोर्टल जवाब नहीं दे रहा',
+        message: '{{host}} से संपर्क नहीं हुआ। पोर्टल व्यस्त हो सकता है या सिग्नल कमज़ोर।',
+      },
+      server: {
+        title: 'पोर्टल में खराबी है',
+        message: '{{host}} ने त्रुटि बताई है। कुछ मिनट बाद कोशिश करें।',
+      },
+      crash: {
+        title: 'पेज बंद हो गया',
+        message: 'फ़ोन की मेमोरी कम पड़ गई। दूसरे ऐप बंद करके फिर कोशिश करें।',
+      },
+      certificate: {
+        title: 'कनेक्शन सुरक्षित नहीं है',
+        message: '{{host}} का सर्टिफ़िकेट मान्य नहीं है, इसलिए पेज नहीं खोला गया। फ़ोन की तारीख जाँचें।',
+      },
+      unlistedHost: {
+        title: 'यह सूची का पोर्टल नहीं है',
+        message: 'पेज {{host}} पर जा रहा था, इसलिए रोक दिया गया।',
+      },
+    },
+  },
+  errors: {
+    portalOffline: 'इंटरनेट नहीं है। पोर्टल के लिए इंटरनेट चाहिए।',
+    portalUnavailable: 'पोर्टल जवाब नहीं दे रहा। कुछ मिनट बाद कोशिश करें।',
+    portalPageChanged: 'पोर्टल दूसरे पेज पर चला गया। फिर कोशिश करें।',
+    portalScriptFailed: 'पोर्टल से सही जवाब नहीं मिला। बाद में कोशिश करें।',
+    portalLinkUnsupported: 'इस फ़ोन में यह लिंक खोलने वाला ऐप नहीं है।',
+  },
+};

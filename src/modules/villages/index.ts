@@ -1,2 +1,3 @@
+export * from './codedVillages';
 export * from './VillagePicker';
 export * from './villageService';

@@ -1,5 +1,11 @@
 import type { PortalPorts } from '@/ports/portals';
 
-export function createFakePortalPorts(_platform: object): PortalPorts {
-  return {};
+import { FakePortalWeb } from './FakePortalWeb';
+
+export function createFakePortalPorts(
+  _platform: object,
+): PortalPorts & { portalWeb: FakePortalWeb } {
+  const portalWeb = new FakePortalWeb();
+  const { PortalWebView, loadPortalScript } = portalWeb;
+  return { PortalWebView, loadPortalScript, portalWeb };
 }

@@ -1,0 +1,32 @@
+import type { ZodType } from 'zod';
+
+/** The contract of `portal-scripts/entries/<name>.ts`. The app validates all that a page sends. */
+export interface PortalScript<Input, Output, Event = never> {
+  name: string;
+  input: ZodType<Input>;
+  output: ZodType<Output>;
+  event?: ZodType<Event>;
+}
+
+export interface ScriptCall {
+  callId: string;
+  /** The script does nothing in a document of another origin. */
+  origin: string;
+  input: unknown;
+}
+
+export type ScriptMessage =
+  | { type: 'result'; callId: string; value?: unknown }
+  | { type: 'event'; callId: string; value?: unknown }
+  | { type: 'error'; callId: string; message: string }
+  | { type: 'unload'; callId: string }
+  /** Sent by hooks that outlive the call that installed them. */
+  | { type: 'pageEvent'; value?: unknown };
+
+/** Dispatched on `window`, with the call's id as its detail. */
+export const CANCEL_EVENT_NAME = 'sihadda-cancel';
+
+/** The name of a script's bundle among the app's web assets. */
+export function getScriptFileName(name: string): string {
+  return `portal-script-${name}.js`;
+}

@@ -1,0 +1,83 @@
+import { randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import type { Browser, Page, Route } from 'playwright-core';
+
+import { findPortalByUrl, PORTAL_URLS, type PortalId } from '@/domain/portals/portalList';
+import { PortalSession } from '@/modules/portals/PortalSession';
+import {
+  answerRequest,
+  type ReplicaModule,
+  type ReplicaOptions,
+} from '@dev/portalReplicas/base/replica';
+
+import { bundlePortalScript } from '../../scripts/bundlePortalScripts';
+
+const REPLICA_DIRECTORY = path.resolve(__dirname, '../portalReplicas');
+
+export interface ReplicaPage {
+  page: Page;
+  /** Runs the real portal scripts in `page`. */
+  session: PortalSession;
+  /** Every request of the page, as `METHOD url`. */
+  requests: string[];
+}
+
+/** Answers a listed host from its replica and aborts all else, so no request leaves the browser. */
+async function serveReplica(route: Route): Promise<void> {
+  const request = route.request();
+  if (!findPortalByUrl(request.url())) return route.abort();
+  const basePath = path.join(REPLICA_DIRECTORY, new URL(request.url()).host);
+  const response = await answerRequest(
+    new Request(request.url(), {
+      method: request.method(),
+      headers: request.headers(),
+      body: request.postData(),
+    }),
+    {
+      html: existsSync(`${basePath}.html`) ? await readFile(`${basePath}.html`, 'utf8') : undefined,
+      module: existsSync(`${basePath}.ts`)
+        ? ((await import(`${basePath}.ts`)) as ReplicaModule)
+        : undefined,
+    },
+  );
+  await route.fulfill({
+    status: response.status,
+    headers: Object.fromEntries(response.headers),
+    body: Buffer.from(await response.arrayBuffer()),
+  });
+}
+
+/** Opens a portal's replica under the portal's own origin, wired like the phone's web view. */
+export async function openReplicaPage(
+  browser: Browser,
+  portalId: PortalId,
+  options: ReplicaOptions = {},
+): Promise<ReplicaPage> {
+  const page = await browser.newPage({ viewport: { width: 360, height: 640 }, offline: true });
+  const requests: string[] = [];
+  const session = new PortalSession(portalId, {
+    // Like the web view, this drops a script whose document is replaced during evaluation.
+    inject: source => void page.evaluate(source).catch(() => undefined),
+    loadPortalScript: bundlePortalScript,
+    createUuid: randomUUID,
+  });
+  await page.context().route('**/*', serveReplica);
+  await page.exposeBinding('postReplicaMessage', ({ frame }, data: string) =>
+    session.handleMessage(data, frame.url()),
+  );
+  await page.addInitScript(`
+    window.replicaOptions = ${JSON.stringify(options)};
+    window.ReactNativeWebView = { postMessage: data => void postReplicaMessage(data) };`);
+  page.on('request', request => requests.push(`${request.method()} ${request.url()}`));
+  page.on('framenavigated', () => session.handleNavigation(page.url()));
+  page.on('load', () => {
+    // The driver loses a binding call made during pagehide, which is how a script reports this.
+    session.handleUnload();
+    session.handleLoad(page.url());
+  });
+  await page.goto(PORTAL_URLS[portalId]);
+  return { page, session, requests };
+}

@@ -1,0 +1,38 @@
+import { getHttpsOrigin } from '@contracts/portalScripts/origins';
+
+/** The fixed list of official portals, with each one's start page. */
+export const PORTAL_URLS = {
+  bhulekh: 'https://upbhulekh.gov.in/#/home',
+  khasra: 'https://ekhasra.up.gov.in/#/khasrareport',
+  bhuNaksha: 'https://upbhunaksha.gov.in/',
+  revenueCourts: 'https://vaad.up.nic.in/Search_CaseAutoNo.aspx',
+  districtCourts: 'https://services.ecourts.gov.in/ecourtindia_v6/',
+  highCourtAllahabad: 'https://www.allahabadhighcourt.in/apps/status_ccms/index.php/case-number',
+  highCourtLucknow: 'https://hclko.allahabadhighcourt.in/status/index.php/case-number',
+  circleRates: 'https://igrsup.gov.in/igrsup/getUploadedRateList',
+  bhulekhLogin: 'https://upbhulekh.gov.in/bhulekh_login/',
+  ansh: 'https://upbhulekh.gov.in/ansh/',
+  eKhasraLogin: 'https://ekhasra.up.gov.in/#/SelectLogin',
+  rccms: 'https://rccms.up.gov.in/dashboard/login/',
+  cropSurvey: 'https://updcs.agristack.gov.in/crop-survey-up/',
+  varasat: 'https://rccms.up.gov.in/Varasat/searchApplication',
+  igrs: 'https://jansunwai.up.nic.in/ComplaintTracker',
+  eDistrict: 'https://edistrict.up.gov.in/edistrictup/',
+  boardOfRevenue: 'https://bor.up.gov.in/',
+  farmerRegistry: 'https://upfr.agristack.gov.in/farmer-registry-up/',
+  pmKisan: 'https://pmkisan.gov.in/',
+  svamitva: 'https://svamitva.up.gov.in/',
+  relief: 'https://rahat.up.nic.in/',
+  weather: 'https://mausam.imd.gov.in/responsive/districtWiseWarningGIS.php',
+  disasterAlerts: 'https://sachet.ndma.gov.in/',
+} as const;
+
+export type PortalId = keyof typeof PORTAL_URLS;
+
+export const PORTAL_IDS = Object.keys(PORTAL_URLS) as [PortalId, ...PortalId[]];
+
+/** The first portal on the URL's origin. Whole origins are compared, so a look-alike has none. */
+export function findPortalByUrl(url: string): PortalId | undefined {
+  const origin = getHttpsOrigin(url);
+  return PORTAL_IDS.find(portalId => getHttpsOrigin(PORTAL_URLS[portalId]) === origin);
+}

@@ -1,0 +1,125 @@
+import { useEffect, useState } from 'react';
+
+import { decideNavigation } from '@/domain/portals/navigationPolicy';
+import { findPortalByUrl, PORTAL_URLS, type PortalId } from '@/domain/portals/portalList';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import type { PortalFailure, PortalNavigation, PortalWebViewProps } from '@/ports/portals';
+
+import type { PortalSession } from '../PortalSession';
+import { usePortalSession } from '../usePortalSession';
+import { useOpenExternalUrl } from './useOpenExternalUrl';
+
+/** Bhulekh's first load can take over a minute, so a slow page is reported and never aborted. */
+const SLOW_LOAD_THRESHOLD_MS = 20_000;
+
+export interface PortalBrowserOptions {
+  portalId: PortalId;
+  /** Defaults to the portal's start page. */
+  initialUrl?: string;
+  /** Lets navigation pass through unlisted https hosts, where no script runs. */
+  allowsPayment?: boolean;
+}
+
+interface PageState extends PortalNavigation {
+  /** A new key remounts the web view. */
+  webViewKey: number;
+  progress: number;
+  /** Grows with every load event, so that an effect can run a script in each new document. */
+  loadCount: number;
+  failure: PortalFailure | 'unlistedHost' | null;
+}
+
+export interface PortalBrowserController extends Omit<PageState, 'failure'> {
+  session: PortalSession;
+  /** The listed portal that is on display, if any. */
+  currentPortalId: PortalId | undefined;
+  /** What covers the page. A page that has loaded stays readable when the connection drops. */
+  failure: PageState['failure'] | 'offline';
+  isOnline: boolean;
+  isSlow: boolean;
+  webViewProps: Omit<PortalWebViewProps, 'onDownload'>;
+  goBack(): void;
+  reload(): void;
+  /** Opens the start page in a new web view. Cookies are kept. */
+  restart(): void;
+}
+
+/** The state of one `<PortalBrowser>`. The options must not change while mounted. */
+export function usePortalBrowser({
+  portalId,
+  initialUrl = PORTAL_URLS[portalId],
+  allowsPayment = false,
+}: PortalBrowserOptions): PortalBrowserController {
+  const { session, webViewRef } = usePortalSession(portalId);
+  const openExternalUrl = useOpenExternalUrl();
+  const isOnline = useIsOnline();
+  const startState = { url: initialUrl, canGoBack: false, progress: 0, failure: null };
+  const [page, setPage] = useState<PageState>({ ...startState, webViewKey: 0, loadCount: 0 });
+  const updatePage = (changes: Partial<PageState>): void =>
+    setPage(current => ({ ...current, ...changes }));
+
+  const [isSlow, setIsSlow] = useState(false);
+  const isLoading = page.progress < 1;
+  useEffect(() => {
+    setIsSlow(false);
+    if (!isLoading) return;
+    const timer = setTimeout(() => setIsSlow(true), SLOW_LOAD_THRESHOLD_MS);
+    return () => clearTimeout(timer);
+  }, [isLoading, page.webViewKey]);
+
+  const handleNavigate = (navigation: PortalNavigation): void => {
+    session.handleNavigation(navigation.url);
+    updatePage(navigation);
+    if (decideNavigation(navigation.url, allowsPayment) !== 'allow') {
+      webViewRef.current?.stopLoading();
+      updatePage({ failure: 'unlistedHost' });
+    }
+  };
+
+  const webViewProps: PortalBrowserController['webViewProps'] = {
+    ref: webViewRef,
+    initialUrl,
+    shouldNavigate: url => {
+      const decision = decideNavigation(url, allowsPayment);
+      if (decision === 'external') void openExternalUrl(url);
+      return decision === 'allow';
+    },
+    onNavigate: handleNavigate,
+    onLoad: navigation => {
+      handleNavigate(navigation);
+      session.handleLoad(navigation.url);
+      setPage(current => ({ ...current, progress: 1, loadCount: current.loadCount + 1 }));
+    },
+    onProgress: progress => updatePage({ progress }),
+    onMessage: (data, senderUrl) => session.handleMessage(data, senderUrl),
+    onFailure: failure => {
+      session.handleFailure();
+      updatePage({ failure });
+    },
+  };
+
+  const hasUsablePage = page.loadCount > 0 && page.failure === null;
+  const currentPortalId = findPortalByUrl(page.url);
+  return {
+    ...page,
+    session,
+    currentPortalId: currentPortalId === findPortalByUrl(initialUrl) ? portalId : currentPortalId,
+    failure: isOnline || hasUsablePage ? page.failure : 'offline',
+    isOnline,
+    isSlow,
+    webViewProps,
+    goBack: () => {
+      updatePage({ failure: null });
+      webViewRef.current?.goBack();
+    },
+    reload: () => {
+      session.handleUnload();
+      updatePage({ progress: 0, failure: null });
+      webViewRef.current?.reload();
+    },
+    restart: () => {
+      session.handleUnload();
+      updatePage({ ...startState, webViewKey: page.webViewKey + 1, loadCount: 0 });
+    },
+  };
+}
