@@ -8,6 +8,7 @@ import { readDraft, saveDraft } from '@/modules/drafts';
 import { createFamilyTree } from '@/modules/familyTrees';
 import { listItems } from '@/modules/items';
 import { getMeasurement } from '@/modules/measurements';
+import type { Services } from '@/modules/services';
 import { saveBighaM2 } from '@/modules/units';
 import { createWorkFile } from '@/modules/workFiles';
 import type { SimulatedPosition } from '@dev/standIns/simulatedLocation';
@@ -27,8 +28,27 @@ import { changeAppState, press, typeInto } from '@test/harness/userActions';
 
 import { draftSchema } from '../services/measureDraft';
 
+/** Spares a Chromium launch for each test: the composer is warmed up as soon as a plot is valid. */
+function suspendDocumentJobs({ ports }) {
+  jest
+    .spyOn(ports.documentWorker, 'run')
+    .mockImplementation(
+      (_name, _input, options) =>
+        new Promise((_resolve, reject) => options?.signal?.addEventListener('abort', reject)),
+    );
+}
+
+function launchApp(prepare: (services: Services) => unknown = () => {}) {
+  return renderApp({
+    prepare: services => {
+      suspendDocumentJobs(services);
+      return prepare(services);
+    },
+  });
+}
+
 async function startMeasuring(positions = SQUARE) {
-  const app = await renderApp();
+  const app = await launchApp();
   await openMeasure(app);
   placeCorners(app, positions);
   return app;
@@ -131,9 +151,9 @@ describe('placing corners', () => {
 
   it('mounts at most 40 markers for 500 corners', async () => {
     const plot = { ...EMPTY_PLOT, points: createWavyOutline(500).map(createPlacedCorner) };
-    const app = await renderApp({
-      prepare: services => saveDraft(services, 'measurement', { plot, workFileId: null }),
-    });
+    const app = await launchApp(services =>
+      saveDraft(services, 'measurement', { plot, workFileId: null }),
+    );
     await openMeasure(app);
     expect((await screen.findAllByTestId(/map-marker-corner/)).length).toBeLessThanOrEqual(40);
   });
@@ -214,9 +234,7 @@ describe('walking', () => {
     ['denied', 'Walk needs the location permission.'],
     ['approximate', /Walk needs precise location/],
   ])('disables Walk with the reason when location is %s', async (status, reason) => {
-    const app = await renderApp({
-      prepare: ({ ports }) => (ports.permissions.statuses.location = status),
-    });
+    const app = await launchApp(({ ports }) => (ports.permissions.statuses.location = status));
     await openMeasure(app);
     expect(await screen.findByText(reason)).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: 'Walk' })).toBeDisabled();
@@ -240,7 +258,7 @@ describe('drafts and saving', () => {
   });
 
   it('saves into the work file with its only gata, and removes the draft', async () => {
-    const app = await renderApp();
+    const app = await launchApp();
     const gatas = [{ khata: '1', gata: '214', areaM2: 9_900, holder: 'खातेदार क' }];
     const workFile = await createWorkFile(app.services, { title: 'पैमाइश', gatas });
     await openMeasure(app, { workFileId: workFile.id });
@@ -260,7 +278,7 @@ describe('drafts and saving', () => {
   });
 
   it('reopens a saved measurement and updates it in place', async () => {
-    const app = await renderApp();
+    const app = await launchApp();
     await app.navigate('Measurement', { itemId: await saveSquare(app.services) });
     await press('Edit the corners');
     await screen.findByTestId('map-marker-corner-3');
@@ -272,7 +290,7 @@ describe('drafts and saving', () => {
   });
 
   it('keeps the bigha value with which a measurement was saved', async () => {
-    const app = await renderApp();
+    const app = await launchApp();
     const itemId = await saveSquare(app.services);
     await saveBighaM2(app.services, null, 843.1);
     await app.navigate('Measurement', { itemId });
@@ -280,13 +298,21 @@ describe('drafts and saving', () => {
   });
 
   it('snaps to a corner of another measurement in the work file', async () => {
-    const app = await renderApp();
+    const app = await launchApp();
     const workFile = await createWorkFile(app.services, { title: 'पैमाइश' });
     await saveSquare(app.services, {}, workFile.id);
     await openMeasure(app, { workFileId: workFile.id });
     await waitFor(() => expect(JSON.stringify(app.ports.map.getStyle())).toContain('80.9510062'));
     placeCorners(app, [getPosition({ x: 101, y: 1 })]);
     expect(await readDraftCorners(app, 1)).toEqual([{ ...CORNER_B, acc: null }]);
+  });
+
+  it('returns to the plot without an error when the PDF is cancelled', async () => {
+    await startMeasuring();
+    await press('Send PDF');
+    await press('Cancel');
+    expect(await screen.findByRole('button', { name: 'Send PDF' })).toBeEnabled();
+    expect(screen.queryByText(/Something went wrong/)).toBeNull();
   });
 
   it('imports an outline from a file', async () => {
@@ -309,7 +335,7 @@ describe('partition', () => {
   } as const;
 
   async function openSaved(routeName: string, plotFields = {}, params = {}) {
-    const app = await renderApp();
+    const app = await launchApp();
     const itemId = await saveSquare(app.services, plotFields);
     await app.navigate(routeName, { itemId, ...params });
     return app;

@@ -3,17 +3,16 @@ import Check from 'lucide-react-native/icons/check';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import Move from 'lucide-react-native/icons/move';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, Column, IconButton, ProgressBar, Row, Text } from '@/components/ui';
+import { Button, Column, IconButton, Row, Text } from '@/components/ui';
 import { formatPosition } from '@/modules/measurements';
-import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 
 import { CornerStepper } from '../../components/CornerStepper';
 import { Footnote } from '../../components/Footnote';
+import { TaskRow } from '../../components/TaskRow';
 import { FIX_COUNT_PER_CORNER } from '../../hooks/useCornerRecorder';
 import type { MeasureSession } from '../../hooks/useMeasureSession';
 import { useOptionalIcon } from '../../hooks/useOptionalIcon';
@@ -87,7 +86,7 @@ export function CornerEditButtons({ session }: SessionProps): ReactElement {
 
 /** The main action: adds a corner or moves the selected one, by GPS or to the crosshair. */
 export function CornerButton({ session }: SessionProps): ReactElement {
-  const { t } = useTranslation(['measure', 'common']);
+  const { t } = useTranslation('measure');
   const { corners, recorder, camera, gps, mode } = session;
   const hasSelection = corners.selectedIndex !== null;
 
@@ -96,20 +95,8 @@ export function CornerButton({ session }: SessionProps): ReactElement {
       done: recorder.sampleCount,
       total: FIX_COUNT_PER_CORNER,
     });
-    return (
-      <Row style={styles.recording}>
-        <Column isFlexible gap="xs">
-          <Text variant="label">{label}</Text>
-          <ProgressBar fraction={recorder.sampleCount / FIX_COUNT_PER_CORNER} label={label} />
-        </Column>
-        <IconButton
-          variant="outlined"
-          icon={X}
-          label={t('common:cancel')}
-          onPress={recorder.cancel}
-        />
-      </Row>
-    );
+    const fraction = recorder.sampleCount / FIX_COUNT_PER_CORNER;
+    return <TaskRow label={label} fraction={fraction} onCancel={recorder.cancel} />;
   }
   if (mode === 'walk') {
     return (
@@ -136,5 +123,4 @@ export function CornerButton({ session }: SessionProps): ReactElement {
 
 const styles = StyleSheet.create({
   selection: { minHeight: MIN_FIGURES_HEIGHT },
-  recording: { minHeight: MIN_TOUCH_SIZE + spacing.xs },
 });

@@ -15,8 +15,8 @@ import { useBackHandler } from '@/hooks/useBackHandler';
 import { MapControlButton } from '@/modules/map';
 
 import { MapLayout } from '../../components/MapLayout';
-import { PdfProgressSheet } from '../../components/PdfProgressSheet';
 import { SaveSheet } from '../../components/SaveSheet';
+import { TaskRow } from '../../components/TaskRow';
 import { useFinishMeasuring } from '../../hooks/useFinishMeasuring';
 import { useMeasureSession } from '../../hooks/useMeasureSession';
 import { useOptionalIcon } from '../../hooks/useOptionalIcon';
@@ -93,7 +93,9 @@ export function MeasureEditor({ start, visitId }: MeasureEditorProps): ReactElem
     </>
   );
 
-  const plotButtons = (
+  const plotButtons = sharing.isComposing ? (
+    <TaskRow label={t('pdf.preparing')} onCancel={sharing.cancelPdf} />
+  ) : (
     <Row>
       <Button
         isFlexible
@@ -110,7 +112,6 @@ export function MeasureEditor({ start, visitId }: MeasureEditorProps): ReactElem
         icon={getIcon(Send)}
         label={t('sendPdf')}
         isDisabled={!isValid || isRecording}
-        isBusy={sharing.isComposing}
         onPress={sharing.sendPdf}
       />
       <IconButton
@@ -156,7 +157,6 @@ export function MeasureEditor({ start, visitId }: MeasureEditorProps): ReactElem
         onSave={target => save({ ...target, opensPartition: openSheet === 'saveAndPartition' })}
         onClose={() => setOpenSheet(null)}
       />
-      <PdfProgressSheet sharing={sharing} />
     </>
   );
 }

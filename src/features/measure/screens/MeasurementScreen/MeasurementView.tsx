@@ -14,8 +14,8 @@ import { useDraftList } from '@/modules/drafts';
 import { type Measurement, SketchView } from '@/modules/measurements';
 
 import { Footnote } from '../../components/Footnote';
-import { PdfProgressSheet } from '../../components/PdfProgressSheet';
 import { PlotFigures } from '../../components/PlotFigures';
+import { TaskRow } from '../../components/TaskRow';
 import { useOptionalIcon } from '../../hooks/useOptionalIcon';
 import { usePlotAnalysis } from '../../hooks/usePlotAnalysis';
 import { usePlotSharing } from '../../hooks/usePlotSharing';
@@ -42,7 +42,9 @@ export function MeasurementView({ measurement }: { measurement: Measurement }): 
     !measurement.title.includes(plot.gataNumber) && t('gata', { number: plot.gataNumber }),
     plot.holderName,
   ];
-  const footer = (
+  const footer = sharing.isComposing ? (
+    <TaskRow label={t('pdf.preparing')} onCancel={sharing.cancelPdf} />
+  ) : (
     <Row>
       {plot.mode !== 'tape' && (
         <IconButton
@@ -61,13 +63,7 @@ export function MeasurementView({ measurement }: { measurement: Measurement }): 
           onPress={() => navigation.navigate('Partition', { itemId })}
         />
       )}
-      <Button
-        isFlexible
-        icon={getIcon(Send)}
-        label={t('sendPdf')}
-        isBusy={sharing.isComposing}
-        onPress={sharing.sendPdf}
-      />
+      <Button isFlexible icon={getIcon(Send)} label={t('sendPdf')} onPress={sharing.sendPdf} />
     </Row>
   );
 
@@ -101,7 +97,6 @@ export function MeasurementView({ measurement }: { measurement: Measurement }): 
       {division && <NewCornerList itemId={itemId} division={division} formatter={formatter} />}
       <SideList analysis={analysis} />
       <MeasurementMenu measurement={measurement} menu={menu} shareActions={sharing.menuActions} />
-      <PdfProgressSheet sharing={sharing} />
     </Screen>
   );
 }
