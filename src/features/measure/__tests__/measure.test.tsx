@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { strFromU8, strToU8 } from 'fflate';
 
 import { getGuidance } from '@/domain/geometry/guidance';
@@ -65,9 +65,14 @@ function emitFixes(app: App, fixes: SimulatedPosition[]) {
   for (const fix of fixes) act(() => app.ports.location.emitFix(fix));
 }
 
-async function recordCorner(app: App, fix: SimulatedPosition) {
+/** Synchronous, so that the fix cannot expire between the steps on a slow machine. */
+function pressRecord() {
+  fireEvent.press(screen.getByText('Record corner'));
+}
+
+function recordCorner(app: App, fix: SimulatedPosition) {
   emitFixes(app, [fix]);
-  await press('Record corner');
+  pressRecord();
   emitFixes(app, Array(5).fill(fix));
 }
 
@@ -179,7 +184,7 @@ describe('walking', () => {
   it('records a corner within 1 m when one fix of ten is 80 m away', async () => {
     const app = await startWalking();
     emitFixes(app, Array(5).fill(CORNER_A));
-    await press('Record corner');
+    pressRecord();
     emitFixes(app, [CORNER_A, getPosition({ x: 80, y: 0 }), CORNER_A, CORNER_A, CORNER_A]);
     const [corner] = await readDraftCorners(app, 1);
     expect(getGuidance(CORNER_A, corner!).distanceM).toBeLessThan(1);
@@ -187,27 +192,27 @@ describe('walking', () => {
 
   it('gives a walked area a ± estimate', async () => {
     const app = await startWalking();
-    for (const corner of SQUARE) await recordCorner(app, { ...corner, accuracyM: 3 });
+    for (const corner of SQUARE) recordCorner(app, { ...corner, accuracyM: 3 });
     expect(screen.getByText(/^10,000 m² \(±280\)/)).toBeOnTheScreen();
   });
 
   it('warns on screen and by vibration of an accuracy above 10 m', async () => {
     const app = await startWalking();
-    await recordCorner(app, { ...CORNER_A, accuracyM: 14 });
+    recordCorner(app, { ...CORNER_A, accuracyM: 14 });
     expect(screen.getByText('Corner 1: GPS error above 10 m')).toBeOnTheScreen();
     expect(app.ports.haptics.triggered).toEqual(['tick', 'warning']);
   });
 
   it('flags a corner from a mock location', async () => {
     const app = await startWalking();
-    await recordCorner(app, { ...CORNER_A, isMocked: true });
+    recordCorner(app, { ...CORNER_A, isMocked: true });
     expect(screen.getByText('A corner was recorded with a mock location')).toBeOnTheScreen();
   });
 
   it('abandons a recording when GPS fails', async () => {
     const app = await startWalking();
     emitFixes(app, [CORNER_A]);
-    await press('Record corner');
+    pressRecord();
     act(() => app.ports.location.emitFailure('servicesDisabled'));
     expect(screen.getByText(/the corner was not recorded/)).toBeOnTheScreen();
   });
@@ -246,7 +251,7 @@ describe('drafts and saving', () => {
     const app = await startWalking();
     await press('Set corners');
     await press('5 corners');
-    for (const corner of SQUARE.slice(0, 3)) await recordCorner(app, corner);
+    for (const corner of SQUARE.slice(0, 3)) recordCorner(app, corner);
     await readDraftCorners(app, 3);
 
     await app.relaunch();
