@@ -1,4 +1,4 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { PortalProvider } from '@gorhom/portal';
 import {
   DefaultTheme,
   NavigationContainer,
@@ -39,7 +39,7 @@ export function AppShell({ navigationRef }: AppShellProps): ReactElement {
         <LockGate>
           <ConfirmHost>
             <NavigationContainer ref={navigationRef} theme={navigationTheme}>
-              <BottomSheetModalProvider>
+              <PortalProvider>
                 {hasOnboarded ? (
                   <>
                     <RootNavigator />
@@ -48,7 +48,7 @@ export function AppShell({ navigationRef }: AppShellProps): ReactElement {
                 ) : (
                   <OnboardingScreen />
                 )}
-              </BottomSheetModalProvider>
+              </PortalProvider>
             </NavigationContainer>
           </ConfirmHost>
         </LockGate>

@@ -12,6 +12,8 @@ jest.mock(
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),
+  // The library's mock has no view of its own, so stacked modal sheets would hide each other.
+  default: require('react-native').View,
 }));
 
 // The app does real I/O, whose results arrive outside act(). Tests wait for them with findBy.

@@ -1,11 +1,11 @@
-import {
+import BottomSheet, {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
-  BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
 import X from 'lucide-react-native/icons/x';
-import { createContext, type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { createContext, type ReactElement, type ReactNode, useEffect, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -39,10 +39,17 @@ const TALL_SNAP_POINTS = ['100%'];
  * state of a text input must live in a component inside the sheet.
  */
 export function Sheet({ isVisible, ...sheetProps }: SheetProps): ReactElement | null {
-  return isVisible ? <PresentedSheet {...sheetProps} /> : null;
+  // The portal host renders the open sheets as an array, so each needs a key.
+  const sheetId = useId();
+  // BottomSheetModal is not used: unmounted just after it is presented, it stays on screen.
+  return isVisible ? (
+    <Portal>
+      <OpenSheet key={sheetId} {...sheetProps} />
+    </Portal>
+  ) : null;
 }
 
-function PresentedSheet({
+function OpenSheet({
   title,
   onClose,
   isTall = false,
@@ -53,23 +60,12 @@ function PresentedSheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const modalRef = useRef<BottomSheetModal>(null);
   useBackHandler(true, onClose);
-  useEffect(() => {
-    Keyboard.dismiss();
-    modalRef.current?.present();
-  }, []);
-
-  // The library also reports the end of the closing animation that follows an unmount.
-  const handleDismiss = (): void => {
-    if (modalRef.current) onClose();
-  };
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
-    <BottomSheetModal
-      ref={modalRef}
+    <BottomSheet
       accessible={false}
-      stackBehavior="push"
       keyboardBlurBehavior="restore"
       enablePanDownToClose={!isPersistent}
       enableDynamicSizing={!isTall}
@@ -78,7 +74,7 @@ function PresentedSheet({
       backdropComponent={isPersistent ? InertBackdrop : ClosingBackdrop}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
-      onDismiss={handleDismiss}
+      onClose={onClose}
     >
       <BottomSheetScrollView
         accessibilityViewIsModal
@@ -95,7 +91,7 @@ function PresentedSheet({
           <Column style={!isFlush && styles.padded}>{children}</Column>
         </IsInsideSheetContext>
       </BottomSheetScrollView>
-    </BottomSheetModal>
+    </BottomSheet>
   );
 }
 
