@@ -11,7 +11,6 @@ import { CHUNK_NONCE_BYTES, CHUNK_TAG_BYTES } from '@contracts/mediaStore';
 
 const ALGORITHM = 'aes-256-gcm';
 
-// Buffer.from copies a view's own bytes; the native side would read a view's whole ArrayBuffer.
 export const cipher: Cipher = {
   createRandomBytes: byteCount => new Uint8Array(randomBytes(byteCount)),
 
