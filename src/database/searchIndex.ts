@@ -18,13 +18,12 @@ export function getItemContent(item: Pick<Item, 'caption' | 'body' | 'ocrText'>)
 }
 
 export function getWorkFileContent({ village, gatas, parties }: WorkFile): string {
-  return [
+  const values = [
     village,
     ...gatas.flatMap(({ gata, khata, holder }) => [gata, khata, holder]),
     ...parties.flatMap(({ name, guardianName, phone }) => [name, guardianName, phone]),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ];
+  return [...new Set(values)].filter(Boolean).join(' · ');
 }
 
 async function writeEntry(

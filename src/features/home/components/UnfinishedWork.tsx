@@ -6,7 +6,9 @@ import { ListRow, type ListRowProps, RowGroup, SectionHeader } from '@/component
 import { formatDateTime } from '@/i18n/dates';
 import { useDraftList } from '@/modules/drafts';
 import { ITEM_ICONS } from '@/modules/items';
+import { useUnfinishedReports } from '@/modules/reports';
 
+const MAX_REPORT_COUNT = 3;
 const DRAFT_ROUTES = { measurement: 'Measure', scan: 'Scanner' } as const;
 
 function isOfferedDraft(draftId: string): draftId is keyof typeof DRAFT_ROUTES {
@@ -17,7 +19,8 @@ export function UnfinishedWork(): ReactElement | null {
   const { t } = useTranslation('home');
   const { navigate } = useNavigation();
   const { data: drafts = [] } = useDraftList();
-  const rows = drafts.flatMap(({ id, updatedAt }): (ListRowProps & { id: string })[] =>
+  const { data: reports = [] } = useUnfinishedReports();
+  const draftRows = drafts.flatMap(({ id, updatedAt }): (ListRowProps & { id: string })[] =>
     isOfferedDraft(id)
       ? [
           {
@@ -30,6 +33,14 @@ export function UnfinishedWork(): ReactElement | null {
         ]
       : [],
   );
+  const reportRows = reports.slice(0, MAX_REPORT_COUNT).map(({ id, title, updatedAt }) => ({
+    id,
+    title,
+    icon: ITEM_ICONS.report,
+    subtitle: formatDateTime(updatedAt),
+    onPress: () => navigate('ReportForm', { reportId: id }),
+  }));
+  const rows = [...draftRows, ...reportRows];
   if (rows.length === 0) return null;
   return (
     <>
