@@ -16,8 +16,6 @@ export const accountSchema = z.object({
   /** The name that colleagues see; empty until the user sets it. */
   name: z.string(),
   colleagueCode: z.string(),
-  /** Ties store purchases to this account: `obfuscatedAccountId` and `appAccountToken`. */
-  purchaseAccountToken: z.uuid(),
   entitlements: z.array(entitlementSchema),
   devices: z.array(
     z.object({

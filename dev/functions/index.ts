@@ -10,7 +10,6 @@ import { getEntitlementsReference } from '@functions/core/accountRecords';
 import { createFunctions } from '@functions/createFunctions';
 
 import { createDirectoryMediaStore } from './createDirectoryMediaStore';
-import { createDevPurchaseDependencies } from './purchases';
 
 initializeApp();
 
@@ -21,7 +20,6 @@ export const { api } = createFunctions(() => {
     ignoreTLS: true,
   });
   return {
-    ...createDevPurchaseDependencies(),
     auth: getAuth(),
     firestore: getFirestore(),
     mediaStore: createDirectoryMediaStore(String(process.env.SIHADDA_MEDIA_DIRECTORY)),

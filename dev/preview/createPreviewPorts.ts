@@ -2,7 +2,6 @@ import { createStandInArchivePorts } from '@dev/standIns/createStandInArchivePor
 
 import { createPreviewAudioPorts } from './audio';
 import { createPreviewBackendPorts } from './backend';
-import { createPreviewBillingPorts } from './billing';
 import { createPreviewCameraPorts } from './camera';
 import { createPreviewDocumentPorts } from './documents';
 import { createPreviewMapPorts } from './map';
@@ -14,7 +13,6 @@ import { createPreviewSecurityPorts } from './security';
 export type PreviewPorts = PreviewPlatformPorts &
   ReturnType<typeof createStandInArchivePorts> &
   ReturnType<typeof createPreviewAudioPorts> &
-  ReturnType<typeof createPreviewBillingPorts> &
   ReturnType<typeof createPreviewPortalPorts> &
   ReturnType<typeof createPreviewBackendPorts> &
   ReturnType<typeof createPreviewCameraPorts> &
@@ -28,7 +26,6 @@ export function createPreviewPorts(platform: PreviewPlatformPorts): PreviewPorts
     ...platform,
     ...createStandInArchivePorts(platform),
     ...createPreviewAudioPorts(platform),
-    ...createPreviewBillingPorts(platform),
     ...createPreviewPortalPorts(platform),
     ...createPreviewBackendPorts(platform),
     ...createPreviewCameraPorts(platform),

@@ -10,7 +10,6 @@ export function createSampleAccount(
     email: 'sample@sihadda.test',
     name: '',
     colleagueCode: 'ABCD2345',
-    purchaseAccountToken: '00000000-0000-4000-8000-000000000000',
     devices: [
       {
         id: 'sample-device',

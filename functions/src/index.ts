@@ -7,7 +7,6 @@ import { createTransport } from 'nodemailer';
 
 import { createFunctions } from './createFunctions';
 import { createS3MediaStore } from './media/createS3MediaStore';
-import { createPurchaseDependencies, PURCHASE_SECRETS } from './purchases/production';
 
 const serverSecret = defineSecret('SERVER_SECRET');
 const smtpUrl = defineSecret('SMTP_URL');
@@ -21,7 +20,6 @@ initializeApp();
 
 export const { api, maintenance } = createFunctions(
   () => ({
-    ...createPurchaseDependencies(),
     auth: getAuth(),
     firestore: getFirestore(),
     mediaStore: createS3MediaStore({
@@ -37,5 +35,5 @@ export const { api, maintenance } = createFunctions(
     maxHourlyCodesPerCaller: 60,
     now: () => new Date(),
   }),
-  [serverSecret, smtpUrl, s3SecretAccessKey, ...PURCHASE_SECRETS],
+  [serverSecret, smtpUrl, s3SecretAccessKey],
 );

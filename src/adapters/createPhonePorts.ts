@@ -4,7 +4,6 @@ import type { Ports } from '@/ports/types';
 import { createArchivePorts } from './archive';
 import { createAudioPorts } from './audio';
 import { createBackendPorts } from './backend';
-import { createBillingPorts } from './billing';
 import { createCameraPorts } from './camera';
 import { createDocumentPorts } from './documents';
 import { createMapPorts } from './map';
@@ -19,7 +18,6 @@ export function createPhonePorts(backendConfig = buildConfig.backend): Ports {
     ...platform,
     ...createArchivePorts(),
     ...createAudioPorts(platform),
-    ...createBillingPorts(platform),
     ...createPortalPorts(platform),
     ...createBackendPorts(platform, backendConfig),
     ...createCameraPorts(platform),

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useAccountSync } from '@/features/account/hooks/useAccountSync';
 import { useAutomaticBackup } from '@/features/backup/hooks/useAutomaticBackup';
 import { usePendingCaptures } from '@/features/camera/hooks/usePendingCaptures';
-import { usePendingPurchases } from '@/features/passes/hooks/usePendingPurchases';
 import { useReminderSync } from '@/features/reminders/hooks/useReminderSync';
 import { useRecognitionQueue } from '@/features/scanner/hooks/useRecognitionQueue';
 import { useShareLinks } from '@/features/shares/hooks/useShareLinks';
@@ -19,7 +18,6 @@ export function BackgroundTasks(): ReactElement {
   useReminderSync();
   useAccountSync();
   useAutomaticBackup();
-  usePendingPurchases();
   useShareLinks();
   useTrashExpiry();
   return <SharedFileReceiver />;

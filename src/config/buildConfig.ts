@@ -13,7 +13,7 @@ interface BuildConfig {
   version: string;
   /** Imagery that the publisher is licensed to show and cache, or null for none. */
   tileServer: TileServer | null;
-  /** The Firebase project, or null for a build without accounts, sharing, backup and passes. */
+  /** The Firebase project, or null for a build without accounts, sharing and backup. */
   backend: BackendConfig | null;
 }
 

@@ -1,7 +1,6 @@
 import type { ArchivePorts } from './archive';
 import type { AudioPorts } from './audio';
 import type { BackendPorts } from './backend';
-import type { BillingPorts } from './billing';
 import type { CameraPorts } from './camera';
 import type { DocumentPorts } from './documents';
 import type { MapPorts } from './map';
@@ -14,7 +13,6 @@ import type { SecurityPorts } from './security';
 export type Ports = PlatformPorts &
   ArchivePorts &
   AudioPorts &
-  BillingPorts &
   PortalPorts &
   BackendPorts &
   CameraPorts &

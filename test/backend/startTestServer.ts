@@ -9,7 +9,6 @@ import { FieldValue, getFirestore } from 'firebase-admin/firestore';
 import { callApi } from '@/api';
 import { getAccount, requestCode, verifyCode } from '@contracts/api/accounts';
 import { DEMO_PROJECT_ID } from '@dev/backend/addresses';
-import { createDevPurchaseDependencies } from '@dev/functions/purchases';
 import { createStandInBackendPorts } from '@dev/standIns/createStandInBackendPorts';
 import { createAdjustableClock, createAdjustableNetwork } from '@dev/standIns/deviceState';
 import { findOrCreateUid } from '@functions/accounts/registration';
@@ -47,7 +46,6 @@ export async function startTestServer(overrides = {}) {
   const mediaStore = createMemoryMediaStore();
   const sentMails = [];
   const dependencies = {
-    ...createDevPurchaseDependencies(),
     ...connectAdminSdk(),
     mediaStore,
     sendMail: async mail => sentMails.push(mail),

@@ -10,7 +10,6 @@ import { DateTimeDialog } from '@dev/standIns/DateTimeDialog';
 
 import { createFakeAudioPorts } from '../fakes/audio';
 import { createFakeBackendPorts } from '../fakes/backend';
-import { createFakeBillingPorts } from '../fakes/billing';
 import { createFakeCameraPorts } from '../fakes/camera';
 import { createFakeDocumentPorts } from '../fakes/documents';
 import { createFakeMapPorts } from '../fakes/map';
@@ -25,7 +24,6 @@ function createTestPorts() {
     ...platform,
     ...createStandInArchivePorts(platform),
     ...createFakeAudioPorts(platform),
-    ...createFakeBillingPorts(platform),
     ...createFakePortalPorts(platform),
     ...createFakeBackendPorts(platform),
     ...createFakeCameraPorts(platform),

@@ -35,7 +35,7 @@ export async function readAccount(
       id,
       isCurrent: id === deviceId,
     }));
-    const { email, colleagueCode, purchaseAccountToken } = account;
-    return { uid, email, name, colleagueCode, purchaseAccountToken, entitlements, devices };
+    const { email, colleagueCode } = account;
+    return { uid, email, name, colleagueCode, entitlements, devices };
   });
 }

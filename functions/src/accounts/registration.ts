@@ -1,4 +1,4 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomInt } from 'node:crypto';
 
 import type { Auth } from 'firebase-admin/auth';
 
@@ -37,7 +37,6 @@ export async function registerDevice(
     const account: AccountRecord = existingAccount ?? {
       email,
       colleagueCode: createColleagueCode(),
-      purchaseAccountToken: randomUUID(),
       devices: {},
     };
     if (!existingAccount)

@@ -11,7 +11,6 @@ export interface DeviceRecord {
 export interface AccountRecord {
   email: string;
   colleagueCode: string;
-  purchaseAccountToken: string;
   devices: Record<string, DeviceRecord>;
 }
 

@@ -3,8 +3,6 @@ import type { Firestore } from 'firebase-admin/firestore';
 
 import type { MediaStore } from '@contracts/mediaStore';
 
-import type { PurchaseDependencies } from '../purchases/dependencies';
-
 export interface Mail {
   to: string;
   subject: string;
@@ -12,7 +10,7 @@ export interface Mail {
 }
 
 /** Everything outside the functions' code. Each entry point and test supplies its own. */
-export interface Dependencies extends PurchaseDependencies {
+export interface Dependencies {
   auth: Auth;
   firestore: Firestore;
   mediaStore: MediaStore;

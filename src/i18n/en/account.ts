@@ -1,14 +1,13 @@
 export const account = {
   title: 'Account',
-  signedOutHint: 'Sign in for sharing, backup and passes',
+  signedOutHint: 'Sign in for sharing and backup',
   tiers: {
     free: 'Free',
     pro: 'Pro',
   },
   gate: {
     title: 'Sign in first',
-    reason:
-      'An account is needed only for sharing, backup and passes. Everything else works without one.',
+    reason: 'An account is needed only for sharing and backup. Everything else works without one.',
     unavailable: 'Not available here',
   },
   signIn: {
@@ -51,7 +50,7 @@ export const account = {
   deleteAccount: {
     title: 'Delete your account?',
     message:
-      'Your backups, shares, Pro and passes are deleted for good, with no refund. Your files stay on this phone.',
+      'Your backups, shares and Pro are deleted for good, with no refund. Your files stay on this phone.',
     confirm: 'Delete account',
   },
   errors: {

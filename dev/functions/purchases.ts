@@ -1,5 +1,0 @@
-import type { PurchaseDependencies } from '@functions/purchases/dependencies';
-
-export function createDevPurchaseDependencies(): PurchaseDependencies {
-  return {};
-}

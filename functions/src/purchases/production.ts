@@ -1,7 +1,0 @@
-import type { PurchaseDependencies } from './dependencies';
-
-export const PURCHASE_SECRETS = [];
-
-export function createPurchaseDependencies(): PurchaseDependencies {
-  return {};
-}

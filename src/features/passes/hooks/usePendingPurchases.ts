@@ -1,1 +1,0 @@
-export function usePendingPurchases(): void {}

@@ -1,8 +1,0 @@
-import type { ScreenTable } from '@/navigation/types';
-
-export interface PassesRoutes {
-  Passes: undefined;
-  Pro: undefined;
-}
-
-export const passesScreens: ScreenTable<PassesRoutes> = {};
