@@ -17,6 +17,7 @@ import { createEnclosureLabel, createLetter, type Letter, WORDING } from './lett
 
 /** In points. */
 const ADDRESS_INDENT = 28;
+const PHOTOS_PER_ROW = 2;
 
 export interface ReportPhoto {
   itemId: string;
@@ -72,7 +73,12 @@ function createPhotoBlocks(photos: ReportPhoto[], language: Language): Content {
     detail,
     caption: [`${WORDING.photo[language]} ${index + 1}`, caption].filter(Boolean).join(': '),
   }));
-  return [createHeading(WORDING.photos[language]), createPhotoGrid(numberedPhotos)];
+  // The heading moves to the next page together with the first row.
+  const firstRow = createPhotoGrid(numberedPhotos.slice(0, PHOTOS_PER_ROW));
+  return [
+    { stack: [createHeading(WORDING.photos[language]), firstRow], unbreakable: true },
+    createPhotoGrid(numberedPhotos.slice(PHOTOS_PER_ROW)),
+  ];
 }
 
 /** The layout of every template: letter, sections, signature, then drawings and photos. */
@@ -107,7 +113,11 @@ export function createReportDocument(
           ]
         : [],
       createClosingBlock(content, profile),
-      ...drawings.map(({ title, blocks }) => [createHeading(`${drawingName}: ${title}`), blocks]),
+      // A new page keeps a drawing together with its heading and figures.
+      ...drawings.map(({ title, blocks }): Content => ({
+        stack: [createHeading(`${drawingName}: ${title}`), blocks],
+        pageBreak: 'before',
+      })),
       createPhotoBlocks(photos, language),
     ],
   };
