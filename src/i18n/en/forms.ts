@@ -48,7 +48,7 @@ export const forms = {
     remove: 'Remove',
     removeNamed: 'Remove {{title}}',
     takePhoto: 'Take photo',
-    choosePhoto: 'Choose photo',
+    choosePhoto: 'Pick photo',
   },
   errors: {
     pasteEmpty: 'There are no rows in this text.',

@@ -62,6 +62,7 @@ export function OptionChips({
 const styles = StyleSheet.create({
   sentence: {
     minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: spacing.xs,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
