@@ -6,6 +6,16 @@ export const CHUNK_TAG_BYTES = 16;
 export const CHUNK_OVERHEAD_BYTES = CHUNK_NONCE_BYTES + CHUNK_TAG_BYTES;
 export const MAX_STORED_CHUNK_BYTES = MAX_CHUNK_BYTES + CHUNK_OVERHEAD_BYTES;
 
+/** Authenticated with a chunk, so that it decrypts only in its own sequence and at its own index. */
+export interface ChunkPosition {
+  context: string;
+  index: number;
+}
+
+export function formatAssociatedData({ context, index }: ChunkPosition): string {
+  return `${context}#${index}`;
+}
+
 export type MediaStoreErrorKind = 'Offline' | 'QuotaFull' | 'Refused';
 
 /** Storage for encrypted chunks. The app's goes through the functions; theirs speaks S3. */

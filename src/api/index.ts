@@ -1,2 +1,3 @@
 export * from './createMediaStore';
+export * from './encryptedChunks';
 export * from './sendApiRequest';
