@@ -11,8 +11,6 @@ export const recognitionJobs = sqliteTable('recognition_jobs', {
     .references(() => items.id, { onDelete: 'cascade' }),
   /** The size that the PDF must keep once it has its text layer. */
   targetBytes: integer(),
-  /** The `AppError.kind` that stopped the job, until it is retried. */
-  failureKind: text(),
 });
 
 export const recognitionPages = sqliteTable(

@@ -4,6 +4,7 @@ export const scanner = {
   capture: {
     hint: 'Lay the page on a darker surface, with all four corners in view.',
     nextHint: 'Take the next page, or tap the tick to finish.',
+    picturesSkipped: 'Left out, because it is damaged or not a picture: {{names}}',
     retakeTitle: 'Retake page',
     gallery: 'Choose from gallery',
     review_one: 'Review {{count}} page',
@@ -120,6 +121,5 @@ export const scanner = {
   },
   errors: {
     scanPageUnreadable: 'The photo of page {{pageNumber}} is damaged. Retake or delete that page.',
-    scanPicturesSkipped: 'Left out, because it is damaged or not a picture: {{names}}',
   },
 } as const;

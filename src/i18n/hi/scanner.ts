@@ -7,6 +7,7 @@ export const scanner: Translation<typeof english> = {
   capture: {
     hint: 'कागज़ गहरे रंग की सतह पर रखें, चारों कोने दिखने चाहिए।',
     nextHint: 'अगले पृष्ठ की फोटो लें, या पूरा होने पर सही का निशान दबाएँ।',
+    picturesSkipped: 'खराब होने या फोटो न होने से छोड़ी गई: {{names}}',
     retakeTitle: 'दोबारा फोटो लें',
     gallery: 'गैलरी से चुनें',
     review_one: '{{count}} पृष्ठ जाँचें',
@@ -119,6 +120,5 @@ export const scanner: Translation<typeof english> = {
   },
   errors: {
     scanPageUnreadable: 'पृष्ठ {{pageNumber}} की फोटो खराब है। वह पृष्ठ दोबारा लें या हटाएँ।',
-    scanPicturesSkipped: 'खराब होने या फोटो न होने से छोड़ी गई: {{names}}',
   },
 };

@@ -5,22 +5,22 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Column, IconTile, ProgressBar, Row, Text } from '@/components/ui';
-import { AppError } from '@/domain/AppError';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useServices } from '@/modules/services';
 
 import {
   deleteRecognitionJob,
   type RecognitionStatus,
-  retryFailedRecognition,
   useRecognitionJobs,
 } from './recognitionJobs';
+import { useRecognitionFailures } from './useRecognitionFailures';
 
 /** The progress of background text recognition, or why it stopped. Empty when there is none. */
 export function RecognitionBanner(): ReactElement | null {
   const { data: jobs = [] } = useRecognitionJobs();
-  const runningJobs = jobs.filter(job => !job.failureKind);
-  const failedJob = jobs.find(job => job.failureKind);
+  const { errorsByItemId } = useRecognitionFailures();
+  const runningJobs = jobs.filter(job => !(job.itemId in errorsByItemId));
+  const failedJob = jobs.find(job => job.itemId in errorsByItemId);
   if (runningJobs.length > 0) return <RecognitionProgress jobs={runningJobs} />;
   return failedJob ? <RecognitionFailure job={failedJob} /> : null;
 }
@@ -54,9 +54,8 @@ function RecognitionFailure({ job }: { job: RecognitionStatus }): ReactElement {
   const { t } = useTranslation(['scanner', 'common']);
   const { database } = useServices();
   const getErrorMessage = useErrorMessage();
-  const retry = useMutation({ mutationFn: () => retryFailedRecognition(database) });
+  const { errorsByItemId, clearFailures } = useRecognitionFailures();
   const skip = useMutation({ mutationFn: () => deleteRecognitionJob(database, job.itemId) });
-  const cause = new AppError(job.failureKind ?? 'unknown', 'Recognition failed.');
   return (
     <Card>
       <Column gap="md">
@@ -65,13 +64,18 @@ function RecognitionFailure({ job }: { job: RecognitionStatus }): ReactElement {
           <Column gap="xxs" isFlexible>
             <Text variant="label">{t('queue.failed', { title: job.title })}</Text>
             <Text variant="caption" color="textSecondary">
-              {getErrorMessage(cause)}
+              {getErrorMessage(errorsByItemId[job.itemId])}
             </Text>
           </Column>
         </Row>
         <Row align="stretch">
           <Button variant="text" label={t('queue.skip')} onPress={skip.mutate} isFlexible />
-          <Button variant="secondary" label={t('common:retry')} onPress={retry.mutate} isFlexible />
+          <Button
+            variant="secondary"
+            label={t('common:retry')}
+            onPress={clearFailures}
+            isFlexible
+          />
         </Row>
       </Column>
     </Card>

@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { count, eq, isNotNull, isNull } from 'drizzle-orm';
+import { count, eq, isNull } from 'drizzle-orm';
 
 import type { Database } from '@/database/createDatabase';
 import { items } from '@/database/schema/items';
@@ -13,7 +13,6 @@ export interface RecognitionStatus {
   itemId: string;
   title: string;
   targetBytes: number | null;
-  failureKind: string | null;
   pageCount: number;
   readPageCount: number;
 }
@@ -25,13 +24,10 @@ export async function enqueueRecognition(
   targetBytes: number | null,
   pages: { pageIndex: number; imagePath: string }[],
 ): Promise<void> {
-  await transaction
-    .insert(recognitionJobs)
-    .values({ itemId, targetBytes })
-    .onConflictDoUpdate({
-      target: recognitionJobs.itemId,
-      set: { targetBytes, failureKind: null },
-    });
+  await transaction.insert(recognitionJobs).values({ itemId, targetBytes }).onConflictDoUpdate({
+    target: recognitionJobs.itemId,
+    set: { targetBytes },
+  });
   await transaction.insert(recognitionPages).values(pages.map(page => ({ itemId, ...page })));
 }
 
@@ -42,7 +38,6 @@ export function listRecognitionJobs(database: Database): Promise<RecognitionStat
       itemId: recognitionJobs.itemId,
       title: items.title,
       targetBytes: recognitionJobs.targetBytes,
-      failureKind: recognitionJobs.failureKind,
       pageCount: count(),
       readPageCount: count(recognitionPages.text),
     })
@@ -60,13 +55,6 @@ export function useRecognitionJobs(): UseQueryResult<RecognitionStatus[]> {
     tables: [recognitionJobs, recognitionPages, items],
     read: ({ database }) => listRecognitionJobs(database),
   });
-}
-
-export async function retryFailedRecognition(database: Database): Promise<void> {
-  await database
-    .update(recognitionJobs)
-    .set({ failureKind: null })
-    .where(isNotNull(recognitionJobs.failureKind));
 }
 
 /** The PDF stays as it is. Page images that remain are swept at the next launch. */

@@ -1,6 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 
-import { AppError, hasErrorKind } from '@/domain/AppError';
+import { hasErrorKind } from '@/domain/AppError';
+import { useToast } from '@/hooks/useToast';
 import type { Camera } from '@/modules/capture';
 import { prepareJpeg } from '@/modules/photos';
 import { type Services, useServices } from '@/modules/services';
@@ -15,12 +17,12 @@ interface AddPhotosOptions {
   onFinished(): void;
 }
 
-/** Adds every readable picture, and only then reports the damaged ones. Returns the number added. */
+/** Adds every readable picture, and returns the names of the others. */
 async function importFromGallery(
   services: Services,
   destination: ScanDestination,
   replacedPath?: string,
-): Promise<number> {
+): Promise<{ addedCount: number; unreadableNames: string[] }> {
   const { files, pickers } = services.ports;
   const pickedFiles = await pickers.pickImages({ isMultiple: !replacedPath });
   const unreadableNames: string[] = [];
@@ -33,11 +35,7 @@ async function importFromGallery(
       unreadableNames.push(file.name);
     }
   }
-  if (unreadableNames.length > 0) {
-    const names = unreadableNames.join(', ');
-    throw new AppError('scanPicturesSkipped', `Cannot decode ${names}.`, { names });
-  }
-  return pickedFiles.length;
+  return { addedCount: pickedFiles.length - unreadableNames.length, unreadableNames };
 }
 
 export function useAddPhotos({ camera, destination, replacedPath, onFinished }: AddPhotosOptions): {
@@ -45,19 +43,30 @@ export function useAddPhotos({ camera, destination, replacedPath, onFinished }: 
   importPhotos(): void;
   isBusy: boolean;
 } {
+  const { t } = useTranslation('scanner');
   const services = useServices();
+  const showToast = useToast();
   const capture = useMutation({
     mutationFn: () => addDraftPhoto(services, destination, camera.takePhoto, replacedPath),
     onSuccess: () => services.ports.haptics.trigger('tick'),
   });
   const galleryImport = useMutation({
     mutationFn: () => importFromGallery(services, destination, replacedPath),
+    onSuccess: ({ unreadableNames }) => {
+      if (unreadableNames.length === 0) return;
+      showToast({
+        message: t('capture.picturesSkipped', { names: unreadableNames.join(', ') }),
+        isError: true,
+      });
+    },
   });
   return {
     capturePhoto: () =>
       capture.mutate(undefined, { onSuccess: () => replacedPath && onFinished() }),
     importPhotos: () =>
-      galleryImport.mutate(undefined, { onSuccess: addedCount => addedCount > 0 && onFinished() }),
+      galleryImport.mutate(undefined, {
+        onSuccess: ({ addedCount }) => addedCount > 0 && onFinished(),
+      }),
     isBusy: capture.isPending || galleryImport.isPending,
   };
 }

@@ -1,9 +1,10 @@
 import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { useRecognitionFailures } from '@/modules/recognition/useRecognitionFailures';
 import { useServices } from '@/modules/services';
 
-import { recoverRecognitionQueue, startRecognitionQueue } from '../services/recognitionQueue';
+import { startRecognitionQueue, sweepPageImages } from '../services/recognitionQueue';
 
 export const SAVE_SCAN_MUTATION_KEY = ['saveScan'];
 
@@ -12,11 +13,12 @@ export function useRecognitionQueue(): void {
   const services = useServices();
   // Adding pages and adding a text layer both replace a scan's file, so they never overlap.
   const isSavingScan = useIsMutating({ mutationKey: SAVE_SCAN_MUTATION_KEY }) > 0;
-  const { mutate: recoverQueue } = useMutation({ mutationFn: recoverRecognitionQueue });
+  const { errorsByItemId, addFailure } = useRecognitionFailures();
+  const { mutate: sweepImages } = useMutation({ mutationFn: sweepPageImages });
 
-  useEffect(() => recoverQueue(services), [recoverQueue, services]);
-  useEffect(
-    () => (isSavingScan ? undefined : startRecognitionQueue(services)),
-    [isSavingScan, services],
-  );
+  useEffect(() => sweepImages(services), [services, sweepImages]);
+  useEffect(() => {
+    if (isSavingScan) return;
+    return startRecognitionQueue(services, Object.keys(errorsByItemId), addFailure);
+  }, [addFailure, errorsByItemId, isSavingScan, services]);
 }

@@ -6,7 +6,6 @@ import {
   type RecognitionPage,
   recognitionPages,
 } from '@/database/schema/recognition';
-import { AppError } from '@/domain/AppError';
 import { readItem, updateItem } from '@/modules/items/itemService';
 import { addTextLayer, joinPageTexts } from '@/modules/recognition/pipeline';
 import {
@@ -14,7 +13,6 @@ import {
   listRecognitionJobs,
   RECOGNITION_DIRECTORY,
   type RecognitionStatus,
-  retryFailedRecognition,
 } from '@/modules/recognition/recognitionJobs';
 import type { Services } from '@/modules/services';
 import type { JobOptions } from '@/ports/documents';
@@ -22,7 +20,7 @@ import type { RecognitionSource } from '@contracts/documentWorker/scanOperations
 
 import { readPdfPath } from './saveScan';
 
-/** A write to these can make a job runnable: it is new, retried, or restored from the trash. */
+/** A write to these can make a job runnable: it is new, or restored from the trash. */
 const WATCHED_TABLE_NAMES: string[] = [getTableName(recognitionJobs), getTableName(items)];
 
 async function recognizePage(
@@ -60,34 +58,34 @@ async function finishJob(
   );
 }
 
-/** Reads one page, or finishes one job. Resolves to false if there is nothing to do. */
-async function runNextStep(services: Services, signal: AbortSignal): Promise<boolean> {
-  const { database } = services;
-  const job = (await listRecognitionJobs(database)).find(({ failureKind }) => !failureKind);
-  if (!job) return false;
-  const pages = await database
+/** Reads the job's next page, or finishes the job. */
+async function runJobStep(
+  services: Services,
+  job: RecognitionStatus,
+  signal: AbortSignal,
+): Promise<void> {
+  const pages = await services.database
     .select()
     .from(recognitionPages)
     .where(eq(recognitionPages.itemId, job.itemId))
     .orderBy(recognitionPages.pageIndex);
   const unreadPage = pages.find(page => page.text === null);
   const options = { signal, isBackground: true };
-  try {
-    if (unreadPage) await recognizePage(services, unreadPage, options);
-    else await finishJob(services, job, pages, options);
-  } catch (error) {
-    if (signal.aborted) return false;
-    await database
-      .update(recognitionJobs)
-      .set({ failureKind: error instanceof AppError ? error.kind : 'unknown' })
-      .where(eq(recognitionJobs.itemId, job.itemId));
-  }
-  return true;
+  if (unreadPage) await recognizePage(services, unreadPage, options);
+  else await finishJob(services, job, pages, options);
 }
 
-/** Runs jobs as they appear, a page at a time, until the returned function is called. */
-export function startRecognitionQueue(services: Services): () => void {
+/**
+ * Runs the jobs of all but `skippedItemIds` as they appear, a page at a time. It ends at the first
+ * failure, or when the returned function is called.
+ */
+export function startRecognitionQueue(
+  services: Services,
+  skippedItemIds: string[],
+  onFailure: (itemId: string, error: unknown) => void,
+): () => void {
   const controller = new AbortController();
+  const { signal } = controller;
   let isRunning = false;
   let mayHaveWork = false;
 
@@ -95,11 +93,16 @@ export function startRecognitionQueue(services: Services): () => void {
     mayHaveWork = true;
     if (isRunning) return;
     isRunning = true;
-    while (mayHaveWork && !controller.signal.aborted) {
+    while (mayHaveWork && !signal.aborted) {
       mayHaveWork = false;
-      // If even the failure cannot be stored, the job waits for the next write or launch.
-      const hasRunStep = await runNextStep(services, controller.signal).catch(() => false);
-      mayHaveWork ||= hasRunStep;
+      const jobs = await listRecognitionJobs(services.database);
+      const job = jobs.find(({ itemId }) => !skippedItemIds.includes(itemId));
+      if (!job) continue;
+      mayHaveWork = true;
+      await runJobStep(services, job, signal).catch(error => {
+        if (!signal.aborted) onFailure(job.itemId, error);
+        controller.abort();
+      });
     }
     isRunning = false;
   }
@@ -114,12 +117,11 @@ export function startRecognitionQueue(services: Services): () => void {
   };
 }
 
-/** At launch: gives failed jobs another try, and removes page images that have no job. */
-export async function recoverRecognitionQueue({ database, ports }: Services): Promise<void> {
+/** Removes the page images of scans that were skipped, deleted or never committed. */
+export async function sweepPageImages({ database, ports }: Services): Promise<void> {
   const entries = await ports.files.list(RECOGNITION_DIRECTORY);
   const pages = await database.select({ path: recognitionPages.imagePath }).from(recognitionPages);
   for (const { path } of entries) {
     if (!pages.some(page => page.path === path)) await ports.files.remove(path);
   }
-  await retryFailedRecognition(database);
 }
