@@ -8,6 +8,7 @@ import { flattenGreyLighting } from '../imaging/lighting';
 import { type GreyImage, releaseImage, WHITE } from '../imaging/raster';
 import { resizeGrey } from '../imaging/resize';
 import { warpGrey } from '../imaging/warp';
+import type { JobContext } from '../runtime/JobContext';
 
 import type { LineReader } from './OcrEngine';
 import { detectOrientation } from './orientation';
@@ -57,7 +58,9 @@ function convertLine({ baseline, rowAttributes, words }: Line): TextLine {
 export async function recognizeLayout(
   source: GreyImage,
   readLines: LineReader,
+  reportProgress: JobContext['reportProgress'],
 ): Promise<TextLayout> {
+  await reportProgress(0.05);
   const enlargement = MIN_SIDE_PX / Math.max(source.width, source.height);
   const page = resizeGrey(
     source,
@@ -65,6 +68,7 @@ export async function recognizeLayout(
   );
   flattenGreyLighting(page);
   clearBorder(page);
+  await reportProgress(0.1);
 
   const orientation = await detectOrientation(page, readLines);
   const quarterTurns = orientation?.quarterTurns ?? 0;
@@ -72,10 +76,13 @@ export async function recognizeLayout(
   const frame = turnQuad(skewed.frame, quarterTurns);
   const size =
     quarterTurns % 2 === 0 ? skewed.size : { width: skewed.size.height, height: skewed.size.width };
+  await reportProgress(0.3);
   const upright = warpGrey(page, frame, size);
   releaseImage(page);
 
+  await reportProgress(0.35);
   if (orientation) removeRules(upright, orientation.wordHeightPx);
+  await reportProgress(0.4);
   const lines = await readLines(upright, orientation ? 'block' : 'page');
   releaseImage(upright);
   return {

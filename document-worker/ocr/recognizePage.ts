@@ -8,7 +8,7 @@ import { detectPage } from '../scan/detectPage';
 import { PAGE_SIDE_PX, PHOTO_SIDE_PX, readImage } from '../scan/readImage';
 
 import { isEmbeddedTextUsable } from './embeddedText';
-import { ocrEngine } from './OcrEngine';
+import { type LineReader, ocrEngine } from './OcrEngine';
 import { getLayoutText, recognizeLayout } from './recognizeLayout';
 
 async function readPhotoPage(context: JobContext, path: string): Promise<GreyImage> {
@@ -22,9 +22,9 @@ async function readPhotoPage(context: JobContext, path: string): Promise<GreyIma
 
 async function recognizeImage(context: JobContext, page: GreyImage) {
   const engine = await context.getResource(ocrEngine);
-  const layout = await recognizeLayout(page, (image, segmentation) =>
-    engine.readLines(image, segmentation, context.signal),
-  );
+  const readLines: LineReader = (image, segmentation) =>
+    engine.readLines(image, segmentation, context.signal);
+  const layout = await recognizeLayout(page, readLines, context.reportProgress);
   return { text: getLayoutText(layout), layout };
 }
 

@@ -76,7 +76,6 @@ export const scenarios: Scenario[] = [
       await waitForText(t('documents:flow.working'));
       await capture('scanSave.working');
       await waitForText(t('scanner:save.saved', { size: '' }));
-      await capture('scanSave.saved');
 
       const itemId = await page.evaluate(
         () => (window.sihadda.navigation.getCurrentRoute()?.params as { itemId: string }).itemId,
@@ -95,7 +94,11 @@ export const scenarios: Scenario[] = [
       await navigate('ReadText');
       await capture('readText.sources');
       await press(t('documents:flow.fromWorkFiles'));
-      await page.getByText(t('work:kinds.photo')).filter({ visible: true }).last().click();
+      await page
+        .getByText(`${t('work:kinds.photo')} · `)
+        .filter({ visible: true })
+        .last()
+        .click();
       await waitForText(t('scanner:readText.start'));
       await capture('readText.ready');
     },

@@ -92,16 +92,16 @@ export async function addTextLayer(
 export async function recognizePdf(
   worker: DocumentWorker,
   source: PdfSource,
-  { signal, onProgress }: JobOptions = {},
+  options: JobOptions = {},
 ): Promise<RecognizedText> {
-  const pageCount = (await worker.run('read-info', source, { signal })).pageSizes.length;
+  const pageCount = (await worker.run('read-info', source, { signal: options.signal })).pageSizes
+    .length;
   const result: RecognizedText = { pageTexts: [], pageLayouts: [] };
   for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
-    onProgress?.(pageIndex / pageCount);
     const { text, layout } = await worker.run(
       'recognize-page',
       { ...source, kind: 'pdfPage', pageIndex },
-      { signal },
+      scaleProgress(options, pageIndex / pageCount, (pageIndex + 1) / pageCount),
     );
     result.pageTexts.push(text);
     if (layout) result.pageLayouts.push({ pageIndex, layout });

@@ -1,17 +1,12 @@
-import {
-  keepPreviousData,
-  queryOptions,
-  useQuery,
-  useQueryClient,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import type { DocumentWorker } from '@/ports/documents';
 import { usePorts } from '@/ports/PortsContext';
 import type { Size } from '@contracts/documentWorker/files';
 import { type Quad, WHOLE_PHOTO } from '@contracts/documentWorker/scanOperations';
 
 import type { DraftPage } from '../services/scanDraft';
+
+import { useCornerDetector } from './useCornerDetector';
 
 export interface PagePreview extends Size {
   uri: string;
@@ -19,31 +14,21 @@ export interface PagePreview extends Size {
   detectedCorners: Quad | null;
 }
 
-function createDetectionQuery(worker: DocumentWorker, path: string) {
-  return queryOptions({
-    queryKey: ['scanDetection', path],
-    queryFn: () => worker.run('detect-page', { path }),
-    staleTime: Infinity,
-  });
-}
-
 /** The page as it will be saved. The last picture stays while a change is being drawn. */
 export function usePagePreview(page: DraftPage): UseQueryResult<PagePreview> {
   const { documentWorker, files } = usePorts();
-  const queryClient = useQueryClient();
+  const detectCorners = useCornerDetector();
   return useQuery({
     queryKey: ['scanPreview', page],
     queryFn: async ({ signal }) => {
-      const detection = await queryClient.fetchQuery(
-        createDetectionQuery(documentWorker, page.path),
-      );
-      const corners = page.corners ?? detection.corners ?? WHOLE_PHOTO;
+      const detectedCorners = await detectCorners(page.path);
+      const corners = page.corners ?? detectedCorners ?? WHOLE_PHOTO;
       const { path, width, height } = await documentWorker.run(
         'preview-page',
         { ...page, corners },
         { signal },
       );
-      return { uri: files.getUri(path), width, height, detectedCorners: detection.corners };
+      return { uri: files.getUri(path), width, height, detectedCorners };
     },
     staleTime: Infinity,
     placeholderData: keepPreviousData,

@@ -4,15 +4,16 @@ import { useTranslation } from 'react-i18next';
 import type { Item } from '@/database/schema/items';
 import { useConfirm } from '@/hooks/useConfirm';
 import { formatByteSize } from '@/i18n/quantities';
-import { getTargetBytes } from '@/modules/recognition/pipeline';
+import { createScanPdf, getTargetBytes } from '@/modules/recognition/pipeline';
 import { useServices } from '@/modules/services';
 import { useToolJob } from '@/modules/toolFlow';
 import type { JobOptions } from '@/ports/documents';
 import type { ScanSize } from '@contracts/documentWorker/scanOperations';
 
-import { commitScan, prepareScan, type SaveTarget } from '../services/saveScan';
+import { commitScan, readPdfPath, resolvePages, type SaveTarget } from '../services/saveScan';
 import type { DraftPage } from '../services/scanDraft';
 
+import { useCornerDetector } from './useCornerDetector';
 import { SAVE_SCAN_MUTATION_KEY } from './useRecognitionQueue';
 
 interface SaveRequest {
@@ -32,6 +33,7 @@ export function useSaveScan(onSaved: (item: Item) => void): ScanSaver {
   const { t } = useTranslation('scanner');
   const services = useServices();
   const confirm = useConfirm();
+  const detectCorners = useCornerDetector();
 
   /** Resolves to null if the target cannot be met and the user prefers to change something. */
   async function saveScan({
@@ -40,8 +42,13 @@ export function useSaveScan(onSaved: (item: Item) => void): ScanSaver {
     target,
     ...options
   }: SaveRequest & JobOptions): Promise<Item | null> {
-    const itemId = 'itemId' in target ? target.itemId : undefined;
-    const scan = await prepareScan(services, { pages, size, itemId }, options);
+    const request = {
+      pages: await resolvePages(pages, detectCorners),
+      size,
+      existingPdfPath:
+        'itemId' in target ? await readPdfPath(services.database, target.itemId) : undefined,
+    };
+    const scan = await createScanPdf(services.ports.documentWorker, request, options);
     const targetBytes = getTargetBytes(size);
     if (targetBytes === null || scan.sizeBytes <= targetBytes)
       return commitScan(services, scan, target, targetBytes);

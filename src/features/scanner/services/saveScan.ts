@@ -5,20 +5,21 @@ import { type Item, items } from '@/database/schema/items';
 import { AppError, hasErrorKind } from '@/domain/AppError';
 import { deleteDraft } from '@/modules/drafts';
 import { createItem, readItem, updateItem, type WriteDetails } from '@/modules/items/itemService';
-import { createScanPdf } from '@/modules/recognition/pipeline';
 import { enqueueRecognition, RECOGNITION_DIRECTORY } from '@/modules/recognition/recognitionJobs';
 import type { Services } from '@/modules/services';
-import type { JobOptions } from '@/ports/documents';
 import {
+  type Quad,
   type ScanOutput,
   type ScanPage,
-  type ScanSize,
   WHOLE_PHOTO,
 } from '@contracts/documentWorker/scanOperations';
 
 import { type DraftPage, SCAN_DRAFT_DIRECTORY, SCAN_DRAFT_ID } from './scanDraft';
 
 const THUMBNAIL_WIDTH_PX = 320;
+
+/** Resolves to null if the photo shows no page outline. */
+export type CornerDetector = (path: string) => Promise<Quad | null>;
 
 export type SaveTarget = { itemId: string } | Pick<Item, 'title' | 'workFileId'>;
 
@@ -36,20 +37,15 @@ export async function findSavedScan(database: Database, itemId?: string): Promis
 }
 
 /** Fills in detected corners. A damaged photo is reported by its page number. */
-async function resolvePages(
-  { ports }: Services,
+export async function resolvePages(
   pages: DraftPage[],
-  signal?: AbortSignal,
+  detectCorners: CornerDetector,
 ): Promise<ScanPage[]> {
   const resolvedPages: ScanPage[] = [];
   for (const [pageIndex, page] of pages.entries()) {
     try {
-      const detection = await ports.documentWorker.run(
-        'detect-page',
-        { path: page.path },
-        { signal },
-      );
-      resolvedPages.push({ ...page, corners: page.corners ?? detection.corners ?? WHOLE_PHOTO });
+      const detectedCorners = await detectCorners(page.path);
+      resolvedPages.push({ ...page, corners: page.corners ?? detectedCorners ?? WHOLE_PHOTO });
     } catch (error) {
       if (!hasErrorKind(error, 'imageUnreadable') && !hasErrorKind(error, 'fileMissing'))
         throw error;
@@ -59,20 +55,6 @@ async function resolvePages(
     }
   }
   return resolvedPages;
-}
-
-/** Makes the PDF under `tmp/`. It changes nothing, so a failure leaves the draft as it was. */
-export async function prepareScan(
-  services: Services,
-  { pages, size, itemId }: { pages: DraftPage[]; size: ScanSize; itemId?: string },
-  options: JobOptions = {},
-): Promise<ScanOutput> {
-  const request = {
-    pages: await resolvePages(services, pages, options.signal),
-    size,
-    existingPdfPath: itemId && (await readPdfPath(services.database, itemId)),
-  };
-  return createScanPdf(services.ports.documentWorker, request, options);
 }
 
 /** Stores the PDF, queues its new pages for recognition and ends the draft, in one commit. */
