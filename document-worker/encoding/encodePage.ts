@@ -3,7 +3,6 @@ import encodeJpeg from '@jsquash/jpeg/encode';
 import { flattenGreyLighting, INK_THRESHOLD, sharpenInk } from '../imaging/lighting';
 import { convertToGrey, limitSize, type RgbaImage, type Size } from '../imaging/raster';
 import { reduceRgba, resizeGrey } from '../imaging/resize';
-
 import { classifyPage } from './classifyPage';
 import { encodeJbig2 } from './jbig2';
 import type { QualityLevel } from './qualityLevels';

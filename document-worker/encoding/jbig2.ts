@@ -1,5 +1,4 @@
 import type { GreyImage } from '../imaging/raster';
-
 import { ArithmeticEncoder } from './ArithmeticEncoder';
 
 const PAGE_INFORMATION_SEGMENT = 48;

@@ -8,9 +8,16 @@ import type { GreyImage } from '../imaging/raster';
 import type { Resource } from '../runtime/JobContext';
 import { loadBytes } from '../runtime/loadBytes';
 
+/** English comes first because the Hindi model drops the digit 1. */
+const BOTH_LANGUAGES = 'eng+hin';
+
 /** `block` keeps a table's rows together; `page` analyses the layout and skips pictures. */
-const SEGMENTATION_MODES = { block: PSM.SINGLE_BLOCK, page: PSM.AUTO };
-type Segmentation = keyof typeof SEGMENTATION_MODES;
+const READING_MODES = {
+  block: { languages: BOTH_LANGUAGES, segmentation: PSM.SINGLE_BLOCK },
+  page: { languages: BOTH_LANGUAGES, segmentation: PSM.AUTO },
+  hindiWord: { languages: 'hin', segmentation: PSM.SINGLE_LINE },
+};
+type ReadingMode = keyof typeof READING_MODES;
 
 async function selectCoreAsset(): Promise<string> {
   if (await relaxedSimd()) return 'tesseract-core-relaxed-simd.js';
@@ -39,9 +46,8 @@ async function startTesseract(): Promise<Worker> {
       importScripts("${createUrl(await loadBytes('tesseract-worker.js'))}");`);
     // `corePath` is taken as a directory unless it ends in "js".
     const corePath = `${createUrl(await loadBytes(await selectCoreAsset()))}#.js`;
-    const worker = await new Promise<Worker>((resolve, reject) => {
-      // English comes first because the Hindi model drops the digit 1.
-      createWorker('eng+hin', OEM.LSTM_ONLY, {
+    return await new Promise<Worker>((resolve, reject) => {
+      createWorker(BOTH_LANGUAGES, OEM.LSTM_ONLY, {
         workerPath,
         workerBlobURL: false,
         corePath,
@@ -51,8 +57,6 @@ async function startTesseract(): Promise<Worker> {
         errorHandler: reject,
       }).then(resolve, reject);
     });
-    await worker.setParameters({ user_defined_dpi: '300', tessedit_do_invert: '0' });
-    return worker;
   } finally {
     urls.forEach(url => URL.revokeObjectURL(url));
   }
@@ -66,17 +70,19 @@ function encodePgm({ width, height, luminance }: GreyImage): Blob {
 /** Tesseract for Hindi and English, in a web worker that starts on first use. */
 export class OcrEngine {
   private worker?: Worker;
+  private languages = BOTH_LANGUAGES;
 
   /** Aborting `signal` ends the web worker, the only way to stop a recognition in progress. */
-  async readLines(
-    image: GreyImage,
-    segmentation: Segmentation,
-    signal: AbortSignal,
-  ): Promise<Line[]> {
+  async readLines(image: GreyImage, mode: ReadingMode, signal: AbortSignal): Promise<Line[]> {
     this.worker ??= await startTesseract();
     const { worker } = this;
+    const { languages, segmentation } = READING_MODES[mode];
+    if (languages !== this.languages) await worker.reinitialize(languages, OEM.LSTM_ONLY);
+    this.languages = languages;
     await worker.setParameters({
-      tessedit_pageseg_mode: SEGMENTATION_MODES[segmentation],
+      tessedit_pageseg_mode: segmentation,
+      tessedit_do_invert: '0',
+      user_defined_dpi: '300',
     });
     let cancel = () => {};
     try {
@@ -99,6 +105,7 @@ export class OcrEngine {
   async stop(): Promise<void> {
     const { worker } = this;
     this.worker = undefined;
+    this.languages = BOTH_LANGUAGES;
     await worker?.terminate();
   }
 }
@@ -109,4 +116,4 @@ export const ocrEngine: Resource<OcrEngine> = {
 };
 
 /** `OcrEngine.readLines`, bound to a job's signal. */
-export type LineReader = (image: GreyImage, segmentation: Segmentation) => Promise<Line[]>;
+export type LineReader = (image: GreyImage, mode: ReadingMode) => Promise<Line[]>;

@@ -14,7 +14,6 @@ import { loadPdf } from '../pdf/loadPdf';
 import { getPage } from '../pdf/PageCopier';
 import { writePdf } from '../pdf/savePdf';
 import type { Handler } from '../runtime/JobContext';
-
 import { CHARACTER_WIDTH, encodeCharacters, registerTextLayerFont } from './textLayerFont';
 
 /** Positions are whole multiples of about one point, which keeps the layer small. */

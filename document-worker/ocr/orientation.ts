@@ -2,7 +2,6 @@ import { createRectangle, type Quad, turnQuad } from '../imaging/homography';
 import { INK_THRESHOLD } from '../imaging/lighting';
 import type { GreyImage } from '../imaging/raster';
 import { warpGrey } from '../imaging/warp';
-
 import type { LineReader } from './OcrEngine';
 
 const SAMPLE_SIDE_PX = 600;

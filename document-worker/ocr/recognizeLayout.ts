@@ -9,7 +9,7 @@ import { type GreyImage, releaseImage, WHITE } from '../imaging/raster';
 import { resizeGrey } from '../imaging/resize';
 import { warpGrey } from '../imaging/warp';
 import type { JobContext } from '../runtime/JobContext';
-
+import { joinSplitNumbers, rereadHindiWords } from './correctWords';
 import type { LineReader } from './OcrEngine';
 import { detectOrientation } from './orientation';
 import { removeRules } from './removeRules';
@@ -42,7 +42,7 @@ function convertLine({ baseline, rowAttributes, words }: Line): TextLine {
   return {
     baseline: Math.round((baseline.y0 + baseline.y1) / 2),
     height: Math.round(rowAttributes.rowHeight),
-    words: words
+    words: joinSplitNumbers(words)
       .filter(word => word.confidence >= MIN_WORD_SCORE || LETTER_OR_DIGIT.test(word.text))
       // The Hindi model emits a zero-width joiner after some viramas.
       .map(({ text, bbox }) => ({
@@ -84,6 +84,7 @@ export async function recognizeLayout(
   if (orientation) removeRules(upright, orientation.wordHeightPx);
   await reportProgress(0.4);
   const lines = await readLines(upright, orientation ? 'block' : 'page');
+  await rereadHindiWords(upright, lines, readLines);
   releaseImage(upright);
   return {
     ...size,

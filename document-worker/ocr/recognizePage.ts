@@ -6,7 +6,6 @@ import type { Handler, JobContext } from '../runtime/JobContext';
 import { cropPage } from '../scan/cleanPage';
 import { detectPage } from '../scan/detectPage';
 import { PAGE_SIDE_PX, PHOTO_SIDE_PX, readImage } from '../scan/readImage';
-
 import { isEmbeddedTextUsable } from './embeddedText';
 import { type LineReader, ocrEngine } from './OcrEngine';
 import { getLayoutText, recognizeLayout } from './recognizeLayout';
@@ -22,8 +21,7 @@ async function readPhotoPage(context: JobContext, path: string): Promise<GreyIma
 
 async function recognizeImage(context: JobContext, page: GreyImage) {
   const engine = await context.getResource(ocrEngine);
-  const readLines: LineReader = (image, segmentation) =>
-    engine.readLines(image, segmentation, context.signal);
+  const readLines: LineReader = (image, mode) => engine.readLines(image, mode, context.signal);
   const layout = await recognizeLayout(page, readLines, context.reportProgress);
   return { text: getLayoutText(layout), layout };
 }

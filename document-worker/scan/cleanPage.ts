@@ -9,7 +9,6 @@ import {
 } from '../imaging/lighting';
 import { convertToGrey, copyGreyToRgba, limitSize, type RgbaImage, WHITE } from '../imaging/raster';
 import { warpRgba } from '../imaging/warp';
-
 import { estimatePageSize } from './pageProportions';
 
 /** Crops `corners`, given as fractions of the photo's size, to an upright page in true proportions. */

@@ -13,7 +13,6 @@ import { drawXObject } from '../pdf/drawXObject';
 import { createEmptyPdf, loadPdf } from '../pdf/loadPdf';
 import { writePdf } from '../pdf/savePdf';
 import type { Handler, JobContext } from '../runtime/JobContext';
-
 import { writePageImage } from './pageOperations';
 import { PAGE_SIDE_PX, readImage } from './readImage';
 

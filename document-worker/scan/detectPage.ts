@@ -2,7 +2,6 @@ import { mapQuad, type Point, type Quad } from '../imaging/homography';
 import { removeDarkDetail } from '../imaging/lighting';
 import { convertToGrey, type RgbaImage, type Size } from '../imaging/raster';
 import { reduceRgba } from '../imaging/resize';
-
 import { type EdgePoint, findEdgePoints, findLines, isOnLine, type Line } from './edgeLines';
 
 export const DETECTION_SIDE_PX = 640;

@@ -4,7 +4,6 @@ import type { ScanOperations, ScanPage } from '@contracts/documentWorker/scanOpe
 import { encodeImage } from '../images/canvas';
 import { releaseImage } from '../imaging/raster';
 import type { Handler, JobContext } from '../runtime/JobContext';
-
 import { applyFilter, cropPage } from './cleanPage';
 import { DETECTION_SIDE_PX, detectPage } from './detectPage';
 import { PAGE_SIDE_PX, PHOTO_SIDE_PX, readImage } from './readImage';

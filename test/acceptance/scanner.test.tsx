@@ -25,11 +25,12 @@ jest.setTimeout(180_000);
 
 const getBrowser = jest.spyOn(ChromiumTransport.prototype, 'getBrowser');
 /** Tiny and with no text, for tests that do not read the page. */
-const BLANK_PHOTO = createQuadrantPhoto({ width: 120, height: 160 });
+let blankPhoto: Uint8Array;
 let firstPhoto: Uint8Array;
 let secondPhoto: Uint8Array;
 
 beforeAll(async () => {
+  blankPhoto = createQuadrantPhoto({ width: 120, height: 160 });
   const browser = await launchChromium();
   try {
     firstPhoto = (await createShortPagePhoto(browser)).jpeg;
@@ -157,7 +158,7 @@ test('acceptance 5: a scan is found in its work file by a word from the page', a
 
 describe('draft', () => {
   test('two pages are still there after the cache is cleared and the app is killed', async () => {
-    const app = await launchReview([BLANK_PHOTO, BLANK_PHOTO]);
+    const app = await launchReview([blankPhoto, blankPhoto]);
     await app.ports.files.remove('tmp');
     await app.relaunch();
     await app.navigate('Scanner');
@@ -167,7 +168,7 @@ describe('draft', () => {
   });
 
   test('discarding removes the photos', async () => {
-    const app = await launchReview([BLANK_PHOTO]);
+    const app = await launchReview([blankPhoto]);
     await press('More options');
     await press('Discard this scan');
     await press(/^Discard$/);
@@ -175,7 +176,7 @@ describe('draft', () => {
   });
 
   test('rotation and filter are stored for the selected page only', async () => {
-    const app = await launchReview([BLANK_PHOTO, BLANK_PHOTO]);
+    const app = await launchReview([blankPhoto, blankPhoto]);
     await press('Rotate');
     await press('Grey');
     await expectPages(app, [
@@ -185,7 +186,7 @@ describe('draft', () => {
   });
 
   test('a retake keeps the page’s position', async () => {
-    const app = await launchReview([BLANK_PHOTO, BLANK_PHOTO]);
+    const app = await launchReview([blankPhoto, blankPhoto]);
     app.ports.camera.setNextPhoto(secondPhoto);
     await press('Retake');
     await press('Take photo');
@@ -193,12 +194,12 @@ describe('draft', () => {
       const sizes = await Promise.all(
         (await readPages(app)).map(page => app.ports.files.getSize(page.path)),
       );
-      expect(sizes).toEqual([secondPhoto.length, BLANK_PHOTO.length]);
+      expect(sizes).toEqual([secondPhoto.length, blankPhoto.length]);
     });
   });
 
   test('Undo puts a deleted page back where it was', async () => {
-    const app = await launchReview([BLANK_PHOTO, BLANK_PHOTO]);
+    const app = await launchReview([blankPhoto, blankPhoto]);
     const pages = await readPages(app);
     await press('Delete');
     await expectPages(app, pages.slice(1));
@@ -207,7 +208,7 @@ describe('draft', () => {
   });
 
   test('dragging a page down by one row swaps it with the next', async () => {
-    const app = await launchReview([BLANK_PHOTO, BLANK_PHOTO]);
+    const app = await launchReview([blankPhoto, blankPhoto]);
     const pages = await readPages(app);
     await press('Order');
     await dragHandle('Move page 1', { x: 0, y: 90 });
@@ -215,7 +216,7 @@ describe('draft', () => {
   });
 
   test('a corner follows the finger, under a magnifier', async () => {
-    const app = await launchReview([BLANK_PHOTO]);
+    const app = await launchReview([blankPhoto]);
     await press('Crop');
     await press('Whole photo');
     // Before layout, the photo takes the test window's width of 750.
@@ -232,7 +233,7 @@ describe('draft', () => {
     });
     app.ports.pickers.nextFiles = [
       { name: 'damaged.jpg', bytes: DAMAGED_BYTES },
-      { name: 'page.jpg', bytes: BLANK_PHOTO },
+      { name: 'page.jpg', bytes: blankPhoto },
     ];
     await app.navigate('Scanner');
     await press('Choose from gallery');
@@ -253,7 +254,7 @@ describe('saving', () => {
   });
 
   test('a target that cannot be met names the smallest size, and saves nothing unasked', async () => {
-    const app = await launchReview([BLANK_PHOTO]);
+    const app = await launchReview([blankPhoto]);
     interceptJob(app, 'scan', async runJob => ({
       ...((await runJob()) as object),
       sizeBytes: 31_200,
@@ -266,7 +267,7 @@ describe('saving', () => {
   });
 
   test('the PDF can be sent while its text is still being read', async () => {
-    const app = await launchReview([BLANK_PHOTO]);
+    const app = await launchReview([blankPhoto]);
     interceptJob(app, 'recognize-page', waitForever);
     await savePdf();
     await waitForSavedScan(app);
@@ -290,14 +291,14 @@ describe('saving', () => {
   });
 
   test('a damaged photo is reported by its page number, and the draft stays', async () => {
-    const app = await launchReview([BLANK_PHOTO, DAMAGED_BYTES]);
+    const app = await launchReview([blankPhoto, DAMAGED_BYTES]);
     await savePdf();
     expect(await screen.findByText(/photo of page 2 is damaged/)).toBeOnTheScreen();
     expect(await readPages(app)).toHaveLength(2);
   });
 
   test('after a full disk is reported, the same pages can be saved', async () => {
-    const app = await launchReview([BLANK_PHOTO]);
+    const app = await launchReview([blankPhoto]);
     app.ports.disk.isFull = true;
     await savePdf();
     await screen.findByText(DISK_FULL_MESSAGE);
@@ -307,7 +308,7 @@ describe('saving', () => {
   });
 
   test('after a renderer crash is reported, the same pages can be saved', async () => {
-    const app = await launchReview([BLANK_PHOTO]);
+    const app = await launchReview([blankPhoto]);
     interceptJob(app, 'scan', crashRendererDuring);
     await savePdf();
     await screen.findByText(CRASH_MESSAGE, {}, WORKER_TIMEOUT);
@@ -352,7 +353,7 @@ describe('recognition queue', () => {
   });
 
   test('a renderer crash is explained, and Skip keeps the PDF', async () => {
-    const app = await launchReview([BLANK_PHOTO]);
+    const app = await launchReview([blankPhoto]);
     interceptJob(app, 'recognize-page', crashRendererDuring);
     await savePdf();
     const { id, sha256 } = await waitForSavedScan(app);
@@ -394,7 +395,7 @@ describe('Read text', () => {
   });
 
   test('a picture with no text takes no daily use', async () => {
-    await readPicture(BLANK_PHOTO);
+    await readPicture(blankPhoto);
     await screen.findByText('No text found', {}, WORKER_TIMEOUT);
     await press('Back');
     expect(await screen.findByText('5 free uses left today')).toBeOnTheScreen();

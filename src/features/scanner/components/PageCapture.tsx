@@ -18,7 +18,6 @@ import { createStyleHook, radii, spacing } from '@/theme';
 import { useAddPhotos } from '../hooks/useAddPhotos';
 import { useDraftPages } from '../hooks/useScanDraft';
 import type { DraftPage, ScanDestination } from '../services/scanDraft';
-
 import { PageThumbnail } from './PageThumbnail';
 
 interface PageCaptureProps {

@@ -5,7 +5,6 @@ import type { Size } from '@contracts/documentWorker/files';
 import { type Quad, WHOLE_PHOTO } from '@contracts/documentWorker/scanOperations';
 
 import type { DraftPage } from '../services/scanDraft';
-
 import { useCornerDetector } from './useCornerDetector';
 
 export interface PagePreview extends Size {

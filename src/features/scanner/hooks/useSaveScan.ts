@@ -12,7 +12,6 @@ import type { ScanSize } from '@contracts/documentWorker/scanOperations';
 
 import { commitScan, readPdfPath, resolvePages, type SaveTarget } from '../services/saveScan';
 import type { DraftPage } from '../services/scanDraft';
-
 import { useCornerDetector } from './useCornerDetector';
 import { SAVE_SCAN_MUTATION_KEY } from './useRecognitionQueue';
 

@@ -11,7 +11,6 @@ import { useServices } from '@/modules/services';
 import { ToolProgressScreen, useToolJob } from '@/modules/toolFlow';
 
 import { readText, type TextSource } from '../../services/readText';
-
 import { TextResult } from './TextResult';
 
 type ReadingState =

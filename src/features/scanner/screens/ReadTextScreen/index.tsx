@@ -21,7 +21,6 @@ import {
 import type { ScreenProps } from '@/navigation/types';
 
 import { findItemByPath, type TextSource } from '../../services/readText';
-
 import { TextReader } from './TextReader';
 import { TextResult } from './TextResult';
 

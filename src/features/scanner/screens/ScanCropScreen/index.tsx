@@ -15,7 +15,6 @@ import { WHOLE_PHOTO } from '@contracts/documentWorker/scanOperations';
 
 import { usePagePreview } from '../../hooks/usePagePreview';
 import { usePageEditor } from '../../hooks/useScanDraft';
-
 import { CornerEditor } from './CornerEditor';
 
 export function ScanCropScreen({ navigation, route }: ScreenProps<'ScanCrop'>): ReactElement {

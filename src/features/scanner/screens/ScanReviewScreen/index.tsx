@@ -18,7 +18,6 @@ import { SCAN_FILTERS } from '@contracts/documentWorker/scanOperations';
 
 import { useDiscardScan } from '../../hooks/useDiscardScan';
 import { useDraftPages, usePageEditor } from '../../hooks/useScanDraft';
-
 import { PagePicture } from './PagePicture';
 import { PageStrip } from './PageStrip';
 import { PageToolbar } from './PageToolbar';

@@ -28,7 +28,6 @@ import { usePorts } from '@/ports/PortsContext';
 import { useSaveScan } from '../../hooks/useSaveScan';
 import { useDraftPages } from '../../hooks/useScanDraft';
 import { findSavedScan } from '../../services/saveScan';
-
 import { SizeField } from './SizeField';
 import { parseSizeChoice, useSizeChoice } from './useSizeChoice';
 
