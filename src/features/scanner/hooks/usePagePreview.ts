@@ -30,6 +30,7 @@ export function usePagePreview(page: DraftPage): UseQueryResult<PagePreview> {
       return { uri: files.getUri(path), width, height, detectedCorners };
     },
     staleTime: Infinity,
+    gcTime: Infinity,
     placeholderData: keepPreviousData,
   });
 }
