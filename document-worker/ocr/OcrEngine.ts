@@ -16,6 +16,7 @@ const READING_MODES = {
   block: { languages: BOTH_LANGUAGES, segmentation: PSM.SINGLE_BLOCK },
   page: { languages: BOTH_LANGUAGES, segmentation: PSM.AUTO },
   hindiWord: { languages: 'hin', segmentation: PSM.SINGLE_LINE },
+  figure: { languages: 'eng', segmentation: PSM.SINGLE_LINE },
 };
 type ReadingMode = keyof typeof READING_MODES;
 
@@ -81,6 +82,7 @@ export class OcrEngine {
     this.languages = languages;
     await worker.setParameters({
       tessedit_pageseg_mode: segmentation,
+      tessedit_char_whitelist: mode === 'figure' ? '0123456789./' : '',
       tessedit_do_invert: '0',
       user_defined_dpi: '300',
     });

@@ -13,6 +13,7 @@ import { joinSplitNumbers, rereadHindiWords } from './correctWords';
 import type { LineReader } from './OcrEngine';
 import { detectOrientation } from './orientation';
 import { removeRules } from './removeRules';
+import { rereadFigures } from './rereadFigures';
 import { estimateSkew, getSkewedFrame } from './skew';
 
 /** Smaller images are enlarged, by at most `MAX_ENLARGEMENT`, which helps Tesseract's thresholding. */
@@ -84,6 +85,7 @@ export async function recognizeLayout(
   if (orientation) removeRules(upright, orientation.wordHeightPx);
   await reportProgress(0.4);
   const lines = await readLines(upright, orientation ? 'block' : 'page');
+  await rereadFigures(upright, lines, readLines);
   await rereadHindiWords(upright, lines, readLines);
   releaseImage(upright);
   return {

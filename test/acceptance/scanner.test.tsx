@@ -367,10 +367,18 @@ describe('recognition queue', () => {
 
   test('a renderer crash is explained, and Skip keeps the PDF', async () => {
     const app = await launchReview([blankPhoto]);
+    let startRecognition = () => {};
+    const viewerClosed = new Promise<void>(resolve => (startRecognition = resolve));
+    // A job that the viewer has interrupted is simply run again, so this one starts after it.
+    interceptJob(app, 'recognize-page', async runJob => {
+      await viewerClosed;
+      return runJob();
+    });
     crashRendererOnRead(app, /^drafts\/recognition/);
     await savePdf();
     const { id, sha256 } = await waitForSavedScan(app);
-    await app.navigate('Tabs');
+    await press('Back');
+    startRecognition();
     await screen.findByText(CRASH_MESSAGE, {}, WORKER_TIMEOUT);
     await press('Skip');
     expect(await app.ports.files.getSha256((await waitForRecognition(app, id)).path)).toBe(sha256);
