@@ -223,7 +223,6 @@ CREATE INDEX `photo_meta_by_item` ON `photo_meta` (`item_id`);--> statement-brea
 CREATE TABLE `recognition_jobs` (
 	`item_id` text PRIMARY KEY NOT NULL,
 	`target_bytes` integer,
-	`failure_kind` text,
 	FOREIGN KEY (`item_id`) REFERENCES `items`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
