@@ -12,7 +12,7 @@ const PAGE_PATH = path.resolve(__dirname, '../../build/document-worker/index.htm
 
 // Gives the page the bridge and the restrictions of a hidden Android WebView.
 const WEB_VIEW_SCRIPT = `
-  window.ReactNativeWebView = { postMessage: message => void window.sendToHost(message) };
+  window.ReactNativeWebView = { postMessage: message => window.sendToHost(message) };
   window.requestAnimationFrame = () => 0;
   const fetchResource = window.fetch;
   window.fetch = (resource, options) =>
@@ -34,14 +34,16 @@ export class ChromiumTransport {
     if (!existsSync(PAGE_PATH)) throw new Error(`${PAGE_PATH} is missing: npm run build:worker`);
     const page = await (await this.getBrowser()).newPage();
     page.on('crash', listener.onCrash);
-    await page.exposeFunction('sendToHost', listener.onMessage);
+    // A raw binding passes a string as it is. Playwright's own bridge is several times slower.
+    const session = await page.context().newCDPSession(page);
+    session.on('Runtime.bindingCalled', ({ payload }) => listener.onMessage(payload));
     await page.addInitScript(WEB_VIEW_SCRIPT);
     await page.goto(pathToFileURL(PAGE_PATH).href);
+    await session.send('Runtime.addBinding', { name: 'sendToHost' });
     return {
       send: message => {
-        page
-          .evaluate(`window.postMessage(${JSON.stringify(message)}, '*')`)
-          .catch(listener.onCrash);
+        const expression = `window.postMessage(${JSON.stringify(message)}, '*')`;
+        session.send('Runtime.evaluate', { expression }).catch(listener.onCrash);
       },
       // The browser may already be closing.
       close: () => void page.close().catch(() => undefined),

@@ -28,11 +28,11 @@ export interface NodeDocumentWorker {
 export function createNodeDocumentWorker(): NodeDocumentWorker {
   const rootDirectory = mkdtempSync(path.join(tmpdir(), 'sihadda-documents-'));
   const resolvePath = (filePath: string) => path.resolve(rootDirectory, filePath);
+  async function appendBase64(filePath: string, base64: string): Promise<void> {
+    await mkdir(path.dirname(resolvePath(filePath)), { recursive: true });
+    await appendFile(resolvePath(filePath), base64, 'base64');
+  }
   const files: ClientPorts['files'] = {
-    async append(filePath, bytes) {
-      await mkdir(path.dirname(resolvePath(filePath)), { recursive: true });
-      await appendFile(resolvePath(filePath), bytes);
-    },
     remove: filePath => rm(resolvePath(filePath), { recursive: true, force: true }),
     async getSize(filePath) {
       if (!existsSync(resolvePath(filePath))) {
@@ -43,7 +43,11 @@ export function createNodeDocumentWorker(): NodeDocumentWorker {
     getUri: filePath => pathToFileURL(resolvePath(filePath)).href,
   };
   const transport = new ChromiumTransport();
-  const worker = new DocumentWorkerClient(transport.connect, { files, createUuid: randomUUID });
+  const worker = new DocumentWorkerClient(transport.connect, {
+    files,
+    appendBase64,
+    createUuid: randomUUID,
+  });
   return {
     worker,
     transport,

@@ -1,6 +1,6 @@
-import { toByteArray } from 'base64-js';
-
 import type { Size } from '@contracts/documentWorker/files';
+
+import { decodeBase64 } from '../runtime/base64';
 
 /** Returns the context of a new software canvas. Pass it to `releaseCanvas` when done. */
 export function createCanvas({ width, height }: Size): CanvasRenderingContext2D {
@@ -41,5 +41,5 @@ export function encodeImage(
   context.putImageData(image, 0, 0);
   const dataUrl = context.canvas.toDataURL(mimeType, quality);
   releaseCanvas(context);
-  return toByteArray(dataUrl.slice(dataUrl.indexOf(',') + 1));
+  return decodeBase64(dataUrl.slice(dataUrl.indexOf(',') + 1));
 }

@@ -1,9 +1,8 @@
-import { fromByteArray } from 'base64-js';
-
 import type { ImageNode } from '@contracts/documentWorker/layoutContent';
 
 import { encodeImage, hasTransparency } from '../images/canvas';
 import { decodeImage } from '../images/decodeImage';
+import { encodeBase64 } from '../runtime/base64';
 import type { JobContext } from '../runtime/JobContext';
 
 /** 200 dots per inch of the printed size. */
@@ -28,7 +27,7 @@ export async function loadImages(
     });
     const mimeType = hasTransparency(image) ? 'image/png' : 'image/jpeg';
     const bytes = encodeImage(image, mimeType, JPEG_QUALITY);
-    dataUrls[path] = `data:${mimeType};base64,${fromByteArray(bytes)}`;
+    dataUrls[path] = `data:${mimeType};base64,${encodeBase64(bytes)}`;
   }
   return dataUrls;
 }

@@ -1,5 +1,3 @@
-import { fromByteArray } from 'base64-js';
-
 import { AppError } from '@/domain/AppError';
 import { deserializeError, serializeError } from '@/domain/serializeError';
 import type { OutputFile } from '@contracts/documentWorker/files';
@@ -11,6 +9,7 @@ import type {
 } from '@contracts/documentWorker/messages';
 import type { DocumentOperations, OperationName } from '@contracts/documentWorker/operations';
 
+import { encodeBase64 } from './base64';
 import type { HandlerLoaders, JobContext } from './JobContext';
 import { loadBytes } from './loadBytes';
 import { ResourceCache } from './ResourceCache';
@@ -113,7 +112,7 @@ export class JobRunner {
     let path: string;
     let offset = 0;
     do {
-      const base64 = fromByteArray(bytes.subarray(offset, offset + CHUNK_BYTES));
+      const base64 = encodeBase64(bytes.subarray(offset, offset + CHUNK_BYTES));
       path = await this.askHost({ action: 'appendChunk', fileName, base64 }, signal);
       offset += CHUNK_BYTES;
     } while (offset < bytes.length);

@@ -1,3 +1,5 @@
+import { toByteArray } from 'base64-js';
+
 import { DocumentWorkerClient } from '@/modules/documents/client/DocumentWorkerClient';
 import type { ConnectWorker } from '@/modules/documents/client/transport';
 import type { DocumentPorts } from '@/ports/documents';
@@ -22,7 +24,10 @@ const connectIframe: ConnectWorker = listener =>
 
 export function createPreviewDocumentPorts(platform: PlatformPorts): DocumentPorts {
   return {
-    documentWorker: new DocumentWorkerClient(connectIframe, platform),
+    documentWorker: new DocumentWorkerClient(connectIframe, {
+      ...platform,
+      appendBase64: (path, base64) => platform.files.append(path, toByteArray(base64)),
+    }),
     DocumentWorkerHost: () => null,
   };
 }

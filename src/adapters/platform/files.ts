@@ -41,6 +41,11 @@ export function moveIntoDataRoot(absoluteSourcePath: string, path: string): Prom
   return writeTo(path, target => RNFS.moveFile(absoluteSourcePath, target));
 }
 
+/** For data that is already in the bridge's encoding, which spares the JavaScript thread. */
+export function appendBase64(path: string, base64: string): Promise<void> {
+  return writeTo(path, file => RNFS.appendFile(file, base64, 'base64'), (base64.length * 3) / 4);
+}
+
 async function removeIfPresent(absolutePath: string): Promise<void> {
   if (await RNFS.exists(absolutePath)) await RNFS.unlink(absolutePath);
 }
@@ -65,8 +70,7 @@ export const files: FileSystem = {
     ),
   write: async (path, bytes) =>
     writeTo(path, file => RNFS.writeFile(file, fromByteArray(bytes), 'base64'), bytes.length),
-  append: async (path, bytes) =>
-    writeTo(path, file => RNFS.appendFile(file, fromByteArray(bytes), 'base64'), bytes.length),
+  append: async (path, bytes) => appendBase64(path, fromByteArray(bytes)),
   flush: async path => readFrom(path, file => guardWrite(() => PlatformSupport.flushFile(file))),
   move: async (sourcePath, targetPath) =>
     transferFile(sourcePath, targetPath, (source, target) =>

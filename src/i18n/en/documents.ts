@@ -62,6 +62,7 @@ export const documents = {
     pdfPasswordWrong: 'That password is not right. Check capital and small letters.',
     pdfNotEncrypted: 'This PDF has no password to remove.',
     pageOutOfRange: 'This PDF has only {{pageCount}} pages.',
+    imageTooLarge: 'This picture is larger than the limit of {{maxMegapixels}} megapixels.',
     inkNotFound:
       'No signature or seal was found. Photograph it closely, in dark ink on white paper.',
   },

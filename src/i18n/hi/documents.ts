@@ -61,6 +61,7 @@ export const documents: Translation<typeof english> = {
     pdfPasswordWrong: 'पासवर्ड सही नहीं है। छोटे और बड़े अक्षर जाँच लें।',
     pdfNotEncrypted: 'इस PDF पर कोई पासवर्ड नहीं लगा है।',
     pageOutOfRange: 'इस PDF में केवल {{pageCount}} पृष्ठ हैं।',
+    imageTooLarge: 'यह फोटो {{maxMegapixels}} मेगापिक्सेल की सीमा से बड़ी है।',
     inkNotFound: 'हस्ताक्षर या मुहर नहीं मिली। सफ़ेद कागज़ पर गहरी स्याही में, पास से फोटो लें।',
   },
 };

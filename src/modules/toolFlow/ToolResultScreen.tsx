@@ -10,15 +10,15 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { TextPromptSheet } from '@/components/TextPromptSheet';
 import { ActionSheet, Button, ChipGroup, Column, Row, Screen } from '@/components/ui';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { formatByteSize } from '@/i18n/quantities';
-import { WorkFilePicker } from '@/modules/workFiles';
+import { MAX_TITLE_LENGTH, WorkFilePicker } from '@/modules/workFiles';
 import { spacing } from '@/theme';
 import type { OutputFile } from '@contracts/documentWorker/files';
 
-import { RenameSheet } from './RenameSheet';
 import { ToolChooser } from './ToolChooser';
 import { ToolFilePreview } from './ToolFilePreview';
 import type { ToolFile } from './toolFiles';
@@ -135,10 +135,13 @@ export function ToolResultScreen({
           { icon: Wrench, label: t('flow.passOn'), onPress: toolChooser.open },
         ]}
       />
-      <RenameSheet
+      <TextPromptSheet
         isVisible={renameSheet.isOpen}
-        title={title}
-        onRename={setTitle}
+        title={t('common:rename')}
+        label={t('flow.name')}
+        initialText={title}
+        maxLength={MAX_TITLE_LENGTH}
+        onSubmit={setTitle}
         onClose={renameSheet.close}
       />
       <ToolChooser isVisible={toolChooser.isOpen} files={files} onClose={toolChooser.close} />

@@ -9,7 +9,12 @@ import { ChromiumTransport } from '@dev/node/ChromiumTransport';
 // Jest evaluates this module once per test file, so the tests of a file share one loaded page.
 // It works on the files of the test that queued the latest job.
 const transport = new ChromiumTransport();
-const clientPorts = { files: undefined as unknown as FileSystem, createUuid: randomUUID };
+const clientPorts = {
+  files: undefined as unknown as FileSystem,
+  createUuid: randomUUID,
+  appendBase64: (path: string, base64: string) =>
+    clientPorts.files.append(path, Buffer.from(base64, 'base64')),
+};
 const client = new DocumentWorkerClient(transport.connect, clientPorts);
 
 afterAll(() => {

@@ -19,6 +19,7 @@ jest.mock('react-native-webview', () => {
   }
   return { WebView };
 });
+jest.mock('../../specs/NativePlatformSupport', () => ({}));
 jest.mock('react-native-fs', () => ({
   DocumentDirectoryPath: '/Documents',
   MainBundlePath: '/Sihadda.app',

@@ -1,5 +1,3 @@
-import { toByteArray } from 'base64-js';
-
 import { AppError } from '@/domain/AppError';
 import type { DocumentWorker, JobOptions } from '@/ports/documents';
 import type { FileSystem } from '@/ports/files';
@@ -17,7 +15,9 @@ import { WorkerSession } from './WorkerSession';
 export const IDLE_TIMEOUT_MS = 120_000;
 
 export interface ClientPorts {
-  files: Pick<FileSystem, 'append' | 'remove' | 'getSize' | 'getUri'>;
+  files: Pick<FileSystem, 'remove' | 'getSize' | 'getUri'>;
+  /** Like `FileSystem.append`. A phone writes base64 natively, without decoding it in JavaScript. */
+  appendBase64(path: string, base64: string): Promise<void>;
   createUuid(): string;
 }
 
@@ -131,13 +131,13 @@ export class DocumentWorkerClient implements DocumentWorker {
   }
 
   private async handleRequest(request: HostRequest, outputDirectory: string): Promise<unknown> {
-    const { files } = this.ports;
+    const { files, appendBase64 } = this.ports;
     if (request.action === 'locateFile') {
       const sizeBytes = await files.getSize(request.path);
       return { uri: files.getUri(request.path), sizeBytes };
     }
     const path = `${outputDirectory}/${request.fileName}`;
-    await files.append(path, toByteArray(request.base64));
+    await appendBase64(path, request.base64);
     return path;
   }
 
