@@ -11,7 +11,7 @@ export interface FileLocation {
   sizeBytes: number;
 }
 
-/** What a running job asks of the host. It waits for the response, which limits memory in flight. */
+/** What a running job asks of the host. Only a few wait at a time, which limits memory in flight. */
 export type HostRequest =
   | { action: 'locateFile'; path: string }
   | { action: 'appendChunk'; fileName: string; base64: string };

@@ -20,6 +20,8 @@ export interface NodeDocumentWorker {
   transport: ChromiumTransport;
   /** Returns the absolute path of a path under the temporary data root. */
   resolvePath(filePath: string): string;
+  /** The next job loads the page again. */
+  unloadPage(): void;
   /** Closes Chromium and removes the data root. */
   close(): Promise<void>;
 }
@@ -52,6 +54,7 @@ export function createNodeDocumentWorker(): NodeDocumentWorker {
     worker,
     transport,
     resolvePath,
+    unloadPage: () => worker.close(),
     async close() {
       worker.close();
       await transport.close();

@@ -7,15 +7,15 @@ import { loadBytes } from '../runtime/loadBytes';
 /** Readers accept a header anywhere in the first kilobyte. */
 const HEADER_SEARCH_BYTES = 1024;
 /** Some portals append their HTML page to a download, so the end marker need not come last. */
-const TRAILER_SEARCH_BYTES = 512 * 1024;
+const TRAILER_SEARCH_BYTES = [1024, 512 * 1024];
 
 function decodeLatin1(bytes: Uint8Array): string {
   return new TextDecoder('latin1').decode(bytes);
 }
 
 /** PDFium repairs a truncated file without an error, and shows the lost pages as blank. */
-function isTruncated(bytes: Uint8Array): boolean {
-  const tail = decodeLatin1(bytes.subarray(-TRAILER_SEARCH_BYTES));
+function isTruncated(bytes: Uint8Array, searchByteCount: number): boolean {
+  const tail = decodeLatin1(bytes.subarray(-searchByteCount));
   const endMarkerIndex = tail.lastIndexOf('%%EOF');
   return endMarkerIndex < 0 || /\d \d+ obj\b/.test(tail.slice(endMarkerIndex));
 }
@@ -36,6 +36,7 @@ export async function readPdfBytes({ uri, sizeBytes }: FileLocation): Promise<Ui
   if (!decodeLatin1(bytes.subarray(0, HEADER_SEARCH_BYTES)).includes('%PDF-')) {
     throw new AppError('pdfWrongFormat', 'The file has no PDF header.');
   }
-  if (isTruncated(bytes)) throw new AppError('pdfTruncated', 'The file has no final %%EOF marker.');
+  if (TRAILER_SEARCH_BYTES.every(byteCount => isTruncated(bytes, byteCount)))
+    throw new AppError('pdfTruncated', 'The file has no final %%EOF marker.');
   return bytes;
 }

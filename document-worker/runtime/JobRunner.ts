@@ -14,7 +14,9 @@ import type { HandlerLoaders, JobContext } from './JobContext';
 import { loadBytes } from './loadBytes';
 import { ResourceCache } from './ResourceCache';
 
-const CHUNK_BYTES = 384 * 1024;
+const CHUNK_BYTES = 192 * 1024;
+/** The host writes one chunk while the next ones are encoded and cross the bridge. */
+const MAX_UNACKNOWLEDGED_CHUNK_COUNT = 4;
 const MIN_PROGRESS_STEP = 0.01;
 /** The magic number and version of an empty module. */
 const EMPTY_WASM_MODULE = new Uint8Array([0x00, 0x61, 0x73, 0x6d, 0x01, 0x00, 0x00, 0x00]);
@@ -109,13 +111,16 @@ export class JobRunner {
     bytes: Uint8Array,
     signal: AbortSignal,
   ): Promise<OutputFile> {
-    let path: string;
-    let offset = 0;
-    do {
-      const base64 = encodeBase64(bytes.subarray(offset, offset + CHUNK_BYTES));
-      path = await this.askHost({ action: 'appendChunk', fileName, base64 }, signal);
-      offset += CHUNK_BYTES;
-    } while (offset < bytes.length);
+    const chunkCount = Math.max(1, Math.ceil(bytes.length / CHUNK_BYTES));
+    const writes: Promise<string>[] = [];
+    for (let chunkIndex = 0; chunkIndex < chunkCount; chunkIndex++) {
+      await writes[chunkIndex - MAX_UNACKNOWLEDGED_CHUNK_COUNT];
+      const chunk = bytes.subarray(chunkIndex * CHUNK_BYTES, (chunkIndex + 1) * CHUNK_BYTES);
+      writes.push(
+        this.askHost({ action: 'appendChunk', fileName, base64: encodeBase64(chunk) }, signal),
+      );
+    }
+    const [path = ''] = await Promise.all(writes);
     return { path, sizeBytes: bytes.length };
   }
 

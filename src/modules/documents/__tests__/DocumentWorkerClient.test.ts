@@ -98,6 +98,15 @@ test('acknowledges a chunk only after it is written', async () => {
   expect(pages[0].received.map(({ type }) => type)).toEqual(['start']);
 });
 
+test('writes a chunk only after the one before it', async () => {
+  const { startJob, pages, files } = createClient();
+  files.appendBase64.mockReturnValue(new Promise(() => {}));
+  await startJob('a');
+  await pages[0].reply(CHUNK_REQUEST);
+  await pages[0].reply({ ...CHUNK_REQUEST, requestId: 8 });
+  expect(files.appendBase64).toHaveBeenCalledTimes(1);
+});
+
 test('writes a chunk under tmp/', async () => {
   const { startJob, pages, files } = createClient();
   await startJob('a');

@@ -24,6 +24,7 @@ export class WorkerSession {
   private state: 'starting' | 'ready' | 'closed' = 'starting';
   private connection?: WorkerConnection;
   private job?: ActiveJob;
+  private lastAnswer = Promise.resolve();
   private timeout?: ReturnType<typeof setTimeout>;
 
   constructor(connect: ConnectWorker) {
@@ -106,11 +107,17 @@ export class WorkerSession {
     if (this.job) this.send(this.job.start);
   }
 
+  /** Requests are answered one after another, so that chunks are appended in order. */
   private answerRequest(requestId: number, request: HostRequest): void {
-    this.job?.onRequest(request).then(
-      value => this.send({ type: 'response', requestId, value }),
-      error => this.send({ type: 'rejection', requestId, error: serializeError(error) }),
-    );
+    const { job } = this;
+    this.lastAnswer = this.lastAnswer.then(async () => {
+      if (!job || job !== this.job) return;
+      try {
+        this.send({ type: 'response', requestId, value: await job.onRequest(request) });
+      } catch (error) {
+        this.send({ type: 'rejection', requestId, error: serializeError(error) });
+      }
+    });
   }
 
   private takeJob(): ActiveJob | undefined {
