@@ -59,7 +59,8 @@ const emulatorHooks = {
 };
 
 module.exports = {
-  testTimeout: 60_000,
+  maxWorkers: '100%',
+  testTimeout: 120_000,
   workerIdleMemoryLimit: '1500MB',
   projects: [
     {

@@ -7,7 +7,7 @@ import {
 import type { ReactElement, Ref } from 'react';
 
 import { ConfirmHost } from '@/components/ConfirmHost';
-import { ToastHost } from '@/components/ToastHost';
+import { ToastHost, ToastProvider } from '@/components/ToastHost';
 import { LockGate } from '@/features/lock/components/LockGate';
 import { OnboardingScreen } from '@/features/onboarding/screens/OnboardingScreen';
 import { useSettings } from '@/modules/settings';
@@ -33,7 +33,7 @@ export function AppShell({ navigationRef }: AppShellProps): ReactElement {
     colors: { ...DefaultTheme.colors, background: colors.background },
   };
   return (
-    <ToastHost>
+    <ToastProvider>
       <QueryProvider>
         <DocumentWorkerHost />
         <LockGate>
@@ -51,8 +51,9 @@ export function AppShell({ navigationRef }: AppShellProps): ReactElement {
               </PortalProvider>
             </NavigationContainer>
           </ConfirmHost>
+          <ToastHost />
         </LockGate>
       </QueryProvider>
-    </ToastHost>
+    </ToastProvider>
   );
 }

@@ -1,8 +1,16 @@
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useContext,
+  useEffect,
+  useState,
+} from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { type Toast, ToastContext } from '@/hooks/useToast';
+import { useIsContentCovered } from '@/hooks/useIsContentCovered';
+import { type Toast, ToastContext, useToast } from '@/hooks/useToast';
 import { createStyleHook, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
 
 import { Row, Text, Touchable } from './ui';
@@ -12,10 +20,24 @@ const LONG_DURATION_MS = 8_000;
 /** Keeps the toast above a footer or the tab bar. */
 const BOTTOM_OFFSET = 88;
 
-export function ToastHost({ children }: { children: ReactNode }): ReactElement {
+const CurrentToastContext = createContext<Toast | null>(null);
+
+export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
+  const [toast, setToast] = useState<Toast | null>(null);
+  return (
+    <ToastContext value={setToast}>
+      <CurrentToastContext value={toast}>{children}</CurrentToastContext>
+    </ToastContext>
+  );
+}
+
+/** Mounted under the lock, because a toast can name a file. It waits there until the unlock. */
+export function ToastHost(): ReactElement | null {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const [toast, setToast] = useState<Toast | null>(null);
+  const setToast = useToast();
+  const currentToast = useContext(CurrentToastContext);
+  const toast = useIsContentCovered() ? null : currentToast;
 
   useEffect(() => {
     if (!toast) return;
@@ -23,31 +45,26 @@ export function ToastHost({ children }: { children: ReactNode }): ReactElement {
     const durationMs = toast.action || toast.isError ? LONG_DURATION_MS : SHORT_DURATION_MS;
     const timer = setTimeout(() => setToast(null), durationMs);
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [setToast, toast]);
 
+  if (!toast) return null;
   const handleAction = (): void => {
     setToast(null);
-    toast?.action?.onPress();
+    toast.action?.onPress();
   };
-
   return (
-    <ToastContext value={setToast}>
-      {children}
-      {toast && (
-        <Row role="alert" style={[styles.toast, { bottom: bottom + BOTTOM_OFFSET }]}>
-          <Text variant="detail" color="onInverseSurface" style={styles.message}>
-            {toast.message}
+    <Row role="alert" style={[styles.toast, { bottom: bottom + BOTTOM_OFFSET }]}>
+      <Text variant="detail" color="onInverseSurface" style={styles.message}>
+        {toast.message}
+      </Text>
+      {toast.action && (
+        <Touchable onPress={handleAction} style={styles.action}>
+          <Text variant="label" color="inversePrimary">
+            {toast.action.label}
           </Text>
-          {toast.action && (
-            <Touchable onPress={handleAction} style={styles.action}>
-              <Text variant="label" color="inversePrimary">
-                {toast.action.label}
-              </Text>
-            </Touchable>
-          )}
-        </Row>
+        </Touchable>
       )}
-    </ToastContext>
+    </Row>
   );
 }
 

@@ -6,6 +6,6 @@ export interface Toast {
   action?: { label: string; onPress: () => void };
 }
 
-/** `useToast()` returns the function that shows a toast. */
+/** `useToast()` returns the function that shows a toast, or hides it when given null. */
 export const [ToastContext, useToast] =
-  createRequiredContext<(toast: Toast) => void>('ToastContext');
+  createRequiredContext<(toast: Toast | null) => void>('ToastContext');

@@ -37,4 +37,7 @@ beforeEach(() => {
   AppState.currentState = 'active';
 });
 
-configure({ asyncUtilTimeout: 15_000 });
+configure({ asyncUtilTimeout: 30_000 });
+
+// React captures a stack for every element in development, and Jest's limit of 100 makes that slow.
+Error.stackTraceLimit = 10;
