@@ -1,1 +1,1 @@
-export const backup = {} as const;
+export const backup = { title: 'Backup and restore' } as const;
