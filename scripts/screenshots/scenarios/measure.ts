@@ -1,5 +1,6 @@
 import { SAMPLE_WALK } from '@dev/preview/sampleWalk';
 import type { SimulatedPosition } from '@dev/standIns/simulatedLocation';
+import { createWavyOutline } from '@test/fixtures/plots';
 
 import type { Scenario, ScenarioSession } from '../scenario';
 
@@ -91,6 +92,11 @@ export const scenarios: Scenario[] = [
         [80, 330],
       ]);
       await capture('measure.place');
+      await page.getByTestId('map-marker-corner-2').hover();
+      await page.mouse.down();
+      await page.mouse.move(270, 190, { steps: 4 });
+      await page.mouse.up();
+      await capture('measure.dragged');
       await page.getByTestId('map-marker-corner-2').click();
       await capture('measure.selected');
       await press(t('done'));
@@ -106,6 +112,23 @@ export const scenarios: Scenario[] = [
       await press(t('back'));
       await navigate('Measure');
       await captureMap(session, 'measure.resumed');
+    },
+  },
+  {
+    name: 'imported',
+    run: async session => {
+      const { t, page, navigate, press, waitForText } = session;
+      const ring = createWavyOutline(500).map(({ lat, lng }) => [lng, lat]);
+      const geoJson = JSON.stringify({ type: 'Polygon', coordinates: [[...ring, ring[0]]] });
+      await navigate('Measure');
+      await press(t('more'));
+      const chooser = page.waitForEvent('filechooser');
+      await press(t('measure:menu.import'));
+      await (
+        await chooser
+      ).setFiles({ name: 'plot.geojson', mimeType: '', buffer: Buffer.from(geoJson) });
+      await waitForText(t('measure:target.placed', { count: ring.length }));
+      await captureMap(session, 'measure.manyCorners');
     },
   },
   {
