@@ -139,7 +139,7 @@ describe('placing corners', () => {
   it('inserts a corner in the middle of the next side', async () => {
     const app = await startMeasuring();
     app.ports.map.pressMarker('corner-1');
-    await press('Insert next');
+    await press('Insert');
     expect((await readDraftCorners(app, 5))[1]).toMatchObject({
       lng: expect.closeTo(80.9505031, 7),
     });
@@ -166,7 +166,7 @@ describe('placing corners', () => {
   it('compares the area with a recorded area typed in Devanagari digits', async () => {
     await startMeasuring();
     await chooseFromMenu('Gata, recorded area and unit');
-    await typeInto('Recorded area (Khatauni)', '१.५');
+    await typeInto('Khatauni area', '१.५');
     await press('Done');
     expect(await screen.findByText('Khatauni 1.5000 ha · 5,000 m² less (33.3%)')).toBeOnTheScreen();
   });

@@ -9,6 +9,8 @@ const MAX_MARKER_COUNT = 40;
 const MAX_LABEL_COUNT = 20;
 /** In screen points. */
 const MIN_MARKER_SPACING = 26;
+/** Leaves a dense outline visible between its markers. */
+const DENSE_MARKER_SPACING = 80;
 const MIN_LABEL_SPACING = 48;
 const MIN_LABELLED_SIDE_LENGTH = 72;
 const SNAP_RADIUS = 16;
@@ -52,7 +54,9 @@ export function selectMarkedCorners(
   const priorityCorners = [selectedIndex ?? -1, points.length - 1].flatMap(
     index => corners[index] ?? [],
   );
-  return thinOut([...priorityCorners, ...corners], viewport, MIN_MARKER_SPACING, MAX_MARKER_COUNT)
+  const visibleCount = points.filter(point => containsPosition(viewport.bounds, point)).length;
+  const spacing = visibleCount > MAX_MARKER_COUNT ? DENSE_MARKER_SPACING : MIN_MARKER_SPACING;
+  return thinOut([...priorityCorners, ...corners], viewport, spacing, MAX_MARKER_COUNT)
     .map(corner => corner.index)
     .sort((first, second) => first - second);
 }
