@@ -1,15 +1,11 @@
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { AppError } from '@/domain/AppError';
+import { ACCOUNT_KEY } from '@/modules/account';
 import { importPdf } from '@/modules/documents';
-import {
-  ENTITLEMENT_KEY,
-  getRemainingCount,
-  readUsage,
-  recordBreak,
-  recordUse,
-} from '@/modules/entitlements';
+import { getRemainingCount, readUsage, recordBreak, recordUse } from '@/modules/entitlements';
 import { listItems, readItem } from '@/modules/items';
+import { createSampleAccount } from '@dev/standIns/createSampleAccount';
 import { createPaperPhoto } from '@test/fixtures/pdf/createPaperPhoto';
 import { createCmykPdf, createSignedPdf, createTextPdf } from '@test/fixtures/pdf/createPdfs';
 import { createQuadrantPhoto, readPixel } from '@test/fixtures/photos';
@@ -67,8 +63,7 @@ async function saveResult({ services }: App) {
 }
 
 function grantPro({ ports }) {
-  const record = { tier: 'pro', startsAt: '2020-01-01T00:00:00Z', endsAt: '2040-01-01T00:00:00Z' };
-  return ports.keyValueStore.setItem(ENTITLEMENT_KEY, JSON.stringify(record));
+  return ports.keyValueStore.setItem(ACCOUNT_KEY, JSON.stringify(createSampleAccount()));
 }
 
 describe('importing and viewing', () => {
