@@ -54,6 +54,8 @@ export async function startTestServer(overrides = {}) {
     now: clock.now,
     ...overrides,
   };
+  // The first call loads gRPC, which on a busy machine can outlast a client's timeout.
+  await dependencies.firestore.doc('users/none').get();
   // Bodies are parsed as the Functions runtime parses them.
   const server = express()
     .use(
