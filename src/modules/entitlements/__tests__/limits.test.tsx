@@ -1,7 +1,9 @@
+import { ACCOUNT_KEY } from '@/modules/account';
+import { createSampleAccount } from '@dev/standIns/createSampleAccount';
 import { createTestPlatform } from '@test/harness/createTestServices';
 
 import { getRemainingCount, readUsage, recordBreak, recordUse } from '../dailyUsage';
-import { ENTITLEMENT_KEY, readIsPro } from '../entitlement';
+import { readIsPro } from '../entitlement';
 
 function createPorts(now = new Date(2027, 0, 14, 10)) {
   const ports = createTestPlatform();
@@ -50,17 +52,14 @@ describe('daily uses', () => {
 });
 
 describe('the entitlement', () => {
-  const record = { tier: 'pro', startsAt: '2027-01-01T00:00:00Z', endsAt: '2027-01-31T00:00:00Z' };
-
   test.each([
-    ['no record', undefined, false],
-    ['a current Pro record', record, true],
-    ['an ended record', { ...record, endsAt: '2027-01-10T00:00:00Z' }, false],
-    ['a record without dates', { tier: 'pro' }, false],
-  ])('with %s', async (_name, cachedRecord, isPro) => {
+    ['no cached account', undefined, false],
+    ['current Pro', createSampleAccount(), true],
+    ['ended Pro', createSampleAccount([{ tier: 'pro', endsAt: '2027-01-10T00:00:00Z' }]), false],
+    ['an invalid record', { tier: 'pro' }, false],
+  ])('with %s', async (_name, account, isPro) => {
     const ports = createPorts();
-    if (cachedRecord)
-      await ports.keyValueStore.setItem(ENTITLEMENT_KEY, JSON.stringify(cachedRecord));
+    if (account) await ports.keyValueStore.setItem(ACCOUNT_KEY, JSON.stringify(account));
     expect(await readIsPro(ports)).toBe(isPro);
   });
 });
