@@ -4,10 +4,11 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { addCaptureExif } from '@/imaging/exif';
 import type { Point } from '@/imaging/geometry';
-import { ENTITLEMENT_KEY } from '@/modules/entitlements';
+import { ACCOUNT_KEY } from '@/modules/account';
 import { listItems } from '@/modules/items';
 import { savePhoto, writeTemporaryJpeg } from '@/modules/photos';
 import type { ImageToolId } from '@/modules/toolFlow';
+import { createSampleAccount } from '@dev/standIns/createSampleAccount';
 import {
   createQuadrantPhoto,
   createTexturedPhoto,
@@ -23,16 +24,11 @@ type App = Awaited<ReturnType<typeof renderApp>>;
 
 const SIZE = { width: 300, height: 400 };
 const STAMP_TEXT = '26.850214° N, 80.949871° E';
-const PRO_ENTITLEMENT = {
-  tier: 'pro',
-  startsAt: '2020-01-01T00:00:00Z',
-  endsAt: '2099-01-01T00:00:00Z',
-};
 
 async function openTool(tool: ImageToolId, photos = [createQuadrantPhoto(SIZE)], isPro = false) {
   const app = await renderApp({
     prepare: ({ ports }) =>
-      isPro && ports.keyValueStore.setItem(ENTITLEMENT_KEY, JSON.stringify(PRO_ENTITLEMENT)),
+      isPro && ports.keyValueStore.setItem(ACCOUNT_KEY, JSON.stringify(createSampleAccount())),
   });
   const items = [];
   for (const jpeg of photos) {
