@@ -28,7 +28,12 @@ export function CaptureChip({ icon, text, label, onPress }: CaptureChipProps): R
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: MIN_TOUCH_SIZE, flexShrink: 1, justifyContent: 'center', paddingHorizontal: spacing.xs },
+  target: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexShrink: 1,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+  },
   chip: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm, borderRadius: radii.pill },
   text: { flexShrink: 1 },
 });

@@ -126,7 +126,9 @@ describe('mark up', () => {
     await screen.findByRole('img', { name: 'Photo' });
     const tap = toFramePoint({ x: 0.25, y: 0.2 });
 
-    await act(async () => fireGestureHandler(getByGestureTestId('annotation-tap'), [tap, tap, tap]));
+    await act(async () =>
+      fireGestureHandler(getByGestureTestId('annotation-tap'), [tap, tap, tap]),
+    );
     await typeInto('Text on the photo', 'a      a');
     await press('Save');
 
