@@ -76,7 +76,11 @@ export default typescript.config(
       'import-x/no-restricted-paths': ['error', { zones: layerZones }],
       'no-restricted-imports': [
         'error',
-        { name: 'lucide-react-native', message: 'Import lucide-react-native/icons/<name>.' },
+        {
+          name: 'lucide-react-native',
+          allowTypeImports: true,
+          message: 'Import lucide-react-native/icons/<name>.',
+        },
       ],
     },
   },

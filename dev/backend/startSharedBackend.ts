@@ -2,8 +2,8 @@ import { once } from 'node:events';
 import { type AddressInfo, createServer } from 'node:net';
 
 import { DEFAULT_PORTS, type EmulatorPorts } from './addresses';
-import { startBackend } from './startBackend';
 import { readEmulatorPorts } from './readEmulatorPorts';
+import { startBackend } from './startBackend';
 
 /** Holds every port open until all are chosen, so that they differ. */
 async function findFreePorts(): Promise<EmulatorPorts> {

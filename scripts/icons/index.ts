@@ -1,9 +1,9 @@
 // Writes the launcher, notification and splash artwork into android/ and ios/.
 import { writeFileSync } from 'node:fs';
 
+import { BACKGROUND_SHAPES, EMBLEM_SHAPES, MONOCHROME_SHAPES } from '@/theme/artwork';
 import { launchChromium } from '@dev/node/launchChromium';
 
-import { BACKGROUND_SHAPES, EMBLEM_SHAPES, MONOCHROME_SHAPES } from '@/theme/artwork';
 import { type Drawing, formatSvg, formatVectorDrawable } from './formats';
 
 const ANDROID_RESOURCES = 'android/app/src/main/res';

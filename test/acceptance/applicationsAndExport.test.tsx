@@ -158,7 +158,7 @@ describe('export and import', () => {
     await renderWithWorkFile(new Date(2026, 11, 16));
     await screen.findByText('Demarcation');
 
-    expect(screen.queryByText('Your work has no copy yet')).toBeNull();
+    expect(screen.queryByText('Your work has no copy yet')).not.toBeOnTheScreen();
   });
 
   it('reminds the user after 30 days, until a copy is saved', async () => {
@@ -171,7 +171,9 @@ describe('export and import', () => {
     await expectText('The copy is saved');
     await press('Back');
 
-    await waitFor(() => expect(screen.queryByText('Your work has no copy yet')).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryByText('Your work has no copy yet')).not.toBeOnTheScreen(),
+    );
   });
 
   it('imports the copy that it saved', async () => {

@@ -218,7 +218,7 @@ describe('GPS camera', () => {
 
     await changeAppState('background');
 
-    expect(screen.queryByLabelText('Stop timer')).toBeNull();
+    expect(screen.queryByLabelText('Stop timer')).not.toBeOnTheScreen();
     expect(app.ports.camera.viewProps?.isActive).toBe(false);
   });
 
@@ -399,7 +399,7 @@ describe('QR reader', () => {
   it('offers no Open for a payment link', async () => {
     await scanCode('upi://pay?pa=someone@bank');
 
-    expect(screen.queryByRole('button', { name: 'Open' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Open' })).not.toBeOnTheScreen();
   });
 
   it('reads a picture when the camera is denied', async () => {

@@ -102,7 +102,7 @@ describe('field visit', () => {
     await openNewVisit();
     await press(/Gata no. 215क/);
     await press('Delete row');
-    expect(screen.queryByText('Gata no. 215क')).toBeNull();
+    expect(screen.queryByText('Gata no. 215क')).not.toBeOnTheScreen();
 
     await press('Undo');
 
@@ -140,7 +140,7 @@ describe('field visit', () => {
     await attachItemsToVisit(app.services, visitId, [voice.id]);
     await app.navigate('FieldVisit', { itemId: visitId });
     await press('Remove बयान');
-    await waitFor(() => expect(screen.queryByLabelText('Remove बयान')).toBeNull());
+    await waitFor(() => expect(screen.queryByLabelText('Remove बयान')).not.toBeOnTheScreen());
 
     await press('Undo');
 
@@ -166,7 +166,7 @@ describe('field visit', () => {
     await app.navigate('FieldVisit');
     await screen.findByText('From files');
 
-    await waitFor(() => expect(screen.queryByText('Voice note')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Voice note')).not.toBeOnTheScreen());
   });
 });
 

@@ -188,7 +188,7 @@ describe('reminders', () => {
     await press('Not now');
     await app.relaunch();
     await addHearing(app);
-    expect(screen.queryByText('Don’t miss a hearing')).toBeNull();
+    expect(screen.queryByText('Don’t miss a hearing')).not.toBeOnTheScreen();
   });
 });
 
@@ -248,7 +248,9 @@ describe('lock', () => {
 
     await app.relaunch();
     expect(await screen.findByText('Enter your PIN')).toBeVisible();
-    expect(screen.queryByText('Today’s work', { includeHiddenElements: true })).toBeNull();
+    expect(
+      screen.queryByText('Today’s work', { includeHiddenElements: true }),
+    ).not.toBeOnTheScreen();
     await enterPin(PIN);
     expect(await screen.findByText('Verify heirs')).toBeVisible();
   });
@@ -286,7 +288,7 @@ describe('lock', () => {
 
   it('does not lock after 50 seconds away', async () => {
     await leaveApp(await launchUnlocked(), 50_000);
-    expect(screen.queryByText('Enter your PIN')).toBeNull();
+    expect(screen.queryByText('Enter your PIN')).not.toBeOnTheScreen();
   });
 
   it('locks when the clock was set back while away', async () => {
@@ -299,7 +301,7 @@ describe('lock', () => {
     await app.navigate('Reminder');
     await typeInto('Subject', 'Half typed');
     await leaveApp(app, 60_000);
-    expect(screen.queryByDisplayValue('Half typed')).toBeNull();
+    expect(screen.queryByDisplayValue('Half typed')).not.toBeOnTheScreen();
     await enterPin(PIN);
     expect(await screen.findByDisplayValue('Half typed')).toBeVisible();
   });
@@ -310,7 +312,9 @@ describe('lock', () => {
     await press('Date');
     await screen.findByTestId('date-time-dialog');
     await leaveApp(app, 60_000);
-    expect(screen.queryByTestId('date-time-dialog', { includeHiddenElements: true })).toBeNull();
+    expect(
+      screen.queryByTestId('date-time-dialog', { includeHiddenElements: true }),
+    ).not.toBeOnTheScreen();
   });
 
   it('hides an open sheet while locked', async () => {
@@ -319,7 +323,7 @@ describe('lock', () => {
     await press('Work file');
     await screen.findByText('New work file');
     await leaveApp(app, 60_000);
-    expect(screen.queryByText('New work file')).toBeNull();
+    expect(screen.queryByText('New work file')).not.toBeOnTheScreen();
   });
 
   it('covers the content in the app switcher', async () => {

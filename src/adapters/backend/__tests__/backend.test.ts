@@ -38,10 +38,12 @@ describe('sendHttpRequest', () => {
     upload = new EventTarget();
     open = jest.fn();
     setRequestHeader = jest.fn();
-    send = () => (request = this);
+    send = jest.fn();
     abort = () => this.dispatchEvent(new Event('abort'));
   }
-  beforeAll(() => Object.assign(globalThis, { XMLHttpRequest: FakeRequest }));
+  beforeAll(() =>
+    Object.assign(globalThis, { XMLHttpRequest: jest.fn(() => (request = new FakeRequest())) }),
+  );
 
   const startRequest = (fields = {}) =>
     sendHttpRequest({

@@ -54,7 +54,7 @@ describe('on Android', () => {
 
   test('mounts no web view before the first job', () => {
     mountHost();
-    expect(screen.queryByTestId('document-worker', HIDDEN)).toBeNull();
+    expect(screen.queryByTestId('document-worker', HIDDEN)).not.toBeOnTheScreen();
   });
 
   test('loads the page from the assets, with access to files and to nothing else', async () => {
@@ -93,7 +93,7 @@ describe('on Android', () => {
     const webView = await findWebView();
     await act(async () => webView.props.onError());
     await job;
-    expect(screen.queryByTestId('document-worker', HIDDEN)).toBeNull();
+    expect(screen.queryByTestId('document-worker', HIDDEN)).not.toBeOnTheScreen();
   });
 });
 

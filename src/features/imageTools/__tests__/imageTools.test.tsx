@@ -242,7 +242,7 @@ describe('resize', () => {
     await openTool('batchResize');
 
     expect(await screen.findByText(/Resize many.*Pro/)).toBeTruthy();
-    expect(screen.queryByText('Resize all')).toBeNull();
+    expect(screen.queryByText('Resize all')).not.toBeOnTheScreen();
   });
 });
 

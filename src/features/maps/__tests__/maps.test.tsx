@@ -364,7 +364,9 @@ describe('on the Measure screen', () => {
     await importKml(createPlacemark('214', SQUARE_RING.join(' '), hole));
 
     expect(await screen.findByText(/it has a hole/)).toBeVisible();
-    expect(screen.queryByTestId(/^map-marker/, { includeHiddenElements: true })).toBeNull();
+    expect(
+      screen.queryByTestId(/^map-marker/, { includeHiddenElements: true }),
+    ).not.toBeOnTheScreen();
   });
 
   it('says so when a file has no outline', async () => {

@@ -97,7 +97,7 @@ describe('placing corners', () => {
   it('shows a crossing in place of the area, and disables Save and Send PDF', async () => {
     await startMeasuring([CORNER_A, CORNER_C, CORNER_B, CORNER_D]);
     expect(screen.getByText(/Side 1–2 crosses side 3–4/)).toBeOnTheScreen();
-    expect(screen.queryByText(/hectare/)).toBeNull();
+    expect(screen.queryByText(/hectare/)).not.toBeOnTheScreen();
     expect(getButton('Save')).toBeDisabled();
     expect(getButton('Send PDF')).toBeDisabled();
   });
@@ -317,7 +317,7 @@ describe('drafts and saving', () => {
     await press('Send PDF');
     await press('Cancel');
     expect(await screen.findByRole('button', { name: 'Send PDF' })).toBeEnabled();
-    expect(screen.queryByText(/Something went wrong/)).toBeNull();
+    expect(screen.queryByText(/Something went wrong/)).not.toBeOnTheScreen();
   });
 
   it('imports an outline from a file', async () => {

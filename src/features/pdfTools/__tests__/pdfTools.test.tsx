@@ -85,7 +85,7 @@ describe('importing and viewing', () => {
     const item = await importFile(app, 'Long.pdf', createTextPdf(Array(60).fill('Page')));
     await app.navigate('PdfViewer', { itemId: item.id });
     await screen.findByLabelText('Page 2');
-    expect(screen.queryByLabelText('Page 30')).toBeNull();
+    expect(screen.queryByLabelText('Page 30')).not.toBeOnTheScreen();
   });
 
   test('the viewer shows a protected PDF once a wrong password is corrected', async () => {
@@ -270,7 +270,7 @@ describe('Pro tools', () => {
     async tool => {
       await (await renderApp()).navigate('PdfTool', { tool });
       await screen.findByText(/ is in Pro$/);
-      expect(screen.queryByText('From the phone')).toBeNull();
+      expect(screen.queryByText('From the phone')).not.toBeOnTheScreen();
     },
   );
 

@@ -107,7 +107,7 @@ describe('items', () => {
   test('a filter hides the other kinds', async () => {
     await openWorkFile();
     await press('Notes 1');
-    await waitFor(() => expect(screen.queryByText('Order 12/3')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Order 12/3')).not.toBeOnTheScreen());
     expect(screen.getByText('Boundary')).toBeOnTheScreen();
   });
 
