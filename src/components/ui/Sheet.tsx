@@ -33,6 +33,8 @@ export interface SheetProps {
 }
 
 const TALL_SNAP_POINTS = ['100%'];
+// The pan gesture activates in any direction by default, which cancels a horizontal drag on a child.
+const PAN_THRESHOLDS: [number, number] = [-spacing.sm, spacing.sm];
 
 /**
  * A modal bottom sheet. Its children render in a portal, one commit after their parent, so the
@@ -67,6 +69,8 @@ function OpenSheet({
     <BottomSheet
       accessible={false}
       keyboardBlurBehavior="restore"
+      activeOffsetY={PAN_THRESHOLDS}
+      failOffsetX={PAN_THRESHOLDS}
       enablePanDownToClose={!isPersistent}
       enableDynamicSizing={!isTall}
       snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
