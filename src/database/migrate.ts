@@ -20,7 +20,8 @@ export async function migrate(connection: SqlConnection, migrations: string[][])
     await connection.execute(`PRAGMA user_version = ${migrations.length}`);
     await connection.execute('COMMIT');
   } catch (error) {
-    await connection.execute('ROLLBACK');
+    // After a full disk SQLite has already rolled back, and ROLLBACK would hide that cause.
+    await connection.execute('ROLLBACK').catch(() => undefined);
     throw error;
   }
 }
