@@ -34,8 +34,11 @@ export const location: LocationProvider = {
         distanceFilter: 0,
         interval: FIX_INTERVAL_MS,
         fastestInterval: FIX_INTERVAL_MS,
-        // Continues on GPS alone when the user declines network-assisted location.
+        // Continues on GPS alone when network-assisted location is off.
         forceRequestLocation: true,
+        // Android's settings dialog pauses the activity. A caller that restarts its watch on
+        // resume would reopen the dialog after every refusal.
+        showLocationDialog: false,
       },
     );
     return () => Geolocation.clearWatch(watchId);

@@ -41,6 +41,10 @@ describe('location', () => {
     });
   });
 
+  it('never opens the location settings dialog', () => {
+    expect(fusedLocation.startObserving.mock.calls[0][0].showLocationDialog).toBe(false);
+  });
+
   it('converts a position to a fix', () => {
     const coords = { latitude: 26.85, longitude: 80.95, accuracy: 4 };
     DeviceEventEmitter.emit('geolocationDidChange', { coords, timestamp: 1000, mocked: true });
