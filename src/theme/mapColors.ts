@@ -8,5 +8,7 @@ export const mapColors = {
   crosshair: '#1C211F',
   halo: '#FFFFFF',
   userPosition: '#1A73E8',
+  sheetBackdrop: '#FFFFFF',
+  gataBox: '#C62828',
   controlPoint: '#C62828',
 } as const;

@@ -2,18 +2,8 @@ import { strToU8 } from 'fflate';
 
 import { createKml, createPlacemark, SQUARE_RING } from '@test/fixtures/geoFiles';
 
+import { captureMap, waitForMap } from '../captureMap';
 import type { Scenario, ScenarioSession } from '../scenario';
-
-async function waitForMap({ page }: ScenarioSession) {
-  // The map is also idle for a moment before its sources have been read from storage.
-  await page.waitForTimeout(500);
-  await page.locator('[data-map-state=idle]').filter({ visible: true }).waitFor();
-}
-
-async function captureMap(session: ScenarioSession, name: string) {
-  await waitForMap(session);
-  await session.capture(name);
-}
 
 async function pickFile(session: ScenarioSession, label: string, name: string, bytes: Uint8Array) {
   const chooser = session.page.waitForEvent('filechooser');

@@ -154,7 +154,8 @@ CREATE TABLE `map_overlays` (
 	`size_bytes` integer NOT NULL,
 	`opacity` real NOT NULL,
 	`offset_east_m` real DEFAULT 0 NOT NULL,
-	`offset_north_m` real DEFAULT 0 NOT NULL
+	`offset_north_m` real DEFAULT 0 NOT NULL,
+	`village_sheet` text
 );
 --> statement-breakpoint
 CREATE TABLE `tile_packs` (

@@ -1,6 +1,7 @@
 import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { GeoBounds, OverlayContent } from '@/domain/maps/types';
+import type { VillageSheet } from '@/domain/maps/villageSheet';
 
 import { recordColumns } from '../recordColumns';
 
@@ -26,6 +27,8 @@ export const mapOverlays = sqliteTable('map_overlays', {
   opacity: real().notNull(),
   offsetEastM: real().notNull().default(0),
   offsetNorthM: real().notNull().default(0),
+  /** Null unless the overlay was downloaded from BhuNaksha. */
+  villageSheet: text({ mode: 'json' }).$type<VillageSheet>(),
 });
 
 export type TilePack = typeof tilePacks.$inferSelect;

@@ -1,9 +1,7 @@
 import type { Feature } from 'geojson';
 
 import type { Outline, OutlineExportFormat } from './types';
-
-/** Eight decimals of a degree are about a millimetre. */
-const COORDINATE_DECIMALS = 8;
+import { escapeXml, toCoordinates, writeDescription, writeKmlDocument } from './writeKml';
 
 /** KML colours are alpha, blue, green, red: the map's yellow outline and a faint fill. */
 const KML_STYLE =
@@ -27,27 +25,15 @@ function isClockwise(points: Outline['points']): boolean {
 function listCoordinates({ kind, points }: Outline): number[][] {
   const ring = [...points, ...points.slice(0, 1)];
   if (isClockwise(points)) ring.reverse();
-  return (kind === 'polygon' ? ring : points).map(({ lat, lng }) =>
-    [lng, lat].map(degrees => Number(degrees.toFixed(COORDINATE_DECIMALS))),
-  );
-}
-
-function escapeXml(text: string): string {
-  return text
-    .replace(/[^\t\n\r\x20-\uFFFD]/g, '')
-    .replaceAll('&', '&amp;')
-    .replaceAll('<', '&lt;')
-    .replaceAll('>', '&gt;');
+  return (kind === 'polygon' ? ring : points).map(toCoordinates);
 }
 
 function writePlacemark(outline: Outline): string[] {
   const coordinates = `<coordinates>${listCoordinates(outline).join(' ')}</coordinates>`;
-  // Viewers render a description as HTML, so its text is escaped for both layers.
-  const description = escapeXml(escapeXml(outline.description ?? ''));
   return [
     '<Placemark>',
     `<name>${escapeXml(outline.name)}</name>`,
-    ...(description ? [`<description>${description}</description>`] : []),
+    ...(outline.description ? [writeDescription(outline.description)] : []),
     '<styleUrl>#outline</styleUrl>',
     outline.kind === 'polygon'
       ? `<Polygon><outerBoundaryIs><LinearRing>${coordinates}</LinearRing></outerBoundaryIs></Polygon>`
@@ -57,17 +43,7 @@ function writePlacemark(outline: Outline): string[] {
 }
 
 function writeKml(name: string, outlines: Outline[]): string {
-  return [
-    '<?xml version="1.0" encoding="UTF-8"?>',
-    '<kml xmlns="http://www.opengis.net/kml/2.2">',
-    '<Document>',
-    `<name>${escapeXml(name)}</name>`,
-    KML_STYLE,
-    ...outlines.flatMap(writePlacemark),
-    '</Document>',
-    '</kml>',
-    '',
-  ].join('\n');
+  return writeKmlDocument(name, [KML_STYLE, ...outlines.flatMap(writePlacemark)]);
 }
 
 function writeGeoJson(name: string, outlines: Outline[]): string {

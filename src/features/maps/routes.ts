@@ -1,3 +1,4 @@
+import type { GeoBounds } from '@/domain/maps/types';
 import type { ScreenTable } from '@/navigation/types';
 
 import { AreaDownloadScreen } from './screens/AreaDownloadScreen';
@@ -12,7 +13,8 @@ export interface MapsRoutes {
   OfflineMaps: undefined;
   TilePack: { packId: string };
   TileServer: undefined;
-  AreaDownload: undefined;
+  /** With parameters, only the visible part of `bounds` is downloaded. */
+  AreaDownload: { name: string; bounds: GeoBounds } | undefined;
   MapOverlay: { overlayId: string };
   OverlayAlignment: { picture: OverlayPicture };
 }

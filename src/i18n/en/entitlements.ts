@@ -7,6 +7,7 @@ export const entitlements = {
   tools: {
     readText: 'Read text',
     compressPdf: 'Shrink PDF',
+    exportKmz: 'Village KMZ',
   },
   break: {
     offerTitle: 'Today’s uses are finished',

@@ -10,6 +10,7 @@ export const entitlements: Translation<typeof english> = {
   tools: {
     readText: 'टेक्स्ट निकालें',
     compressPdf: 'PDF घटाएँ',
+    exportKmz: 'गाँव का KMZ',
   },
   break: {
     offerTitle: 'आज के उपयोग पूरे हो गए',

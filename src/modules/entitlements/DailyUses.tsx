@@ -19,7 +19,7 @@ export function DailyUses(): ReactElement | null {
     <>
       <SectionHeader title={t('dailyUses')} />
       <Card style={styles.card}>
-        <Row gap="xl" align="stretch">
+        <Row gap="md" align="stretch">
           {LIMITED_TOOLS.map(tool => (
             <UsageMeter key={tool} tool={tool} />
           ))}
@@ -37,12 +37,13 @@ function UsageMeter({ tool }: { tool: LimitedTool }): ReactElement | null {
 
   const name = t(`tools.${tool}`);
   const label = t('remaining', { tool: name, remainingCount });
-  const openTool = () =>
-    tool === 'readText'
-      ? navigation.navigate('ReadText')
-      : navigation.navigate('PdfTool', { tool: 'fitToSize' });
+  const openers: Record<LimitedTool, () => void> = {
+    readText: () => navigation.navigate('ReadText'),
+    compressPdf: () => navigation.navigate('PdfTool', { tool: 'fitToSize' }),
+    exportKmz: () => navigation.navigate('VillageMaps'),
+  };
   return (
-    <Touchable aria-label={label} onPress={openTool} style={styles.meter}>
+    <Touchable aria-label={label} onPress={openers[tool]} style={styles.meter}>
       <Row align="flex-end">
         <Text variant="caption" color="textSecondary" style={styles.name}>
           {name}

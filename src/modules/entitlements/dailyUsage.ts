@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { readStoredValue, writeStoredValue } from '@/database/storedValues';
 import type { PlatformPorts } from '@/ports/platform';
 
-export const LIMITED_TOOLS = ['readText', 'compressPdf'] as const;
+export const LIMITED_TOOLS = ['readText', 'compressPdf', 'exportKmz'] as const;
 export type LimitedTool = (typeof LIMITED_TOOLS)[number];
 
 export const DAILY_USE_COUNT = 5;

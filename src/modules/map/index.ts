@@ -1,4 +1,5 @@
 export { Crosshair } from './canvas/Crosshair';
+export { LocatingCanvas } from './canvas/LocatingCanvas';
 export { MapCanvas } from './canvas/MapCanvas';
 export { formatDistance } from './formatDistance';
 export { MapControlButton } from './MapControlButton';
@@ -11,8 +12,9 @@ export { type OutlineImport, useOutlineImport } from './outlines/useOutlineImpor
 export { OverlayOpacitySlider } from './overlays/OverlayOpacitySlider';
 export * from './overlays/overlayService';
 export { MAX_OVERLAY_IMAGE_COUNT } from './overlays/useOverlayImages';
+export * from './overlays/villageMaps';
 export { createBaseStyle } from './style/baseStyle';
-export { createImageSource } from './style/rasterSources';
+export { createImageSource, MIN_FIELD_DETAIL_ZOOM } from './style/rasterSources';
 export * from './tiles/downloadTiles';
 export { detectTilePackFormat, prepareTilePack } from './tiles/tilePackFiles';
 export * from './tiles/tilePackService';

@@ -10,6 +10,8 @@ import { useTheme } from '@/theme';
 import { useMapPreferences } from '../mapPreferences';
 import { DEFAULT_OVERLAY_OPACITY, useOverlays } from '../overlays/overlayService';
 import { useOverlayImages } from '../overlays/useOverlayImages';
+import { isVillageMap } from '../overlays/villageMaps';
+import { createBackdropSource } from '../style/createBackdropSource';
 import { createImageSource, createPackSource, createServerSource } from '../style/rasterSources';
 import { createGridSource, createShapeSource, createUserSource } from '../style/vectorSources';
 import { useTilePacks } from '../tiles/tilePackService';
@@ -55,9 +57,12 @@ function useOverlay(draft: MapCanvasProps['draftOverlay'], camera: MapCamera, si
   const sources = useMemo(() => {
     const opacity = overlay?.opacity ?? DEFAULT_OVERLAY_OPACITY;
     const offset = { eastM: overlay?.offsetEastM ?? 0, northM: overlay?.offsetNorthM ?? 0 };
-    return (draft ? [draft] : savedImages).map(image =>
+    const imageSources = (draft ? [draft] : savedImages).map(image =>
       createImageSource(image, files.getUri(image.path), { opacity, offset }),
     );
+    return overlay && isVillageMap(overlay)
+      ? [createBackdropSource(overlay), ...imageSources]
+      : imageSources;
   }, [draft, savedImages, overlay, files]);
   const attributions = overlay?.content.kind === 'tilePack' ? [overlay.content.attribution] : [];
   return { sources, attributions };

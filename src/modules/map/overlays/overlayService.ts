@@ -20,6 +20,9 @@ export async function createOverlay(
   services: Services,
   name: string,
   source: OverlayContent,
+  columns: Partial<
+    Pick<MapOverlay, 'opacity' | 'offsetEastM' | 'offsetNorthM' | 'villageSheet'>
+  > = {},
 ): Promise<MapOverlay> {
   const { files } = services.ports;
   const fields = createRecordFields(services);
@@ -41,7 +44,7 @@ export async function createOverlay(
     const sizeBytes = entries.reduce((total, entry) => total + entry.sizeBytes, 0);
     return await services.database
       .insert(mapOverlays)
-      .values({ ...fields, name, content, sizeBytes, opacity: DEFAULT_OVERLAY_OPACITY })
+      .values({ ...fields, name, content, sizeBytes, opacity: DEFAULT_OVERLAY_OPACITY, ...columns })
       .returning()
       .get();
   } catch (error) {
@@ -78,17 +81,16 @@ export async function deleteOverlay(services: Services, overlayId: string): Prom
   await services.ports.files.remove(getOverlayDirectory(overlayId));
 }
 
+export function listOverlays({ database }: Services): Promise<MapOverlay[]> {
+  return database
+    .select()
+    .from(mapOverlays)
+    .where(isNull(mapOverlays.deletedAt))
+    .orderBy(desc(mapOverlays.createdAt));
+}
+
 export function useOverlays(): UseQueryResult<MapOverlay[]> {
-  return useDatabaseQuery({
-    key: ['mapOverlays'],
-    tables: [mapOverlays],
-    read: ({ database }) =>
-      database
-        .select()
-        .from(mapOverlays)
-        .where(isNull(mapOverlays.deletedAt))
-        .orderBy(desc(mapOverlays.createdAt)),
-  });
+  return useDatabaseQuery({ key: ['mapOverlays'], tables: [mapOverlays], read: listOverlays });
 }
 
 /** The points that a map fits in order to show the overlay. */

@@ -7,7 +7,7 @@ import type { MapSource, MapSourceData } from '@/ports/map';
 import { ANCHOR_IDS } from './baseStyle';
 
 /** A pack that stops short of this level cannot show fields, so it lies under the grid. */
-const MIN_FIELD_DETAIL_ZOOM = 16;
+export const MIN_FIELD_DETAIL_ZOOM = 16;
 
 function createRasterSource(
   id: string,

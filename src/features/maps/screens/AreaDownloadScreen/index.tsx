@@ -3,20 +3,29 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Screen } from '@/components/ui';
+import { getBoundsCorners, intersectBounds } from '@/domain/maps/mercator';
 import type { GeoBounds } from '@/domain/maps/types';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useToday } from '@/hooks/useToday';
 import { formatDate } from '@/i18n/dates';
-import { type MapCanvasHandle, planDownload, useMapPreferences } from '@/modules/map';
+import {
+  LocatingCanvas,
+  type MapCanvasHandle,
+  planDownload,
+  useMapPreferences,
+} from '@/modules/map';
 import type { ScreenProps } from '@/navigation/types';
 
-import { LocatingCanvas } from '../../components/LocatingCanvas';
 import { NameSheet } from '../../components/NameSheet';
 import { useAreaDownload } from '../../hooks/useAreaDownload';
 import { DownloadEstimate, DownloadProgress } from './DownloadPanels';
 
-export function AreaDownloadScreen({ navigation }: ScreenProps<'AreaDownload'>): ReactElement {
+export function AreaDownloadScreen({
+  navigation,
+  route,
+}: ScreenProps<'AreaDownload'>): ReactElement {
+  const area = route.params;
   const { t } = useTranslation('maps');
   const today = useToday();
   const canvasRef = useRef<MapCanvasHandle>(null);
@@ -37,7 +46,7 @@ export function AreaDownloadScreen({ navigation }: ScreenProps<'AreaDownload'>):
   return (
     <Screen
       title={t('download.title')}
-      subtitle={t('download.subtitle')}
+      subtitle={area?.name ?? t('download.subtitle')}
       onBack={navigation.goBack}
       isScrollable={false}
       footer={
@@ -49,11 +58,17 @@ export function AreaDownloadScreen({ navigation }: ScreenProps<'AreaDownload'>):
       }
     >
       <View style={[styles.map, download.plan && styles.frozen]}>
-        <LocatingCanvas ref={canvasRef} onCameraSettle={(_camera, view) => setBounds(view)} />
+        <LocatingCanvas
+          ref={canvasRef}
+          initialPoints={area && getBoundsCorners(area.bounds)}
+          onCameraSettle={(_camera, view) =>
+            setBounds(area ? intersectBounds(view, area.bounds) : view)
+          }
+        />
       </View>
       <NameSheet
         isVisible={nameSheet.isOpen}
-        initialText={t('download.defaultName', { date: formatDate(today) })}
+        initialText={area?.name ?? t('download.defaultName', { date: formatDate(today) })}
         onSubmit={name => plan && download.start(plan, name)}
         onClose={nameSheet.close}
       />

@@ -9,6 +9,7 @@ import { Button, Screen } from '@/components/ui';
 import type { MapOverlay } from '@/database/schema/maps';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import {
+  LocatingCanvas,
   deleteOverlay,
   getOverlayCorners,
   type MapCanvasHandle,
@@ -20,7 +21,6 @@ import {
 import { useServices } from '@/modules/services';
 import type { ScreenProps } from '@/navigation/types';
 
-import { LocatingCanvas } from '../../components/LocatingCanvas';
 import { MissingMapScreen } from '../../components/MissingMapScreen';
 import { NameSheet } from '../../components/NameSheet';
 import { useDeleteMap } from '../../hooks/useDeleteMap';

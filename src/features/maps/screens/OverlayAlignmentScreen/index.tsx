@@ -8,12 +8,11 @@ import { Screen } from '@/components/ui';
 import type { PlacedImage } from '@/domain/maps/types';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useDisclosure } from '@/hooks/useDisclosure';
-import { createOverlay, type MapCanvasHandle } from '@/modules/map';
+import { LocatingCanvas, createOverlay, type MapCanvasHandle } from '@/modules/map';
 import { useServices } from '@/modules/services';
 import type { ScreenProps } from '@/navigation/types';
 
 import { ControlPointMarkers } from '../../components/ControlPointMarkers';
-import { LocatingCanvas } from '../../components/LocatingCanvas';
 import { NameSheet } from '../../components/NameSheet';
 import { convertPositionToPixel, fitPicture, PictureViewer } from '../../components/PictureViewer';
 import { useControlPoints } from '../../hooks/useControlPoints';

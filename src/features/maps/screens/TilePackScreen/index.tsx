@@ -11,13 +11,18 @@ import { getBoundsCenter, getBoundsCorners, getMetersPerPoint } from '@/domain/m
 import { getVisibleCorners } from '@/domain/maps/tileGrid';
 import { formatTrimmedNumber } from '@/domain/numbers';
 import { formatByteSize } from '@/i18n/quantities';
-import { deleteTilePack, type MapCanvasHandle, type MapShape, useTilePacks } from '@/modules/map';
+import {
+  LocatingCanvas,
+  deleteTilePack,
+  type MapCanvasHandle,
+  type MapShape,
+  useTilePacks,
+} from '@/modules/map';
 import { useServices } from '@/modules/services';
 import type { ScreenProps } from '@/navigation/types';
 import { useTheme } from '@/theme';
 
 import { describeArea } from '../../components/describeArea';
-import { LocatingCanvas } from '../../components/LocatingCanvas';
 import { MissingMapScreen } from '../../components/MissingMapScreen';
 import { useDeleteMap } from '../../hooks/useDeleteMap';
 

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { usePermission } from '@/hooks/usePermission';
 import { useToast } from '@/hooks/useToast';
 import { useFreshFix } from '@/modules/location';
-import type { MapCanvasHandle } from '@/modules/map';
 import type { LocationFix } from '@/ports/location';
+
+import type { MapCanvasHandle } from '../types';
 
 interface UserLocator {
   fix: LocationFix | null;

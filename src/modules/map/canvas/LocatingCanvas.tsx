@@ -4,15 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge, Row } from '@/components/ui';
-import {
-  MapCanvas,
-  type MapCanvasHandle,
-  type MapCanvasProps,
-  MapControlButton,
-} from '@/modules/map';
 import { spacing } from '@/theme';
 
-import { useUserLocator } from '../hooks/useUserLocator';
+import { MapControlButton } from '../MapControlButton';
+import type { MapCanvasHandle, MapCanvasProps } from '../types';
+import { MapCanvas } from './MapCanvas';
+import { useUserLocator } from './useUserLocator';
 
 /** A map canvas with a button that goes to the user's position. */
 export function LocatingCanvas(

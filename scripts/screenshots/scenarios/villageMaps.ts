@@ -1,0 +1,40 @@
+import { captureMap } from '../captureMap';
+import type { Scenario } from '../scenario';
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'village-map',
+    run: async session => {
+      const { t, navigate, press, capture, typeInto, waitForText } = session;
+      await navigate('VillageMaps');
+      await waitForText(t('villageMaps:saved.empty'));
+      await capture('village-maps.empty');
+      await press(t('records:village.label'));
+      await typeInto(t('records:village.findDistrict'), 'Gautam');
+      await press(/Gautam|गौतम/);
+      await press(/^सदर/);
+      await press(/^नवादा/);
+      await press(t('villageMaps:download.start'));
+      await waitForText(t('villageMaps:errors.villageNotDigitised'));
+      await capture('village-maps.undigitised');
+      await press(t('records:village.label'));
+      await press(t('records:village.add'));
+      await press(/120241/);
+      await press(t('villageMaps:download.start'));
+      await waitForText(t('villageMaps:search.hint'));
+      await captureMap(session, 'village-map.sheet');
+      await typeInto(t('villageMaps:search.label'), '214');
+      await press(t('villageMaps:search.find'));
+      await waitForText(t('villageMaps:search.found', { number: 214 }));
+      await captureMap(session, 'village-map.gata');
+      await press(t('villageMaps:kmz.title'));
+      await capture('village-map.kmz');
+      await press(t('close'));
+      await press(t('villageMaps:viewer.measure'));
+      await captureMap(session, 'measure.village-map');
+      await press(t('back'));
+      await press(t('back'));
+      await capture('village-maps.saved');
+    },
+  },
+];
