@@ -88,6 +88,6 @@ test('no KMZ is sent once the daily uses are spent', async () => {
   for (let count = 0; count < 5; count++) await recordUse(app.ports, 'exportKmz');
   await press('Export KMZ');
   await press('Send KMZ');
-  await screen.findByText(/break/i);
+  await screen.findAllByText(/break/i);
   expect(app.ports.shareSheet.sentFiles).toEqual([]);
 });
