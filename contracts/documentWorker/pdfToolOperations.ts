@@ -77,6 +77,11 @@ export interface PdfToolOperations {
     input: PdfSource & { template: string; position: NumberPosition; firstNumber: number };
     output: PdfOutput;
   };
+  /** Extends every page downwards by `height` points, and prints the lines and page number there. */
+  'stamp-footer': {
+    input: PdfSource & { lines: string[]; pageTemplate: string; height: number };
+    output: PdfOutput;
+  };
   watermark: { input: PdfSource & { text: string; opacity: number }; output: PdfOutput };
   'pages-per-sheet': { input: PdfSource & { pagesPerSheet: PagesPerSheet }; output: PdfOutput };
   'images-to-pdf': { input: { paths: string[]; pageSize: 'a4' | 'image' }; output: PdfOutput };

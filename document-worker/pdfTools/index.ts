@@ -12,6 +12,7 @@ export const pdfToolHandlers: HandlerLoaders<PdfToolOperations> = {
   'create-mark': async () => (await import('./createMark')).createMark,
   'add-marks': async () => (await import('./overlays')).addMarks,
   'number-pages': async () => (await import('./overlays')).numberPages,
+  'stamp-footer': async () => (await import('./stampFooter')).stampFooter,
   watermark: async () => (await import('./overlays')).addWatermark,
   redact: async () => (await import('./redact')).redact,
   'images-to-pdf': async () => (await import('./convertImages')).convertImagesToPdf,

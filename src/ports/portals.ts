@@ -34,7 +34,21 @@ export interface PortalWebViewProps {
   onFailure(failure: PortalFailure): void;
 }
 
+export interface PrintJob {
+  /** A whole document. The phone's converter runs its scripts, so it must be sanitised. */
+  html: string;
+  widthPt: number;
+  heightPt: number;
+  marginPt: number;
+  outputPath: string;
+}
+
+export interface HtmlPrinter {
+  print(job: PrintJob): Promise<void>;
+}
+
 export interface PortalPorts {
+  htmlPrinter: HtmlPrinter;
   /** Fills its parent. It has no file access. */
   PortalWebView: ComponentType<PortalWebViewProps>;
   /** Returns the bundle of `portal-scripts/entries/<name>.ts`. */

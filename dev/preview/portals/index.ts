@@ -1,7 +1,9 @@
+import type { PlatformPorts } from '@/ports/platform';
 import type { PortalPorts } from '@/ports/portals';
 import { getScriptFileName } from '@contracts/portalScripts/protocol';
 import type { ReplicaOptions } from '@dev/portalReplicas/base/replica';
 
+import { createRasterPrinter } from './createRasterPrinter';
 import { createReplicaWebView } from './createReplicaWebView';
 
 async function loadPortalScript(name: string): Promise<string> {
@@ -10,8 +12,8 @@ async function loadPortalScript(name: string): Promise<string> {
 }
 
 export function createPreviewPortalPorts(
-  _platform: object,
+  { files }: PlatformPorts,
 ): PortalPorts & { replicaOptions: ReplicaOptions } {
   const replicaOptions: ReplicaOptions = {};
-  return { PortalWebView: createReplicaWebView(replicaOptions), loadPortalScript, replicaOptions };
+  return { PortalWebView: createReplicaWebView(replicaOptions), loadPortalScript, htmlPrinter: createRasterPrinter(files), replicaOptions };
 }

@@ -2,9 +2,12 @@ import { type ReactElement, useImperativeHandle, useRef, useState } from 'react'
 import { WebView } from 'react-native-webview';
 import type { WebViewErrorEvent } from 'react-native-webview/lib/WebViewTypes';
 
+import { findPortalByUrl } from '@/domain/portals/portalList';
 import type { PortalWebViewProps } from '@/ports/portals';
 
 const MIN_SERVER_ERROR_STATUS = 500;
+/** Android has no download event, so PrivateDownloadsWebViewPackage.kt posts this message. */
+const DOWNLOAD_MESSAGE_PREFIX = 'download:';
 
 function isCertificateError({ domain, code, description }: WebViewErrorEvent['nativeEvent']) {
   // NSURLErrorSecureConnectionFailed is -1200, and the certificate errors follow down to -1206.
@@ -43,7 +46,10 @@ export function PortalWebView({ ref, initialUrl, ...events }: PortalWebViewProps
       onLoadStart={({ nativeEvent: { url, canGoBack } }) => events.onNavigate({ url, canGoBack })}
       onLoad={({ nativeEvent: { url, canGoBack } }) => events.onLoad({ url, canGoBack })}
       onLoadProgress={({ nativeEvent }) => events.onProgress(nativeEvent.progress)}
-      onMessage={({ nativeEvent }) => events.onMessage(nativeEvent.data, nativeEvent.url)}
+      onMessage={({ nativeEvent: { data, url } }) => {
+        if (!data.startsWith(DOWNLOAD_MESSAGE_PREFIX)) events.onMessage(data, url);
+        else if (findPortalByUrl(url)) events.onDownload(data.slice(DOWNLOAD_MESSAGE_PREFIX.length));
+      }}
       onFileDownload={({ nativeEvent }) => events.onDownload(nativeEvent.downloadUrl)}
       onError={event => {
         // Keeps the library's own error view from replacing the page.

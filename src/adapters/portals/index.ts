@@ -4,6 +4,7 @@ import { MainBundlePath, readFile, readFileAssets } from 'react-native-fs';
 import type { PortalPorts } from '@/ports/portals';
 import { getScriptFileName } from '@contracts/portalScripts/protocol';
 
+import { htmlPrinter } from './htmlPrinter';
 import { PortalWebView } from './PortalWebView';
 
 function loadPortalScript(name: string): Promise<string> {
@@ -14,5 +15,5 @@ function loadPortalScript(name: string): Promise<string> {
 }
 
 export function createPortalPorts(_platform: object): PortalPorts {
-  return { PortalWebView, loadPortalScript };
+  return { PortalWebView, loadPortalScript, htmlPrinter };
 }

@@ -36,3 +36,27 @@ export function findPortalByUrl(url: string): PortalId | undefined {
   const origin = getHttpsOrigin(url);
   return PORTAL_IDS.find(portalId => getHttpsOrigin(PORTAL_URLS[portalId]) === origin);
 }
+
+/** Every portal is in exactly one group. */
+export const PORTAL_GROUPS = {
+  land: ['bhulekh', 'khasra', 'bhuNaksha', 'circleRates'],
+  courts: ['revenueCourts', 'districtCourts', 'highCourtAllahabad', 'highCourtLucknow'],
+  weather: ['weather', 'disasterAlerts'],
+  staff: ['bhulekhLogin', 'ansh', 'eKhasraLogin', 'rccms', 'cropSurvey'],
+  applications: ['igrs', 'eDistrict', 'varasat'],
+  others: ['boardOfRevenue', 'farmerRegistry', 'pmKisan', 'svamitva', 'relief'],
+} as const satisfies Record<string, PortalId[]>;
+
+export type PortalGroup = keyof typeof PORTAL_GROUPS;
+
+/** True for a portal whose captcha forms can answer with a file. */
+export function hasFileForms(portalId: PortalId): boolean {
+  return portalId === 'circleRates';
+}
+
+/** The status page of an application. Only eDistrict takes the number in its address. */
+export function getApplicationUrl(portalId: PortalId, applicationNumber: string): string {
+  if (portalId !== 'eDistrict') return PORTAL_URLS[portalId];
+  const query = `application_no=${encodeURIComponent(applicationNumber)}`;
+  return `https://edistrict.up.gov.in/edistrict/showStatushome.aspx?${query}`;
+}

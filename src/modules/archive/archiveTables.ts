@@ -16,6 +16,7 @@ import { mapOverlays } from '@/database/schema/maps';
 import { markPictures } from '@/database/schema/markPictures';
 import { measurements } from '@/database/schema/measurements';
 import { photoMeta } from '@/database/schema/photos';
+import { portalPdfs } from '@/database/schema/portals';
 import { reminders } from '@/database/schema/reminders';
 import { profiles, villages } from '@/database/schema/user';
 import { workFiles } from '@/database/schema/workFiles';
@@ -51,6 +52,7 @@ export const ARCHIVE_TABLES: ArchiveTable[] = [
   { table: workFiles, onConflict: 'copy' },
   { table: items, onConflict: 'copy' },
   { table: photoMeta, onConflict: 'newest' },
+  { table: portalPdfs, onConflict: 'newest' },
   { table: measurements, onConflict: 'newest' },
   { table: familyTrees, onConflict: 'newest' },
   { table: visits, onConflict: 'newest' },

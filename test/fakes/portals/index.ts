@@ -1,11 +1,13 @@
+import type { PlatformPorts } from '@/ports/platform';
 import type { PortalPorts } from '@/ports/portals';
 
+import { createChromiumPrinter } from './createChromiumPrinter';
 import { FakePortalWeb } from './FakePortalWeb';
 
 export function createFakePortalPorts(
-  _platform: object,
+  { files }: PlatformPorts,
 ): PortalPorts & { portalWeb: FakePortalWeb } {
   const portalWeb = new FakePortalWeb();
   const { PortalWebView, loadPortalScript } = portalWeb;
-  return { PortalWebView, loadPortalScript, portalWeb };
+  return { PortalWebView, loadPortalScript, htmlPrinter: createChromiumPrinter(files), portalWeb };
 }

@@ -4,6 +4,7 @@ import { decideNavigation } from '@/domain/portals/navigationPolicy';
 import { findPortalByUrl, PORTAL_URLS, type PortalId } from '@/domain/portals/portalList';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { PortalFailure, PortalNavigation, PortalWebViewProps } from '@/ports/portals';
+import { usePorts } from '@/ports/PortsContext';
 
 import type { PortalSession } from '../PortalSession';
 import { usePortalSession } from '../usePortalSession';
@@ -24,6 +25,8 @@ interface PageState extends PortalNavigation {
   /** A new key remounts the web view. */
   webViewKey: number;
   progress: number;
+  /** When the displayed page was reached. */
+  navigatedAt: Date;
   /** Grows with every load event, so that an effect can run a script in each new document. */
   loadCount: number;
   failure: PortalFailure | 'unlistedHost' | null;
@@ -52,9 +55,10 @@ export function usePortalBrowser({
 }: PortalBrowserOptions): PortalBrowserController {
   const { session, webViewRef } = usePortalSession(portalId);
   const openExternalUrl = useOpenExternalUrl();
+  const { clock } = usePorts();
   const isOnline = useIsOnline();
   const startState = { url: initialUrl, canGoBack: false, progress: 0, failure: null };
-  const [page, setPage] = useState<PageState>({ ...startState, webViewKey: 0, loadCount: 0 });
+  const [page, setPage] = useState<PageState>({ ...startState, webViewKey: 0, loadCount: 0, navigatedAt: clock.now() });
   const updatePage = (changes: Partial<PageState>): void =>
     setPage(current => ({ ...current, ...changes }));
 
@@ -69,7 +73,7 @@ export function usePortalBrowser({
 
   const handleNavigate = (navigation: PortalNavigation): void => {
     session.handleNavigation(navigation.url);
-    updatePage(navigation);
+    updatePage({ ...navigation, navigatedAt: clock.now() });
     if (decideNavigation(navigation.url, allowsPayment) !== 'allow') {
       webViewRef.current?.stopLoading();
       updatePage({ failure: 'unlistedHost' });
