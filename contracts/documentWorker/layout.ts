@@ -5,6 +5,7 @@ export const PRINT_COLORS = {
   accentTint: '#E9F3EE',
   text: '#1C211F',
   textSecondary: '#545B57',
+  paper: '#FFFFFF',
   rule: '#C5CCC8',
   warning: '#8A4B08',
   warningTint: '#FDF3E0',

@@ -14,7 +14,7 @@ export const pageEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('upload') }),
   z.object({ type: z.literal('downloadStart') }),
   z.object({ type: z.literal('downloadChunk'), base64: z.string() }),
-  z.object({ type: z.literal('downloadEnd'), name: z.string(), sourceUrl: z.string() }),
+  z.object({ type: z.literal('downloadEnd'), sourceUrl: z.string() }),
   z.object({ type: z.literal('downloadFailure'), reason: z.enum(DOWNLOAD_FAILURES) }),
 ]);
 

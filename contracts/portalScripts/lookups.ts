@@ -1,7 +1,14 @@
 import { z } from 'zod';
 
 export const SEARCH_FIELDS = ['gata', 'khata', 'holder'] as const;
-export const LOOKUP_STEPS = ['portal', 'district', 'tehsil', 'village', 'search', 'result'] as const;
+export const LOOKUP_STEPS = [
+  'portal',
+  'district',
+  'tehsil',
+  'village',
+  'search',
+  'result',
+] as const;
 
 const progressSchema = z.object({
   step: z.enum(LOOKUP_STEPS),

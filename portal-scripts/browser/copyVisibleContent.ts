@@ -2,7 +2,8 @@ const OMITTED_SELECTOR = [
   'script, style, noscript, svg, nav, button, table.keyboard1',
   'input:is([type=password], [type=hidden], [type=submit], [type=button], [type=file])',
 ].join(',');
-const KEPT_TAG_PATTERN = /^(table|thead|tbody|tfoot|tr|td|th|caption|h[1-6]|p|ul|ol|li|br|hr|sub|sup)$/;
+const KEPT_TAG_PATTERN =
+  /^(table|thead|tbody|tfoot|tr|td|th|caption|h[1-6]|p|ul|ol|li|br|hr|sub|sup)$/;
 const KEPT_ATTRIBUTES = ['colspan', 'rowspan'];
 /** A struck-through name in a record has meaning, so the decoration is kept. */
 const KEPT_STYLES = ['text-align', 'font-weight', 'text-decoration-line'];

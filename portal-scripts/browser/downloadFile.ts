@@ -7,7 +7,7 @@ const CHUNK_BYTES = 384 * 1024;
 /** The PDF signature may start anywhere in this many leading bytes. */
 const SIGNATURE_SEARCH_BYTES = 1024;
 
-async function sendBlob(blob: Blob, name: string, sourceUrl: string): Promise<void> {
+async function sendBlob(blob: Blob, sourceUrl: string): Promise<void> {
   if (blob.size > MAX_PDF_BYTES) {
     return postPageEvent({ type: 'downloadFailure', reason: 'tooLarge' });
   }
@@ -18,20 +18,11 @@ async function sendBlob(blob: Blob, name: string, sourceUrl: string): Promise<vo
     const base64 = await encodeBlob(blob.slice(offset, offset + CHUNK_BYTES));
     postPageEvent({ type: 'downloadChunk', base64 });
   }
-  postPageEvent({ type: 'downloadEnd', name, sourceUrl });
-}
-
-function readFileName(response: Response, url: string): string {
-  const disposition = response.headers.get('Content-Disposition') ?? '';
-  const namePattern = /filename="?([^";]+)/i;
-  return namePattern.exec(disposition)?.[1] ?? /([^/]+\.pdf)(?:$|[?#])/i.exec(url)?.[1] ?? '';
+  postPageEvent({ type: 'downloadEnd', sourceUrl });
 }
 
 /** Sends the file at `url` to the app. Pass `response` if it has already been requested. */
-export async function downloadFile(
-  url: string,
-  { name, response }: { name?: string; response?: Promise<Response> } = {},
-): Promise<void> {
+export async function downloadFile(url: string, response?: Promise<Response>): Promise<void> {
   const state = getPageState();
   if (state.isDownloading) return;
   state.isDownloading = true;
@@ -39,10 +30,10 @@ export async function downloadFile(
   const sourceUrl = url.startsWith('https:') ? url : location.href;
   try {
     const blob = state.blobs.get(url);
-    if (blob) return await sendBlob(blob, name ?? '', sourceUrl);
+    if (blob) return await sendBlob(blob, sourceUrl);
     const answer = await (response ?? fetch(url));
     if (!answer.ok) throw new Error(`The download answered with status ${answer.status}.`);
-    await sendBlob(await answer.blob(), name || readFileName(answer, url), sourceUrl);
+    await sendBlob(await answer.blob(), sourceUrl);
   } catch {
     postPageEvent({ type: 'downloadFailure', reason: 'unreachable' });
   } finally {

@@ -16,7 +16,7 @@ async function submitByFetch(url: string, body: BodyInit, onRewrite: () => void)
   const response = fetch(url, { method: 'POST', body });
   const answer = await response.catch(() => undefined);
   if (!answer?.headers.get('Content-Type')?.startsWith('text/html')) {
-    return downloadFile(url, { response });
+    return downloadFile(url, response);
   }
   const html = await answer.text();
   // Opening the document removes every listener from it and from its window.

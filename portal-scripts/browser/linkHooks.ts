@@ -12,7 +12,7 @@ function isFileUrl(url: string, hasDownloadAttribute = false): boolean {
 /** Returns true if the link is a file, whose download has then started. */
 function startLinkDownload(link: HTMLAnchorElement): boolean {
   if (!isFileUrl(link.href, link.hasAttribute('download'))) return false;
-  void downloadFile(link.href, { name: link.download });
+  void downloadFile(link.href);
   return true;
 }
 

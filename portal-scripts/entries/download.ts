@@ -8,6 +8,6 @@ export const handleCall: ScriptHandler<typeof downloadScript> = async ({ url }) 
   const { lastPost } = getPageState();
   const response =
     lastPost?.url === url ? fetch(url, { method: 'POST', body: lastPost.body }) : undefined;
-  await downloadFile(url, { response });
+  await downloadFile(url, response);
   return null;
 };

@@ -5,7 +5,11 @@ import type { uploadScript } from '@contracts/portalScripts/browser';
 import { getPageState } from '../browser/pageState';
 import type { ScriptHandler } from '../runtime/runScript';
 
-export const handleCall: ScriptHandler<typeof uploadScript> = async ({ name, mimeType, base64 }) => {
+export const handleCall: ScriptHandler<typeof uploadScript> = async ({
+  name,
+  mimeType,
+  base64,
+}) => {
   const { fileInput } = getPageState();
   if (!fileInput) throw new Error('No file input has asked for a file.');
   const transfer = new DataTransfer();

@@ -80,7 +80,8 @@ export class BhulekhDriver {
     if (findCaptchaField(dialog)) return 'captcha';
     if (!dialog) return null;
     // After the search, a message is the portal's answer. Before it, it is a notice to close.
-    if (this.progress.step === 'result') throw new PortalMessageError('The portal showed a message.');
+    if (this.progress.step === 'result')
+      throw new PortalMessageError('The portal showed a message.');
     return 'message';
   }
 }

@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import Briefcase from 'lucide-react-native/icons/briefcase-business';
 import House from 'lucide-react-native/icons/house';
+import Landmark from 'lucide-react-native/icons/landmark';
 import Settings from 'lucide-react-native/icons/settings';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactElement } from 'react';
@@ -15,6 +16,7 @@ import type { TabRoutes } from './types';
 const TAB_ICONS: Record<keyof TabRoutes, IconComponent> = {
   Home: House,
   Tools: Wrench,
+  Records: Landmark,
   Work: Briefcase,
   Settings,
 };

@@ -27,7 +27,7 @@ import type { VisitsRoutes } from '@/features/visits/routes';
 import type { VoiceNotesRoutes } from '@/features/voiceNotes/routes';
 import type { WorkRoutes } from '@/features/work/routes';
 
-export type TabRoutes = Record<'Home' | 'Tools' | 'Work' | 'Settings', undefined>;
+export type TabRoutes = Record<'Home' | 'Tools' | 'Records' | 'Work' | 'Settings', undefined>;
 
 type AllRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & ApplicationsRoutes &
   CalculatorsRoutes &

@@ -56,7 +56,6 @@ export class ReplicaFrame implements PortalWebViewHandle {
   async open(url: string, init?: RequestInit): Promise<void> {
     this.getProps().onProgress(0.3);
     if (this.options.loadFailure) return this.getProps().onFailure('server');
-    if (this.options.isLoadStalled) return;
     const response = await fetchReplica(new Request(url, init));
     if (!response.headers.get('Content-Type')?.startsWith('text/html')) {
       this.getProps().onProgress(1);

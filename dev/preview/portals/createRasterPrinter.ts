@@ -14,7 +14,9 @@ async function renderDocument(html: string, widthPx: number): Promise<HTMLImageE
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${widthPx}" height="${root.scrollHeight}">
     <foreignObject width="100%" height="100%">${new XMLSerializer().serializeToString(root)}</foreignObject></svg>`;
   frame.remove();
-  const image = Object.assign(new Image(), { src: `data:image/svg+xml,${encodeURIComponent(svg)}` });
+  const image = Object.assign(new Image(), {
+    src: `data:image/svg+xml,${encodeURIComponent(svg)}`,
+  });
   await image.decode();
   return image;
 }

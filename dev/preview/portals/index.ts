@@ -11,9 +11,14 @@ async function loadPortalScript(name: string): Promise<string> {
   return response.text();
 }
 
-export function createPreviewPortalPorts(
-  { files }: PlatformPorts,
-): PortalPorts & { replicaOptions: ReplicaOptions } {
+export function createPreviewPortalPorts({
+  files,
+}: PlatformPorts): PortalPorts & { replicaOptions: ReplicaOptions } {
   const replicaOptions: ReplicaOptions = {};
-  return { PortalWebView: createReplicaWebView(replicaOptions), loadPortalScript, htmlPrinter: createRasterPrinter(files), replicaOptions };
+  return {
+    PortalWebView: createReplicaWebView(replicaOptions),
+    loadPortalScript,
+    htmlPrinter: createRasterPrinter(files),
+    replicaOptions,
+  };
 }

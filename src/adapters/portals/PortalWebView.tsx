@@ -48,7 +48,8 @@ export function PortalWebView({ ref, initialUrl, ...events }: PortalWebViewProps
       onLoadProgress={({ nativeEvent }) => events.onProgress(nativeEvent.progress)}
       onMessage={({ nativeEvent: { data, url } }) => {
         if (!data.startsWith(DOWNLOAD_MESSAGE_PREFIX)) events.onMessage(data, url);
-        else if (findPortalByUrl(url)) events.onDownload(data.slice(DOWNLOAD_MESSAGE_PREFIX.length));
+        else if (findPortalByUrl(url))
+          events.onDownload(data.slice(DOWNLOAD_MESSAGE_PREFIX.length));
       }}
       onFileDownload={({ nativeEvent }) => events.onDownload(nativeEvent.downloadUrl)}
       onError={event => {

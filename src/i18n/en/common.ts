@@ -41,6 +41,7 @@ export const common = {
   tabs: {
     Home: 'Home',
     Tools: 'Tools',
+    Records: 'Records',
     Work: 'Work',
     Settings: 'Settings',
   },

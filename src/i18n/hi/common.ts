@@ -44,6 +44,7 @@ export const common: Translation<typeof english> = {
   tabs: {
     Home: 'होम',
     Tools: 'टूल',
+    Records: 'अभिलेख',
     Work: 'काम',
     Settings: 'सेटिंग',
   },

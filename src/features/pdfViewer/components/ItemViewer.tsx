@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryScreen } from '@/components/QueryView';
 import { useItem, useItemActions } from '@/modules/items';
+import { PortalSourceNote } from '@/modules/portals';
 import { convertItemToToolFile } from '@/modules/toolFlow';
 
 import { ViewerLayout } from './ViewerLayout';
@@ -29,6 +30,7 @@ export function ItemViewer({ itemId }: { itemId: string }): ReactElement {
         <ViewerLayout
           file={convertItemToToolFile(item)}
           pageCount={item.pageCount}
+          note={item.kind === 'portalPdf' && <PortalSourceNote itemId={itemId} />}
           menuActions={[
             item.kind === 'report' && {
               icon: Pencil,

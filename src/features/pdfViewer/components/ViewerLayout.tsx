@@ -3,7 +3,7 @@ import Download from 'lucide-react-native/icons/download';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Send from 'lucide-react-native/icons/send';
 import Wrench from 'lucide-react-native/icons/wrench';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet, Button, IconButton, Row, Screen, type SheetAction } from '@/components/ui';
@@ -17,9 +17,16 @@ interface ViewerLayoutProps {
   pageCount: number | null | undefined;
   /** Listed in the menu after the PDF tools. */
   menuActions: (SheetAction | false)[];
+  /** Shown above the pages. */
+  note?: ReactNode;
 }
 
-export function ViewerLayout({ file, pageCount, menuActions }: ViewerLayoutProps): ReactElement {
+export function ViewerLayout({
+  file,
+  pageCount,
+  menuActions,
+  note,
+}: ViewerLayoutProps): ReactElement {
   const { t } = useTranslation(['documents', 'common']);
   const navigation = useNavigation();
   const menu = useDisclosure();
@@ -45,6 +52,7 @@ export function ViewerLayout({ file, pageCount, menuActions }: ViewerLayoutProps
         </Row>
       }
     >
+      {note}
       <PdfReader key={file.path} path={file.path} />
       <ActionSheet
         isVisible={menu.isOpen}

@@ -24,7 +24,11 @@ export function CopyableValues({ values }: { values: CopyableValue[] }): ReactEl
     showToast({ message: t('assist.copied', { value }) });
   };
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.row}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.row}
+    >
       {values.map(({ label, value }) => (
         <Touchable
           key={label}

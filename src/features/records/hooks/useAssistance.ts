@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 
+import { hasErrorKind } from '@/domain/AppError';
 import { useLatest } from '@/hooks/useLatest';
 import type { PortalBrowserController } from '@/modules/portals';
 import type { LookupOutcome, LookupProgress } from '@contracts/portalScripts/lookups';
@@ -43,7 +44,9 @@ export function useAssistance<Query extends LookupQuery>(
     addRecentLookup.current(query);
     void runLookup(session, query, { signal: controller.signal, onEvent: setProgress })
       // Whatever went wrong, the page is the user's from here; a load failure has its own view.
-      .catch((): LookupOutcome => (controller.signal.aborted ? 'manual' : 'stopped'))
+      .catch((error): LookupOutcome =>
+        hasErrorKind(error, 'portalScriptFailed') ? 'stopped' : 'manual',
+      )
       .then(result => isCurrent && setOutcome(result));
     return () => {
       isCurrent = false;

@@ -43,7 +43,9 @@ export function PortalBrowser({ browser, workFileId }: PortalBrowserProps): Reac
     mutationFn: async (url: string) => {
       // A page can read only the files of its own origin.
       const isReadable = portalId && getHttpsOrigin(url) === getHttpsOrigin(browser.url);
-      await (isReadable ? session.run(downloadScript, { url }, { portalId }) : openExternalUrl(url));
+      await (isReadable
+        ? session.run(downloadScript, { url }, { portalId })
+        : openExternalUrl(url));
     },
   });
 

@@ -47,6 +47,10 @@ export interface PortalBrowserController extends Omit<PageState, 'failure'> {
   restart(): void;
 }
 
+function createStartState(url: string): Omit<PageState, 'webViewKey' | 'navigatedAt'> {
+  return { url, canGoBack: false, progress: 0, loadCount: 0, failure: null };
+}
+
 /** The state of one `<PortalBrowser>`. The options must not change while mounted. */
 export function usePortalBrowser({
   portalId,
@@ -57,8 +61,11 @@ export function usePortalBrowser({
   const openExternalUrl = useOpenExternalUrl();
   const { clock } = usePorts();
   const isOnline = useIsOnline();
-  const startState = { url: initialUrl, canGoBack: false, progress: 0, failure: null };
-  const [page, setPage] = useState<PageState>({ ...startState, webViewKey: 0, loadCount: 0, navigatedAt: clock.now() });
+  const [page, setPage] = useState<PageState>({
+    ...createStartState(initialUrl),
+    webViewKey: 0,
+    navigatedAt: clock.now(),
+  });
   const updatePage = (changes: Partial<PageState>): void =>
     setPage(current => ({ ...current, ...changes }));
 
@@ -70,6 +77,13 @@ export function usePortalBrowser({
     const timer = setTimeout(() => setIsSlow(true), SLOW_LOAD_THRESHOLD_MS);
     return () => clearTimeout(timer);
   }, [isLoading, page.webViewKey]);
+
+  // A failure while offline says nothing about the portal, so its start page opens on reconnection.
+  useEffect(() => {
+    if (isOnline || !page.failure) return;
+    session.handleUnload();
+    setPage(current => ({ ...current, ...createStartState(initialUrl) }));
+  }, [isOnline, page.failure, session, initialUrl]);
 
   const handleNavigate = (navigation: PortalNavigation): void => {
     session.handleNavigation(navigation.url);
@@ -123,7 +137,7 @@ export function usePortalBrowser({
     },
     restart: () => {
       session.handleUnload();
-      updatePage({ ...startState, webViewKey: page.webViewKey + 1, loadCount: 0 });
+      updatePage({ ...createStartState(initialUrl), webViewKey: page.webViewKey + 1 });
     },
   };
 }

@@ -6,7 +6,6 @@ import type { PageEvent } from '@contracts/portalScripts/browser';
 
 export interface DownloadedFile {
   path: string;
-  name: string;
   sourceUrl: string;
 }
 
@@ -37,7 +36,7 @@ export class DownloadReceiver {
     } else if (event.type === 'downloadEnd' && path) {
       this.path = null;
       await this.writes;
-      return { path, name: event.name, sourceUrl: event.sourceUrl };
+      return { path, sourceUrl: event.sourceUrl };
     } else if (event.type === 'downloadFailure') {
       this.path = null;
       throw new AppError(FAILURE_KINDS[event.reason], `The download failed: ${event.reason}.`);

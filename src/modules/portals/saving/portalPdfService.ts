@@ -6,7 +6,10 @@ import { type PortalPdf, portalPdfs } from '@/database/schema/portals';
 import { savePdfItem } from '@/modules/documents/savePdfItem';
 import { createRecordFields, type Services, useDatabaseQuery } from '@/modules/services';
 
-export type PortalSource = Omit<PortalPdf, 'id' | 'itemId' | 'createdAt' | 'updatedAt' | 'deletedAt'>;
+export type PortalSource = Omit<
+  PortalPdf,
+  'id' | 'itemId' | 'createdAt' | 'updatedAt' | 'deletedAt'
+>;
 
 export interface NewPortalPdf {
   path: string;

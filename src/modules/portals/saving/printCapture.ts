@@ -50,7 +50,9 @@ export async function printCapture(
 ): Promise<string> {
   const { htmlPrinter, documentWorker, files } = services.ports;
   const isLandscape = minWidthPx > MAX_PORTRAIT_FILL * getContentWidthPx(A4_SIZE.width);
-  const { width, height } = isLandscape ? { width: A4_SIZE.height, height: A4_SIZE.width } : A4_SIZE;
+  const { width, height } = isLandscape
+    ? { width: A4_SIZE.height, height: A4_SIZE.width }
+    : A4_SIZE;
   const zoom = Math.min(1, getContentWidthPx(width) / minWidthPx);
   const printedPath = createTemporaryPath(services, 'pdf');
   try {

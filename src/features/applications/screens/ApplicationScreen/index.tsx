@@ -9,6 +9,7 @@ import { type ApplicationFields, useApplication } from '@/modules/applications';
 import type { ScreenProps } from '@/navigation/types';
 
 import { IdentityFields } from './IdentityFields';
+import { PortalButton } from './PortalButton';
 import { TrackingFields } from './TrackingFields';
 import { useApplicationForm } from './useApplicationForm';
 
@@ -70,6 +71,7 @@ function ApplicationEditor({ applicationId, defaultValues }: ApplicationEditorPr
       footer={<Button label={t('common:save')} isBusy={isSaving} onPress={save} />}
     >
       <IdentityFields form={form} />
+      {applicationId && <PortalButton applicationId={applicationId} form={form} />}
       <TrackingFields form={form} />
     </Screen>
   );

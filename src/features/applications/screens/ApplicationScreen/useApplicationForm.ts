@@ -46,7 +46,13 @@ export function useApplicationForm(
   const navigation = useNavigation();
   const services = useServices();
   const showToast = useToast();
-  const form = useForm<ApplicationFields>({ defaultValues, resolver: zodResolver(formSchema) });
+  const form = useForm<ApplicationFields>({
+    defaultValues,
+    // A status recorded on the portal's screen arrives while this form is still open.
+    values: defaultValues,
+    resetOptions: { keepDirtyValues: true },
+    resolver: zodResolver(formSchema),
+  });
   const releaseGuard = useDiscardGuard(form.formState.isDirty);
 
   function leaveScreen(): void {

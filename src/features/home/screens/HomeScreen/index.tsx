@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,14 +18,22 @@ import { MeasureCard } from '../../components/MeasureCard';
 import { RecentFiles } from '../../components/RecentFiles';
 import { UnfinishedWork } from '../../components/UnfinishedWork';
 
-const QUICK_ACTION_ROUTES = ['GpsCamera', 'Scanner', 'LandUnits', 'FieldVisit'] as const;
-
 export function HomeScreen(): ReactElement {
-  const { t } = useTranslation(['common', 'home']);
+  const { t } = useTranslation(['common', 'home', 'records']);
   const { navigate } = useNavigation();
   const createRouteTile = useRouteTile();
   const today = useToday();
   const fasliYear = t('home:fasliYear', { year: getFasliYear(today) });
+  const quickActions = [
+    createRouteTile('GpsCamera'),
+    createRouteTile('Scanner'),
+    {
+      icon: ScrollText,
+      label: t('records:kinds.khatauni.title'),
+      onPress: () => navigate('LandRecord', { kind: 'khatauni' }),
+    },
+    createRouteTile('FieldVisit'),
+  ];
   return (
     <Screen
       title={`${formatWeekday(t, today)}, ${formatDayAndMonth(t, today)}`}
@@ -32,7 +41,7 @@ export function HomeScreen(): ReactElement {
       actions={[{ icon: Search, label: t('search'), onPress: () => navigate('Search') }]}
     >
       <MeasureCard onPress={() => navigate('Measure')} />
-      <TileGrid tiles={QUICK_ACTION_ROUTES.map(createRouteTile)} />
+      <TileGrid tiles={quickActions} />
       <RecognitionBanner />
       <UnfinishedWork />
       <TodayList />

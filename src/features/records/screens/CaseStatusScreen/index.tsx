@@ -39,7 +39,9 @@ export function CaseStatusScreen({ navigation, route }: ScreenProps<'CaseStatus'
   }
 
   if (query) {
-    return <CaseResult query={query} workFileId={params.workFileId} onBack={() => setQuery(null)} />;
+    return (
+      <CaseResult query={query} workFileId={params.workFileId} onBack={() => setQuery(null)} />
+    );
   }
   const isUnusual = text.trim() !== '' && !hasUsualShape(court, text);
   return (

@@ -31,7 +31,10 @@ export function LandFormFields({ kind, form, onSubmit }: LandFormFieldsProps): R
       {kind !== 'dispute' && (
         <Field label={t('searchBy')}>
           <SegmentedControl
-            options={SEARCH_FIELDS.map(value => ({ value, label: t(`searchFields.${value}.name`) }))}
+            options={SEARCH_FIELDS.map(value => ({
+              value,
+              label: t(`searchFields.${value}.name`),
+            }))}
             value={searchField}
             onChange={form.setSearchField}
           />

@@ -25,7 +25,11 @@ export function RecordsScreen(): ReactElement {
     createLandTile('khatauni'),
     createLandTile('dispute'),
     { icon: MapIcon, label: t('villageMap'), onPress: () => navigate('VillageMap') },
-    { icon: LOOKUP_ICONS.case, label: t('kinds.case.title'), onPress: () => navigate('CaseStatus') },
+    {
+      icon: LOOKUP_ICONS.case,
+      label: t('kinds.case.title'),
+      onPress: () => navigate('CaseStatus'),
+    },
     createLandTile('khasra'),
     createLandTile('r6'),
     createLandTile('certified'),

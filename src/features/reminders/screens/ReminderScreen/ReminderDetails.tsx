@@ -1,5 +1,6 @@
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Check from 'lucide-react-native/icons/check';
+import Gavel from 'lucide-react-native/icons/gavel';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash from 'lucide-react-native/icons/trash-2';
@@ -7,6 +8,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Row, Screen } from '@/components/ui';
+import { inferCourt } from '@/domain/portals/courtCases';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useReminderActions } from '@/modules/reminders';
 import type { ScreenProps } from '@/navigation/types';
@@ -23,10 +25,10 @@ export function ReminderDetails({
   series,
   navigation,
 }: ReminderDetailsProps): ReactElement {
-  const { t } = useTranslation(['reminders', 'common']);
+  const { t } = useTranslation(['reminders', 'common', 'records']);
   const { finishReminder, reopenReminder, deleteReminder } = useReminderActions();
   const nextDateSheet = useDisclosure();
-  const { id, kind, doneAt } = reminder;
+  const { id, kind, doneAt, caseRef, court, workFileId } = reminder;
   const canCarryForward = kind === 'hearing' && series[0]?.id === id;
 
   const actions = [
@@ -67,6 +69,20 @@ export function ReminderDetails({
   return (
     <Screen title={t(`kinds.${kind}`)} onBack={navigation.goBack} actions={actions} footer={footer}>
       <ReminderSummary reminder={reminder} />
+      {caseRef && (
+        <Button
+          variant="secondary"
+          icon={Gavel}
+          label={t('records:case.open')}
+          onPress={() =>
+            navigation.navigate('CaseStatus', {
+              court: inferCourt(caseRef, court ?? ''),
+              caseNumber: caseRef,
+              workFileId: workFileId ?? undefined,
+            })
+          }
+        />
+      )}
       {series.length > 1 && <HearingHistory series={series} />}
       <NextDateSheet
         isVisible={nextDateSheet.isOpen}

@@ -32,14 +32,17 @@ function NewReminder({ navigation, route }: Props): ReactElement {
   const services = useServices();
   const today = useToday();
   const { mutate: setUpDelivery } = useMutation({ mutationFn: useDeliverySetup() });
+  const { workFileId, hearing } = route.params ?? {};
   return (
     <ReminderForm
       title={t('add')}
       initialFields={{
-        kind: 'task',
-        title: '',
-        dueAt: setHours(addDays(today, 1), OFFICE_OPENING_HOUR),
-        workFileId: route.params?.workFileId,
+        kind: hearing ? 'hearing' : 'task',
+        title: hearing?.title ?? '',
+        caseRef: hearing?.caseRef,
+        court: hearing?.court,
+        dueAt: setHours(hearing?.dayMs ?? addDays(today, 1), OFFICE_OPENING_HOUR),
+        workFileId,
       }}
       save={fields => createReminder(services, fields)}
       onSaved={(reminderId, { kind }) => {

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Emblem } from '@/components/Emblem';
 import { Banner, Card, Column, Screen, Text } from '@/components/ui';
 import { buildConfig } from '@/config/buildConfig';
+import { PortalDirectory } from '@/modules/portals';
 import type { ScreenProps } from '@/navigation/types';
 import { createStyleHook, radii, spacing } from '@/theme';
 
@@ -29,6 +30,7 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement 
       </Card>
       <Banner title={t('about.unofficialTitle')} message={t('about.unofficial')} />
       <Banner tone="warning" title={t('about.approximateTitle')} message={t('about.approximate')} />
+      <PortalDirectory />
     </Screen>
   );
 }

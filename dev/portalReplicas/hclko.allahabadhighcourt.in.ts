@@ -1,0 +1,1 @@
+export { handleHighCourtRequest as handleRequest } from './base/pages';
