@@ -221,6 +221,23 @@ CREATE TABLE `photo_meta` (
 );
 --> statement-breakpoint
 CREATE INDEX `photo_meta_by_item` ON `photo_meta` (`item_id`);--> statement-breakpoint
+CREATE TABLE `portal_pdfs` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_at` integer NOT NULL,
+	`updated_at` integer NOT NULL,
+	`deleted_at` integer,
+	`item_id` text NOT NULL,
+	`source_portal` text NOT NULL,
+	`source_url` text NOT NULL,
+	`query` text NOT NULL,
+	`lookup_kind` text,
+	`village_code` text,
+	`fetched_at` integer NOT NULL,
+	`is_original` integer NOT NULL,
+	FOREIGN KEY (`item_id`) REFERENCES `items`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `portal_pdfs_by_item` ON `portal_pdfs` (`item_id`);--> statement-breakpoint
 CREATE TABLE `recognition_jobs` (
 	`item_id` text PRIMARY KEY NOT NULL,
 	`target_bytes` integer,
