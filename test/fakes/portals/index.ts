@@ -6,6 +6,7 @@ import { FakePortalWeb } from './FakePortalWeb';
 
 export function createFakePortalPorts({
   files,
+  network,
 }: PlatformPorts): PortalPorts & { portalWeb: FakePortalWeb } {
   const portalWeb = new FakePortalWeb();
   network.subscribe(isOnline => (portalWeb.failure = isOnline ? null : 'network'));

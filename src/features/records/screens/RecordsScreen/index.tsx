@@ -24,7 +24,7 @@ export function RecordsScreen(): ReactElement {
   const tiles: Tile[] = [
     createLandTile('khatauni'),
     createLandTile('dispute'),
-    { icon: MapIcon, label: t('villageMap'), onPress: () => navigate('VillageMap') },
+    { icon: MapIcon, label: t('villageMap'), onPress: () => navigate('VillageMaps') },
     {
       icon: LOOKUP_ICONS.case,
       label: t('kinds.case.title'),
