@@ -67,15 +67,18 @@ export function limitSize(size: Size, maxSidePx: number): Size {
 }
 
 /**
- * Frees the pixels now, which makes `image` unusable. The garbage collector lets several pages
+ * Frees the memory now, which makes `buffer` unusable. The garbage collector lets several pages
  * pile up first; a buffer that is transferred to a channel goes when the channel closes.
  */
-export function releaseImage(image: RgbaImage | GreyImage): void {
-  const { buffer } = 'data' in image ? image.data : image.luminance;
+export function releaseBuffer(buffer: ArrayBuffer): void {
   const { port1, port2 } = new MessageChannel();
   port1.postMessage(null, [buffer]);
   port1.close();
   port2.close();
+}
+
+export function releaseImage(image: RgbaImage | GreyImage): void {
+  releaseBuffer(('data' in image ? image.data : image.luminance).buffer);
 }
 
 /** Returns the result of `convert`, after releasing `image` unless it is that result. */

@@ -20,6 +20,9 @@ const READING_MODES = {
 };
 type ReadingMode = keyof typeof READING_MODES;
 
+/** Ending the web worker is the only way to give back its heap and its copies of earlier pages. */
+const PAGES_PER_WORKER = 2;
+
 async function selectCoreAsset(): Promise<string> {
   if (await relaxedSimd()) return 'tesseract-core-relaxed-simd.js';
   return (await simd()) ? 'tesseract-core-simd.js' : 'tesseract-core.js';
@@ -72,6 +75,7 @@ function encodePgm({ width, height, luminance }: GreyImage): Blob {
 export class OcrEngine {
   private worker?: Worker;
   private languages = BOTH_LANGUAGES;
+  private pageCount = 0;
 
   /** Aborting `signal` ends the web worker, the only way to stop a recognition in progress. */
   async readLines(image: GreyImage, mode: ReadingMode, signal: AbortSignal): Promise<Line[]> {
@@ -104,9 +108,14 @@ export class OcrEngine {
     }
   }
 
+  async finishPage(): Promise<void> {
+    if (++this.pageCount >= PAGES_PER_WORKER) await this.stop();
+  }
+
   async stop(): Promise<void> {
     const { worker } = this;
     this.worker = undefined;
+    this.pageCount = 0;
     this.languages = BOTH_LANGUAGES;
     await worker?.terminate();
   }

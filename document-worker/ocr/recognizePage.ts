@@ -23,6 +23,7 @@ async function recognizeImage(context: JobContext, page: GreyImage) {
   const engine = await context.getResource(ocrEngine);
   const readLines: LineReader = (image, mode) => engine.readLines(image, mode, context.signal);
   const layout = await recognizeLayout(page, readLines, context.reportProgress);
+  await engine.finishPage();
   return { text: getLayoutText(layout), layout };
 }
 

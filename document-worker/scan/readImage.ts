@@ -1,5 +1,5 @@
 import { decodeImage } from '../images/decodeImage';
-import { WHITE } from '../imaging/raster';
+import { releaseBuffer, WHITE } from '../imaging/raster';
 import type { JobContext } from '../runtime/JobContext';
 
 /** The longer side of a 12-megapixel photo. */
@@ -30,6 +30,7 @@ export async function readImage(
     bytes,
     ({ width, height }) => maxSidePx / Math.max(width, height),
   );
+  releaseBuffer(bytes.buffer);
   compositeOnWhite(image);
   return image;
 }
