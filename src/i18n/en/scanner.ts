@@ -23,9 +23,9 @@ export const scanner = {
     message: 'The pages that are not saved yet will be deleted.',
   },
   filters: {
-    colour: 'Clean colour',
+    colour: 'Clean',
     grey: 'Grey',
-    blackAndWhite: 'Black and white',
+    blackAndWhite: 'B & W',
     original: 'Original',
   },
   review: {
