@@ -16,7 +16,13 @@ export function usePermission(name: PermissionName): PermissionState {
   const queryClient = useQueryClient();
   const { data: status } = useQuery({
     queryKey: ['permission', name],
-    queryFn: () => permissions.getStatus(name),
+    queryFn: async ({ queryKey }) => {
+      const checkedStatus = await permissions.getStatus(name);
+      // Android reports a refused permission as requestable, and closing its prompt causes a check.
+      // A screen that prompts while the status is requestable would otherwise prompt forever.
+      const wasDenied = queryClient.getQueryData(queryKey) === 'denied';
+      return checkedStatus === 'requestable' && wasDenied ? 'denied' : checkedStatus;
+    },
     refetchOnWindowFocus: true,
   });
   const request = useCallback(async () => {
