@@ -1,5 +1,6 @@
-export { type ArchiveJobOptions, throwIfCancelled } from './archiveFiles';
+export * from './archiveFiles';
 export * from './exportHistory';
+export * from './freeSpace';
 export * from './importArchive';
 export * from './manifest';
 export * from './writeArchive';

@@ -23,7 +23,7 @@ export const manifestHeaderSchema = z.object({
   schemaVersion: z.int(),
 });
 
-const manifestFileSchema = z.object({
+export const manifestFileSchema = z.object({
   path: z.union([z.string().regex(USER_FILE_PATH), z.string().regex(RECORD_FILE_PATH)]),
   sizeBytes: z.int().nonnegative(),
   sha256: z.string().regex(/^[0-9a-f]{64}$/),

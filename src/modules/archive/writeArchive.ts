@@ -149,13 +149,43 @@ export async function planArchive(
   };
 }
 
+export interface PartFile {
+  /** The path inside the archive. */
+  path: string;
+  sourcePath: string;
+}
+
+export async function listPartFiles(
+  files: FileSystem,
+  { directory }: ArchivePlan,
+  partIndex: number,
+): Promise<PartFile[]> {
+  const paths = z
+    .array(z.string())
+    .parse(await readJson(files, getFileListPath(directory, partIndex)));
+  return paths.map(path => ({
+    path,
+    sourcePath: RECORD_FILE_PATH.test(path) ? `${directory}/${path}` : path,
+  }));
+}
+
+/** The fields that the manifests of all parts share. */
+export function getSharedManifestFields(plan: ArchivePlan): Omit<Manifest, 'partNumber' | 'files'> {
+  return {
+    format: ARCHIVE_FORMAT,
+    formatVersion: FORMAT_VERSION,
+    schemaVersion: SCHEMA_VERSION,
+    archiveId: plan.archiveId,
+    createdAt: plan.createdAt.toISOString(),
+    partCount: plan.partSizesBytes.length,
+  };
+}
+
 async function stageFile(
   files: FileSystem,
-  plan: ArchivePlan,
-  path: string,
+  { path, sourcePath }: PartFile,
   stagedPath: string,
 ): Promise<ManifestFile> {
-  const sourcePath = RECORD_FILE_PATH.test(path) ? `${plan.directory}/${path}` : path;
   await files.copy(sourcePath, stagedPath).catch(error => {
     // Text recognition replaces a scan's file in the background.
     throw hasErrorKind(error, 'fileMissing')
@@ -180,23 +210,16 @@ export async function stageArchivePart(
     onProgress,
   }: ArchiveJobOptions & { partIndex: number; partDirectory: string },
 ): Promise<void> {
-  const paths = z
-    .array(z.string())
-    .parse(await readJson(files, getFileListPath(plan.directory, partIndex)));
+  const partFiles = await listPartFiles(files, plan, partIndex);
   const manifestFiles: ManifestFile[] = [];
-  for (const path of paths) {
+  for (const file of partFiles) {
     throwIfCancelled(signal);
-    manifestFiles.push(await stageFile(files, plan, path, `${partDirectory}/${path}`));
-    onProgress?.(manifestFiles.length / paths.length);
+    manifestFiles.push(await stageFile(files, file, `${partDirectory}/${file.path}`));
+    onProgress?.(manifestFiles.length / partFiles.length);
   }
   const manifest: Manifest = {
-    format: ARCHIVE_FORMAT,
-    formatVersion: FORMAT_VERSION,
-    schemaVersion: SCHEMA_VERSION,
-    archiveId: plan.archiveId,
-    createdAt: plan.createdAt.toISOString(),
+    ...getSharedManifestFields(plan),
     partNumber: partIndex + 1,
-    partCount: plan.partSizesBytes.length,
     files: manifestFiles,
   };
   await writeJson(files, `${partDirectory}/${MANIFEST_NAME}`, manifest);

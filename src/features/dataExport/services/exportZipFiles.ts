@@ -7,13 +7,12 @@ import {
   type ArchivePlan,
   planArchive,
   recordCompletedExport,
+  requireFreeSpace,
   stageArchivePart,
   throwIfCancelled,
 } from '@/modules/archive';
 import { type Services, TEMPORARY_DIRECTORY } from '@/modules/services';
 import { BYTES_PER_MB } from '@contracts/limits';
-
-import { requireFreeSpace } from './freeSpace';
 
 const MAX_PART_BYTES = 1_000 * BYTES_PER_MB;
 const MIN_PART_BYTES = 50 * BYTES_PER_MB;

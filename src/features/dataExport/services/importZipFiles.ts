@@ -3,13 +3,12 @@ import {
   type ImportOptions,
   type ImportSummary,
   MANIFEST_NAME,
+  requireFreeSpace,
   throwIfCancelled,
 } from '@/modules/archive';
 import { type Services, TEMPORARY_DIRECTORY } from '@/modules/services';
 import type { IncomingFile } from '@/ports/exchange';
 import type { FileSystem } from '@/ports/files';
-
-import { requireFreeSpace } from './freeSpace';
 
 const UNZIP_PROGRESS_SHARE = 0.4;
 

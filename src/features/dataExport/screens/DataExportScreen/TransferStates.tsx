@@ -5,24 +5,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import {
-  Banner,
-  Column,
-  ListRow,
-  ProgressBar,
-  RowGroup,
-  StateView,
-  ValueRow,
-} from '@/components/ui';
-import { formatNumber } from '@/domain/numbers';
+import { Banner, Column, ListRow, ProgressBar, RowGroup, StateView } from '@/components/ui';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { formatByteSize } from '@/i18n/quantities';
+import { ImportCounts } from '@/modules/archive/ImportCounts';
 import { spacing } from '@/theme';
 
 import type { DataTransfer, TransferOutcome } from '../../hooks/useDataTransfer';
 import { TRANSFER_ICONS } from './TransferChoices';
-
-const MERGE_OUTCOMES = ['insert', 'replace', 'keep', 'conflict'] as const;
 
 export function TransferProgress({
   transfer,
@@ -99,18 +89,7 @@ export function TransferResult({
     case 'imported':
       return (
         <StateView icon={CircleCheck} title={t('import.doneTitle')} action={doneAction}>
-          <Column gap="md" style={styles.details}>
-            <RowGroup>
-              {MERGE_OUTCOMES.map(name => (
-                <ValueRow
-                  key={name}
-                  label={t(`import.counts.${name}`)}
-                  value={formatNumber(outcome.summary[name], 0)}
-                />
-              ))}
-            </RowGroup>
-            {outcome.summary.conflict > 0 && <Banner message={t('import.conflictNote')} />}
-          </Column>
+          <ImportCounts summary={outcome.summary} />
         </StateView>
       );
   }
