@@ -45,10 +45,13 @@ export function useBackupJob(): BackupJobControls {
   });
   const setJob = (newJob: BackupJob | null): void =>
     void queryClient.setQueryData(JOB_QUERY_KEY, newJob);
+  const refetchBackups = (): Promise<void> =>
+    queryClient.invalidateQueries({ queryKey: BACKUP_QUERY_KEY });
 
   async function runRequest(request: JobRequest, options: ArchiveJobOptions): Promise<JobState> {
     if (request.kind === 'backup') {
       const summary = await runBackup(services, { ...options, isWifiOnly: request.isWifiOnly });
+      await refetchBackups();
       return { status: 'backedUp', summary };
     }
     const formatCopyTitle = (title: string): string => t('copyTitle', { title });
@@ -74,7 +77,7 @@ export function useBackupJob(): BackupJobControls {
     );
     const finishedJob = state && { ...state, request };
     setJob(finishedJob);
-    void queryClient.invalidateQueries({ queryKey: BACKUP_QUERY_KEY });
+    if (state?.status === 'failed') void refetchBackups();
     return finishedJob;
   }
 

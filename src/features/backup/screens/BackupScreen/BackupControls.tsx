@@ -22,6 +22,7 @@ import { useDisclosure } from '@/hooks/useDisclosure';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { formatDateTime } from '@/i18n/dates';
 import type { Account } from '@contracts/api/accounts';
+import type { SnapshotSummary } from '@contracts/api/backup';
 
 import { useBackupJob } from '../../hooks/useBackupJob';
 import { useBackupStateUpdate } from '../../hooks/useBackupState';
@@ -35,9 +36,15 @@ import {
 interface BackupControlsProps {
   account: Account;
   state: BackupState;
+  /** This device's snapshots on the server, newest first; undefined until they have loaded. */
+  ownSnapshots: SnapshotSummary[] | undefined;
 }
 
-export function BackupControls({ account, state }: BackupControlsProps): ReactElement {
+export function BackupControls({
+  account,
+  state,
+  ownSnapshots,
+}: BackupControlsProps): ReactElement {
   const { t } = useTranslation(['backup', 'archive', 'common']);
   const confirm = useConfirm();
   const getErrorMessage = useErrorMessage();
@@ -45,7 +52,9 @@ export function BackupControls({ account, state }: BackupControlsProps): ReactEl
   const { job, start } = useBackupJob();
   const { mutate: updateState } = useBackupStateUpdate();
   const otherOwner = findOtherOwner(state, account);
-  const lastBackupAt = otherOwner ? null : state.lastBackupAt;
+  const localBackupAt = otherOwner ? null : state.lastBackupAt;
+  // The server's list is preferred, because the user may have deleted the last backup.
+  const lastBackupAt = ownSnapshots ? ownSnapshots[0]?.completedAt : localBackupAt;
   const isRunning = job?.status === 'running';
   const startBackup = (): void => void start({ kind: 'backup' });
 

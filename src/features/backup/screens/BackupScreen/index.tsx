@@ -35,6 +35,9 @@ function AccountBackups({ account }: { account: Account }): ReactElement {
   const stateQuery = useBackupState();
   const remoteQuery = useRemoteBackups(account.uid);
   const deviceId = account.devices.find(device => device.isCurrent)?.id;
+  const ownSnapshots = remoteQuery.data?.snapshots.filter(
+    snapshot => snapshot.deviceId === deviceId,
+  );
   useWakeLock(job?.status === 'running');
 
   if (job?.request.kind === 'restore') {
@@ -48,7 +51,7 @@ function AccountBackups({ account }: { account: Account }): ReactElement {
     <Screen title={t('title')} onBack={navigation.goBack}>
       {isPro ? (
         <QueryView query={stateQuery}>
-          {state => <BackupControls account={account} state={state} />}
+          {state => <BackupControls account={account} state={state} ownSnapshots={ownSnapshots} />}
         </QueryView>
       ) : (
         <ProNotice account={account} />
