@@ -29,7 +29,10 @@ function createWorkletsPlugin(): Promise<Plugin> {
     plugins: [createRequire(import.meta.url).resolve('react-native-worklets/plugin')],
   };
   return babel({
-    exclude: /node_modules\/(?!react-native-(reanimated|worklets|gesture-handler)\/|@gorhom\/)/,
+    exclude: [
+      /node_modules\/(?!react-native-(reanimated|worklets|gesture-handler)\/|@gorhom\/)/,
+      /\/build\/vite\//,
+    ],
     presets: [{ preset, rolldown: { filter: { code: /worklet|reanimated|gesture-handler/ } } }],
   }) as Promise<Plugin>;
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 
 import type { Item } from '@/database/schema/items';
@@ -17,7 +18,7 @@ export interface ItemSelection {
 export function useItemSelection(listedItems: Item[]): ItemSelection {
   const [selectedIds, setSelectedIds] = useState<Set<string> | null>(null);
   const end = (): void => setSelectedIds(null);
-  useBackHandler(selectedIds !== null, end);
+  useBackHandler(useIsFocused() && selectedIds !== null, end);
   return {
     isActive: selectedIds !== null,
     selectedItems: listedItems.filter(item => selectedIds?.has(item.id)),
