@@ -1,7 +1,7 @@
 import { createPdfResponse } from './base/createPdfResponse';
 import { createReplicaPage } from './base/pages';
 
-const FORM = `<form method="post">
+const FORM = `<form method="post" action="getUploadedRateList">
   <p><select id="districtCode" name="districtCode"><option value="141">गौतम बुद्ध नगर</option></select>
   <select id="sroOfficeCode" name="sroOfficeCode"><option value="1">सदर</option></select></p>
   <p>कैप्चा 4K7P <input name="captcha"></p><button>मूल्यांकन सूची देखें</button></form>`;

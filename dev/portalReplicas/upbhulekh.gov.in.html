@@ -3,6 +3,9 @@
 <meta name="viewport" content="width=device-width" />
 <title>Bhulekh replica</title>
 <style>
+  button i {
+    visibility: hidden;
+  }
   body {
     margin: 0;
     font: 14px sans-serif;
@@ -85,7 +88,7 @@
   }
 
   function createButton(label, onclick) {
-    return create('button', { onclick }, create('i', {}, '\uF002'), ` ${label} `);
+    return create('button', { onclick }, create('i', {}, '\uE9A1'), ` ${label} `);
   }
 
   function createTable(headings, rows) {

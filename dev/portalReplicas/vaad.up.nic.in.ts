@@ -1,7 +1,7 @@
 import { createFieldTable, createReplicaPage } from './base/pages';
 
 const FIELD_NAME = 'ctl00$ContentPlaceHolder_revcourt$txt_autono';
-const FORM = `<form method="post"><input type="hidden" name="__VIEWSTATE" value="state">
+const FORM = `<form method="post" action="Search_CaseAutoNo.aspx"><input type="hidden" name="__VIEWSTATE" value="state">
   <p>कंप्यूटरीकृत वाद संख्या <input name="${FIELD_NAME}"></p>
   <input type="submit" name="search" value="प्रदर्शित करें"></form>`;
 

@@ -294,6 +294,7 @@ describe('capture', () => {
     const { pageTexts } = await services.ports.documentWorker.run('extract-text', { path });
     expect(pageTexts.length).toBeGreaterThan(1);
     expect(pageTexts.join(' ').match(/END\d+/g)).toHaveLength(25);
+    expect(pageTexts[0].replace(/ /g, '')).toContain('खतौनी');
     for (const pageText of pageTexts) {
       expect(pageText).toContain('Source: UP Bhulekh · Fetched 14/01/2027 10:42');
       expect(pageText).toContain('https://upbhulekh.gov.in/#/udran_khatauni');

@@ -15,7 +15,7 @@ export function createFieldTable(fields: Record<string, string>): string {
   return `<table>${rows.join('')}</table>`;
 }
 
-const HIGH_COURT_FORM = `<form method="post">
+const HIGH_COURT_FORM = `<form method="post" action="case-number">
   <p><select name="case_type"><option value="">Case type</option>
     <option value="92">WRIB - Writ B</option><option value="93">WRIC - Writ C</option></select></p>
   <p><input name="case_no"> <input name="case_year"></p>

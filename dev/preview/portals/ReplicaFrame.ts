@@ -5,6 +5,8 @@ import {
   type ReplicaOptions,
 } from '@dev/portalReplicas/base/replica';
 
+import { DEVANAGARI_STYLE } from './devanagariStyle';
+
 const htmlByPath = import.meta.glob<string>('../../portalReplicas/*.html', {
   query: '?raw',
   import: 'default',
@@ -64,7 +66,9 @@ export class ReplicaFrame implements PortalWebViewHandle {
     const prelude = `<!doctype html><meta charset="utf-8">
       <meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}">
       <base href="${encodeURI(removeHash(url))}"><script>frameElement.attachReplica()</script>`;
-    const blob = new Blob([prelude, await response.text()], { type: 'text/html' });
+    const blob = new Blob([prelude, DEVANAGARI_STYLE, await response.text()], {
+      type: 'text/html',
+    });
     this.documentUrls.push(url);
     this.frame.contentWindow?.location.replace(URL.createObjectURL(blob) + new URL(url).hash);
   }

@@ -1,12 +1,16 @@
 import type { FileSystem } from '@/ports/files';
 import type { HtmlPrinter, PrintJob } from '@/ports/portals';
 
+import { DEVANAGARI_STYLE } from './devanagariStyle';
+
 const PIXELS_PER_POINT = 96 / 72;
 const RASTER_SCALE = 2;
 
 /** Lays the document out in a hidden frame, and returns it as one tall picture. */
 async function renderDocument(html: string, widthPx: number): Promise<HTMLImageElement> {
-  const frame = Object.assign(document.createElement('iframe'), { srcdoc: html });
+  // The document's policy would block the font. The sandbox forbids scripts in its place.
+  const srcdoc = html.replace(/<meta http-equiv[^>]+>/, DEVANAGARI_STYLE);
+  const frame = Object.assign(document.createElement('iframe'), { srcdoc });
   frame.sandbox.add('allow-same-origin');
   frame.style.cssText = `position:fixed;visibility:hidden;border:0;width:${widthPx}px`;
   await new Promise(resolve => document.body.appendChild(frame).addEventListener('load', resolve));

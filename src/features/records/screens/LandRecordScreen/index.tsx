@@ -73,7 +73,7 @@ export function LandRecordScreen({ navigation, route: { params } }: Props): Reac
       {...screenProps}
       subtitle={summary}
       subject={{
-        title: `${title} · ${summary}`,
+        title: `${title}, ${summary}`,
         query: `${summary} · ${describeVillage(village)} · ${village.villageCode}`,
         lookupKind: kind,
         villageCode: village.villageCode,
