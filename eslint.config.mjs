@@ -69,7 +69,10 @@ export default typescript.config(
     rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
   },
   {
-    files: ['index.js', '{src,contracts,document-worker,functions,portal-scripts}/**/*.{ts,tsx}'],
+    files: [
+      'index.js',
+      '{src,contracts,document-worker,functions,portal-scripts,share-viewer}/**/*.{ts,tsx}',
+    ],
     ignores: TEST_FILES,
     rules: {
       'import-x/no-cycle': ['error', { ignoreExternal: true }],

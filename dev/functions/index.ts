@@ -1,4 +1,6 @@
 // The emulator's entry. startBackend sets its environment variables.
+import path from 'node:path';
+
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { FieldValue, getFirestore } from 'firebase-admin/firestore';
@@ -27,6 +29,7 @@ export const { api } = createFunctions(() => {
     serverSecret: 'emulator-only-secret',
     // Every caller of the emulator has the same address.
     maxHourlyCodesPerCaller: 10_000,
+    viewerDirectory: path.join(__dirname, 'viewer'),
     now: () => new Date(),
   };
 });

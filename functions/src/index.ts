@@ -1,4 +1,6 @@
 // The production entry. docs/backend.md describes each parameter.
+import path from 'node:path';
+
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
@@ -33,6 +35,7 @@ export const { api, maintenance } = createFunctions(
     serverSecret: serverSecret.value(),
     // Mobile carriers put many users behind one address.
     maxHourlyCodesPerCaller: 60,
+    viewerDirectory: path.join(__dirname, 'viewer'),
     now: () => new Date(),
   }),
   [serverSecret, smtpUrl, s3SecretAccessKey],

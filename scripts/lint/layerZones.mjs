@@ -49,6 +49,7 @@ export const layerZones = [
       './document-worker',
       './functions',
       './portal-scripts',
+      './share-viewer',
     ],
     from: ['./dev', './test'],
     message: 'Shipped code never imports dev/ or test/.',

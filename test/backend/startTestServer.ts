@@ -51,6 +51,7 @@ export async function startTestServer(overrides = {}) {
     sendMail: async mail => sentMails.push(mail),
     serverSecret: randomUUID(),
     maxHourlyCodesPerCaller: 1000,
+    viewerDirectory: 'build/functions/viewer',
     now: clock.now,
     ...overrides,
   };

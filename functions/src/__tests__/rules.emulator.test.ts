@@ -10,6 +10,8 @@ const SERVER_ONLY_PATHS = [
   'colleagueCodes/ABCD2345',
   'signInCodes/hash',
   'rateLimits/hash',
+  'shares/owner',
+  'shareOwners/owner',
   'users/owner/private/role',
   'unknownCollection/owner',
 ];

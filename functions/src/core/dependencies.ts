@@ -18,5 +18,7 @@ export interface Dependencies {
   /** Keys the hashes of sign-in codes, and wraps the stored encryption keys. */
   serverSecret: string;
   maxHourlyCodesPerCaller: number;
+  /** Holds the built share viewer page. */
+  viewerDirectory: string;
   now(): Date;
 }

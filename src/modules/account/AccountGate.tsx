@@ -15,16 +15,23 @@ interface AccountGateProps {
   title: string;
   /** Says what signing in is needed for. */
   reason: string;
+  /** An action that works without an account. */
+  signedOutFooter?: ReactNode;
   children: (account: Account) => ReactNode;
 }
 
 /** Renders a screen that needs an account, or asks the user to sign in first. */
-export function AccountGate({ title, reason, children }: AccountGateProps): ReactElement {
+export function AccountGate({
+  title,
+  reason,
+  signedOutFooter,
+  children,
+}: AccountGateProps): ReactElement {
   const { t } = useTranslation('account');
   const navigation = useNavigation();
   const { backend } = usePorts();
   const signedOutScreen = (
-    <Screen title={title} onBack={navigation.goBack}>
+    <Screen title={title} onBack={navigation.goBack} footer={backend && signedOutFooter}>
       {backend ? (
         <StateView
           icon={UserRound}

@@ -3,3 +3,4 @@ export * from './itemKinds';
 export * from './itemQueries';
 export * from './itemService';
 export * from './useItemActions';
+export * from './useShareAction';

@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionSheet } from '@/components/ui';
 import type { Item } from '@/database/schema/items';
 import { useDisclosure } from '@/hooks/useDisclosure';
-import { moveItems, useItemActions } from '@/modules/items';
+import { moveItems, useItemActions, useShareAction } from '@/modules/items';
 import { useServices } from '@/modules/services';
 import { WorkFilePicker } from '@/modules/workFiles';
 
@@ -25,6 +25,7 @@ export function PhotoMenu({ isVisible, item, onClose }: PhotoMenuProps): ReactEl
   const navigation = useNavigation();
   const services = useServices();
   const { saveItemToPhone, deleteItems } = useItemActions();
+  const shareAction = useShareAction({ itemIds: [item.id] });
   const workFilePicker = useDisclosure();
   const move = useMutation({
     mutationFn: (workFileId: string | null) => moveItems(services, [item.id], workFileId),
@@ -37,6 +38,7 @@ export function PhotoMenu({ isVisible, item, onClose }: PhotoMenuProps): ReactEl
         title={item.title}
         onClose={onClose}
         actions={[
+          shareAction,
           { icon: FolderInput, label: t('viewer.move'), onPress: workFilePicker.open },
           {
             icon: ScanText,

@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import AtSign from 'lucide-react-native/icons/at-sign';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,7 +10,7 @@ import { useAccount } from '@/modules/account';
 import { useEntitlement } from '@/modules/entitlements';
 
 export function AccountSettings(): ReactElement {
-  const { t } = useTranslation('account');
+  const { t } = useTranslation(['account', 'shares', 'backup']);
   const { navigate } = useNavigation();
   const { data: account } = useAccount();
   const { isPro } = useEntitlement();
@@ -21,6 +23,13 @@ export function AccountSettings(): ReactElement {
         trailing={account ? <Badge label={t(isPro ? 'tiers.pro' : 'tiers.free')} /> : undefined}
         onPress={() => navigate(account ? 'Account' : 'SignIn')}
       />
+      <ListRow
+        icon={Share2}
+        title={t('shares:title')}
+        subtitle={t('shares:hint')}
+        onPress={() => navigate('Shares')}
+      />
+      <ListRow icon={CloudUpload} title={t('backup:title')} onPress={() => navigate('Backup')} />
     </RowGroup>
   );
 }

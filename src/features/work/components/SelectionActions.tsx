@@ -12,7 +12,7 @@ import { TextPromptSheet } from '@/components/TextPromptSheet';
 import { ActionSheet, Button, IconButton, Row } from '@/components/ui';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useToast } from '@/hooks/useToast';
-import { moveItems, updateItem, useItemActions } from '@/modules/items';
+import { moveItems, updateItem, useItemActions, useShareAction } from '@/modules/items';
 import { useServices } from '@/modules/services';
 import { MAX_TITLE_LENGTH, WorkFilePicker } from '@/modules/workFiles';
 
@@ -30,6 +30,7 @@ export function SelectionActions({ selection }: { selection: ItemSelection }): R
 
   const { selectedItems } = selection;
   const itemIds = selectedItems.map(item => item.id);
+  const shareAction = useShareAction({ itemIds });
   const isEmpty = itemIds.length === 0;
   const onlyItem = selectedItems.length === 1 ? selectedItems[0] : undefined;
 
@@ -83,6 +84,7 @@ export function SelectionActions({ selection }: { selection: ItemSelection }): R
         title={onlyItem?.title ?? t('items.selected', { count: itemIds.length })}
         onClose={menu.close}
         actions={[
+          shareAction,
           onlyItem !== undefined &&
             onlyItem.kind !== 'note' && {
               icon: Pencil,

@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionSheet, type SheetAction } from '@/components/ui';
 import { type Disclosure, useDisclosure } from '@/hooks/useDisclosure';
 import { useToast } from '@/hooks/useToast';
-import { useItemActions } from '@/modules/items';
+import { useItemActions, useShareAction } from '@/modules/items';
 import { type Measurement, useSaveMeasurement } from '@/modules/measurements';
 
 import { PlotDetailsSheet } from '../../components/PlotDetailsSheet';
@@ -34,6 +34,7 @@ export function MeasurementMenu({
   const detailsSheet = useDisclosure();
   const saveSheet = useDisclosure();
   const { itemId, plot, title, workFileId } = measurement;
+  const shareAction = useShareAction({ itemIds: [itemId] });
 
   function removePartition(): void {
     const action = { label: t('common:undo'), onPress: () => save(measurement) };
@@ -51,6 +52,7 @@ export function MeasurementMenu({
   const actions = [
     { label: t('menu.details'), icon: ClipboardList, onPress: detailsSheet.open },
     { label: t('menu.rename'), icon: FolderPen, onPress: saveSheet.open },
+    shareAction,
     ...shareActions,
     plot.partition !== null && {
       label: t('partition:remove'),

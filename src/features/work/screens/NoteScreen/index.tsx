@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import Send from 'lucide-react-native/icons/send';
+import Share2 from 'lucide-react-native/icons/share-2';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -39,7 +40,7 @@ function NoteEditor({
   savedNote: Item | null;
   workFileId: string | null;
 }): ReactElement {
-  const { t } = useTranslation(['work', 'common']);
+  const { t } = useTranslation(['work', 'shares', 'common']);
   const navigation = useNavigation();
   const { shareSheet } = usePorts();
   const { deleteItems } = useItemActions();
@@ -47,6 +48,10 @@ function NoteEditor({
   const hasSaveFailed = saveStatus === 'error';
   const releaseGuard = useDiscardGuard(hasSaveFailed);
   const send = useMutation({ mutationFn: () => shareSheet.sendText(values.body) });
+  const share = useMutation({
+    mutationFn: flush,
+    onSuccess: itemId => itemId && navigation.navigate('ShareCreate', { itemIds: [itemId] }),
+  });
   const finish = useMutation({
     mutationFn: async ({ isDeleting }: { isDeleting: boolean }) => {
       const itemId = await flush();
@@ -66,6 +71,12 @@ function NoteEditor({
           label: t('common:send'),
           isDisabled: values.body.trim() === '',
           onPress: () => send.mutate(),
+        },
+        {
+          icon: Share2,
+          label: t('shares:action'),
+          isDisabled: values.body.trim() === '',
+          onPress: () => share.mutate(),
         },
         {
           icon: Trash,

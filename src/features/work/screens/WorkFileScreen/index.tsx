@@ -3,6 +3,7 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Plus from 'lucide-react-native/icons/plus';
+import Share2 from 'lucide-react-native/icons/share-2';
 import Table from 'lucide-react-native/icons/table';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -33,7 +34,7 @@ import { usePagedItems } from '../../hooks/usePagedItems';
 import { ITEM_FILTERS, type ItemFilterName } from '../../services/itemListRows';
 
 export function WorkFileScreen({ navigation, route }: ScreenProps<'WorkFile'>): ReactElement {
-  const { t } = useTranslation(['work', 'common']);
+  const { t } = useTranslation(['work', 'shares', 'common']);
   const { workFileId } = route.params;
   const isUnfiled = workFileId === null;
   const { data: workFile } = useWorkFile(workFileId);
@@ -59,7 +60,14 @@ export function WorkFileScreen({ navigation, route }: ScreenProps<'WorkFile'>): 
     subtitle: workFile ? describeWorkFile(t, workFile) : undefined,
     onBack: navigation.goBack,
     actions: workFile
-      ? [{ icon: EllipsisVertical, label: t('common:more'), onPress: menu.open }]
+      ? [
+          {
+            icon: Share2,
+            label: t('shares:action'),
+            onPress: () => navigation.navigate('ShareCreate', { workFileId: workFile.id }),
+          },
+          { icon: EllipsisVertical, label: t('common:more'), onPress: menu.open },
+        ]
       : [],
   };
   const fileActions = (
