@@ -25,6 +25,9 @@ import { openShareReader } from '../services/openShareReader';
 import { stagePayload } from '../services/stagePayload';
 import { writeShareArchive } from '../services/writeShareArchive';
 
+// The server logs the store failures that these tests inject.
+jest.mock('firebase-functions', () => ({ logger: { error: jest.fn() } }));
+
 /** With the index, this makes chunks 0 to 3. */
 const PHOTO_BYTES = randomBytes(1_100_000);
 

@@ -39,7 +39,9 @@ export function ShareResult({ share }: { share: CreatedShare }): ReactElement {
     <Screen title={t('action')} onBack={navigation.goBack} footer={footer}>
       <StateView
         icon={Check}
-        title={key ? t('create.linkReady') : t('create.sentTo', { name: summary.recipientName ?? '' })}
+        title={
+          key ? t('create.linkReady') : t('create.sentTo', { name: summary.recipientName ?? '' })
+        }
         message={`${title}\n${t('until', { date: formatDate(new Date(summary.endsAt)) })}`}
       />
       {summary.hasPin && <Banner tone="info" icon={KeyRound} message={t('create.tellPin')} />}
