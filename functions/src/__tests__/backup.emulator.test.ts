@@ -13,6 +13,7 @@ import {
 import { getMediaUsage } from '@contracts/api/media';
 import { startTestServer } from '@test/backend/startTestServer';
 
+import { backupModule } from '../backup';
 import { storeChunk } from '../backup/chunks';
 import { cleanUpBackup, deleteBackup } from '../backup/cleanup';
 import { getBackupReferences } from '../backup/records';
@@ -188,6 +189,16 @@ describe('snapshots', () => {
 });
 
 describe('cleanup', () => {
+  test('runs in the hourly maintenance', async () => {
+    const server = await startTestServer();
+    // In the past, so that no other test's backup is due.
+    server.clock.set(new Date(2001, 0, 1));
+    const owner = await server.signIn({ isPro: true });
+    await owner.call(deleteSnapshot, { snapshotId: await addSnapshot(owner, [0]) });
+    await backupModule.runMaintenance(server.dependencies);
+    expect(server.mediaStore.objects.size).toBe(0);
+  });
+
   test('removes only the chunks that no kept or unfinished snapshot uses', async () => {
     const { server, owner, runCleanup, listChunkIds } = await createFixture();
     const snapshotId = await addSnapshot(owner, [0, 1, 2]);

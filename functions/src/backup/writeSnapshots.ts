@@ -106,7 +106,7 @@ export async function completeSnapshot(
   { firestore, now }: Dependencies,
   caller: Caller,
   { snapshotId, pageCount, sizeBytes, encryptedIndex }: CompletionRequest,
-): Promise<object> {
+): Promise<Record<string, never>> {
   requirePro(caller);
   const { backup, snapshots, pages } = getBackupReferences(firestore, caller.uid);
   await firestore.runTransaction(async transaction => {
@@ -140,7 +140,7 @@ export async function deleteSnapshot(
   { firestore, now }: Dependencies,
   { uid }: Caller,
   { snapshotId }: { snapshotId: string },
-): Promise<object> {
+): Promise<Record<string, never>> {
   const { backup, snapshots } = getBackupReferences(firestore, uid);
   await firestore.runTransaction(async transaction => {
     if (!(await transaction.get(snapshots.doc(snapshotId))).exists) return;

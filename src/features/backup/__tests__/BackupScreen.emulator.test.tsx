@@ -99,6 +99,6 @@ test('a restore on a new phone brings back reminders and search', async () => {
   await screen.findByText('Your work is restored');
   await waitFor(() => expect(app.ports.notifications.scheduled).toHaveLength(1));
   await app.navigate('Search');
-  await typeInto(/^Search/, 'dispute');
+  await typeInto('Name, village, gata or any word', 'dispute');
   expect(await screen.findByText(/Boundary/)).toBeOnTheScreen();
 });
