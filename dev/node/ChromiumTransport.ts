@@ -7,8 +7,10 @@ import type { Browser } from 'playwright-core';
 import type { ConnectWorker } from '@/modules/documents/client/transport';
 
 import { launchChromium } from './launchChromium';
+import { openUninspectedPage } from './openUninspectedPage';
 
 const PAGE_PATH = path.resolve(__dirname, '../../build/document-worker/index.html');
+export const WORKER_PAGE_URL = pathToFileURL(PAGE_PATH).href;
 
 // Gives the page the bridge and the restrictions of a hidden Android WebView.
 const WEB_VIEW_SCRIPT = `
@@ -19,6 +21,10 @@ const WEB_VIEW_SCRIPT = `
     new URL(resource.url ?? resource, location.href).protocol === 'file:'
       ? Promise.reject(new TypeError('fetch() does not support file: URLs.'))
       : fetchResource(resource, options);
+`;
+
+const LOAD_EXPRESSION = `
+  document.readyState === 'complete' || new Promise(resolve => addEventListener('load', resolve))
 `;
 
 /** Runs the built worker page in one headless Chromium, which is launched by the first job. */
@@ -32,18 +38,24 @@ export class ChromiumTransport {
 
   connect: ConnectWorker = async listener => {
     if (!existsSync(PAGE_PATH)) throw new Error(`${PAGE_PATH} is missing: npm run build:worker`);
-    const page = await (await this.getBrowser()).newPage();
-    page.on('crash', listener.onCrash);
+    const page = await openUninspectedPage(await this.getBrowser());
+    page.events.on('Inspector.targetCrashed', listener.onCrash);
     // A raw binding passes a string as it is. Playwright's own bridge is several times slower.
-    const session = await page.context().newCDPSession(page);
-    session.on('Runtime.bindingCalled', ({ payload }) => listener.onMessage(payload));
-    await page.addInitScript(WEB_VIEW_SCRIPT);
-    await page.goto(pathToFileURL(PAGE_PATH).href);
-    await session.send('Runtime.addBinding', { name: 'sendToHost' });
+    page.events.on('Runtime.bindingCalled', ({ payload }: { payload: string }) =>
+      listener.onMessage(payload),
+    );
+    await page.send('Page.enable');
+    await page.send('Page.addScriptToEvaluateOnNewDocument', { source: WEB_VIEW_SCRIPT });
+    await page.send('Page.navigate', { url: WORKER_PAGE_URL });
+    await page.send('Runtime.evaluate', { expression: LOAD_EXPRESSION, awaitPromise: true });
+    await page.send('Runtime.addBinding', { name: 'sendToHost' });
     return {
       send: message => {
-        const expression = `window.postMessage(${JSON.stringify(message)}, '*')`;
-        session.send('Runtime.evaluate', { expression }).catch(listener.onCrash);
+        // As react-native-webview delivers it on Android.
+        const event = `new MessageEvent('message', ${JSON.stringify({ data: message })})`;
+        page
+          .send('Runtime.evaluate', { expression: `document.dispatchEvent(${event})` })
+          .catch(listener.onCrash);
       },
       // The browser may already be closing.
       close: () => void page.close().catch(() => undefined),

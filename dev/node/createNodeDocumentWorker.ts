@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { existsSync, mkdtempSync } from 'node:fs';
-import { appendFile, mkdir, rm, stat } from 'node:fs/promises';
+import { appendFileSync, existsSync, mkdirSync, mkdtempSync, statSync } from 'node:fs';
+import { rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
@@ -30,9 +30,10 @@ export interface NodeDocumentWorker {
 export function createNodeDocumentWorker(): NodeDocumentWorker {
   const rootDirectory = mkdtempSync(path.join(tmpdir(), 'sihadda-documents-'));
   const resolvePath = (filePath: string) => path.resolve(rootDirectory, filePath);
+  // Synchronous, because the asynchronous calls take four thread pool round trips per chunk.
   async function appendBase64(filePath: string, base64: string): Promise<void> {
-    await mkdir(path.dirname(resolvePath(filePath)), { recursive: true });
-    await appendFile(resolvePath(filePath), base64, 'base64');
+    mkdirSync(path.dirname(resolvePath(filePath)), { recursive: true });
+    appendFileSync(resolvePath(filePath), base64, 'base64');
   }
   const files: ClientPorts['files'] = {
     remove: filePath => rm(resolvePath(filePath), { recursive: true, force: true }),
@@ -40,7 +41,7 @@ export function createNodeDocumentWorker(): NodeDocumentWorker {
       if (!existsSync(resolvePath(filePath))) {
         throw new AppError('fileMissing', `File "${filePath}" does not exist.`);
       }
-      return (await stat(resolvePath(filePath))).size;
+      return statSync(resolvePath(filePath)).size;
     },
     getUri: filePath => pathToFileURL(resolvePath(filePath)).href,
   };
