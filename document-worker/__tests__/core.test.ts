@@ -3,6 +3,7 @@ import { createServer } from 'node:http';
 
 import { createDataTable, createHeading, createParagraph } from '@/modules/documents/blocks';
 import { composeDocument } from '@/modules/documents/composeDocument';
+import { WORKER_PAGE_URL } from '@dev/node/ChromiumTransport';
 import {
   createCroppedRotatedPdf,
   createSignedPdf,
@@ -83,6 +84,27 @@ describe('laying out', () => {
       ]);
     },
   );
+
+  test.each(EXIF_ORIENTATIONS)(
+    'embeds a much larger photo with EXIF orientation %i upright',
+    async orientation => {
+      const { path } = await writeFile(
+        createQuadrantPhoto({ width: 640, height: 480 }, orientation),
+      );
+      const [jpeg] = findJpegs(readFile(await compose({ image: path, fit: [36, 36] })));
+      expect([readImageSize(jpeg!), readQuadrants(jpeg!)]).toEqual([
+        { width: 100, height: 75 },
+        UPRIGHT_QUADRANTS,
+      ]);
+    },
+  );
+
+  test('refuses a truncated photo that it would downscale', async () => {
+    const { path } = await writeFile(createQuadrantPhoto().subarray(0, -500));
+    await expect(compose({ image: path, fit: [36, 36] })).rejects.toMatchObject({
+      kind: 'imageUnreadable',
+    });
+  });
 
   test('downscales a photo to 200 dots per inch of its printed size', async () => {
     const { path } = await writeFile(createQuadrantPhoto({ width: 1200, height: 600 }, 1));
@@ -178,9 +200,10 @@ describe('reading', () => {
 });
 
 describe('the page', () => {
-  async function getWorkerPage() {
-    await compose('Start');
-    return (await transport.getBrowser()).contexts().flatMap(context => context.pages())[0]!;
+  async function openWorkerPage() {
+    const page = await (await transport.getBrowser()).newPage();
+    await page.goto(WORKER_PAGE_URL);
+    return page;
   }
 
   test('cannot reach the network', async () => {
@@ -188,7 +211,7 @@ describe('the page', () => {
     const server = createServer(handleRequest);
     await new Promise<void>(resolve => server.listen(0, '127.0.0.1', resolve));
     const url = `http://127.0.0.1:${server.address().port}/`;
-    await (await getWorkerPage()).evaluate(`fetch('${url}', { mode: 'no-cors' }).catch(() => {})`);
+    await (await openWorkerPage()).evaluate(`fetch('${url}', { mode: 'no-cors' }).catch(() => {})`);
     server.close();
     expect(handleRequest).not.toHaveBeenCalled();
   });

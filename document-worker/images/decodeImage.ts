@@ -4,6 +4,7 @@ import { MAX_IMAGE_PIXEL_COUNT } from '@contracts/limits';
 
 import { releaseImage } from '../imaging/raster';
 import { createCanvas, releaseCanvas, scaleSize } from './canvas';
+import { decodeReducedJpeg } from './decodeReducedJpeg';
 
 const STRIP_HEIGHT_PX = 256;
 
@@ -20,9 +21,9 @@ function loadImageElement(url: string): Promise<HTMLImageElement> {
  * Drawing an image element leaves its pixels in the renderer's cache, which grows to 500 MB, and
  * shows a truncated file as partly blank. A bitmap does neither. Strips avoid a third full copy.
  */
-async function readPixels(blob: Blob, { width, height }: Size): Promise<ImageData> {
+async function readPixels(source: Blob | VideoFrame, { width, height }: Size): Promise<ImageData> {
   const options = { resizeWidth: width, resizeHeight: height, resizeQuality: 'high' } as const;
-  const bitmap = await createImageBitmap(blob, options).catch(() => {
+  const bitmap = await createImageBitmap(source, options).catch(() => {
     throw new AppError('imageUnreadable', 'The image cannot be decoded.');
   });
   const pixels = new ImageData(width, height);
@@ -42,14 +43,17 @@ async function readPixels(blob: Blob, { width, height }: Size): Promise<ImageDat
 
 /**
  * Decodes an image upright, following its EXIF orientation. `getScale` receives the upright size
- * and returns the factor to reduce it by; the image is never enlarged.
+ * and returns the factor to reduce it by; the image is never enlarged. `allowScaledDecoding`
+ * is about twice as fast for a large JPEG, but its pixels differ slightly between web views.
  */
 export async function decodeImage(
   bytes: Uint8Array<ArrayBuffer>,
   getScale: (size: Size) => number,
+  { allowScaledDecoding = false } = {},
 ): Promise<ImageData> {
   const blob = new Blob([bytes]);
   const url = URL.createObjectURL(blob);
+  let frame: VideoFrame | undefined;
   try {
     const image = await loadImageElement(url);
     const { naturalWidth: width, naturalHeight: height } = image;
@@ -58,9 +62,11 @@ export async function decodeImage(
         maxMegapixels: MAX_IMAGE_PIXEL_COUNT / 1e6,
       });
     }
-    const size = scaleSize({ width, height }, Math.min(1, getScale({ width, height })));
-    return await readPixels(blob, size);
+    const scale = Math.min(1, getScale({ width, height }));
+    if (allowScaledDecoding) frame = await decodeReducedJpeg(bytes, { width, height }, scale);
+    return await readPixels(frame ?? blob, scaleSize({ width, height }, scale));
   } finally {
+    frame?.close();
     URL.revokeObjectURL(url);
   }
 }

@@ -1,3 +1,4 @@
+import type { Size } from '@contracts/documentWorker/files';
 import type { ImageNode } from '@contracts/documentWorker/layoutContent';
 
 import { encodeImage, hasTransparency } from '../images/canvas';
@@ -19,11 +20,14 @@ export async function loadImages(
   for (const [pathIndex, path] of paths.entries()) {
     await context.reportProgress(pathIndex / (paths.length + 1));
     const boxes = imageNodes.filter(node => node.image === path).map(node => node.fit);
-    const image = await decodeImage(await context.readFile(path), ({ width, height }) => {
+    const getScale = ({ width, height }: Size) => {
       const scales = boxes.map(([boxWidth, boxHeight]) =>
         Math.min(boxWidth / width, boxHeight / height),
       );
       return Math.max(...scales) * PIXELS_PER_POINT;
+    };
+    const image = await decodeImage(await context.readFile(path), getScale, {
+      allowScaledDecoding: true,
     });
     const mimeType = hasTransparency(image) ? 'image/png' : 'image/jpeg';
     const bytes = encodeImage(image, mimeType, JPEG_QUALITY);
