@@ -40,12 +40,12 @@ function rewritePdf(document: PdfiumDocument): Uint8Array {
   return document.save();
 }
 
-/**
- * Loads a user's PDF for editing, with its form values merged into the pages. PDFium opens it
- * first, so that a tool accepts the files that the viewer shows and refuses others alike.
- */
-export async function loadPdf(context: JobContext, source: PdfSource): Promise<PDFDocument> {
-  const bytes = await readPdf(context, source.path);
+/** PDFium opens it first, so that the tools and the viewer accept and refuse the same files. */
+async function prepareForEditing(
+  context: JobContext,
+  source: PdfSource,
+  bytes: Uint8Array,
+): Promise<PDFDocument> {
   const pdf = await withPdfium(context, bytes, source.password, async document => {
     const isPlain = !document.isEncrypted && !document.hasForm;
     const original = isPlain ? await parseIfComplete(bytes, document.pageCount) : undefined;
@@ -54,4 +54,27 @@ export async function loadPdf(context: JobContext, source: PdfSource): Promise<P
   if (!pdf) throw new AppError('pdfDamaged', `The pages of "${source.path}" cannot be parsed.`);
   flattenForm(pdf);
   return pdf;
+}
+
+/** Loads a user's PDF for editing, with its form values merged into the pages. */
+export async function loadPdf(context: JobContext, source: PdfSource): Promise<PDFDocument> {
+  return prepareForEditing(context, source, await readPdf(context, source.path));
+}
+
+/** Like `loadPdf` for each source in order. The next file is read while the current one is parsed. */
+export async function* loadPdfs(
+  context: JobContext,
+  sources: PdfSource[],
+): AsyncGenerator<PDFDocument> {
+  let nextRead: Promise<Uint8Array> | undefined;
+  for (const [sourceIndex, source] of sources.entries()) {
+    const currentRead = nextRead ?? readPdf(context, source.path);
+    const nextSource = sources[sourceIndex + 1];
+    nextRead = nextSource && readPdf(context, nextSource.path);
+    // Its failure is thrown by the next iteration, which an earlier failure may prevent.
+    nextRead?.catch(() => undefined);
+    const bytes = await currentRead;
+    await context.reportProgress(sourceIndex / sources.length);
+    yield prepareForEditing(context, source, bytes);
+  }
 }

@@ -6,7 +6,7 @@ import type { PageSelection, PagesPerSheet } from '@contracts/documentWorker/pdf
 
 import { drawPageForm } from '../pdf/drawPageForm';
 import { fitRectangle, getPageView } from '../pdf/geometry';
-import { createEmptyPdf, loadPdf } from '../pdf/loadPdf';
+import { createEmptyPdf, loadPdf, loadPdfs } from '../pdf/loadPdf';
 import { getPage, PageCopier } from '../pdf/PageCopier';
 import { pruneResources } from '../pdf/pruneResources';
 import { writePdf } from '../pdf/savePdf';
@@ -26,9 +26,7 @@ const SHEET_GRIDS: Record<PagesPerSheet, { columnCount: number; rowCount: number
 
 export const merge: ToolHandler<'merge'> = async ({ sources }, context) => {
   const merged = await createEmptyPdf();
-  for (const [sourceIndex, source] of sources.entries()) {
-    await context.reportProgress(sourceIndex / sources.length);
-    const pdf = await loadPdf(context, source);
+  for await (const pdf of loadPdfs(context, sources)) {
     checkPageCount(merged.getPageCount() + pdf.getPageCount());
     const copier = new PageCopier(pdf, merged);
     pdf.getPageIndices().forEach(pageIndex => copier.appendPage(pageIndex));
