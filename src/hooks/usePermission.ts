@@ -27,6 +27,8 @@ export function usePermission(name: PermissionName): PermissionState {
   });
   const request = useCallback(async () => {
     const newStatus = await permissions.request(name);
+    // A check that started before the prompt would overwrite its answer.
+    await queryClient.cancelQueries({ queryKey: ['permission', name] });
     queryClient.setQueryData(['permission', name], newStatus);
     return newStatus;
   }, [name, permissions, queryClient]);
