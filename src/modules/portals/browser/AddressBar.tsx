@@ -24,7 +24,7 @@ export function AddressBar({ browser, onOpenMenu }: AddressBarProps): ReactEleme
   const isTrusted = browser.currentPortalId !== undefined && browser.failure !== 'certificate';
   return (
     <View style={styles.bar}>
-      <Row>
+      <Row gap="xxs">
         <IconButton
           icon={ChevronLeft}
           label={t('browser.previousPage')}
@@ -67,6 +67,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.background,
   },
-  host: { flexShrink: 1 },
+  // The host name must fit whole, so it does not grow with the text size.
+  host: { flexShrink: 1, fontSize: 13, lineHeight: 22 },
   progress: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
 }));
