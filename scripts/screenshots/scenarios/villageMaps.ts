@@ -1,14 +1,27 @@
 import { captureMap } from '../captureMap';
-import type { Scenario } from '../scenario';
+import type { Scenario, ScenarioSession } from '../scenario';
+
+async function openReadiness({ t, press }: ScenarioSession) {
+  await press(t('more'));
+  await press(t('villageMaps:readiness.title'));
+}
 
 export const scenarios: Scenario[] = [
   {
     name: 'village-map',
     run: async session => {
       const { t, navigate, press, capture, typeInto, waitForText } = session;
+      await session.loadSampleData([]);
       await navigate('VillageMaps');
       await waitForText(t('villageMaps:saved.empty'));
       await capture('village-maps.empty');
+      await press(t('back'));
+      await session.page.getByText(t('entitlements:tools.exportKmz')).scrollIntoViewIfNeeded();
+      await capture('home.daily-uses');
+      await press(/^रामपुर वरासत/);
+      await openReadiness(session);
+      await capture('readiness.missing');
+      await press(new RegExp(`^${t('villageMaps:readiness.villageMap')}`));
       await press(t('records:village.label'));
       await typeInto(t('records:village.findDistrict'), 'Gautam');
       await press(/Gautam|गौतम/);
@@ -35,6 +48,15 @@ export const scenarios: Scenario[] = [
       await press(t('back'));
       await press(t('back'));
       await capture('village-maps.saved');
+      await press(t('back'));
+      await openReadiness(session);
+      await press(new RegExp(`^${t('villageMaps:readiness.imagery')}`));
+      await captureMap(session, 'area-download.village');
+      await press(t('back'));
+      await press(t('more'));
+      await press(t('work:file.details'));
+      await session.page.getByText(t('villageMaps:readiness.imagery')).scrollIntoViewIfNeeded();
+      await capture('work-file-details.readiness');
     },
   },
 ];

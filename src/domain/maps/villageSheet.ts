@@ -67,6 +67,16 @@ export function planSheetTiles({ minX, minY, maxX, maxY }: GridBox): SheetTile[]
   });
 }
 
+export function expandBox({ minX, minY, maxX, maxY }: GridBox, marginM: number): GridBox {
+  return { minX: minX - marginM, minY: minY - marginM, maxX: maxX + marginM, maxY: maxY + marginM };
+}
+
+/** A square with sides of `sideM` around the centre of `box`. */
+export function getCentralBox({ minX, minY, maxX, maxY }: GridBox, sideM: number): GridBox {
+  const [x, y] = [(minX + maxX) / 2, (minY + maxY) / 2];
+  return expandBox({ minX: x, minY: y, maxX: x, maxY: y }, sideM / 2);
+}
+
 export function getBoxCorners(crs: string, { minX, minY, maxX, maxY }: GridBox): ImageCorners {
   const converter = proj4(crs);
   const unproject = (x: number, y: number): LatLng => {

@@ -3,6 +3,7 @@ import { fromByteArray } from 'base64-js';
 
 import { recordUse } from '@/modules/entitlements/dailyUsage';
 import { rememberCodedVillage } from '@/modules/villages';
+import { createWorkFile } from '@/modules/workFiles';
 import { requestScript } from '@contracts/portalScripts/request';
 import {
   BLANK_VILLAGE,
@@ -90,4 +91,21 @@ test('no KMZ is sent once the daily uses are spent', async () => {
   await press('Send KMZ');
   await screen.findAllByText(/break/i);
   expect(app.ports.shareSheet.sentFiles).toEqual([]);
+});
+
+test('a work file fetches its missing map, and then lists it as on the phone', async () => {
+  const app = await renderWithVillage();
+  const { id: workFileId } = await act(() =>
+    createWorkFile(app.services, { title: 'वरासत', village: SMALL_VILLAGE.name }),
+  );
+  await app.navigate('WorkFile', { workFileId });
+  await press('More options');
+  await press('Before a visit');
+  await press(/^Village map/);
+  await press('Download the map');
+  await screen.findByTestId('map-view');
+  await app.navigate('WorkFileDetails', { workFileId });
+  expect(
+    await screen.findByRole('button', { name: /^Village map.*On this phone/ }),
+  ).toBeOnTheScreen();
 });

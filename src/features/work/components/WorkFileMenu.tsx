@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Table from 'lucide-react-native/icons/table';
 import Trash from 'lucide-react-native/icons/trash';
@@ -12,6 +13,7 @@ import { ActionSheet, Sheet } from '@/components/ui';
 import type { WorkFile } from '@/database/schema/workFiles';
 import { type Disclosure, useDisclosure } from '@/hooks/useDisclosure';
 import { useToast } from '@/hooks/useToast';
+import { ReadinessSheet } from '@/modules/readiness';
 import { useServices } from '@/modules/services';
 import { updateWorkFile, type WorkFileFields, WorkFileForm } from '@/modules/workFiles';
 
@@ -24,11 +26,12 @@ export function WorkFileMenu({
   menu: Disclosure;
   workFile: WorkFile;
 }): ReactElement {
-  const { t } = useTranslation(['work', 'common']);
+  const { t } = useTranslation(['work', 'common', 'villageMaps']);
   const navigation = useNavigation();
   const services = useServices();
   const showToast = useToast();
   const editSheet = useDisclosure();
+  const readinessSheet = useDisclosure();
 
   const update = useMutation({
     mutationFn: (changes: Partial<WorkFileFields>) =>
@@ -64,6 +67,11 @@ export function WorkFileMenu({
             label: t('file.details'),
             onPress: () => navigation.navigate('WorkFileDetails', { workFileId: workFile.id }),
           },
+          {
+            icon: ListChecks,
+            label: t('villageMaps:readiness.title'),
+            onPress: readinessSheet.open,
+          },
           workFile.archived
             ? { icon: ArchiveRestore, label: t('file.unarchive'), onPress: unarchive }
             : { icon: Archive, label: t('file.archive'), onPress: archive },
@@ -74,6 +82,11 @@ export function WorkFileMenu({
             onPress: () => trash.mutate(),
           },
         ]}
+      />
+      <ReadinessSheet
+        workFile={workFile}
+        isVisible={readinessSheet.isOpen}
+        onClose={readinessSheet.close}
       />
       <Sheet
         isVisible={editSheet.isOpen}

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/ui';
 import { getBounds, getBoundsCenter } from '@/domain/maps/mercator';
+import { expandBox, getCentralBox } from '@/domain/maps/villageSheet';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { formatDate } from '@/i18n/dates';
 import {
@@ -27,6 +28,11 @@ import { mapColors } from '@/theme/mapColors';
 import { findGata, type GataQuery } from '../../services/findGata';
 import { GataSearchPanel } from './GataSearchPanel';
 import { KmzSheet } from './KmzSheet';
+
+/** The map opens where plot numbers can be read, which the whole sheet at once does not allow. */
+const INITIAL_VIEW_SIDE_M = 200;
+/** Keeps a found gata's neighbours in view. */
+const GATA_MARGIN_M = 30;
 
 interface SheetViewerProps {
   villageMap: VillageMap;
@@ -53,7 +59,8 @@ export function SheetViewer({ villageMap, workFileId }: SheetViewerProps): React
     meta: { isErrorShownInline: true },
     mutationFn: (query: GataQuery) => findGata(services, request, villageMap, query),
     onSuccess: ({ box }, query) => {
-      if ('number' in query) canvasRef.current?.fitPoints(getDrawnCorners(villageMap, box));
+      if ('position' in query) return;
+      canvasRef.current?.fitPoints(getDrawnCorners(villageMap, expandBox(box, GATA_MARGIN_M)));
     },
   });
   const startSearch = (query: GataQuery): void => {
@@ -107,7 +114,10 @@ export function SheetViewer({ villageMap, workFileId }: SheetViewerProps): React
     >
       <LocatingCanvas
         ref={canvasRef}
-        initialPoints={getDrawnCorners(villageMap)}
+        initialPoints={getDrawnCorners(
+          villageMap,
+          getCentralBox(villageSheet.box, INITIAL_VIEW_SIDE_M),
+        )}
         shapes={shapes}
         onPress={position => startSearch({ position })}
       >
@@ -115,7 +125,7 @@ export function SheetViewer({ villageMap, workFileId }: SheetViewerProps): React
           <MapLabel
             id="gata"
             text={t('search.gata', { number: gata.number })}
-            position={getBoundsCenter(getBounds(gataCorners))}
+            position={getBoundsCenter(getBounds(gataCorners.slice(0, 2)))}
           />
         )}
       </LocatingCanvas>

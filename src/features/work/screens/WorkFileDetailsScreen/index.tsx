@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { QueryView } from '@/components/QueryView';
 import { type ListRowProps, Screen, Text, ValueRow } from '@/components/ui';
 import type { GataEntry, Party, WorkFile } from '@/database/schema/workFiles';
+import { ReadinessSection } from '@/modules/readiness';
 import { useServices } from '@/modules/services';
 import { useUnitFormatter } from '@/modules/units';
 import { updateWorkFile, useWorkFile, type WorkFileFields } from '@/modules/workFiles';
@@ -97,6 +98,7 @@ function Details({ workFile }: { workFile: WorkFile }): ReactElement {
         Form={PartyForm}
         onChange={(entries, onSuccess) => update.mutate({ parties: entries }, { onSuccess })}
       />
+      <ReadinessSection workFile={workFile} />
     </>
   );
 }

@@ -1,0 +1,1 @@
+export { ReadinessSection, ReadinessSheet } from './ReadinessViews';
