@@ -59,7 +59,7 @@ function startViewer(): void {
     const footer = createElement(
       'footer',
       {},
-      link && state.phase !== 'failed'
+      link
         ? createElement(
             'a',
             { className: 'button', href: formatAppLink(link) },

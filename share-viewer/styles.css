@@ -1,4 +1,20 @@
 /* The build appends the colour variables, from the app's theme. */
+@font-face {
+  font-family: 'Noto Sans Devanagari';
+  font-weight: 400;
+  font-display: swap;
+  src:
+    local('NotoSansDevanagari-Regular'),
+    url('@expo-google-fonts/noto-sans-devanagari/400Regular/NotoSansDevanagari_400Regular.ttf');
+}
+@font-face {
+  font-family: 'Noto Sans Devanagari';
+  font-weight: 600;
+  font-display: swap;
+  src:
+    local('NotoSansDevanagari-SemiBold'),
+    url('@expo-google-fonts/noto-sans-devanagari/600SemiBold/NotoSansDevanagari_600SemiBold.ttf');
+}
 * {
   box-sizing: border-box;
   margin: 0;
@@ -76,7 +92,13 @@ p[role='alert'] {
   padding: 12px 16px;
 }
 .file-name {
-  flex: 1 1 9rem;
+  flex: 100 1 9rem;
+}
+.file-actions {
+  display: grid;
+  flex-grow: 1;
+  grid-auto-flow: column;
+  gap: 8px;
 }
 .button {
   min-height: 48px;

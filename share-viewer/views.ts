@@ -111,10 +111,14 @@ function renderFile({ common, shares }: Catalogue, file: ViewerFile): HTMLElemen
         createElement('h2', {}, file.name),
         createElement('p', {}, formatByteSize(file.sizeBytes)),
       ),
-      file.mimeType === 'application/pdf' && navigator.pdfViewerEnabled
-        ? createElement('a', { ...link, target: '_blank' }, common.open)
-        : null,
-      createElement('a', { ...link, download: file.name }, shares.page.download),
+      createElement(
+        'div',
+        { className: 'file-actions' },
+        file.mimeType === 'application/pdf' && navigator.pdfViewerEnabled
+          ? createElement('a', { ...link, target: '_blank' }, common.open)
+          : null,
+        createElement('a', { ...link, download: file.name }, shares.page.download),
+      ),
     ),
   );
 }

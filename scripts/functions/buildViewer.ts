@@ -16,7 +16,7 @@ export async function buildViewer(outputDirectory: string): Promise<string> {
   await build({
     entryPoints: ['share-viewer/index.html', 'share-viewer/main.ts', 'share-viewer/styles.css'],
     outdir: viewerDirectory,
-    loader: { '.html': 'copy' },
+    loader: { '.html': 'copy', '.ttf': 'file' },
     bundle: true,
     target: ['chrome87', 'safari15'],
     charset: 'utf8',

@@ -56,7 +56,7 @@ async function runScenario(
     await page.waitForTimeout(SETTLE_DELAY_MS);
     await page.screenshot({ path: imagePath });
     const routeName = await page.evaluate(
-      () => window.sihadda.navigation.current?.getCurrentRoute()?.name,
+      () => window.sihadda?.navigation.current?.getCurrentRoute()?.name,
     );
     captures.push({ imagePath, routeName });
   }

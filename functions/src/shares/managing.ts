@@ -14,7 +14,7 @@ export async function revokeOwnedShare(
   { firestore, now }: Dependencies,
   { uid }: Pick<Caller, 'uid'>,
   { shareId }: { shareId: string },
-): Promise<object> {
+): Promise<Record<string, never>> {
   await firestore.runTransaction(async transaction => {
     const share = await readOwnedShare(firestore, { uid, shareId }, transaction);
     if (hasShareEnded(getShareStatus(share, now()))) return;
@@ -28,7 +28,7 @@ export async function resetWrongPins(
   { firestore }: Dependencies,
   { uid }: Caller,
   { shareId }: { shareId: string },
-): Promise<object> {
+): Promise<Record<string, never>> {
   await readOwnedShare(firestore, { uid, shareId });
   await getShareCollection(firestore).doc(shareId).update({ wrongPinCount: 0, lockedUntilMs: 0 });
   return {};

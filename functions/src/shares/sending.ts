@@ -77,7 +77,7 @@ export async function reserveShare(
   dependencies: Dependencies,
   caller: Caller,
   newShare: NewShare,
-): Promise<object> {
+): Promise<Record<string, never>> {
   const { firestore, now } = dependencies;
   const share = await createShareRecord(dependencies, caller, newShare);
   const shareReference = getShareCollection(firestore).doc(share.id);

@@ -67,7 +67,7 @@ export const shares: Translation<typeof english> = {
     paste: 'कॉपी किया लिंक खोलें',
     nothingCopied: 'पहले आपको मिला पूरा संदेश या लिंक कॉपी करें।',
     noneSent: 'अभी कुछ साझा नहीं किया',
-    noneSentHint: 'कोई फाइल, फोटो, नोट या नाप खोलकर “साझा करें” चुनें।',
+    noneSentHint: 'कोई फाइल, फोटो, नोट या माप खोलकर “साझा करें” चुनें।',
     noneReceived: 'अभी कुछ नहीं मिला',
     noneReceivedHint: 'सहकर्मियों को अपना कोड {{code}} दें। उनका भेजा काम यहाँ दिखेगा।',
     unnamedSender: 'नाम दर्ज नहीं',
