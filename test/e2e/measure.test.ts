@@ -37,7 +37,7 @@ test(
       '1 बीघा = 20 बिस्वा = 2,529.3 वर्ग मी',
       '26.850000 80.951006 ±3.0 मी 2–3 100.0 मी',
       'अनुमानित माप, यह सर्वेक्षण नहीं है',
-      'यह सरकारी दस्तावेज़ नहीं है',
+      'यह सरकारी दस्तावेज नहीं है',
     ].filter(phrase => !removeSpaces(pageTexts.join('')).includes(removeSpaces(phrase)));
     expect(missingPhrases).toEqual([]);
     expect(pageErrors).toEqual([]);

@@ -12,6 +12,11 @@ const SERVER_ONLY_PATHS = [
   'rateLimits/hash',
   'shares/owner',
   'shareOwners/owner',
+  'backups/owner',
+  'backups/owner/backupSnapshots/id',
+  'backups/owner/backupPages/id',
+  'backups/owner/backupChunks/id',
+  'backups/owner/backupRemovals/id',
   'users/owner/private/role',
   'unknownCollection/owner',
 ];

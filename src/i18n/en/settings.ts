@@ -56,7 +56,7 @@ export const settings = {
       storage: {
         title: 'Your work stays on this phone',
         message:
-          'Files, photos and notes leave it only when you send or export them. They are left out of the phone’s own cloud backup.',
+          'Files, photos and notes leave it only when you send, share, export or back them up. They are left out of the phone’s own cloud backup.',
       },
       tracking: {
         title: 'No advertising or tracking',
@@ -70,6 +70,16 @@ export const settings = {
       text: {
         title: 'Scans are read on the phone',
         message: 'Reading text, QR codes and the PDF tools use no internet.',
+      },
+      portals: {
+        title: 'Portal searches go straight to the portal',
+        message:
+          'They never pass through our server, and the app does not store your portal passwords.',
+      },
+      account: {
+        title: 'An account is optional',
+        message:
+          'With one, our server keeps your email address, name, phone models, and your shares and backups in encrypted form. It also keeps the keys to backups and to shares sent to a colleague. Deleting the account removes all of this.',
       },
       imagery: {
         title: 'Online imagery',

@@ -39,14 +39,14 @@ export const records: Translation<typeof english> = {
     findVillage: 'गाँव का नाम या कोड',
     noMatches: 'कुछ नहीं मिला। कम अक्षर लिखकर देखें।',
     narrowSearch: 'बाकी देखने के लिए नाम लिखें।',
-    refresh: 'पोर्टल से सूची ताज़ा करें',
+    refresh: 'पोर्टल से सूची ताजा करें',
     loading: 'भू-नक्शा से सूची आ रही है। अगली बार के लिए यह फोन में रहेगी।',
     code: 'ग्राम कोड',
     required: 'गाँव चुनें।',
   },
   browser: {
     retry: 'फिर कोशिश करें',
-    openInBrowser: 'ब्राउज़र में खोलें',
+    openInBrowser: 'ब्राउजर में खोलें',
     backToPortal: 'पोर्टल पर लौटें',
     previousPage: 'पिछला पेज',
     reload: 'फिर लोड करें',
@@ -64,7 +64,7 @@ export const records: Translation<typeof english> = {
       },
       network: {
         title: 'पोर्टल जवाब नहीं दे रहा',
-        message: '{{host}} से संपर्क नहीं हुआ। पोर्टल व्यस्त हो सकता है या सिग्नल कमज़ोर।',
+        message: '{{host}} से संपर्क नहीं हुआ। पोर्टल व्यस्त हो सकता है या सिग्नल कमजोर।',
       },
       server: {
         title: 'पोर्टल में खराबी है',
@@ -76,7 +76,7 @@ export const records: Translation<typeof english> = {
       },
       certificate: {
         title: 'कनेक्शन सुरक्षित नहीं है',
-        message: '{{host}} का सर्टिफ़िकेट मान्य नहीं है, इसलिए पेज नहीं खोला गया। फोन की तारीख जाँचें।',
+        message: '{{host}} का सर्टिफिकेट मान्य नहीं है, इसलिए पेज नहीं खोला गया। फोन की तारीख जाँचें।',
       },
       unlistedHost: {
         title: 'यह सूची का पोर्टल नहीं है',
@@ -99,9 +99,9 @@ export const records: Translation<typeof english> = {
     portalPageChanged: 'पोर्टल दूसरे पेज पर चला गया। फिर कोशिश करें।',
     portalScriptFailed: 'पोर्टल से सही जवाब नहीं मिला। बाद में कोशिश करें।',
     portalLinkUnsupported: 'इस फोन में यह लिंक खोलने वाला ऐप नहीं है।',
-    portalFileNotPdf: 'यहाँ केवल PDF सहेजी जा सकती है। इस फाइल के लिए “ब्राउज़र में खोलें” चुनें।',
-    portalFileTooLarge: 'यह PDF सहेजने के लिए बहुत बड़ी है। “ब्राउज़र में खोलें” चुनें।',
-    portalDownloadFailed: 'डाउनलोड नहीं हुआ। फिर कोशिश करें या “ब्राउज़र में खोलें” चुनें।',
+    portalFileNotPdf: 'यहाँ केवल PDF सहेजी जा सकती है। इस फाइल के लिए “ब्राउजर में खोलें” चुनें।',
+    portalFileTooLarge: 'यह PDF सहेजने के लिए बहुत बड़ी है। “ब्राउजर में खोलें” चुनें।',
+    portalDownloadFailed: 'डाउनलोड नहीं हुआ। फिर कोशिश करें या “ब्राउजर में खोलें” चुनें।',
     portalUploadTooLarge: 'फाइल {{limit}} MB तक हो सकती है। पहले टूल से इसे छोटा करें।',
     portalPageEmpty: 'पेज पर अभी सहेजने लायक कुछ नहीं है।',
     portalPrintFailed: 'PDF नहीं बन सकी। फिर कोशिश करें।',
@@ -163,7 +163,7 @@ export const records: Translation<typeof english> = {
     holder: {
       name: 'खातेदार',
       label: 'खातेदार का नाम',
-      placeholder: 'हिंदी में, शुरू के अक्षर काफ़ी हैं',
+      placeholder: 'हिंदी में, शुरू के अक्षर काफी हैं',
       invalid: 'नाम लिखें।',
     },
   },

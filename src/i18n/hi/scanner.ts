@@ -5,7 +5,7 @@ export const scanner: Translation<typeof english> = {
   title: 'स्कैन',
   pageNumber: 'पृष्ठ {{pageNumber}}',
   capture: {
-    hint: 'कागज़ गहरे रंग की सतह पर रखें, चारों कोने दिखने चाहिए।',
+    hint: 'कागज गहरे रंग की सतह पर रखें, चारों कोने दिखने चाहिए।',
     nextHint: 'अगले पृष्ठ की फोटो लें, या पूरा होने पर सही का निशान दबाएँ।',
     picturesSkipped: 'खराब होने या फोटो न होने से छोड़ी गई: {{names}}',
     retakeTitle: 'दोबारा फोटो लें',
@@ -26,16 +26,16 @@ export const scanner: Translation<typeof english> = {
     message: 'जो पृष्ठ अभी सहेजे नहीं गए हैं, वे मिट जाएँगे।',
   },
   filters: {
-    colour: 'साफ़ रंगीन',
+    colour: 'साफ रंगीन',
     grey: 'ग्रे',
-    blackAndWhite: 'काला-सफ़ेद',
+    blackAndWhite: 'काला-सफेद',
     original: 'मूल फोटो',
   },
   review: {
     position: '{{pageCount}} में से पृष्ठ {{pageNumber}}',
     picture: 'पृष्ठ {{pageNumber}} की झलक',
     emptyTitle: 'अभी कोई पृष्ठ नहीं',
-    noEdges: 'कागज़ के किनारे नहीं मिले, इसलिए पूरी फोटो ली गई है। कोने लगाने के लिए “काटें” दबाएँ।',
+    noEdges: 'कागज के किनारे नहीं मिले, इसलिए पूरी फोटो ली गई है। कोने लगाने के लिए “काटें” दबाएँ।',
     addPage: 'पृष्ठ जोड़ें',
     crop: 'काटें',
     rotate: 'घुमाएँ',
@@ -46,7 +46,7 @@ export const scanner: Translation<typeof english> = {
   },
   crop: {
     title: 'काटें',
-    hint: 'हर गोले को कागज़ के कोने तक खींचें',
+    hint: 'हर गोले को कागज के कोने तक खींचें',
     detected: 'अपने आप',
     wholePhoto: 'पूरी फोटो',
     corners: {
@@ -74,11 +74,11 @@ export const scanner: Translation<typeof english> = {
     },
     medium: {
       label: 'मध्यम',
-      description: 'पढ़ने में साफ़, भेजने में हल्की। हर पृष्ठ लगभग 100 KB।',
+      description: 'पढ़ने में साफ, भेजने में हल्की। हर पृष्ठ लगभग 100 KB।',
     },
     target: {
       label: 'तय KB',
-      description: 'पोर्टल की सीमा के भीतर सबसे साफ़ PDF। सीमा कम हो तो लिखे हुए पृष्ठ काले-सफ़ेद हो जाते हैं।',
+      description: 'पोर्टल की सीमा के भीतर सबसे साफ PDF। सीमा कम हो तो लिखे हुए पृष्ठ काले-सफेद हो जाते हैं।',
     },
   },
   save: {
@@ -105,15 +105,15 @@ export const scanner: Translation<typeof english> = {
   readText: {
     title: 'टेक्स्ट निकालें',
     introduction:
-      'छपी हुई हिंदी और अंग्रेज़ी इसी फोन पर, बिना इंटरनेट पढ़ी जाती है। हाथ की लिखावट नहीं पढ़ी जाती।',
+      'छपी हुई हिंदी और अंग्रेजी इसी फोन पर, बिना इंटरनेट पढ़ी जाती है। हाथ की लिखावट नहीं पढ़ी जाती।',
     sources: {
       pdf: 'PDF',
       image: 'फोटो',
     },
     start: 'पढ़ना शुरू करें',
     emptyTitle: 'कोई टेक्स्ट नहीं मिला',
-    emptyMessage: 'छपे पृष्ठ की साफ़ फोटो अच्छी रोशनी में लेकर देखें। यह आज के उपयोग में नहीं गिना गया।',
-    checkFigures: 'नाम और अंक मूल कागज़ से मिला लें।',
+    emptyMessage: 'छपे पृष्ठ की साफ फोटो अच्छी रोशनी में लेकर देखें। यह आज के उपयोग में नहीं गिना गया।',
+    checkFigures: 'नाम और अंक मूल कागज से मिला लें।',
     saveNote: 'नोट बनाएँ',
     noteSaved: 'नोट सहेजा गया',
     searchableCopy: 'खोजने योग्य PDF बनाएँ',

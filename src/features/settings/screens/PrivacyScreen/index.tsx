@@ -1,4 +1,6 @@
+import AtSign from 'lucide-react-native/icons/at-sign';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import Landmark from 'lucide-react-native/icons/landmark';
 import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import ScanText from 'lucide-react-native/icons/scan-text';
@@ -14,6 +16,8 @@ const POINTS = [
   { name: 'tracking', icon: EyeOff },
   { name: 'location', icon: MapPin },
   { name: 'text', icon: ScanText },
+  { name: 'portals', icon: Landmark },
+  { name: 'account', icon: AtSign },
   { name: 'imagery', icon: MapIcon },
 ] as const;
 
