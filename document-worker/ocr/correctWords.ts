@@ -12,6 +12,7 @@ const PADDING_PX = 16;
 const MAX_REREAD_COUNT = 30;
 /** In digit heights. A space between two numbers is about 0.5. */
 const MAX_DIGIT_GAP = 0.35;
+const MAX_SLASH_GAP = 1;
 
 function listRows({ width, luminance }: GreyImage, { x0, y0, x1, y1 }: Bbox): Uint8ClampedArray[] {
   return Array.from({ length: y1 - y0 }, (_, index) =>
@@ -66,7 +67,10 @@ export async function rereadHindiWords(
 function isSplitNumber(first: Word, second: Word): boolean {
   const gap = second.bbox.x0 - first.bbox.x1;
   const height = first.bbox.y1 - first.bbox.y0;
-  return /\d\/?$/.test(first.text) && /^[./]?\d/.test(second.text) && gap < height * MAX_DIGIT_GAP;
+  // No number starts or ends with a slash, so a wider gap beside one is still inside the number.
+  const hasSlash = first.text.endsWith('/') || second.text.startsWith('/');
+  const maxGap = height * (hasSlash ? MAX_SLASH_GAP : MAX_DIGIT_GAP);
+  return /\d\/?$/.test(first.text) && /^[./]?\d/.test(second.text) && gap < maxGap;
 }
 
 /** The wide margins of the digit 1 make Tesseract read "214/2" as "21 4/2". */

@@ -1,9 +1,9 @@
 import type { Bbox, Line, Word } from 'tesseract.js';
 
-import { INK_THRESHOLD } from '../imaging/lighting';
 import { createGreyImage, type GreyImage, WHITE } from '../imaging/raster';
 
 import type { LineReader } from './OcrEngine';
+import { findGlyphs, restoreOnes } from './restoreOnes';
 
 const PADDING_PX = 16;
 /** In word heights. It is added between glyphs, and is narrower than a space. */
@@ -11,19 +11,6 @@ const EXTRA_GAP = 0.2;
 const MAX_REREAD_COUNT = 15;
 const FIGURE = /^\d[\d./]*$/;
 const SHORT_NON_FIGURE = /^[a-z+|!]{1,2}$/i;
-
-/** The columns at which ink begins after a blank column. */
-function findGlyphStarts({ width, luminance }: GreyImage, { x0, y0, x1, y1 }: Bbox): number[] {
-  const starts: number[] = [];
-  let hadInk = false;
-  for (let x = x0; x < x1; x++) {
-    let hasInk = false;
-    for (let y = y0; y < y1; y++) hasInk ||= (luminance[y * width + x] ?? WHITE) < INK_THRESHOLD;
-    if (hasInk && !hadInk) starts.push(x);
-    hadInk = hasInk;
-  }
-  return starts;
-}
 
 function cropWithWiderGaps(
   page: GreyImage,
@@ -64,8 +51,9 @@ function isSuspect(word: Word, line: Line, glyphCount: number): boolean {
 
 /**
  * Tesseract merges narrow neighbours ("22611" into "2261") and takes a lone figure for a letter
- * ("11" for "n"). Such words in `lines` are read again as digits with their glyphs moved apart, and
- * the new reading is kept only if it has one character for each glyph. A figure can only gain 1s.
+ * ("11" for "n"). Such words in `lines` get their 1s back from the glyphs' widths. Failing that, they
+ * are read again as digits with their glyphs moved apart, and the
+ * new reading is kept only if it has one character for each glyph. A figure can only gain 1s.
  */
 export async function rereadFigures(
   page: GreyImage,
@@ -74,10 +62,18 @@ export async function rereadFigures(
 ): Promise<void> {
   const suspects = lines.flatMap(line =>
     line.words
-      .map(word => ({ word, glyphStarts: findGlyphStarts(page, word.bbox) }))
-      .filter(({ word, glyphStarts }) => isSuspect(word, line, glyphStarts.length)),
+      .map(word => ({ word, glyphs: findGlyphs(page, word.bbox) }))
+      .filter(({ word, glyphs }) => isSuspect(word, line, glyphs.length)),
   );
-  for (const { word, glyphStarts } of suspects.slice(0, MAX_REREAD_COUNT)) {
+  for (const { word, glyphs } of suspects.slice(0, MAX_REREAD_COUNT)) {
+    // A lone narrow stroke may be what is left of a table's rule, so it is never taken for a 1 unread.
+    const digits = FIGURE.test(word.text) ? word.text : '';
+    const restored = glyphs.length > 1 && restoreOnes(digits, glyphs, word.bbox.y1 - word.bbox.y0);
+    if (restored) {
+      word.text = restored;
+      continue;
+    }
+    const glyphStarts = glyphs.map(glyph => glyph.left);
     const [line] = await readLines(cropWithWiderGaps(page, word.bbox, glyphStarts), 'figure');
     const text = line?.text.replace(/\s/g, '') ?? '';
     const isCompatible = !FIGURE.test(word.text) || removeOnes(text) === removeOnes(word.text);

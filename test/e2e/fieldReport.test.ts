@@ -86,7 +86,7 @@ test(
       '26.850214, 80.949871 · ±4 मी',
     ].filter(phrase => !pages.join('').includes(removeSpaces(phrase)));
     expect(missingPhrases).toEqual([]);
-    expect(pages.filter(text => !/यहसरकारीदस्तावेज?नहींहै.*पृष्ठ\d\/\d/.test(text))).toEqual([]);
+    expect(pages.filter(text => !/यहसरकारीदस्तावेजनहींहै.*पृष्ठ\d\/\d/.test(text))).toEqual([]);
     expect(readFileSync(path, 'latin1').match(/\/DCTDecode/g)).toHaveLength(2);
     expect(pageErrors).toEqual([]);
   },
