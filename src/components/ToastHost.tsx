@@ -31,13 +31,19 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   );
 }
 
+interface ToastHostProps {
+  /** For the lock screen, which must explain its own failures and reveal nothing else. */
+  showsOnlyErrors?: boolean;
+}
+
 /** Mounted under the lock, because a toast can name a file. It waits there until the unlock. */
-export function ToastHost(): ReactElement | null {
+export function ToastHost({ showsOnlyErrors = false }: ToastHostProps): ReactElement | null {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const setToast = useToast();
   const currentToast = useContext(CurrentToastContext);
-  const toast = useIsContentCovered() ? null : currentToast;
+  const isHidden = useIsContentCovered() || (showsOnlyErrors && !currentToast?.isError);
+  const toast = isHidden ? null : currentToast;
 
   useEffect(() => {
     if (!toast) return;

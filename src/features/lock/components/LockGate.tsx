@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 
 import { useErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 
+import { ToastHost } from '@/components/ToastHost';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { IsContentCoveredContext } from '@/hooks/useIsContentCovered';
 import { type LockMode, LockModeContext, readLockMode, writeLockMode } from '@/modules/lock';
@@ -70,6 +71,7 @@ function LockedContent({
           style={[StyleSheet.absoluteFill, { backgroundColor: colors.header }]}
         >
           {isLocked && <LockScreen onUnlock={unlock} />}
+          {isLocked && <ToastHost showsOnlyErrors />}
         </View>
       )}
     </>
