@@ -2,7 +2,6 @@ import type { Bbox, Line, Word } from 'tesseract.js';
 
 import { INK_THRESHOLD } from '../imaging/lighting';
 import { createGreyImage, type GreyImage, WHITE } from '../imaging/raster';
-
 import type { LineReader } from './OcrEngine';
 
 /** The unbroken stroke along a Devanagari word, as a fraction of its width. No Latin word has one. */

@@ -1,7 +1,6 @@
 import type { Bbox, Line, Word } from 'tesseract.js';
 
 import { createGreyImage, type GreyImage, WHITE } from '../imaging/raster';
-
 import type { LineReader } from './OcrEngine';
 import { findGlyphs, restoreOnes } from './restoreOnes';
 

@@ -7,9 +7,9 @@ import { saveDisplayName } from '@/modules/account';
 import { listShares } from '@contracts/api/shares';
 import { formatAppLink } from '@contracts/shareAccess';
 
-import { createFakeBackendPorts } from '../fakes/backend';
 import { addNote, uploadShare } from '../backend/shareFixtures';
 import { signInToApp } from '../backend/signInToApp';
+import { createFakeBackendPorts } from '../fakes/backend';
 import { createTestServices } from '../harness/createTestServices';
 import { renderApp } from '../harness/renderApp';
 import { press, typeInto } from '../harness/userActions';

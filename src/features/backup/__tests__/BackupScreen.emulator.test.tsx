@@ -1,11 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { reminders } from '@/database/schema/reminders';
+import { refreshAccount } from '@/modules/account';
 import { createItem } from '@/modules/items';
 import { createRecordFields } from '@/modules/services';
-import { getBackupReferences } from '@functions/backup/records';
 import { openServices } from '@/modules/services/services';
-import { refreshAccount } from '@/modules/account';
+import { getBackupReferences } from '@functions/backup/records';
 import { startTestServer } from '@test/backend/startTestServer';
 import { createTestPlatform } from '@test/harness/createTestServices';
 import { renderApp } from '@test/harness/renderApp';
