@@ -7,6 +7,9 @@ import { type Item, items } from './schema/items';
 import { type WorkFile, workFiles } from './schema/workFiles';
 
 const REBUILD_BATCH_SIZE = 200;
+const SEARCH_TABLES = ['search_headings', 'search_index'] as const;
+
+export type SearchTable = (typeof SEARCH_TABLES)[number];
 
 /** The single token that marks the items of one work file, or of Unfiled. */
 export function getScopeToken(workFileId: string | null): string {
@@ -28,39 +31,50 @@ export function getWorkFileContent({ village, gatas, parties }: WorkFile): strin
 
 async function writeEntry(
   database: Database,
-  record: Item | WorkFile,
-  content: string,
+  { id, deletedAt }: Item | WorkFile,
+  texts: Record<SearchTable, string>,
   scopeToken: string,
 ): Promise<void> {
-  const { id, title, deletedAt } = record;
-  await database.run(
-    sql`delete from search_index where rowid = (select id from search_records where record_id = ${id})`,
-  );
+  const rowId = sql`(select id from search_records where record_id = ${id})`;
+  for (const table of SEARCH_TABLES) {
+    await database.run(sql`delete from ${sql.raw(table)} where rowid = ${rowId}`);
+  }
   if (deletedAt) {
     await database.run(sql`delete from search_records where record_id = ${id}`);
     return;
   }
   await database.run(sql`insert or ignore into search_records (record_id) values (${id})`);
-  await database.run(
-    sql`insert into search_index (rowid, title, body, scope)
-        select id, ${foldSearchText(title)}, ${foldSearchText(content)}, ${scopeToken}
-        from search_records where record_id = ${id}`,
-  );
+  for (const table of SEARCH_TABLES) {
+    await database.run(
+      sql`insert into ${sql.raw(table)} (rowid, body, scope)
+          values (${rowId}, ${foldSearchText(texts[table])}, ${scopeToken})`,
+    );
+  }
 }
 
 export const WORK_FILE_SCOPE_TOKEN = 'scopeworkfiles';
 
 /** Brings the index in line with the row, in the transaction that changed it. */
 export function indexItem(database: Database, item: Item): Promise<void> {
-  return writeEntry(database, item, getItemContent(item), getScopeToken(item.workFileId));
+  const texts = {
+    search_headings: item.title,
+    search_index: `${item.title} ${getItemContent(item)}`,
+  };
+  return writeEntry(database, item, texts, getScopeToken(item.workFileId));
 }
 
 export function indexWorkFile(database: Database, workFile: WorkFile): Promise<void> {
-  return writeEntry(database, workFile, getWorkFileContent(workFile), WORK_FILE_SCOPE_TOKEN);
+  const texts = {
+    search_headings: `${workFile.title} ${getWorkFileContent(workFile)}`,
+    search_index: '',
+  };
+  return writeEntry(database, workFile, texts, WORK_FILE_SCOPE_TOKEN);
 }
 
 export async function rebuildSearchIndex(database: Database): Promise<void> {
-  await database.run(sql`insert into search_index (search_index) values ('delete-all')`);
+  for (const table of SEARCH_TABLES) {
+    await database.run(sql.raw(`insert into ${table} (${table}) values ('delete-all')`));
+  }
   await database.run(sql`delete from search_records`);
   for (const workFile of await database.select().from(workFiles).orderBy(workFiles.createdAt)) {
     await indexWorkFile(database, workFile);

@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { and, desc, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray, isNull, sql } from 'drizzle-orm';
 
 import type { Database } from '@/database/createDatabase';
 import { items } from '@/database/schema/items';
@@ -68,17 +68,25 @@ export function listWorkFiles(
   database: Database,
   { archived, limit = -1 }: WorkFileFilter,
 ): Promise<ListedWorkFile[]> {
-  const ownItems = sql`from items where work_file_id = work_files.id and deleted_at is null`;
+  const ownItems = sql`from items indexed by items_by_work_file
+    where work_file_id = work_files.id and deleted_at is null`;
   const lastItemTime = sql`coalesce((select max(created_at) ${ownItems}), 0)`;
+  const byActivity = desc(sql`max(${workFiles.updatedAt}, ${lastItemTime})`);
+  // The ids are chosen first, so that items are counted only for the listed work files.
+  const listedIds = database
+    .select({ id: workFiles.id })
+    .from(workFiles)
+    .where(and(isNull(workFiles.deletedAt), eq(workFiles.archived, archived)))
+    .orderBy(byActivity)
+    .limit(limit);
   return database
     .select({
       ...getTableColumns(workFiles),
       itemCount: sql<number>`(select count(*) ${ownItems})`,
     })
     .from(workFiles)
-    .where(and(isNull(workFiles.deletedAt), eq(workFiles.archived, archived)))
-    .orderBy(desc(sql`max(${workFiles.updatedAt}, ${lastItemTime})`))
-    .limit(limit);
+    .where(inArray(workFiles.id, listedIds))
+    .orderBy(byActivity);
 }
 
 export function useWorkFiles(filter: WorkFileFilter): UseQueryResult<ListedWorkFile[]> {

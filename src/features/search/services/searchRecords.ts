@@ -7,6 +7,7 @@ import {
   getItemContent,
   getScopeToken,
   getWorkFileContent,
+  type SearchTable,
   WORK_FILE_SCOPE_TOKEN,
 } from '@/database/searchIndex';
 
@@ -32,12 +33,14 @@ export interface SearchResult {
 /** Newest first. Unlike a relevance order, this lets FTS5 stop after `limit` matches. */
 async function findRecordIds(
   database: Database,
+  table: SearchTable,
   expression: string,
   limit: number,
 ): Promise<string[]> {
+  const index = sql.raw(table);
   const rows = await database.values<[string]>(
-    sql`select record_id from search_index join search_records on id = search_index.rowid
-        where search_index match ${expression} order by search_index.rowid desc limit ${limit}`,
+    sql`select record_id from ${index} join search_records on id = ${index}.rowid
+        where ${index} match ${expression} order by ${index}.rowid desc limit ${limit}`,
   );
   return rows.map(([recordId]) => recordId);
 }
@@ -57,18 +60,23 @@ export async function searchRecords(
   const scopeFilter = workFileId === undefined ? '' : ` AND scope:${getScopeToken(workFileId)}`;
 
   const recordIds = new Set<string>();
-  async function addMatches(matchExpression: string, limit = MAX_RESULT_COUNT): Promise<void> {
+  async function addMatches(
+    table: SearchTable,
+    matchExpression: string,
+    limit = MAX_RESULT_COUNT,
+  ): Promise<void> {
     if (recordIds.size >= MAX_RESULT_COUNT) return;
-    const matchingIds = await findRecordIds(database, matchExpression + scopeFilter, limit);
+    const matchingIds = await findRecordIds(database, table, matchExpression + scopeFilter, limit);
     matchingIds.forEach(recordId => recordIds.add(recordId));
   }
   await addMatches(
-    `{title body}:(${expression}) AND scope:${WORK_FILE_SCOPE_TOKEN}`,
+    'search_headings',
+    `body:(${expression}) AND scope:${WORK_FILE_SCOPE_TOKEN}`,
     MAX_WORK_FILE_RESULT_COUNT,
   );
-  await addMatches(`title:(${expression})`);
-  await addMatches(`{title body}:(${expression})`);
-  await addMatches(`body:(${createSplitWordExpression(terms)})`);
+  await addMatches('search_headings', `body:(${expression})`);
+  await addMatches('search_index', `body:(${expression})`);
+  await addMatches('search_index', `body:(${createSplitWordExpression(terms)})`);
 
   const resultIds = [...recordIds].slice(0, MAX_RESULT_COUNT);
   const foundItems = await database.select().from(items).where(inArray(items.id, resultIds));
