@@ -2,7 +2,7 @@ import type { account as english } from '../en/account';
 import type { Translation } from '../types';
 
 export const account: Translation<typeof english> = {
-  title: 'खाता',
+  title: 'अकाउंट',
   signedOutHint: 'साझा करने और बैकअप के लिए साइन इन करें',
   tiers: {
     free: 'मुफ्त',
@@ -10,7 +10,7 @@ export const account: Translation<typeof english> = {
   },
   gate: {
     title: 'पहले साइन इन करें',
-    reason: 'खाता केवल साझा करने और बैकअप के लिए चाहिए। बाकी सब उसके बिना चलता है।',
+    reason: 'अकाउंट केवल साझा करने और बैकअप के लिए चाहिए। बाकी सब उसके बिना चलता है।',
     unavailable: 'यहाँ उपलब्ध नहीं',
   },
   signIn: {
@@ -51,18 +51,18 @@ export const account: Translation<typeof english> = {
     confirm: 'साइन आउट',
   },
   deleteAccount: {
-    title: 'खाता मिटा दें?',
+    title: 'अकाउंट मिटा दें?',
     message:
       'आपके बैकअप, साझा की गई चीजें और Pro हमेशा के लिए मिट जाएँगे और पैसा वापस नहीं होगा। फाइलें इसी फोन में रहेंगी।',
-    confirm: 'खाता मिटाएँ',
+    confirm: 'अकाउंट मिटाएँ',
   },
   errors: {
-    backendNotConfigured: 'ऐप के इस संस्करण में खाते की सुविधा नहीं है। फोन के सभी टूल चलते रहेंगे।',
+    backendNotConfigured: 'ऐप के इस संस्करण में अकाउंट की सुविधा नहीं है। फोन के सभी टूल चलते रहेंगे।',
     timeout: 'सर्वर से समय पर जवाब नहीं आया। नेटवर्क देखकर फिर कोशिश करें।',
     serverUnavailable: 'अभी सर्वर से संपर्क नहीं हो पा रहा। थोड़ी देर में फिर कोशिश करें।',
     invalidRequest: 'सर्वर ने यह अनुरोध नहीं लिया। ऐप अपडेट करके फिर कोशिश करें।',
     signInRequired: 'आप साइन आउट हो गए हैं। दोबारा साइन इन करें।',
-    deviceRemoved: 'यह फोन आपके खाते से हटा दिया गया है। दोबारा साइन इन करें।',
+    deviceRemoved: 'यह फोन आपके अकाउंट से हटा दिया गया है। दोबारा साइन इन करें।',
     tooManyRequests: 'बहुत बार कोशिश हो चुकी है। {{minutes}} मिनट बाद फिर करें।',
     codeIncorrect: 'कोड सही नहीं है। सबसे नया ईमेल देखें।',
     codeExpired: 'यह कोड अब नहीं चलेगा। नया कोड मँगाएँ।',
