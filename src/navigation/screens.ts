@@ -9,6 +9,7 @@ import { imageToolsScreens } from '@/features/imageTools/routes';
 import { lockScreens } from '@/features/lock/routes';
 import { mapsScreens } from '@/features/maps/routes';
 import { measureScreens } from '@/features/measure/routes';
+import { passesScreens } from '@/features/passes/routes';
 import { pdfToolsScreens } from '@/features/pdfTools/routes';
 import { pdfViewerScreens } from '@/features/pdfViewer/routes';
 import { recordsScreens } from '@/features/records/routes';
@@ -18,6 +19,7 @@ import { scannerScreens } from '@/features/scanner/routes';
 import { searchScreens } from '@/features/search/routes';
 import { settingsScreens } from '@/features/settings/routes';
 import { sharesScreens } from '@/features/shares/routes';
+import { surveyScreens } from '@/features/survey/routes';
 import { villageMapsScreens } from '@/features/villageMaps/routes';
 import { visitsScreens } from '@/features/visits/routes';
 import { voiceNotesScreens } from '@/features/voiceNotes/routes';
@@ -45,6 +47,8 @@ export const stackScreens = {
   ...accountScreens,
   ...backupScreens,
   ...sharesScreens,
+  ...surveyScreens,
+  ...passesScreens,
   ...recordsScreens,
   ...villageMapsScreens,
   ...workScreens,

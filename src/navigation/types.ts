@@ -13,6 +13,7 @@ import type { ImageToolsRoutes } from '@/features/imageTools/routes';
 import type { LockRoutes } from '@/features/lock/routes';
 import type { MapsRoutes } from '@/features/maps/routes';
 import type { MeasureRoutes } from '@/features/measure/routes';
+import type { PassesRoutes } from '@/features/passes/routes';
 import type { PdfToolsRoutes } from '@/features/pdfTools/routes';
 import type { PdfViewerRoutes } from '@/features/pdfViewer/routes';
 import type { RecordsRoutes } from '@/features/records/routes';
@@ -22,6 +23,7 @@ import type { ScannerRoutes } from '@/features/scanner/routes';
 import type { SearchRoutes } from '@/features/search/routes';
 import type { SettingsRoutes } from '@/features/settings/routes';
 import type { SharesRoutes } from '@/features/shares/routes';
+import type { SurveyRoutes } from '@/features/survey/routes';
 import type { VillageMapsRoutes } from '@/features/villageMaps/routes';
 import type { VisitsRoutes } from '@/features/visits/routes';
 import type { VoiceNotesRoutes } from '@/features/voiceNotes/routes';
@@ -50,6 +52,8 @@ type AllRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & Applic
   AccountRoutes &
   BackupRoutes &
   SharesRoutes &
+  SurveyRoutes &
+  PassesRoutes &
   RecordsRoutes &
   VillageMapsRoutes &
   WorkRoutes;
