@@ -16,10 +16,37 @@ export const entitlementSchema = z.object({
 
 export type Entitlement = z.infer<typeof entitlementSchema>;
 
+/** What a period covers: Pro when `passKind` is null. Only a survey pass has an `employeeCode`. */
+export type EntitlementScope = Pick<Entitlement, 'passKind' | 'employeeCode'>;
+
 export function isActive({ startsAt, endsAt }: Entitlement, now: Date): boolean {
   return new Date(startsAt) <= now && now < new Date(endsAt);
 }
 
 export function hasActivePro(entitlements: Entitlement[], now: Date): boolean {
   return entitlements.some(entitlement => entitlement.tier === 'pro' && isActive(entitlement, now));
+}
+
+/** True if both periods cover the same thing, so that one extends the other. */
+export function hasSameScope(first: EntitlementScope, second: EntitlementScope): boolean {
+  return first.passKind === second.passKind && first.employeeCode === second.employeeCode;
+}
+
+/**
+ * The periods that contain `now`, most recently granted first. Each has the `endsAt` of the last
+ * period that follows it without a gap, and is a trial only if no paid period follows.
+ */
+export function listActivePeriods(entitlements: Entitlement[], now: Date): Entitlement[] {
+  const joinFollowingPeriods = (period: Entitlement): Entitlement => {
+    const next = entitlements.find(
+      other => hasSameScope(other, period) && isActive(other, new Date(period.endsAt)),
+    );
+    return next
+      ? joinFollowingPeriods({ ...period, endsAt: next.endsAt, isTrial: next.isTrial })
+      : period;
+  };
+  return entitlements
+    .filter(entitlement => isActive(entitlement, now))
+    .map(joinFollowingPeriods)
+    .reverse();
 }

@@ -4,10 +4,12 @@ import type { Ports } from '@/ports/types';
 import type { Account } from '@contracts/api/accounts';
 import { hasActivePro } from '@contracts/api/entitlements';
 
+import { getAccountTime } from './accountTime';
+
 /** Pro works offline until it ends, on the devices that hold one of its slots. */
-function isProOnThisDevice(account: Account | null | undefined, now: Date): boolean {
+function isProOnThisDevice(account: Account | null | undefined, phoneTime: Date): boolean {
   if (!account?.devices.some(device => device.isCurrent && device.hasProSlot)) return false;
-  return hasActivePro(account.entitlements, now);
+  return hasActivePro(account.entitlements, getAccountTime(account, phoneTime));
 }
 
 export async function readIsPro(ports: Pick<Ports, 'keyValueStore' | 'clock'>): Promise<boolean> {

@@ -1,3 +1,5 @@
+export * from './accountTime';
+export * from './activePass';
 export * from './DailyUses';
 export * from './dailyUsage';
 export * from './entitlement';
