@@ -15,8 +15,11 @@ export const rowVersions = sqliteTable(
   table => [primaryKey({ columns: [table.tableName, table.rowId, table.version] })],
 );
 
-/** Files that an import in progress may create. Rows remain only if it was interrupted. */
-export const importJournal = sqliteTable('import_journal', { path: text().primaryKey() });
+/**
+ * Files and directories that the next launch removes: those that have lost their row, and those
+ * that an import in progress may create.
+ */
+export const fileRemovals = sqliteTable('import_journal', { path: text().primaryKey() });
 
 export const completedExports = sqliteTable('completed_exports', {
   archiveId: text().primaryKey(),

@@ -36,6 +36,11 @@ export const archive = {
     },
     conflictNote:
       'These were changed on both phones. The other version has “imported version” in its name.',
+    trashNote_one:
+      '{{count}} item that you had deleted is in the trash. Restore it there if you need it.',
+    trashNote_other:
+      '{{count}} items that you had deleted are in the trash. Restore those that you need there.',
+    openTrash: 'Open the trash',
     failedTitle: 'Nothing was imported',
   },
   reminder: {

@@ -37,6 +37,9 @@ export const archive: Translation<typeof english> = {
       conflict: 'दोनों रूप रखे गए',
     },
     conflictNote: 'ये दोनों फोन में बदले गए थे। दूसरे रूप के नाम में “कॉपी से आया रूप” लिखा है।',
+    trashNote_one: 'आपकी हटाई हुई {{count}} चीज कूड़ेदान में रखी है। जरूरत हो तो वहाँ से वापस लाएँ।',
+    trashNote_other: 'आपकी हटाई हुई {{count}} चीजें कूड़ेदान में रखी हैं। जिनकी जरूरत हो, वहाँ से वापस लाएँ।',
+    openTrash: 'कूड़ेदान खोलें',
     failedTitle: 'डेटा नहीं लाया गया',
   },
   reminder: {

@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -12,6 +14,7 @@ const MERGE_OUTCOMES = ['insert', 'replace', 'keep', 'conflict'] as const;
 
 export function ImportCounts({ summary }: { summary: ImportSummary }): ReactElement {
   const { t } = useTranslation('archive');
+  const navigation = useNavigation();
   return (
     <Column gap="md" style={styles.counts}>
       <RowGroup>
@@ -24,6 +27,13 @@ export function ImportCounts({ summary }: { summary: ImportSummary }): ReactElem
         ))}
       </RowGroup>
       {summary.conflict > 0 && <Banner message={t('import.conflictNote')} />}
+      {summary.trash > 0 && (
+        <Banner
+          icon={Trash}
+          message={t('import.trashNote', { count: summary.trash })}
+          action={{ label: t('import.openTrash'), onPress: () => navigation.navigate('Trash') }}
+        />
+      )}
     </Column>
   );
 }

@@ -39,6 +39,8 @@ export interface ArchiveTable {
    * - `newest`: the later edit wins. For settings, and for rows that are copied with their item.
    */
   onConflict: 'copy' | 'note' | 'newest';
+  /** The Trash screen lists its deleted rows, and removes them for good. */
+  hasTrash?: boolean;
 }
 
 /** Everything that an archive holds. A table comes after the tables that it references. */
@@ -49,8 +51,8 @@ export const ARCHIVE_TABLES: ArchiveTable[] = [
   { table: signatures, onConflict: 'newest' },
   { table: markPictures, onConflict: 'newest' },
   { table: mapOverlays, onConflict: 'newest' },
-  { table: workFiles, onConflict: 'copy' },
-  { table: items, onConflict: 'copy' },
+  { table: workFiles, onConflict: 'copy', hasTrash: true },
+  { table: items, onConflict: 'copy', hasTrash: true },
   { table: photoMeta, onConflict: 'newest' },
   { table: portalPdfs, onConflict: 'newest' },
   { table: measurements, onConflict: 'newest' },

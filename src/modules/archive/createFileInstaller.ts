@@ -1,9 +1,14 @@
+import type { Database } from '@/database/createDatabase';
 import { getExtension } from '@/domain/fileNames';
+import {
+  cancelFileRemoval,
+  removeScheduledFiles,
+  scheduleFileRemoval,
+} from '@/modules/items/fileRemovals';
 import type { Services } from '@/modules/services';
 
 import type { RecordRow } from './archiveTables';
 import { listFilePaths, replaceFilePaths } from './filePaths';
-import { openImportJournal, rollBackImport } from './importJournal';
 import type { StagedFile } from './verifyArchive';
 
 /** Puts an archive's files in place, row by row, and never overwrites a file. */
@@ -14,6 +19,8 @@ export interface FileInstaller {
   installCopy(row: RecordRow): Promise<RecordRow>;
   /** Restores those files of a local row that the phone has lost. */
   restoreMissing(row: RecordRow): Promise<void>;
+  /** Call it in the transaction of the rows. Until that commits, a launch removes the files. */
+  keepInstalledFiles(transaction: Database): Promise<void>;
   removeInstalledFiles(): Promise<void>;
 }
 
@@ -24,11 +31,16 @@ export async function createFileInstaller(
   const { files, createUuid } = services.ports;
   const missingPaths = new Set<string>();
   const movedPaths = new Set<string>();
-  const copiedPaths: string[] = [];
   for (const path of stagedFiles.keys()) {
     if (!(await files.exists(path))) missingPaths.add(path);
   }
-  await openImportJournal(services, [...missingPaths]);
+  // Copies are named during the transaction, so the journal holds their directories instead.
+  const importId = createUuid();
+  const getCopyDirectory = (path: string): string =>
+    `${path.slice(0, path.lastIndexOf('/'))}/${importId}`;
+  const copyDirectories = [...new Set([...stagedFiles.keys()].map(getCopyDirectory))];
+  const journalledPaths = [...missingPaths, ...copyDirectories];
+  await scheduleFileRemoval(services.database, journalledPaths);
 
   function listRowFiles(row: RecordRow): (StagedFile & { path: string })[] {
     return listFilePaths(row).flatMap(path => {
@@ -52,8 +64,7 @@ export async function createFileInstaller(
   ): Promise<RecordRow> {
     const newPaths = new Map<string, string>();
     for (const { path, stagedPath } of rowFiles) {
-      const newPath = `${path.slice(0, path.lastIndexOf('/'))}/${createUuid()}.${getExtension(path)}`;
-      copiedPaths.push(newPath);
+      const newPath = `${getCopyDirectory(path)}/${createUuid()}.${getExtension(path)}`;
       await files.copy(movedPaths.has(path) ? path : stagedPath, newPath);
       await files.flush(newPath);
       newPaths.set(path, newPath);
@@ -72,9 +83,8 @@ export async function createFileInstaller(
       }
       return copyToNewPaths(row, differingFiles);
     },
-    removeInstalledFiles: async () => {
-      for (const path of copiedPaths) await files.remove(path);
-      await rollBackImport(services);
-    },
+    keepInstalledFiles: transaction =>
+      cancelFileRemoval(transaction, [...stagedFiles.keys(), ...copyDirectories]),
+    removeInstalledFiles: () => removeScheduledFiles(services, journalledPaths),
   };
 }

@@ -35,9 +35,12 @@ export function createRecordMerger({
   installer,
   formatCopyTitle,
 }: MergeContext): RecordMerger {
-  const summary: ImportSummary = { insert: 0, keep: 0, replace: 0, conflict: 0 };
+  const summary: ImportSummary = { insert: 0, keep: 0, replace: 0, conflict: 0, trash: 0 };
   const replacedPaths: string[] = [];
   const copyIdsByOriginalId = new Map<string, string>();
+  // The trash restores a work file with the items that share its `deletedAt`.
+  const now = services.ports.clock.now();
+  const deletion = { deletedAt: now, updatedAt: now };
 
   async function replaceRow(
     table: RecordTable,
@@ -96,7 +99,12 @@ export function createRecordMerger({
       .values({ ...createRecordFields(services), kind: 'note', title: formatCopyTitle(id), body });
   }
 
-  async function mergeFile({ table, onConflict, records }: RecordFile): Promise<void> {
+  async function mergeFile({
+    table,
+    onConflict,
+    hasTrash = false,
+    records,
+  }: RecordFile): Promise<void> {
     const rowIds = records.map(({ row }) => row.id);
     const localRows = (await transaction
       .select()
@@ -113,14 +121,15 @@ export function createRecordMerger({
         continue;
       }
       const localRow = localRows.find(row => row.id === incoming.row.id);
-      const outcome = resolveMerge(
-        localRow && { row: localRow, versions: getVersions(localRow.id) },
-        incoming,
-      );
+      const local = { row: localRow, versions: getVersions(incoming.row.id) };
+      const outcome = resolveMerge(local, incoming, hasTrash);
       if (onConflict !== 'newest') summary[outcome]++;
 
-      if (!localRow) newRows.push(await installer.install(incoming.row));
-      else if (outcome === 'keep') await installer.restoreMissing(localRow);
+      if (!localRow) {
+        const row = outcome === 'trash' ? { ...incoming.row, ...deletion } : incoming.row;
+        newRows.push(await installer.install(row));
+      } else if (outcome === 'keep' || outcome === 'trash')
+        await installer.restoreMissing(localRow);
       else if (outcome === 'replace') await replaceRow(table, localRow, incoming.row);
       else if (onConflict === 'copy') newRows.push(await createCopy(incoming.row, ownerKeys));
       else if (onConflict === 'note') await insertAsNote(incoming.row);

@@ -1,10 +1,10 @@
 import { and, inArray, isNotNull, isNull } from 'drizzle-orm';
 
 import type { Database } from '@/database/createDatabase';
-import { importJournal } from '@/database/schema/archive';
 import { items } from '@/database/schema/items';
 import { workFiles } from '@/database/schema/workFiles';
 import { rebuildSearchIndex } from '@/database/searchIndex';
+import { removeScheduledFiles, scheduleFileRemoval } from '@/modules/items/fileRemovals';
 import type { Services } from '@/modules/services';
 
 import { type ArchiveJobOptions, throwIfCancelled } from './archiveFiles';
@@ -58,7 +58,8 @@ export async function importArchive(
       }
       await unfileStrandedItems(transaction, clock.now());
       await rebuildSearchIndex(transaction);
-      await transaction.delete(importJournal);
+      await installer.keepInstalledFiles(transaction);
+      await scheduleFileRemoval(transaction, merger.replacedPaths);
       throwIfCancelled(signal);
       return merger;
     })
@@ -67,6 +68,6 @@ export async function importArchive(
       throw error;
     });
 
-  for (const path of replacedPaths) await files.remove(path);
+  await removeScheduledFiles(services, replacedPaths);
   return summary;
 }

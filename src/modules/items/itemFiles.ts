@@ -13,6 +13,13 @@ export interface ItemSources {
 
 type FileColumns = Partial<Pick<Item, 'path' | 'sha256' | 'sizeBytes' | 'thumbnailPath'>>;
 
+export function listItemFiles({
+  path,
+  thumbnailPath,
+}: Pick<Item, 'path' | 'thumbnailPath'>): string[] {
+  return [path, thumbnailPath].filter(filePath => filePath !== null);
+}
+
 /**
  * Makes the source files durable under their final names, then calls `commitRow`. If anything
  * fails they are moved back, so that the caller can retry.

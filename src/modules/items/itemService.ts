@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, isNotNull, lte, type SQL } from 'drizzle-orm';
 
 import type { Database } from '@/database/createDatabase';
 import { type Item, items } from '@/database/schema/items';
@@ -7,7 +7,8 @@ import { indexItem } from '@/database/searchIndex';
 import { AppError } from '@/domain/AppError';
 import { createRecordFields, type Services } from '@/modules/services';
 
-import { type ItemSources, storeItemFiles } from './itemFiles';
+import { removeScheduledFiles, scheduleFileRemoval } from './fileRemovals';
+import { type ItemSources, listItemFiles, storeItemFiles } from './itemFiles';
 
 export type ItemChanges = ItemSources &
   Partial<
@@ -87,7 +88,7 @@ export async function updateItem(
   { sourcePath, thumbnailSourcePath, ...changes }: ItemChanges,
   writeDetails?: WriteDetails,
 ): Promise<Item> {
-  const { previous, item } = await storeItemFiles(
+  const { replacedPaths, item } = await storeItemFiles(
     services,
     { sourcePath, thumbnailSourcePath },
     fileColumns =>
@@ -101,14 +102,13 @@ export async function updateItem(
           updatedAt: services.ports.clock.now(),
         });
         await writeDetails?.(transaction, item);
-        return { previous, item };
+        const keptPaths = listItemFiles(item);
+        const replacedPaths = listItemFiles(previous).filter(path => !keptPaths.includes(path));
+        await scheduleFileRemoval(transaction, replacedPaths);
+        return { replacedPaths, item };
       }),
   );
-  for (const column of ['path', 'thumbnailPath'] as const) {
-    const previousPath = previous[column];
-    if (previousPath && previousPath !== item[column])
-      await services.ports.files.remove(previousPath);
-  }
+  await removeScheduledFiles(services, replacedPaths);
   return item;
 }
 
@@ -118,7 +118,10 @@ export function moveItems(
   workFileId: string | null,
 ): Promise<void> {
   return database.transaction(async transaction => {
-    const columns = { workFileId, updatedAt: ports.clock.now() };
+    const columns = {
+      workFileId: await resolveWorkFileId(transaction, workFileId),
+      updatedAt: ports.clock.now(),
+    };
     for (const itemId of itemIds) await writeItemColumns(transaction, itemId, columns);
   });
 }
@@ -143,4 +146,21 @@ export function restoreItems({ database, ports }: Services, itemIds: string[]): 
       });
     }
   });
+}
+
+/** Removes for good the items and work files in the trash: all, or those deleted up to `cutoff`. */
+export async function purgeTrash(services: Services, cutoff?: Date): Promise<void> {
+  const isPurged = ({ deletedAt }: typeof items | typeof workFiles): SQL =>
+    cutoff ? lte(deletedAt, cutoff) : isNotNull(deletedAt);
+  const purgedPaths = await services.database.transaction(async transaction => {
+    const purgedItems = await transaction
+      .delete(items)
+      .where(isPurged(items))
+      .returning({ path: items.path, thumbnailPath: items.thumbnailPath });
+    await transaction.delete(workFiles).where(isPurged(workFiles));
+    const paths = purgedItems.flatMap(listItemFiles);
+    await scheduleFileRemoval(transaction, paths);
+    return paths;
+  });
+  await removeScheduledFiles(services, purgedPaths);
 }

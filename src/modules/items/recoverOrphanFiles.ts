@@ -3,6 +3,7 @@ import { indexItem } from '@/database/searchIndex';
 import { getMimeType } from '@/domain/fileNames';
 import { createRecordFields, type Services } from '@/modules/services';
 
+import { finishFileRemovals } from './fileRemovals';
 import { ITEM_DIRECTORY } from './itemFiles';
 
 function inferKind(path: string): ItemKind {
@@ -14,6 +15,7 @@ function inferKind(path: string): ItemKind {
 /** Gives a row in Unfiled to each finished file whose own row a kill prevented. */
 export async function recoverOrphanFiles(services: Services, title: string): Promise<void> {
   const { database, ports } = services;
+  await finishFileRemovals(services);
   const entries = await ports.files.list(ITEM_DIRECTORY);
   const rows = await database.select({ path: items.path }).from(items).values();
   const knownPaths = new Set(rows.map(([path]) => path));

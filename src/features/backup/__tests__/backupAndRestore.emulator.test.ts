@@ -68,7 +68,13 @@ test('a restore under a different root directory gives identical rows and hashes
 test('a phone with no data can be backed up and restored', async () => {
   const { phone } = await createFixture();
   await backUpPhone(phone);
-  expect(await restorePhone(phone)).toEqual({ insert: 0, keep: 0, replace: 0, conflict: 0 });
+  expect(await restorePhone(phone)).toEqual({
+    insert: 0,
+    keep: 0,
+    replace: 0,
+    conflict: 0,
+    trash: 0,
+  });
 });
 
 test('the store holds no plaintext, title, path or hash', async () => {

@@ -2,7 +2,7 @@ import { createHash, randomBytes } from 'node:crypto';
 
 import { strFromU8, strToU8, zipSync } from 'fflate';
 
-import { rollBackImport } from '@/modules/archive/importJournal';
+import { finishFileRemovals } from '@/modules/items/fileRemovals';
 import { openServices } from '@/modules/services';
 
 import { addPdf, createPhone, editZip, exportFrom, importInto, readState } from './phones';
@@ -125,7 +125,7 @@ describe('an import that fails changes nothing', () => {
 
     const relaunched = await openServices(target.ports);
     await relaunched.ports.files.remove('tmp');
-    await rollBackImport(relaunched);
+    await finishFileRemovals(relaunched);
 
     expect(await readState(relaunched)).toEqual(expectedState);
   });

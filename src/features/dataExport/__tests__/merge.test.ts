@@ -5,7 +5,14 @@ import { bighaValues } from '@/database/schema/calculators';
 import { diaryEntries, visits } from '@/database/schema/fieldwork';
 import { items } from '@/database/schema/items';
 import { workFiles } from '@/database/schema/workFiles';
-import { createItem, readItem, trashItems, updateItem } from '@/modules/items/itemService';
+import {
+  createItem,
+  purgeTrash,
+  readItem,
+  restoreItems,
+  trashItems,
+  updateItem,
+} from '@/modules/items/itemService';
 import { createRecordFields } from '@/modules/services';
 import { createWorkFile } from '@/modules/workFiles/workFileService';
 
@@ -69,7 +76,13 @@ describe('without a conflict', () => {
     const { first, second, itemId } = await createSyncedPhones();
     await updateItem(second, itemId, { title: 'Edited' });
 
-    expect(await transfer(second, first)).toEqual({ insert: 0, keep: 0, replace: 1, conflict: 0 });
+    expect(await transfer(second, first)).toEqual({
+      insert: 0,
+      keep: 0,
+      replace: 1,
+      conflict: 0,
+      trash: 0,
+    });
     expect(await listTitles(first)).toEqual(['Edited']);
   });
 
@@ -133,6 +146,47 @@ describe('tombstones', () => {
     await transfer(second, first);
 
     expect((await readItem(first.database, item.id)).workFileId).toBeNull();
+  });
+});
+
+describe('an item that was emptied from the trash', () => {
+  async function createPurgedItem() {
+    const phones = await createSyncedPhones();
+    await trashItems(phones.first, [phones.itemId]);
+    await purgeTrash(phones.first);
+    return phones;
+  }
+
+  it('is not revived by an older archive', async () => {
+    const { first, second } = await createPurgedItem();
+
+    await transfer(second, first);
+
+    expect(await listTitles(first)).toEqual([]);
+  });
+
+  it('is reported as being in the trash', async () => {
+    const { first, second } = await createPurgedItem();
+
+    expect(await transfer(second, first)).toMatchObject({ insert: 0, trash: 1 });
+  });
+
+  it('can be restored from the trash with its file', async () => {
+    const { first, second, itemId } = await createPurgedItem();
+    await transfer(second, first);
+
+    await restoreItems(first, [itemId]);
+
+    expect(await readItemFiles(first)).toEqual(['Original']);
+  });
+
+  it('returns if the other phone has edited it since', async () => {
+    const { first, second, itemId } = await createPurgedItem();
+    await updateItem(second, itemId, { title: 'Edited' });
+
+    await transfer(second, first);
+
+    expect(await listTitles(first)).toEqual(['Edited']);
   });
 });
 
