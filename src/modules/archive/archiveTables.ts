@@ -18,6 +18,7 @@ import { measurements } from '@/database/schema/measurements';
 import { photoMeta } from '@/database/schema/photos';
 import { portalPdfs } from '@/database/schema/portals';
 import { reminders } from '@/database/schema/reminders';
+import { surveyGatas, surveyJobs, surveyMacros } from '@/database/schema/survey';
 import { profiles, villages } from '@/database/schema/user';
 import { workFiles } from '@/database/schema/workFiles';
 
@@ -64,6 +65,9 @@ export const ARCHIVE_TABLES: ArchiveTable[] = [
   { table: reminders, onConflict: 'copy' },
   { table: applications, onConflict: 'copy' },
   { table: diaryEntries, onConflict: 'note' },
+  { table: surveyJobs, onConflict: 'newest' },
+  { table: surveyGatas, onConflict: 'newest' },
+  { table: surveyMacros, onConflict: 'newest' },
 ];
 
 export function findArchiveTable(tableName: string): ArchiveTable | undefined {
