@@ -1,4 +1,5 @@
 import { normalizeDigits } from '../numbers';
+import { isInIndia } from './isInIndia';
 import type { LatLng } from './types';
 
 const NUMBER = String.raw`(\d+(?:\.\d+)?)`;
@@ -23,8 +24,8 @@ function isLongitudeFirst(first: Angle, second: Angle): boolean {
   if (first.hemisphere || second.hemisphere) {
     return /[EW]/.test(first.hemisphere) || /[NS]/.test(second.hemisphere);
   }
-  // KML and GeoJSON put the longitude first. India's two ranges do not overlap.
-  return first.degrees >= 68 && first.degrees <= 98 && second.degrees >= 6 && second.degrees <= 38;
+  // KML and GeoJSON put the longitude first.
+  return isInIndia({ lat: second.degrees, lng: first.degrees });
 }
 
 /** Reads `26.85, 80.95`, `26.85° N 80.95° E` or `26°51'00"N 80°57'00"E`. Null when it cannot. */
