@@ -1,5 +1,5 @@
 // Facts that the native projects repeat from elsewhere in the repository.
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 
 import { buildConfig } from '@/config/buildConfig';
 import { FONT_FILES } from '@contracts/fonts';
@@ -31,5 +31,20 @@ it('translates every Android string into Hindi', () => {
   const namePattern = /<string name="(\w+)"/g;
   expect(findMatches('android/app/src/main/res/values-hi/strings.xml', namePattern)).toEqual(
     findMatches('android/app/src/main/res/values/strings.xml', namePattern),
+  );
+});
+
+it('compiles every iOS source file', () => {
+  const sourceNames = readdirSync('ios/Sihadda', { recursive: true, encoding: 'utf8' }).flatMap(
+    path => /\w+\.(?:swift|mm?)$/.exec(path) ?? [],
+  );
+  expect(
+    findMatches('ios/Sihadda.xcodeproj/project.pbxproj', /\/\* (\S+) in Sources \*\/,/g),
+  ).toEqual(sourceNames.sort());
+});
+
+it('names a scene delegate that exists, without which iOS 27 stops the app', () => {
+  expect(findMatches('ios/Sihadda/Info.plist', /\$\(PRODUCT_MODULE_NAME\)\.(\w+)/g)).toEqual(
+    findMatches('ios/Sihadda/SceneDelegate.swift', /class (\w+): .*UIWindowSceneDelegate/g),
   );
 });

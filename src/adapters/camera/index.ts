@@ -1,6 +1,6 @@
-import { toByteArray } from 'base64-js';
 import { Platform } from 'react-native';
 import RNFS from 'react-native-fs';
+import { toByteArray } from 'react-native-quick-base64';
 
 import type { CameraPorts, FontName } from '@/ports/camera';
 import type { PlatformPorts } from '@/ports/platform';

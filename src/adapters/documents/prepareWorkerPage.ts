@@ -4,7 +4,7 @@ import { copyFile, MainBundlePath, readFile } from 'react-native-fs';
 
 import type { FileSystem } from '@/ports/files';
 
-import { getAbsolutePath } from '../platform/paths';
+import { createParentDirectory, getAbsolutePath } from '../platform/paths';
 
 const WORKER_DIRECTORY = 'document-worker';
 /** A hash of the build's contents. */
@@ -24,6 +24,7 @@ async function copyBundledWorker(files: FileSystem): Promise<void> {
     if (strFromU8(await files.read(COPIED_VERSION_PATH)) === bundledVersion) return;
   }
   await files.remove(WORKER_DIRECTORY);
+  await createParentDirectory(getAbsolutePath(WORKER_DIRECTORY));
   // On iOS, copyFile copies a directory tree.
   await copyFile(`${MainBundlePath}/${WORKER_DIRECTORY}`, getAbsolutePath(WORKER_DIRECTORY));
   await files.write(COPIED_VERSION_PATH, strToU8(bundledVersion));

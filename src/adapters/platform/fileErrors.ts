@@ -13,16 +13,20 @@ export function getErrorCode(error: unknown): unknown {
 // react-native-fs reports a full disk as ENOENT on iOS and a missing file with no code on Android,
 // so both functions inspect the disk after a failure instead of trusting the code.
 
-/** Runs `operation`, turning a failure caused by a missing `absolutePath` into `fileMissing`. */
+/** Runs `operation`, turning a failure caused by a missing file into `fileMissing`. */
 export async function guardRead<Result>(
-  absolutePath: string,
+  absolutePaths: string[],
   operation: () => Promise<Result>,
 ): Promise<Result> {
   try {
     return await operation();
   } catch (error) {
-    if (await RNFS.exists(absolutePath)) throw error;
-    throw new AppError('fileMissing', `No file exists at ${absolutePath}.`);
+    for (const absolutePath of new Set(absolutePaths)) {
+      if (!(await RNFS.exists(absolutePath))) {
+        throw new AppError('fileMissing', `No file exists at ${absolutePath}.`);
+      }
+    }
+    throw error;
   }
 }
 

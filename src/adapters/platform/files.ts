@@ -1,5 +1,5 @@
-import { fromByteArray, toByteArray } from 'base64-js';
 import RNFS from 'react-native-fs';
+import { fromByteArray, toByteArray } from 'react-native-quick-base64';
 
 import type { FileEntry, FileSystem } from '@/ports/files';
 
@@ -12,7 +12,7 @@ function readFrom<Result>(
   read: (absolutePath: string) => Promise<Result>,
 ): Promise<Result> {
   const absolutePath = getAbsolutePath(path);
-  return guardRead(absolutePath, () => read(absolutePath));
+  return guardRead([absolutePath], () => read(absolutePath));
 }
 
 function writeTo(
@@ -46,7 +46,31 @@ export function appendBase64(path: string, base64: string): Promise<void> {
   return writeTo(path, file => RNFS.appendFile(file, base64, 'base64'), (base64.length * 3) / 4);
 }
 
-async function removeIfPresent(absolutePath: string): Promise<void> {
+/** Copies the ranges from file to file, so that their bytes never enter JavaScript. */
+export async function appendRanges(
+  path: string,
+  ranges: { path: string; offset: number; byteCount: number }[],
+): Promise<void> {
+  const sourcePaths = ranges.map(range => getAbsolutePath(range.path));
+  const offsets = ranges.map(range => range.offset);
+  const byteCounts = ranges.map(range => range.byteCount);
+  await guardRead(sourcePaths, () =>
+    writeTo(
+      path,
+      target => PlatformSupport.appendFileRanges(target, sourcePaths, offsets, byteCounts),
+      byteCounts.reduce((sum, byteCount) => sum + byteCount, 0),
+    ),
+  );
+}
+
+async function readRange(path: string, offset: number, byteCount: number): Promise<Uint8Array> {
+  return toByteArray(
+    await readFrom(path, file => PlatformSupport.readFileRange(file, offset, byteCount)),
+  );
+}
+
+async function removeIfPresent(path: string): Promise<void> {
+  const absolutePath = getAbsolutePath(path);
   if (await RNFS.exists(absolutePath)) await RNFS.unlink(absolutePath);
 }
 
@@ -63,11 +87,9 @@ async function listFiles(directory: string): Promise<FileEntry[]> {
 }
 
 export const files: FileSystem = {
-  read: async path => toByteArray(await readFrom(path, file => RNFS.readFile(file, 'base64'))),
-  readRange: async (path, offset, byteCount) =>
-    toByteArray(
-      await readFrom(path, file => PlatformSupport.readFileRange(file, offset, byteCount)),
-    ),
+  // On Android, RNFS.readFile holds several copies of a file and crashes when memory runs out.
+  read: async path => readRange(path, 0, await files.getSize(path)),
+  readRange,
   write: async (path, bytes) =>
     writeTo(path, file => RNFS.writeFile(file, fromByteArray(bytes), 'base64'), bytes.length),
   append: async (path, bytes) => appendBase64(path, fromByteArray(bytes)),
@@ -77,12 +99,10 @@ export const files: FileSystem = {
       PlatformSupport.renameFile(source, target),
     ),
   copy: async (sourcePath, targetPath) =>
-    transferFile(sourcePath, targetPath, async (source, target) => {
-      // iOS refuses to copy onto an existing file.
-      await removeIfPresent(target);
-      await RNFS.copyFile(source, target);
-    }),
-  remove: async path => removeIfPresent(getAbsolutePath(path)),
+    transferFile(sourcePath, targetPath, (source, target) =>
+      PlatformSupport.copyFile(source, target),
+    ),
+  remove: removeIfPresent,
   exists: async path => RNFS.exists(getAbsolutePath(path)),
   getSize: async path => (await readFrom(path, file => RNFS.stat(file))).size,
   getSha256: async path => readFrom(path, file => PlatformSupport.hashFile(file)),

@@ -14,8 +14,8 @@ function rethrowImageError(error: unknown, path: string): never {
 export const imageResizer: ImageResizer = {
   getSize(path) {
     const absolutePath = getAbsolutePath(path);
-    return guardRead(absolutePath, () => PlatformSupport.getImageSize(absolutePath)).catch(error =>
-      rethrowImageError(error, path),
+    return guardRead([absolutePath], () => PlatformSupport.getImageSize(absolutePath)).catch(
+      error => rethrowImageError(error, path),
     );
   },
   writeJpeg: (sourcePath, targetPath, maxPixelCount) =>

@@ -25,12 +25,10 @@ export async function stageOutgoingFile(file: OutgoingFile): Promise<string> {
   const sourcePath = getAbsolutePath(file.path);
   const directory = `${OUTGOING_DIRECTORY}/${randomUUID()}`;
   const targetPath = `${directory}/${truncateFileName(file.name.replaceAll('/', '-'))}`;
-  await guardRead(sourcePath, () =>
+  await guardRead([sourcePath], () =>
     guardWrite(async () => {
       await RNFS.mkdir(directory);
-      // react-native-fs parses Android paths as URIs, which corrupts names holding `#`, `?` or `%`.
-      await RNFS.copyFile(sourcePath, `${directory}/copy`);
-      await PlatformSupport.renameFile(`${directory}/copy`, targetPath);
+      await PlatformSupport.copyFile(sourcePath, targetPath);
     }),
   );
   return convertPathToUri(targetPath);

@@ -1,5 +1,4 @@
 import ReactNativeBiometrics from 'react-native-biometrics';
-import { CaptureProtection } from 'react-native-capture-protection';
 import * as Keychain from 'react-native-keychain';
 import { pbkdf2, randomBytes } from 'react-native-quick-crypto';
 
@@ -63,11 +62,6 @@ export function createSecurityPorts(_platform: PlatformPorts): SecurityPorts {
       isEnabled: () => PlatformSupport.hasScreenLock(),
       authenticate: reason => PlatformSupport.confirmScreenLock(reason),
     },
-    appSwitcher: {
-      setContentHidden: isHidden =>
-        isHidden
-          ? CaptureProtection.prevent({ appSwitcher: true })
-          : CaptureProtection.allow({ appSwitcher: true }),
-    },
+    appSwitcher: { setContentHidden: isHidden => PlatformSupport.setContentHidden(isHidden) },
   };
 }

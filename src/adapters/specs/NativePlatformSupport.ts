@@ -5,6 +5,18 @@ export interface Spec extends TurboModule {
   flushFile(path: string): Promise<void>;
   /** rename(2), then an fsync of the target's directory. */
   renameFile(sourcePath: string, targetPath: string): Promise<void>;
+  /** Replaces an existing target. */
+  copyFile(sourcePath: string, targetPath: string): Promise<void>;
+  /**
+   * Creates the target if needed, and appends one range for each index of the three arrays.
+   * Rejects if a source ends before its range does.
+   */
+  appendFileRanges(
+    targetPath: string,
+    sourcePaths: string[],
+    offsets: number[],
+    byteCounts: number[],
+  ): Promise<void>;
   /** Resolves to base64. `offset` may exceed 2 GB. */
   readFileRange(path: string, offset: number, byteCount: number): Promise<string>;
   /** Streams the file and resolves to its lower-case hexadecimal SHA-256. */
@@ -20,6 +32,8 @@ export interface Spec extends TurboModule {
   hasScreenLock(): Promise<boolean>;
   /** Asks for the phone's own PIN, pattern or passcode. Resolves to false when cancelled. */
   confirmScreenLock(reason: string): Promise<boolean>;
+  /** Hides the app's content in the app switcher. Android then also refuses screenshots. */
+  setContentHidden(isHidden: boolean): Promise<void>;
 }
 
 export default TurboModuleRegistry.getEnforcing<Spec>('PlatformSupport');

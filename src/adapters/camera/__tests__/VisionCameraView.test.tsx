@@ -14,6 +14,7 @@ const mockPhotoOutput = {
 const mockController = { setZoom: jest.fn(async () => undefined) };
 let mockCameraProps: VisionCameraProps;
 
+jest.mock('react-native-quick-base64', () => require('base64-js'));
 jest.mock('../../specs/NativePlatformSupport', () => ({}));
 
 jest.mock('react-native-fs', () => ({

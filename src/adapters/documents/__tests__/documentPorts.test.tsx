@@ -1,6 +1,6 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { copyFile } from 'react-native-fs';
+import { copyFile, mkdir } from 'react-native-fs';
 
 import { addCleanup, createTestPlatform } from '@test/harness/createTestServices';
 
@@ -20,7 +20,9 @@ jest.mock('react-native-webview', () => {
   return { WebView };
 });
 jest.mock('../../specs/NativePlatformSupport', () => ({}));
+jest.mock('react-native-quick-base64', () => require('base64-js'));
 jest.mock('react-native-fs', () => ({
+  mkdir: jest.fn(async () => {}),
   DocumentDirectoryPath: '/Documents',
   MainBundlePath: '/Sihadda.app',
   copyFile: jest.fn(async () => {}),
@@ -104,6 +106,11 @@ describe('on iOS', () => {
       uri: files.getUri('document-worker/index.html'),
       readAccessUri: files.getUri(''),
     });
+  });
+
+  test('creates the data root, which a fresh install lacks', async () => {
+    await prepareWorkerPage(createTestPlatform().files);
+    expect(mkdir).toHaveBeenCalledWith('/Documents/data');
   });
 
   test('copies the page once per version', async () => {

@@ -85,7 +85,7 @@ describe('shareSheet', () => {
 
   it('shortens a name to 255 bytes and keeps its extension', async () => {
     await shareSheet.sendFiles([{ ...PDF, name: `${'क'.repeat(100)}.pdf` }]);
-    expect(platformSupport.renameFile.mock.calls[0][1]).toBe(
+    expect(platformSupport.copyFile.mock.calls[0][1]).toBe(
       `/cache/outgoing/uuid/${'क'.repeat(83)}.pdf`,
     );
   });

@@ -1,19 +1,18 @@
 import { mockNativeModule } from '@test/native/mockNativeModule';
 
-// The library is a binding to native code throughout.
+// These libraries are bindings to native code throughout.
 jest.mock('react-native-quick-crypto', () => ({ randomUUID: () => 'uuid' }));
+jest.mock('react-native-quick-base64', () => require('base64-js'));
 
 export const fileManager = mockNativeModule(
   'RNFSManager',
   [
     'appendFile',
-    'copyFile',
     'exists',
     'getFSInfo',
     'mkdir',
     'moveFile',
     'readDir',
-    'readFile',
     'stat',
     'unlink',
     'writeFile',
@@ -27,6 +26,8 @@ export const fileManager = mockNativeModule(
 );
 
 export const platformSupport = mockNativeModule('PlatformSupport', [
+  'appendFileRanges',
+  'copyFile',
   'getImageSize',
   'readFileRange',
   'renameFile',

@@ -2,7 +2,7 @@ import type * as FilesModule from '../files';
 import type * as ImageResizerModule from '../imageResizer';
 import { createNativeError, fileManager, platformSupport } from './fileModules';
 
-const { files }: typeof FilesModule = require('../files');
+const { appendRanges, files }: typeof FilesModule = require('../files');
 const { imageResizer }: typeof ImageResizerModule = require('../imageResizer');
 
 describe('files', () => {
@@ -25,6 +25,12 @@ describe('files', () => {
     expect(platformSupport.readFileRange).toHaveBeenCalledWith('/documents/data/tiles/a', 3e9, 3);
   });
 
+  it('reads a whole file as one range of its size', async () => {
+    platformSupport.readFileRange.mockResolvedValue('AP8Q');
+    await files.read('items/a');
+    expect(platformSupport.readFileRange).toHaveBeenCalledWith('/documents/data/items/a', 0, 42);
+  });
+
   it('replaces a file by renaming, without removing the target first', async () => {
     await files.move('tmp/a', 'items/a');
     expect(platformSupport.renameFile).toHaveBeenCalledWith(
@@ -45,7 +51,7 @@ describe('files', () => {
   });
 
   it('reports a full disk from the ENOSPC message on Android', async () => {
-    fileManager.copyFile.mockRejectedValue(new Error('ENOSPC (No space left on device)'));
+    platformSupport.copyFile.mockRejectedValue(new Error('ENOSPC (No space left on device)'));
     await expect(files.copy('tmp/a', 'items/a')).rejects.toMatchObject({ kind: 'storageFull' });
   });
 
@@ -84,6 +90,29 @@ describe('files', () => {
 
   it('percent-encodes a URI', () => {
     expect(files.getUri('items/a #1.pdf')).toBe('file:///documents/data/items/a%20%231.pdf');
+  });
+});
+
+describe('appendRanges', () => {
+  const ranges = [
+    { path: 'items/a', offset: 5, byteCount: 10 },
+    { path: 'items/b', offset: 3e9, byteCount: 20 },
+  ];
+
+  it('passes the ranges as parallel arrays of absolute paths, offsets and sizes', async () => {
+    await appendRanges('tmp/merged', ranges);
+    expect(platformSupport.appendFileRanges).toHaveBeenCalledWith(
+      '/documents/data/tmp/merged',
+      ['/documents/data/items/a', '/documents/data/items/b'],
+      [5, 3e9],
+      [10, 20],
+    );
+  });
+
+  it('reports any missing source as fileMissing', async () => {
+    platformSupport.appendFileRanges.mockRejectedValue(createNativeError('EIO'));
+    fileManager.exists.mockImplementation(async path => !path.endsWith('items/b'));
+    await expect(appendRanges('tmp/merged', ranges)).rejects.toMatchObject({ kind: 'fileMissing' });
   });
 });
 
