@@ -10,6 +10,7 @@ import { ConfirmHost } from '@/components/ConfirmHost';
 import { ToastHost, ToastProvider } from '@/components/ToastHost';
 import { LockGate } from '@/features/lock/components/LockGate';
 import { OnboardingScreen } from '@/features/onboarding/screens/OnboardingScreen';
+import { IncomingLinkProvider } from '@/modules/links';
 import { useSettings } from '@/modules/settings';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import type { RootRoutes } from '@/navigation/types';
@@ -36,23 +37,25 @@ export function AppShell({ navigationRef }: AppShellProps): ReactElement {
     <ToastProvider>
       <QueryProvider>
         <DocumentWorkerHost />
-        <LockGate>
-          <ConfirmHost>
-            <NavigationContainer ref={navigationRef} theme={navigationTheme}>
-              <PortalProvider>
-                {hasOnboarded ? (
-                  <>
-                    <RootNavigator />
-                    <BackgroundTasks />
-                  </>
-                ) : (
-                  <OnboardingScreen />
-                )}
-              </PortalProvider>
-            </NavigationContainer>
-          </ConfirmHost>
-          <ToastHost />
-        </LockGate>
+        <IncomingLinkProvider>
+          <LockGate>
+            <ConfirmHost>
+              <NavigationContainer ref={navigationRef} theme={navigationTheme}>
+                <PortalProvider>
+                  {hasOnboarded ? (
+                    <>
+                      <RootNavigator />
+                      <BackgroundTasks />
+                    </>
+                  ) : (
+                    <OnboardingScreen />
+                  )}
+                </PortalProvider>
+              </NavigationContainer>
+            </ConfirmHost>
+            <ToastHost />
+          </LockGate>
+        </IncomingLinkProvider>
       </QueryProvider>
     </ToastProvider>
   );

@@ -1,3 +1,5 @@
+import type { ComponentType, ReactNode } from 'react';
+
 /** The keychain on iOS, the keystore on Android. Values never leave the phone. */
 export interface SecretStore {
   getSecret(key: string): Promise<string | null>;
@@ -37,4 +39,6 @@ export interface SecurityPorts {
   biometrics: Biometrics;
   screenLock: ScreenLock;
   appSwitcher: AppSwitcher;
+  /** Draws its children above everything in the app's window, an open system sheet included. */
+  WindowOverlay: ComponentType<{ children: ReactNode }>;
 }

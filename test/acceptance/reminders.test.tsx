@@ -347,6 +347,15 @@ describe('lock', () => {
     expect(await screen.findByText('Subject')).toBeVisible();
   });
 
+  it('opens a link that arrives while it is shown at launch', async () => {
+    await renderApp({ prepare: enableLock });
+    await screen.findByText('Enter your PIN');
+    const [, onLink] = jest.mocked(Linking.addEventListener).mock.lastCall!;
+    act(() => onLink({ url: 'sihadda://reminder' }));
+    await enterPin(PIN);
+    expect(await screen.findByText('Subject')).toBeVisible();
+  });
+
   it('comes before the import of a shared file', async () => {
     const app = await renderApp({ prepare: enableLock });
     const subscribe = jest.spyOn(app.ports.shareReceiver, 'subscribe');

@@ -1,3 +1,5 @@
+import { Fragment } from 'react';
+
 import type { PlatformPorts } from '@/ports/platform';
 import type { KeyDerivation, SecurityPorts } from '@/ports/security';
 
@@ -34,5 +36,6 @@ export function createPreviewSecurityPorts({ keyValueStore }: PlatformPorts): Se
       authenticate: async reason => window.confirm(`Screen lock stand-in: ${reason}`),
     },
     appSwitcher: { setContentHidden: async () => undefined },
+    WindowOverlay: Fragment,
   };
 }

@@ -1,6 +1,9 @@
+import { Fragment } from 'react';
+import { Platform } from 'react-native';
 import ReactNativeBiometrics from 'react-native-biometrics';
 import * as Keychain from 'react-native-keychain';
 import { pbkdf2, randomBytes } from 'react-native-quick-crypto';
+import { FullWindowOverlay } from 'react-native-screens';
 
 import type { PlatformPorts } from '@/ports/platform';
 import type { Biometrics, KeyDerivation, SecretStore, SecurityPorts } from '@/ports/security';
@@ -63,5 +66,7 @@ export function createSecurityPorts(_platform: PlatformPorts): SecurityPorts {
       authenticate: reason => PlatformSupport.confirmScreenLock(reason),
     },
     appSwitcher: { setContentHidden: isHidden => PlatformSupport.setContentHidden(isHidden) },
+    // Android's system sheets are activities of their own, outside the app's window.
+    WindowOverlay: Platform.OS === 'ios' ? FullWindowOverlay : Fragment,
   };
 }

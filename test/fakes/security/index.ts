@@ -1,5 +1,7 @@
 import { pbkdf2Sync, randomBytes } from 'node:crypto';
 
+import { Fragment } from 'react';
+
 import type { PlatformPorts } from '@/ports/platform';
 import type { SecurityPorts } from '@/ports/security';
 
@@ -57,6 +59,7 @@ export function createFakeSecurityPorts(_platform: PlatformPorts): FakeSecurityP
         fakes.appSwitcher.isContentHidden = isHidden;
       },
     },
+    WindowOverlay: Fragment,
   };
   return fakes;
 }

@@ -1,3 +1,5 @@
+import { FullWindowOverlay } from 'react-native-screens';
+
 import type { PlatformPorts } from '@/ports/platform';
 import { mockNativeModule } from '@test/native/mockNativeModule';
 
@@ -39,4 +41,8 @@ it('reads an absent secret as null', async () => {
 it('treats a locked-out sensor as a failed prompt', async () => {
   sensor.simplePrompt.mockRejectedValue(new Error('Too many attempts'));
   expect(await ports.biometrics.authenticate({ title: 'a', cancelLabel: 'b' })).toBe(false);
+});
+
+it('draws the lock above a presented sheet on iOS', () => {
+  expect(ports.WindowOverlay).toBe(FullWindowOverlay);
 });

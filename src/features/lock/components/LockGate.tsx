@@ -48,7 +48,7 @@ function LockedContent({
   isEnabled: boolean;
   children: ReactNode;
 }): ReactElement {
-  const { appSwitcher } = usePorts();
+  const { appSwitcher, WindowOverlay } = usePorts();
   const { colors } = useTheme();
   const { isLocked, hasUnlocked, isAway, unlock } = useAutoLock(isEnabled);
   useEffect(() => {
@@ -66,13 +66,15 @@ function LockedContent({
         </IsContentCoveredContext>
       </View>
       {(isLocked || isAway) && (
-        <View
-          testID="content-cover"
-          style={[StyleSheet.absoluteFill, { backgroundColor: colors.header }]}
-        >
-          {isLocked && <LockScreen onUnlock={unlock} />}
-          {isLocked && <ToastHost showsOnlyErrors />}
-        </View>
+        <WindowOverlay>
+          <View
+            testID="content-cover"
+            style={[StyleSheet.absoluteFill, { backgroundColor: colors.header }]}
+          >
+            {isLocked && <LockScreen onUnlock={unlock} />}
+            {isLocked && <ToastHost showsOnlyErrors />}
+          </View>
+        </WindowOverlay>
       )}
     </>
   );

@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { Linking } from 'react-native';
 
+import { useIncomingLink } from '@/modules/links';
 import { usePorts } from '@/ports/PortsContext';
 
 import { formatLink, LINK_ROUTES } from '../services/widgetContent';
@@ -19,18 +19,12 @@ export function useExternalNavigation(): void {
     [navigation, notifications],
   );
 
-  useEffect(() => {
-    function openLink(url: string | null | undefined): void {
-      const link = Object.entries(LINK_ROUTES).find(([name]) => formatLink(name) === url);
-      if (!link) return;
-      // A second copy of the screen on top would compete with it for the camera or its draft.
-      const topRoute = navigation.getState()?.routes.at(-1);
-      const isOpen = topRoute?.name === link[1] && !topRoute.params;
-      if (!isOpen) navigation.dispatch(StackActions.push(link[1]));
-    }
-
-    void Linking.getInitialURL().then(openLink);
-    const subscription = Linking.addEventListener('url', ({ url }) => openLink(url));
-    return () => subscription.remove();
-  }, [navigation]);
+  useIncomingLink(url => {
+    const link = Object.entries(LINK_ROUTES).find(([name]) => formatLink(name) === url);
+    if (!link) return;
+    // A second copy of the screen on top would compete with it for the camera or its draft.
+    const topRoute = navigation.getState()?.routes.at(-1);
+    const isOpen = topRoute?.name === link[1] && !topRoute.params;
+    if (!isOpen) navigation.dispatch(StackActions.push(link[1]));
+  });
 }
