@@ -9,4 +9,6 @@ export const MAX_IMAGE_PIXEL_COUNT = 110_000_000;
 export const MAX_DECODED_PIXEL_COUNT = 12_600_000;
 export const MAX_GEO_FILE_BYTES = 25 * BYTES_PER_MB;
 export const MAX_CORNER_COUNT = 5_000;
+export const MAX_GATA_LIST_BYTES = 5 * BYTES_PER_MB;
+export const MAX_GATA_LIST_ROW_COUNT = 20_000;
 export const MAX_SHARE_BYTES = 200 * BYTES_PER_MB;
