@@ -1,5 +1,8 @@
-const RESERVED_CHARACTERS = /[\\/:*?"<>|#%\s]+/g;
-/** A Devanagari character takes 3 bytes, and file systems allow 255. */
+import { removeInvisibleMarks } from './removeInvisibleMarks';
+
+const RESERVED_CHARACTERS = /[\\/:*?"<>|#%\s\p{Cc}]+/gu;
+const CUT_SURROGATE_PAIR = /[\uD800-\uDBFF]$/;
+/** In UTF-16 code units. Each takes at most 3 bytes, and file systems allow 255. */
 const MAX_BASE_NAME_LENGTH = 70;
 
 /** The lower-case extension without its dot, or an empty string. */
@@ -13,8 +16,10 @@ export function removeExtension(fileName: string): string {
 
 /** Turns a title into a name that every file system and messaging app accepts. */
 export function createFileName(title: string, extension: string): string {
-  const cleanTitle = title.replace(RESERVED_CHARACTERS, ' ').replace(/^[. ]+/, '');
-  const baseName = Array.from(cleanTitle).slice(0, MAX_BASE_NAME_LENGTH).join('').trim();
+  const cleanTitle = removeInvisibleMarks(title)
+    .replace(RESERVED_CHARACTERS, ' ')
+    .replace(/^[. ]+/, '');
+  const baseName = cleanTitle.slice(0, MAX_BASE_NAME_LENGTH).replace(CUT_SURROGATE_PAIR, '').trim();
   return `${baseName || 'Sihadda'}.${extension}`;
 }
 

@@ -1,6 +1,6 @@
 import { normalizeDigits } from './numbers';
 
-const ABBREVIATION_MARK = /([\u0900-\u0963a-z])(?:0(?!\d)|[.॰])/gi;
+const ABBREVIATION_MARK = /([\u0900-\u0963a-z])(?:0(?!\d)|[.॰])+/gi;
 const DIGIT_OR_LETTER_RUN = /\d+|[^\d/]+/g;
 
 /**

@@ -1,6 +1,6 @@
 import Fraction from 'fraction.js';
 
-import { normalizeNumberText } from '../numbers';
+import { normalizeDigits, normalizeNumberText } from '../numbers';
 
 const SHARE_SUM_TOLERANCE = new Fraction(1, 1000);
 
@@ -24,7 +24,7 @@ function parseRatio(text: string): Fraction | null {
 
 /** Parses `1/3`, `0.25` or `25%` exactly. Returns null unless the share is in the range (0, 1]. */
 export function parseShare(text: string): Fraction | null {
-  const share = parseRatio(text.trim());
+  const share = parseRatio(normalizeDigits(text).trim());
   return share?.gt(0) && share.lte(1) ? share : null;
 }
 

@@ -1,12 +1,16 @@
+import { removeInvisibleMarks } from '../removeInvisibleMarks';
+
 const DEVANAGARI_ZERO_CODE = 0x0966;
 const UNGROUPED_INTEGER = /^\d*$/;
 const INDIAN_GROUPED_INTEGER = /^[1-9]\d?(,\d{2})*,\d{3}$/;
 const WESTERN_GROUPED_INTEGER = /^[1-9]\d{0,2}(,\d{3})+$/;
 const NUMBER_PARTS = /^(-?)([\d,]*)(?:\.(\d*))?$/;
 
-/** Replaces Devanagari digits with ASCII digits. */
+/** Replaces Devanagari digits with ASCII digits, and drops the invisible marks of pasted text. */
 export function normalizeDigits(text: string): string {
-  return text.replace(/[०-९]/g, digit => String(digit.charCodeAt(0) - DEVANAGARI_ZERO_CODE));
+  return removeInvisibleMarks(text).replace(/[०-९]/g, digit =>
+    String(digit.charCodeAt(0) - DEVANAGARI_ZERO_CODE),
+  );
 }
 
 /**
@@ -37,7 +41,8 @@ export function parseNumber(text: string): number | null {
   if (normalizedText === null) {
     return null;
   }
-  const value = Number(normalizedText);
+  // Adding 0 turns a typed `-0` into 0.
+  const value = Number(normalizedText) + 0;
   return Math.abs(value) <= Number.MAX_SAFE_INTEGER ? value : null;
 }
 

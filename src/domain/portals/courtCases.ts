@@ -14,7 +14,7 @@ const CNR_PATTERN = /^[A-Z]{4}\d{12}$/;
 const HIGH_COURT_CASE_PATTERN = /^([A-Z][A-Z0-9]*)[/-](\d+)[/-](\d{4})$/;
 
 export const NEXT_HEARING_LABELS = ['Next Hearing Date', 'अगली सुनवाई', 'अगली तिथि', 'नियत तिथि'];
-const DATE_PATTERN = /\d{1,2}(?:st|nd|rd|th)?[ /.-](?:\d{1,2}|[a-z]+)[ /.-]\d{4}/i;
+const DATE_PATTERN = /(?<!\d)\d{1,2}(?:st|nd|rd|th)?[ /.-](?:\d{1,2}|[a-z]+)[ /.-]\d{4}(?!\d)/i;
 const DATE_FORMATS = ['d M yyyy', 'd MMMM yyyy', 'do MMMM yyyy'];
 
 function isHighCourt(court: Court): boolean {

@@ -12,6 +12,7 @@ import {
   type RecordRow,
   type RecordTable,
 } from './archiveTables';
+import { USER_FILE_PATH } from './filePaths';
 
 export interface ArchiveRecord {
   row: RecordRow;
@@ -26,7 +27,11 @@ export interface RecordFile extends ArchiveTable {
 
 const recordFileSchema = z.object({ table: z.string(), records: z.unknown() });
 
-function createValueSchema(column: SQLiteColumn): ZodType {
+/** A row's files are sent and removed with it, so it must not be able to name, say, the database. */
+const PATH_COLUMN_KEYS = ['path', 'thumbnailPath'];
+
+function createValueSchema(key: string, column: SQLiteColumn): ZodType {
+  if (PATH_COLUMN_KEYS.includes(key)) return z.string().regex(USER_FILE_PATH);
   switch (column.dataType) {
     case 'date':
       return z.iso.datetime().transform(text => new Date(text));
@@ -44,7 +49,7 @@ function createValueSchema(column: SQLiteColumn): ZodType {
 /** A column that was added after the archive was made may be absent if it has a default or is nullable. */
 function createRowSchema(table: RecordTable): ZodType<RecordRow> {
   const entries = Object.entries(getTableColumns(table)).map(([key, column]) => {
-    const schema = createValueSchema(column);
+    const schema = createValueSchema(key, column);
     if (!column.notNull) return [key, schema.nullable().default(null)];
     return [key, column.hasDefault ? schema.optional() : schema];
   });

@@ -5,7 +5,7 @@ import { workFiles } from '@/database/schema/workFiles';
 import { AppError } from '@/domain/AppError';
 import { getExtension } from '@/domain/fileNames';
 import type { RecordRow, RecordTable } from '@/modules/archive/archiveTables';
-import { listFilePaths, replaceFilePaths, USER_FILE_PATH } from '@/modules/archive/filePaths';
+import { listFilePaths, replaceFilePaths } from '@/modules/archive/filePaths';
 import { importArchive } from '@/modules/archive/importArchive';
 import { readRecordFile } from '@/modules/archive/recordFiles';
 import { verifyArchive } from '@/modules/archive/verifyArchive';
@@ -23,21 +23,13 @@ export interface ImportedShare {
   items: Pick<Item, 'id' | 'kind'>[];
 }
 
-/** An item's files are deleted with it, so it must not be able to name, say, the database. */
-function hasValidFilePaths({ path, thumbnailPath }: RecordRow): boolean {
-  return [path, thumbnailPath].every(value => !value || USER_FILE_PATH.test(String(value)));
-}
-
 async function readTables(files: FileSystem, recordFilePaths: string[]): Promise<TableRows[]> {
   const tables: TableRows[] = [];
   for (const path of recordFilePaths) {
     const { table, records } = await readRecordFile(files, path);
     const rows = records.map(({ row }) => ({ ...row, deletedAt: null }));
-    if (!SHARED_TABLES.includes(table) || !rows.every(hasValidFilePaths))
-      throw new AppError(
-        'shareInvalid',
-        `A share may not hold these "${getTableName(table)}" rows.`,
-      );
+    if (!SHARED_TABLES.includes(table))
+      throw new AppError('shareInvalid', `A share may not hold "${getTableName(table)}" rows.`);
     tables.push({ table, rows });
   }
   return removeOutsideReferences(tables);
