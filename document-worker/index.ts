@@ -1,6 +1,7 @@
 import type { HostMessage } from '@contracts/documentWorker/messages';
 
 import { coreHandlers } from './coreHandlers';
+import { geoHandlers } from './geo';
 import { pdfToolHandlers } from './pdfTools';
 import { qrHandlers } from './qr';
 import { JobRunner } from './runtime/JobRunner';
@@ -9,7 +10,7 @@ import { scanHandlers } from './scan';
 declare const ReactNativeWebView: { postMessage(message: string): void };
 
 const runner = new JobRunner(
-  { ...coreHandlers, ...pdfToolHandlers, ...qrHandlers, ...scanHandlers },
+  { ...coreHandlers, ...geoHandlers, ...pdfToolHandlers, ...qrHandlers, ...scanHandlers },
   message => ReactNativeWebView.postMessage(JSON.stringify(message)),
 );
 
