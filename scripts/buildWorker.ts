@@ -11,17 +11,17 @@ import { bundlePortalScripts } from './bundlePortalScripts';
 const PROJECT_DIRECTORY = path.resolve(__dirname, '..');
 export const WORKER_OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'build/document-worker');
 
-/** Module scripts do not load from `file:` URLs, so the page gets one classic script. */
-async function bundleScript(): Promise<Uint8Array> {
+/** Module scripts do not load from `file:` URLs, so each entry is one classic script. */
+async function bundleScript(entryPath: string): Promise<Uint8Array> {
   const { outputFiles } = await build({
     absWorkingDir: PROJECT_DIRECTORY,
-    entryPoints: ['document-worker/index.ts'],
+    entryPoints: [entryPath],
     bundle: true,
     format: 'iife',
     target: ['chrome87', 'safari15'],
     minify: true,
     // Emscripten loaders build a default URL from it even when they are given the binary.
-    define: { 'import.meta.url': 'document.baseURI' },
+    define: { 'import.meta.url': JSON.stringify('file:///') },
     write: false,
   });
   return Buffer.concat(outputFiles.map(file => file.contents));
@@ -29,7 +29,8 @@ async function bundleScript(): Promise<Uint8Array> {
 
 async function collectFiles(): Promise<Map<string, Uint8Array>> {
   const files = new Map([
-    ['worker.js', await bundleScript()],
+    ['worker.js', await bundleScript('document-worker/index.ts')],
+    ['jpeg-thread.js', await bundleScript('document-worker/encoding/jpegThread.ts')],
     ['index.html', await readFile(path.join(PROJECT_DIRECTORY, 'document-worker/index.html'))],
     // Both native builds and the preview package this directory, so the portal scripts ship in it.
     ...(await bundlePortalScripts()),

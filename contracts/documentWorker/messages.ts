@@ -11,15 +11,23 @@ export interface FileLocation {
   sizeBytes: number;
 }
 
+export interface FileRange {
+  path: string;
+  offset: number;
+  byteCount: number;
+}
+
 /** What a running job asks of the host. Only a few wait at a time, which limits memory in flight. */
 export type HostRequest =
   | { action: 'locateFile'; path: string }
-  | { action: 'appendChunk'; fileName: string; base64: string };
+  | { action: 'appendChunk'; fileName: string; base64: string }
+  | { action: 'appendRanges'; fileName: string; ranges: FileRange[] };
 
 export interface HostResponses {
   locateFile: FileLocation;
   /** The path of the output file. */
   appendChunk: string;
+  appendRanges: string;
 }
 
 /** App to worker. Only one job runs at a time, so no message carries a job identifier. */

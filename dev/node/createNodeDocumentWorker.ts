@@ -1,5 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { appendFileSync, existsSync, mkdirSync, mkdtempSync, statSync } from 'node:fs';
+import {
+  appendFileSync,
+  closeSync,
+  existsSync,
+  mkdirSync,
+  mkdtempSync,
+  openSync,
+  readSync,
+  statSync,
+} from 'node:fs';
 import { rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -11,6 +20,7 @@ import {
   DocumentWorkerClient,
 } from '@/modules/documents/client/DocumentWorkerClient';
 import type { DocumentWorker } from '@/ports/documents';
+import type { FileRange } from '@contracts/documentWorker/messages';
 
 import { ChromiumTransport } from './ChromiumTransport';
 
@@ -35,6 +45,17 @@ export function createNodeDocumentWorker(): NodeDocumentWorker {
     mkdirSync(path.dirname(resolvePath(filePath)), { recursive: true });
     appendFileSync(resolvePath(filePath), base64, 'base64');
   }
+  async function appendRanges(filePath: string, ranges: FileRange[]): Promise<void> {
+    const target = openSync(resolvePath(filePath), 'a');
+    for (const range of ranges) {
+      const source = openSync(resolvePath(range.path), 'r');
+      const bytes = Buffer.allocUnsafe(range.byteCount);
+      readSync(source, bytes, { position: range.offset });
+      closeSync(source);
+      appendFileSync(target, bytes);
+    }
+    closeSync(target);
+  }
   const files: ClientPorts['files'] = {
     remove: filePath => rm(resolvePath(filePath), { recursive: true, force: true }),
     async getSize(filePath) {
@@ -49,6 +70,7 @@ export function createNodeDocumentWorker(): NodeDocumentWorker {
   const worker = new DocumentWorkerClient(transport.connect, {
     files,
     appendBase64,
+    appendRanges,
     createUuid: randomUUID,
   });
   return {

@@ -1,6 +1,7 @@
+import { trackProgress } from '../runtime/trackProgress';
 import { QUALITY_LEVELS, type QualityLevel } from './qualityLevels';
 
-/** Decodes one page and encodes it at `level`, so that only one page's pixels are in memory. */
+/** Decodes one page and encodes it at `level`, when there is memory for its pixels. */
 export type PageEncoder<Encoded> = (level: QualityLevel) => Promise<Encoded>;
 
 export interface FitResult<Encoded> {
@@ -29,7 +30,7 @@ function cacheByLevelIndex<Encoded>(encode: PageEncoder<Encoded>) {
  * search over a few evenly spaced pages finds the neighbourhood; whole passes then confirm it.
  * `onProgress` gets a fraction that never decreases, and may throw to cancel.
  */
-export async function fitToBudget<Encoded extends { bytes: Uint8Array }>(
+export async function fitToBudget<Encoded extends { sizeBytes: number }>(
   pageEncoders: PageEncoder<Encoded>[],
   budgetBytes: number,
   onProgress: (fraction: number) => void | Promise<void> = () => {},
@@ -41,12 +42,11 @@ export async function fitToBudget<Encoded extends { bytes: Uint8Array }>(
   let stepCount = 0;
 
   async function encodePages(selected: typeof encoders, levelIndex: number) {
-    const images: Encoded[] = [];
-    for (const encode of selected) {
-      images.push(await encode(levelIndex));
-      await onProgress(Math.min(0.99, ++stepCount / expectedStepCount));
-    }
-    const totalBytes = images.reduce((sum, image) => sum + image.bytes.length, 0);
+    const images = await trackProgress(
+      selected.map(encode => encode(levelIndex)),
+      () => onProgress(Math.min(0.99, ++stepCount / expectedStepCount)),
+    );
+    const totalBytes = images.reduce((sum, image) => sum + image.sizeBytes, 0);
     return { images, totalBytes, isWithinBudget: totalBytes <= budgetBytes };
   }
 

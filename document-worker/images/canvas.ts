@@ -3,9 +3,9 @@ import type { Size } from '@contracts/documentWorker/files';
 import { decodeBase64 } from '../runtime/base64';
 
 /** Returns the context of a new software canvas. Pass it to `releaseCanvas` when done. */
-export function createCanvas({ width, height }: Size): CanvasRenderingContext2D {
+export function createCanvas({ width, height }: Size, hasAlpha = true): CanvasRenderingContext2D {
   const canvas = Object.assign(document.createElement('canvas'), { width, height });
-  const context = canvas.getContext('2d', { willReadFrequently: true });
+  const context = canvas.getContext('2d', { willReadFrequently: true, alpha: hasAlpha });
   if (!context) throw new Error(`Cannot allocate a canvas of ${width}×${height} pixels.`);
   context.imageSmoothingQuality = 'high';
   return context;
@@ -37,7 +37,7 @@ export function encodeImage(
   mimeType: 'image/jpeg' | 'image/png',
   quality?: number,
 ): Uint8Array {
-  const context = createCanvas(image);
+  const context = createCanvas(image, mimeType === 'image/png');
   context.putImageData(image, 0, 0);
   const dataUrl = context.canvas.toDataURL(mimeType, quality);
   releaseCanvas(context);

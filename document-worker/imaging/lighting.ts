@@ -1,6 +1,6 @@
+import { removeDarkDetail } from './morphology';
 import {
   convertToGrey,
-  createGreyImage,
   getQuantile,
   type GreyImage,
   limitSize,
@@ -8,7 +8,7 @@ import {
   type RgbaImage,
   WHITE,
 } from './raster';
-import { reduceRgba, resizeGrey } from './resize';
+import { resizeGrey, sampleRgba } from './resize';
 
 const ILLUMINATION_SIDE_PX = 500;
 /** About 3.5 mm of an A4 page: wider than any pen stroke, narrower than a hand's shadow. */
@@ -20,34 +20,6 @@ const WHITE_POINT = 0.9;
 const MAX_BLACK_POINT = 0.45;
 const SHARPENING_SIDE_PX = 700;
 const SHARPENING_AMOUNT = 1.5;
-
-type Selector = (first: number, second: number) => number;
-
-/** Filters each row and transposes, so that two calls cover a square window. */
-function filterRowsAndTranspose(image: GreyImage, radius: number, select: Selector): GreyImage {
-  const { width, height, luminance } = image;
-  const result = createGreyImage({ width: height, height: width });
-  for (let y = 0; y < height; y++) {
-    for (let x = 0; x < width; x++) {
-      let selected = luminance[y * width + x] ?? 0;
-      const lastX = Math.min(width - 1, x + radius);
-      for (let windowX = Math.max(0, x - radius); windowX <= lastX; windowX++) {
-        selected = select(selected, luminance[y * width + windowX] ?? 0);
-      }
-      result.luminance[x * height + y] = selected;
-    }
-  }
-  return result;
-}
-
-function filterSquare(image: GreyImage, radius: number, select: Selector): GreyImage {
-  return filterRowsAndTranspose(filterRowsAndTranspose(image, radius, select), radius, select);
-}
-
-/** Morphological closing: removes dark marks narrower than the window and keeps larger edges. */
-export function removeDarkDetail(image: GreyImage, radiusPx: number): GreyImage {
-  return filterSquare(filterSquare(image, radiusPx, Math.max), radiusPx, Math.min);
-}
 
 /** The luminance that blank paper would have at each pixel. */
 function estimateIllumination(page: GreyImage): GreyImage {
@@ -70,13 +42,26 @@ function estimateBlackPoint(page: GreyImage, illumination: GreyImage): number {
   return Math.min(MAX_BLACK_POINT, getQuantile(reflectances, 0.002) / WHITE);
 }
 
-function stretchReflectance(reflectance: number, blackPoint: number): number {
-  return (WHITE * (reflectance - blackPoint)) / (WHITE_POINT - blackPoint);
+/** Maps each reflectance from `blackPoint` to `WHITE_POINT` onto black to white, in place. */
+function stretchChannel(
+  values: Uint8ClampedArray,
+  { luminance }: GreyImage,
+  blackPoint: number,
+  tint = 1,
+): void {
+  const channelCount = Math.ceil(values.length / luminance.length);
+  const gain = WHITE / (WHITE_POINT - blackPoint);
+  const blackLevel = gain * blackPoint;
+  const factors = Float64Array.from({ length: WHITE + 1 }, (_, level) => gain / (level * tint));
+  for (let index = 0; index < luminance.length; index++) {
+    const offset = index * channelCount;
+    values[offset] = (values[offset] ?? 0) * (factors[luminance[index] ?? WHITE] ?? 0) - blackLevel;
+  }
 }
 
 /** The paper's red, green and blue relative to its luminance: the colour cast of the light. */
 function estimatePaperTint(page: RgbaImage): number[] {
-  const { data } = reduceRgba(page, 100);
+  const { data } = sampleRgba(page, 100);
   const medians = [0, 1, 2].map(channel => {
     const values = data.filter((_, offset) => offset % 4 === channel);
     return Math.max(1, getQuantile(values, 0.6));
@@ -88,12 +73,7 @@ function estimatePaperTint(page: RgbaImage): number[] {
 /** Makes the paper white and the ink black under uneven light, in place. */
 export function flattenGreyLighting(page: GreyImage): void {
   const illumination = estimateIllumination(page);
-  const blackPoint = estimateBlackPoint(page, illumination);
-  const { luminance } = page;
-  for (let index = 0; index < luminance.length; index++) {
-    const reflectance = (luminance[index] ?? 0) / (illumination.luminance[index] ?? 1);
-    luminance[index] = stretchReflectance(reflectance, blackPoint);
-  }
+  stretchChannel(page.luminance, illumination, estimateBlackPoint(page, illumination));
   releaseImage(illumination);
 }
 
@@ -102,13 +82,8 @@ export function flattenColourLighting(page: RgbaImage): void {
   const grey = convertToGrey(page);
   const illumination = estimateIllumination(grey);
   const blackPoint = estimateBlackPoint(grey, illumination);
-  const { data } = page;
   for (const [channel, tint] of estimatePaperTint(page).entries()) {
-    for (let index = 0; index < illumination.luminance.length; index++) {
-      const offset = index * 4 + channel;
-      const reflectance = (data[offset] ?? 0) / ((illumination.luminance[index] ?? 1) * tint);
-      data[offset] = stretchReflectance(reflectance, blackPoint);
-    }
+    stretchChannel(page.data.subarray(channel), illumination, blackPoint, tint);
   }
   [grey, illumination].forEach(releaseImage);
 }
@@ -124,4 +99,5 @@ export function sharpenInk(page: GreyImage): void {
     const value = luminance[index] ?? 0;
     luminance[index] = value + SHARPENING_AMOUNT * (value - (blurred.luminance[index] ?? 0));
   }
+  if (blurred !== page) releaseImage(blurred);
 }

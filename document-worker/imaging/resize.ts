@@ -1,4 +1,11 @@
-import { type GreyImage, limitSize, type RgbaImage, type Size } from './raster';
+import {
+  createRgbaImage,
+  type GreyImage,
+  limitSize,
+  type RgbaImage,
+  type Size,
+  WHITE,
+} from './raster';
 
 /** For each target pixel on one axis: its first source pixel and the weights from there on. */
 function computeTaps(sourceLength: number, targetLength: number) {
@@ -17,29 +24,45 @@ function computeTaps(sourceLength: number, targetLength: number) {
   });
 }
 
+type Taps = ReturnType<typeof computeTaps>;
+
+function addWeightedRow(row: Float32Array, sourceRow: Uint8ClampedArray, weight: number): void {
+  for (let index = 0; index < row.length; index++) {
+    row[index] = (row[index] ?? 0) + (sourceRow[index] ?? 0) * weight;
+  }
+}
+
+function resampleRow(row: Float32Array, taps: Taps, target: Uint8ClampedArray): void {
+  const channelCount = target.length / taps.length;
+  let targetOffset = 0;
+  for (const { firstIndex, weights } of taps) {
+    for (let channel = 0; channel < channelCount; channel++) {
+      let sum = 0;
+      for (let tapIndex = 0; tapIndex < weights.length; tapIndex++) {
+        const value = row[(firstIndex + tapIndex) * channelCount + channel] ?? 0;
+        sum += value * (weights[tapIndex] ?? 0);
+      }
+      target[targetOffset++] = sum;
+    }
+  }
+}
+
 function resample(source: Uint8ClampedArray, sourceSize: Size, size: Size, channelCount: number) {
-  const target = new Uint8ClampedArray(size.width * size.height * channelCount);
+  const stride = size.width * channelCount;
+  const target = new Uint8ClampedArray(stride * size.height);
   const columnTaps = computeTaps(sourceSize.width, size.width);
   const row = new Float32Array(sourceSize.width * channelCount);
-  let targetOffset = 0;
-  for (const rowTap of computeTaps(sourceSize.height, size.height)) {
+  for (const [y, { firstIndex, weights }] of computeTaps(
+    sourceSize.height,
+    size.height,
+  ).entries()) {
     row.fill(0);
-    for (const [tapIndex, weight] of rowTap.weights.entries()) {
-      const rowOffset = (rowTap.firstIndex + tapIndex) * row.length;
-      for (let index = 0; index < row.length; index++) {
-        row[index] = (row[index] ?? 0) + (source[rowOffset + index] ?? 0) * weight;
-      }
+    for (const [tapIndex, weight] of weights.entries()) {
+      addWeightedRow(row, source.subarray((firstIndex + tapIndex) * row.length), weight);
     }
-    for (const { firstIndex, weights } of columnTaps) {
-      for (let channel = 0; channel < channelCount; channel++) {
-        let sum = 0;
-        for (let tapIndex = 0; tapIndex < weights.length; tapIndex++) {
-          const value = row[(firstIndex + tapIndex) * channelCount + channel] ?? 0;
-          sum += value * (weights[tapIndex] ?? 0);
-        }
-        target[targetOffset++] = sum;
-      }
-    }
+    const targetRow = target.subarray(y * stride, (y + 1) * stride);
+    if (size.width === sourceSize.width) targetRow.set(row);
+    else resampleRow(row, columnTaps, targetRow);
   }
   return target;
 }
@@ -47,7 +70,9 @@ function resample(source: Uint8ClampedArray, sourceSize: Size, size: Size, chann
 /** Averages areas when reducing and interpolates when enlarging. */
 export function resizeGrey(image: GreyImage, { width, height }: Size): GreyImage {
   if (width === image.width && height === image.height) return image;
-  return { width, height, luminance: resample(image.luminance, image, { width, height }, 1) };
+  // Changing a row's length is the costly step, so it is done while the rows are few.
+  const source = height > image.height ? resizeGrey(image, { width, height: image.height }) : image;
+  return { width, height, luminance: resample(source.luminance, source, { width, height }, 1) };
 }
 
 /** Returns `image` itself if its longer side is already within `maxSidePx`. */
@@ -55,4 +80,34 @@ export function reduceRgba(image: RgbaImage, maxSidePx: number): RgbaImage {
   const size = limitSize(image, maxSidePx);
   if (size.width === image.width && size.height === image.height) return image;
   return { ...size, data: resample(image.data, image, size, 4) };
+}
+
+/** Reduces by a whole factor, which is several times faster than `reduceRgba`. For statistics. */
+export function sampleRgba({ width, height, data }: RgbaImage, maxSidePx: number): RgbaImage {
+  const factor = Math.min(width, height, Math.ceil(Math.max(width, height) / maxSidePx));
+  const sample = createRgbaImage({
+    width: Math.floor(width / factor),
+    height: Math.floor(height / factor),
+  });
+  const pixelCount = factor * factor;
+  for (let index = 0; index < sample.width * sample.height; index++) {
+    const top = Math.floor(index / sample.width) * factor;
+    const left = (index % sample.width) * factor;
+    let red = 0;
+    let green = 0;
+    let blue = 0;
+    for (let y = top; y < top + factor; y++) {
+      const start = (y * width + left) * 4;
+      for (let offset = start; offset < start + factor * 4; offset += 4) {
+        red += data[offset] ?? 0;
+        green += data[offset + 1] ?? 0;
+        blue += data[offset + 2] ?? 0;
+      }
+    }
+    sample.data[index * 4] = red / pixelCount;
+    sample.data[index * 4 + 1] = green / pixelCount;
+    sample.data[index * 4 + 2] = blue / pixelCount;
+    sample.data[index * 4 + 3] = WHITE;
+  }
+  return sample;
 }

@@ -11,7 +11,7 @@ import { loadBytes } from '../runtime/loadBytes';
 /** English comes first because the Hindi model drops the digit 1. */
 const BOTH_LANGUAGES = 'eng+hin';
 
-/** `block` keeps a table's rows together; `page` analyses the layout and skips pictures. */
+/** `block` keeps a table's rows together; `page` follows columns and skips pictures. */
 const READING_MODES = {
   block: { languages: BOTH_LANGUAGES, segmentation: PSM.SINGLE_BLOCK },
   page: { languages: BOTH_LANGUAGES, segmentation: PSM.AUTO },

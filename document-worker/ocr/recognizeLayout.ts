@@ -10,6 +10,7 @@ import { resizeGrey } from '../imaging/resize';
 import { warpGrey } from '../imaging/warp';
 import type { JobContext } from '../runtime/JobContext';
 import { joinSplitNumbers, rereadHindiWords } from './correctWords';
+import { hasProseColumns } from './hasProseColumns';
 import type { LineReader } from './OcrEngine';
 import { detectOrientation } from './orientation';
 import { removeRules } from './removeRules';
@@ -82,9 +83,10 @@ export async function recognizeLayout(
   releaseImage(page);
 
   await reportProgress(0.35);
+  const hasColumns = orientation && hasProseColumns(upright, orientation.wordHeightPx);
   if (orientation) removeRules(upright, orientation.wordHeightPx);
   await reportProgress(0.4);
-  const lines = await readLines(upright, orientation ? 'block' : 'page');
+  const lines = await readLines(upright, orientation && !hasColumns ? 'block' : 'page');
   await rereadFigures(upright, lines, readLines);
   await rereadHindiWords(upright, lines, readLines);
   releaseImage(upright);

@@ -8,9 +8,22 @@ import type { PdfiumDocument } from '../pdfium/PdfiumDocument';
 import type { JobContext } from '../runtime/JobContext';
 import { flattenForm } from './flattenAnnotations';
 
+/**
+ * Slices without copying, like the Node.js `Buffer` that pdf-lib also accepts. Parsed streams are
+ * then views of the file, which `writeOutput` need not send.
+ */
+class SharedBytes extends Uint8Array<ArrayBuffer> {
+  override slice(start?: number, end?: number): Uint8Array<ArrayBuffer> {
+    return this.subarray(start, end);
+  }
+}
+
 /** Parses without pauses, because pdf-lib pauses on timers, which a hidden view throttles. */
-export function parsePdf(bytes: Uint8Array): Promise<PDFDocument> {
-  return PDFDocument.load(bytes, { parseSpeed: ParseSpeeds.Fastest, updateMetadata: false });
+export function parsePdf({ buffer, byteOffset, length }: Uint8Array): Promise<PDFDocument> {
+  return PDFDocument.load(new SharedBytes(buffer as ArrayBuffer, byteOffset, length), {
+    parseSpeed: ParseSpeeds.Fastest,
+    updateMetadata: false,
+  });
 }
 
 export async function createEmptyPdf(): Promise<PDFDocument> {

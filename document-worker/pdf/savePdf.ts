@@ -8,9 +8,13 @@ import {
   PDFStream,
 } from '@cantoo/pdf-lib';
 
+import { AppError } from '@/domain/AppError';
 import type { PdfOutput } from '@contracts/documentWorker/files';
+import { BYTES_PER_MB, MAX_PDF_BYTES } from '@contracts/limits';
 
 import type { JobContext } from '../runtime/JobContext';
+import { countBytes, joinSegments } from '../runtime/segments';
+import { serializePdf } from './serializePdf';
 
 export function findReachableRefs(context: PDFContext): Set<PDFRef> {
   const reachable = new Set<PDFRef>();
@@ -31,23 +35,31 @@ export function findReachableRefs(context: PDFContext): Set<PDFRef> {
   return reachable;
 }
 
-/**
- * Writes only the objects that the document still uses. pdf-lib would also write the others, such
- * as replaced images and earlier revisions. `pdf` keeps them, so it can be saved again.
- */
-export async function savePdf(pdf: PDFDocument): Promise<Uint8Array> {
+/** Leaves out the objects that `pdf` no longer uses, such as replaced images and earlier revisions. */
+export async function savePdfSegments(pdf: PDFDocument): Promise<Uint8Array[]> {
   await pdf.flush();
   const { context } = pdf;
   const reachable = findReachableRefs(context);
-  const unused = context.enumerateIndirectObjects().filter(([ref]) => !reachable.has(ref));
-  unused.forEach(([ref]) => context.delete(ref));
-  const bytes = await pdf.save({
-    objectsPerTick: Infinity,
-    rewrite: true,
-    updateFieldAppearances: false,
-  });
-  unused.forEach(([ref, object]) => context.assign(ref, object));
-  return bytes;
+  return serializePdf(
+    context,
+    context.enumerateIndirectObjects().filter(([ref]) => reachable.has(ref)),
+  );
+}
+
+export async function savePdf(pdf: PDFDocument): Promise<Uint8Array> {
+  return joinSegments(await savePdfSegments(pdf));
+}
+
+/** The app could not open a larger result. */
+export function checkOutputSize(sizeBytes: number): void {
+  if (sizeBytes <= MAX_PDF_BYTES) return;
+  throw new AppError(
+    'pdfOutputTooLarge',
+    `The output of ${sizeBytes} bytes exceeds ${MAX_PDF_BYTES}.`,
+    {
+      maxMegabytes: MAX_PDF_BYTES / BYTES_PER_MB,
+    },
+  );
 }
 
 export async function writePdf(
@@ -55,6 +67,8 @@ export async function writePdf(
   pdf: PDFDocument,
   fileName = 'document.pdf',
 ): Promise<PdfOutput> {
-  const file = await context.writeOutput(fileName, await savePdf(pdf));
+  const segments = await savePdfSegments(pdf);
+  checkOutputSize(countBytes(segments));
+  const file = await context.writeOutput(fileName, segments);
   return { ...file, pageCount: pdf.getPageCount() };
 }

@@ -9,7 +9,7 @@ import { fitRectangle, getPageView } from '../pdf/geometry';
 import { createEmptyPdf, loadPdf, loadPdfs } from '../pdf/loadPdf';
 import { getPage, PageCopier } from '../pdf/PageCopier';
 import { pruneResources } from '../pdf/pruneResources';
-import { writePdf } from '../pdf/savePdf';
+import { checkOutputSize, writePdf } from '../pdf/savePdf';
 import { checkPageCount } from '../pdfium/openPdf';
 import type { ToolHandler } from './types';
 
@@ -25,6 +25,8 @@ const SHEET_GRIDS: Record<PagesPerSheet, { columnCount: number; rowCount: number
 };
 
 export const merge: ToolHandler<'merge'> = async ({ sources }, context) => {
+  const locations = await Promise.all(sources.map(({ path }) => context.locateFile(path)));
+  checkOutputSize(locations.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0));
   const merged = await createEmptyPdf();
   for await (const pdf of loadPdfs(context, sources)) {
     checkPageCount(merged.getPageCount() + pdf.getPageCount());

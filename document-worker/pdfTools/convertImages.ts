@@ -1,9 +1,10 @@
 import { grayscale, type PDFDocument, type PDFImage } from '@cantoo/pdf-lib';
 
-import type { ImageOutput, Size } from '@contracts/documentWorker/files';
+import type { Size } from '@contracts/documentWorker/files';
 import { A4_SIZE } from '@contracts/documentWorker/layout';
 
-import { encodeImage, hasTransparency } from '../images/canvas';
+import { EncoderPool } from '../encoding/EncoderPool';
+import { encodeImage, hasTransparency, scaleSize } from '../images/canvas';
 import { decodeImage } from '../images/decodeImage';
 import { releaseImage } from '../imaging/raster';
 import { fitRectangle } from '../pdf/geometry';
@@ -11,6 +12,7 @@ import { createEmptyPdf } from '../pdf/loadPdf';
 import { writePdf } from '../pdf/savePdf';
 import { checkPageCount, openPdf } from '../pdfium/openPdf';
 import type { JobContext } from '../runtime/JobContext';
+import { trackProgress } from '../runtime/trackProgress';
 import type { ToolHandler } from './types';
 
 const POINTS_PER_INCH = 72;
@@ -89,15 +91,16 @@ export const createCardSheet: ToolHandler<'card-sheet'> = async (
 
 export const convertPdfToImages: ToolHandler<'pdf-to-images'> = async (input, context) => {
   const pdf = await openPdf(context, input);
-  const outputs: ImageOutput[] = [];
-  for (const pageIndex of input.pageIndices) {
-    await context.reportProgress(outputs.length / input.pageIndices.length);
-    const widthPx = (pdf.getPageSize(pageIndex).width / POINTS_PER_INCH) * input.dotsPerInch;
-    const image = pdf.renderPage(pageIndex, widthPx);
-    const jpeg = encodeImage(image, 'image/jpeg', JPEG_QUALITY);
-    const file = await context.writeOutput(`${outputs.length + 1}.jpg`, jpeg);
-    outputs.push({ ...file, width: image.width, height: image.height });
-    releaseImage(image);
-  }
-  return outputs;
+  const pool = new EncoderPool(context);
+  const options = { quality: 100 * JPEG_QUALITY, hasColour: true, prefersSpeed: true };
+  const tasks = input.pageIndices.map((pageIndex, outputIndex) => {
+    const size = scaleSize(pdf.getPageSize(pageIndex), input.dotsPerInch / POINTS_PER_INCH);
+    const render = () => pdf.renderPage(pageIndex, size.width);
+    return pool.run(size, render, async (image, encodeJpeg) => {
+      const { width, height } = image;
+      const jpeg = await encodeJpeg(image, options);
+      return { ...(await context.writeOutput(`${outputIndex + 1}.jpg`, jpeg)), width, height };
+    });
+  });
+  return trackProgress(tasks, context.reportProgress);
 };

@@ -3,10 +3,13 @@ import { zlibSync } from 'fflate';
 
 import type { ColorMode } from '@contracts/documentWorker/pdfToolOperations';
 
+import { EncoderPool } from '../encoding/EncoderPool';
 import { fitToBudget } from '../encoding/fitToBudget';
 import type { QualityLevel } from '../encoding/qualityLevels';
-import { savePdf } from '../pdf/savePdf';
+import { savePdfSegments } from '../pdf/savePdf';
 import type { JobContext } from '../runtime/JobContext';
+import { countBytes } from '../runtime/segments';
+import { trackProgress } from '../runtime/trackProgress';
 import { findImages, type PdfImage, replaceImage } from './pdfImages';
 import { type RecompressedImage, recompressImage } from './recompressImage';
 
@@ -18,7 +21,8 @@ const MAX_FIT_ATTEMPT_COUNT = 3;
 const REDUNDANT_KEYS = [PDFName.of('Thumb'), PDFName.of('PieceInfo')];
 
 export interface ReducedBytes {
-  bytes: Uint8Array;
+  segments: Uint8Array[];
+  sizeBytes: number;
   hasBlurredText: boolean;
 }
 
@@ -44,6 +48,7 @@ function createEncoders(
 ) {
   const imagesPerPage = images.length / pdf.getPageCount();
   const sideScale = Math.min(1, Math.max(MIN_SIDE_SCALE, Math.sqrt(2 / imagesPerPage)));
+  const pool = new EncoderPool(context);
   return images.map(image => {
     // Many levels share one black and white resolution, and so one result.
     const bilevelResults = new Map<number | undefined, RecompressedImage>();
@@ -51,7 +56,12 @@ function createEncoders(
       const maxSidePx = Math.ceil(level.maxSidePx * sideScale);
       const result =
         bilevelResults.get(level.bilevelSidePx) ??
-        (await recompressImage(image, { ...level, maxSidePx }, colorMode, context));
+        (await recompressImage(
+          image,
+          { level: { ...level, maxSidePx }, colorMode },
+          pool,
+          context,
+        ));
       if (result.encoded?.format === 'bilevel') bilevelResults.set(level.bilevelSidePx, result);
       return result;
     };
@@ -64,8 +74,10 @@ async function saveWithImages(
   results: RecompressedImage[],
 ): Promise<ReducedBytes> {
   images.forEach((image, index) => replaceImage(image, results[index]?.encoded));
+  const segments = await savePdfSegments(pdf);
   return {
-    bytes: await savePdf(pdf),
+    segments,
+    sizeBytes: countBytes(segments),
     hasBlurredText: results.some(result => result.isBlurredText),
   };
 }
@@ -73,7 +85,7 @@ async function saveWithImages(
 async function measureBytesWithoutImages(pdf: PDFDocument, images: PdfImage[]): Promise<number> {
   const placeholder = { format: 'greyJpeg', width: 1, height: 1, bytes: new Uint8Array() } as const;
   images.forEach(image => replaceImage(image, placeholder));
-  return (await savePdf(pdf)).length + images.length * SLACK_BYTES_PER_IMAGE;
+  return countBytes(await savePdfSegments(pdf)) + images.length * SLACK_BYTES_PER_IMAGE;
 }
 
 /** Encodes the images of `pdf` again at one level. Text and vector content are untouched. */
@@ -85,12 +97,8 @@ export async function compressPdf(
 ): Promise<ReducedBytes> {
   reduceLosslessly(pdf);
   const images = findImages(pdf);
-  const results: RecompressedImage[] = [];
-  for (const encode of createEncoders(pdf, images, colorMode, context)) {
-    await context.reportProgress(results.length / images.length);
-    results.push(await encode(level));
-  }
-  return saveWithImages(pdf, images, results);
+  const tasks = createEncoders(pdf, images, colorMode, context).map(encode => encode(level));
+  return saveWithImages(pdf, images, await trackProgress(tasks, context.reportProgress));
 }
 
 /** Returns `pdf` at the best image quality within `targetBytes`, or else at its smallest. */
@@ -102,8 +110,8 @@ export async function fitPdf(
 ): Promise<ReducedBytes> {
   reduceLosslessly(pdf);
   const images = findImages(pdf);
-  let result: ReducedBytes = { bytes: await savePdf(pdf), hasBlurredText: false };
-  if (images.length === 0 || (colorMode === 'color' && result.bytes.length <= targetBytes)) {
+  let result = await saveWithImages(pdf, images, []);
+  if (images.length === 0 || (colorMode === 'color' && result.sizeBytes <= targetBytes)) {
     return result;
   }
 
@@ -113,8 +121,8 @@ export async function fitPdf(
   for (let attemptIndex = 0; attemptIndex < MAX_FIT_ATTEMPT_COUNT; attemptIndex++) {
     const fit = await fitToBudget(encoders, budgetBytes, context.reportProgress);
     result = await saveWithImages(pdf, images, fit.images);
-    if (!fit.isWithinBudget || result.bytes.length <= targetBytes) break;
-    budgetBytes = fit.totalBytes - (result.bytes.length - targetBytes);
+    if (!fit.isWithinBudget || result.sizeBytes <= targetBytes) break;
+    budgetBytes = fit.totalBytes - (result.sizeBytes - targetBytes);
   }
   return result;
 }

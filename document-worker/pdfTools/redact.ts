@@ -5,10 +5,11 @@ import type { Size } from '@contracts/documentWorker/files';
 import type { Content } from '@contracts/documentWorker/layoutContent';
 import type { PageBox } from '@contracts/documentWorker/pdfToolOperations';
 
+import { classifyPage } from '../encoding/classifyPage';
 import { createImageStream } from '../encoding/createImageStream';
-import { encodePage } from '../encoding/encodePage';
-import { jpegEncoder } from '../encoding/jpegEncoder';
-import { releaseImage } from '../imaging/raster';
+import { type EncodedImage, encodeJpegPage } from '../encoding/encodePage';
+import { EncoderPool } from '../encoding/EncoderPool';
+import { scaleSize } from '../images/canvas';
 import { fontFamilies } from '../layout/fonts';
 import { drawPageForm } from '../pdf/drawPageForm';
 import { drawXObject } from '../pdf/drawXObject';
@@ -17,7 +18,9 @@ import { getPage, PageCopier } from '../pdf/PageCopier';
 import { pruneResources } from '../pdf/pruneResources';
 import { writePdf } from '../pdf/savePdf';
 import { openPdf } from '../pdfium/openPdf';
+import type { PdfiumDocument } from '../pdfium/PdfiumDocument';
 import { readWords, uniteBoxes, type Word } from '../pdfium/readWords';
+import { trackProgress } from '../runtime/trackProgress';
 import { embedTextPages, measureText, type TextPage } from './textPages';
 import type { ToolHandler } from './types';
 
@@ -85,8 +88,23 @@ function createInvisibleText(runs: Word[], size: Size, font: Font): TextPage {
   return { size, content: ['', ...content] };
 }
 
-async function appendImagePage(pdf: PDFDocument, image: ImageData, size: Size): Promise<void> {
-  const stream = createImageStream(pdf.context, await encodePage(image, PAGE_QUALITY));
+function encodeRedactedPage(
+  reader: PdfiumDocument,
+  pageIndex: number,
+  boxes: PageBox[],
+  pool: EncoderPool,
+): Promise<EncodedImage> {
+  const size = reader.getPageSize(pageIndex);
+  const pixelSize = scaleSize(size, PAGE_QUALITY.maxSidePx / Math.max(size.width, size.height));
+  const render = () => reader.renderPage(pageIndex, pixelSize.width);
+  return pool.run(pixelSize, render, (image, encodeJpeg) => {
+    paintBoxes(image, boxes);
+    return encodeJpegPage(image, PAGE_QUALITY, classifyPage(image).hasColour, encodeJpeg);
+  });
+}
+
+function appendImagePage(pdf: PDFDocument, image: EncodedImage, size: Size): void {
+  const stream = createImageStream(pdf.context, image);
   const page = pdf.addPage([size.width, size.height]);
   drawXObject(page, pdf.context.register(stream), [size.width, 0, 0, size.height, 0, 0]);
 }
@@ -101,27 +119,27 @@ export const redact: ToolHandler<'redact'> = async (input, context) => {
   pruneResources(source);
   const reader = await openPdf(context, input);
   const { Body } = await context.getResource(fontFamilies);
-  await context.getResource(jpegEncoder);
+  const getBoxes = (pageIndex: number) =>
+    input.regions.filter(region => region.pageIndex === pageIndex).map(region => region.box);
+  const pool = new EncoderPool(context);
+  const markedIndices = [...new Set(input.regions.map(region => region.pageIndex))];
+  const images = await trackProgress(
+    markedIndices.map(index => encodeRedactedPage(reader, index, getBoxes(index), pool)),
+    context.reportProgress,
+  );
+
   const redacted = await createEmptyPdf();
   const copier = new PageCopier(source, redacted);
   const textLayers: { pageIndex: number; textPage: TextPage }[] = [];
-
   for (const pageIndex of source.getPageIndices()) {
-    await context.reportProgress(pageIndex / source.getPageCount());
-    const boxes = input.regions
-      .filter(region => region.pageIndex === pageIndex)
-      .map(region => region.box);
-    if (boxes.length === 0) {
+    const image = images[markedIndices.indexOf(pageIndex)];
+    if (!image) {
       copier.appendPage(pageIndex);
       continue;
     }
     const size = reader.getPageSize(pageIndex);
-    const widthPx = (PAGE_QUALITY.maxSidePx * size.width) / Math.max(size.width, size.height);
-    const image = reader.renderPage(pageIndex, widthPx);
-    paintBoxes(image, boxes);
-    await appendImagePage(redacted, image, size);
-    releaseImage(image);
-    const runs = getRemainingRuns(readWords(reader, pageIndex), boxes);
+    appendImagePage(redacted, image, size);
+    const runs = getRemainingRuns(readWords(reader, pageIndex), getBoxes(pageIndex));
     if (runs.length > 0)
       textLayers.push({ pageIndex, textPage: createInvisibleText(runs, size, Body.normal) });
   }

@@ -25,9 +25,9 @@ async function writeResult(
   reduced: ReducedBytes | undefined,
   context: JobContext,
 ): Promise<ReducedPdf> {
-  const bytes = reduced?.bytes ?? (await context.readFile(source.path));
+  const content = reduced?.segments ?? (await context.readFile(source.path));
   return {
-    ...(await context.writeOutput('document.pdf', bytes)),
+    ...(await context.writeOutput('document.pdf', content)),
     pageCount: pdf.getPageCount(),
     isUnchanged: !reduced,
     isClearerAsBilevel: reduced?.hasBlurredText ?? false,
@@ -38,7 +38,7 @@ export const compress: ToolHandler<'compress'> = async (input, context) => {
   const { sizeBytes } = await context.locateFile(input.path);
   const pdf = await loadPdf(context, input);
   const reduced = await compressPdf(pdf, QUALITY_BY_LEVEL[input.level], input.colorMode, context);
-  const hasGain = reduced.bytes.length < sizeBytes * (1 - MIN_GAIN_FRACTION);
+  const hasGain = reduced.sizeBytes < sizeBytes * (1 - MIN_GAIN_FRACTION);
   return writeResult(input, pdf, hasGain ? reduced : undefined, context);
 };
 
@@ -50,7 +50,7 @@ export const fitToSize: ToolHandler<'fit-to-size'> = async (input, context) => {
   const reduced = needsWork
     ? await fitPdf(pdf, Math.min(targetBytes, sizeBytes), colorMode, context)
     : undefined;
-  const hasGain = reduced && reduced.bytes.length < sizeBytes;
+  const hasGain = reduced && reduced.sizeBytes < sizeBytes;
   const output = await writeResult(input, pdf, hasGain ? reduced : undefined, context);
   return { ...output, isWithinTarget: output.sizeBytes <= targetBytes };
 };

@@ -5,6 +5,7 @@ import type { Size } from '@contracts/documentWorker/files';
 import { MAX_DECODED_PIXEL_COUNT } from '@contracts/limits';
 
 import { scaleSize } from '../images/canvas';
+import { type FileAccess, getHeap, openFileAccess } from './fileAccess';
 
 // Constants of fpdfview.h.
 const FPDF_ERR_PASSWORD = 4;
@@ -19,7 +20,7 @@ const MODIFY_PERMISSION = 0x08;
 export class PdfiumDocument {
   readonly pageCount: number;
   readonly handle: number;
-  private readonly dataPointer: number;
+  private readonly fileAccess: FileAccess;
   private readonly form?: { info: number; handle: number };
 
   constructor(
@@ -27,12 +28,11 @@ export class PdfiumDocument {
     bytes: Uint8Array,
     password = '',
   ) {
-    this.dataPointer = library.pdfium.wasmExports.malloc(bytes.length);
-    this.heap.set(bytes, this.dataPointer);
-    this.handle = library.FPDF_LoadMemDocument(this.dataPointer, bytes.length, password);
+    this.fileAccess = openFileAccess(library, bytes);
+    this.handle = library.FPDF_LoadCustomDocument(this.fileAccess.pointer, password);
     if (!this.handle) {
       const errorCode = library.FPDF_GetLastError();
-      library.pdfium.wasmExports.free(this.dataPointer);
+      this.fileAccess.close();
       if (errorCode !== FPDF_ERR_PASSWORD) {
         throw new AppError('pdfDamaged', `PDFium cannot open the file (error ${errorCode}).`);
       }
@@ -46,11 +46,6 @@ export class PdfiumDocument {
       const info = library.PDFiumExt_OpenFormFillInfo();
       this.form = { info, handle: library.PDFiumExt_InitFormFillEnvironment(this.handle, info) };
     }
-  }
-
-  /** Read on each use, because growing the memory replaces the array. */
-  get heap(): Uint8Array {
-    return (this.library.pdfium as unknown as { HEAPU8: Uint8Array }).HEAPU8;
   }
 
   get hasForm(): boolean {
@@ -80,7 +75,7 @@ export class PdfiumDocument {
       if (!this.library.FPDF_GetPageSizeByIndexF(this.handle, pageIndex, pointer)) {
         throw new AppError('pdfDamaged', `PDFium cannot read page index ${pageIndex}.`);
       }
-      const view = new DataView(this.heap.buffer, pointer);
+      const view = new DataView(getHeap(this.library).buffer, pointer);
       return { width: view.getFloat32(0, true), height: view.getFloat32(4, true) };
     });
   }
@@ -96,7 +91,7 @@ export class PdfiumDocument {
     const maxScale = Math.sqrt(MAX_DECODED_PIXEL_COUNT / (pageSize.width * pageSize.height));
     const { width, height } = scaleSize(pageSize, Math.min(widthPx / pageSize.width, maxScale));
     return this.withPage(pageIndex, page => {
-      const bitmap = library.FPDFBitmap_Create(width, height, 1);
+      const bitmap = library.FPDFBitmap_Create(width, height, Number(background !== 'white'));
       library.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, BACKGROUNDS[background]);
       const flags = FPDF_ANNOT | FPDF_REVERSE_BYTE_ORDER;
       library.FPDF_RenderPageBitmap(bitmap, page, 0, 0, width, height, 0, flags);
@@ -104,7 +99,7 @@ export class PdfiumDocument {
         library.FPDF_FFLDraw(this.form.handle, bitmap, page, 0, 0, width, height, 0, flags);
       const pointer = library.FPDFBitmap_GetBuffer(bitmap);
       const image = new ImageData(width, height);
-      image.data.set(this.heap.subarray(pointer, pointer + image.data.length));
+      image.data.set(getHeap(this.library).subarray(pointer, pointer + image.data.length));
       library.FPDFBitmap_Destroy(bitmap);
       return image;
     });
@@ -169,7 +164,7 @@ export class PdfiumDocument {
       const byteCount = library.PDFiumExt_GetFileWriterSize(writer);
       return this.withMemory(byteCount, pointer => {
         library.PDFiumExt_GetFileWriterData(writer, pointer, byteCount);
-        return this.heap.slice(pointer, pointer + byteCount);
+        return getHeap(this.library).slice(pointer, pointer + byteCount);
       });
     } finally {
       library.PDFiumExt_CloseFileWriter(writer);
@@ -182,6 +177,6 @@ export class PdfiumDocument {
       this.library.PDFiumExt_CloseFormFillInfo(this.form.info);
     }
     this.library.FPDF_CloseDocument(this.handle);
-    this.library.pdfium.wasmExports.free(this.dataPointer);
+    this.fileAccess.close();
   }
 }

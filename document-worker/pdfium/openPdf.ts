@@ -49,7 +49,7 @@ export async function openPdf(context: JobContext, source: PdfSource): Promise<P
   const key = JSON.stringify([location, source.password]);
   if (!cache.document || cache.key !== key) {
     closeCachedDocument(cache);
-    const bytes = await readPdfBytes(location);
+    const bytes = await readPdfBytes(context, source.path);
     const library = await context.getResource(pdfiumLibrary);
     cache.document = new PdfiumDocument(library, bytes, source.password);
     cache.key = key;
@@ -77,5 +77,5 @@ export async function withPdfium<Result>(
 /** Validates and reads a PDF for editing, after closing the viewer's document to free its memory. */
 export async function readPdf(context: JobContext, path: string): Promise<Uint8Array> {
   closeCachedDocument(await context.getResource(lastDocument));
-  return readPdfBytes(await context.locateFile(path));
+  return readPdfBytes(context, path);
 }

@@ -1,8 +1,7 @@
 import { AppError } from '@/domain/AppError';
-import type { FileLocation } from '@contracts/documentWorker/messages';
 import { BYTES_PER_MB, MAX_PDF_BYTES } from '@contracts/limits';
 
-import { loadBytes } from '../runtime/loadBytes';
+import type { JobContext } from '../runtime/JobContext';
 
 /** Readers accept a header anywhere in the first kilobyte. */
 const HEADER_SEARCH_BYTES = 1024;
@@ -20,19 +19,19 @@ function isTruncated(bytes: Uint8Array, searchByteCount: number): boolean {
   return endMarkerIndex < 0 || /\d \d+ obj\b/.test(tail.slice(endMarkerIndex));
 }
 
+function checkPdfSize(sizeBytes: number): void {
+  if (sizeBytes <= MAX_PDF_BYTES) return;
+  throw new AppError('pdfTooLarge', `${sizeBytes} bytes exceed ${MAX_PDF_BYTES}.`, {
+    maxMegabytes: MAX_PDF_BYTES / BYTES_PER_MB,
+  });
+}
+
 /** Reads a file, refusing one that is empty, oversized, not a PDF, or cut short. */
-export async function readPdfBytes({ uri, sizeBytes }: FileLocation): Promise<Uint8Array> {
+export async function readPdfBytes(context: JobContext, path: string): Promise<Uint8Array> {
+  const { sizeBytes } = await context.locateFile(path);
   if (sizeBytes === 0) throw new AppError('pdfEmpty', 'The file is empty.');
-  if (sizeBytes > MAX_PDF_BYTES) {
-    throw new AppError(
-      'pdfTooLarge',
-      `The file has ${sizeBytes} bytes; the limit is ${MAX_PDF_BYTES}.`,
-      {
-        maxMegabytes: MAX_PDF_BYTES / BYTES_PER_MB,
-      },
-    );
-  }
-  const bytes = await loadBytes(uri);
+  checkPdfSize(sizeBytes);
+  const bytes = await context.readFile(path);
   if (!decodeLatin1(bytes.subarray(0, HEADER_SEARCH_BYTES)).includes('%PDF-')) {
     throw new AppError('pdfWrongFormat', 'The file has no PDF header.');
   }

@@ -10,12 +10,13 @@ export interface Resource<Value> {
 
 /** The only way in which an operation reaches the outside. */
 export interface JobContext {
-  /** Aborted when the job is cancelled or interrupted. */
+  /** Aborted when the job is cancelled, is interrupted or has ended. */
   signal: AbortSignal;
   locateFile(path: string): Promise<FileLocation>;
+  /** Do not change the bytes: an output that holds a view of them takes it from the file. */
   readFile(path: string): Promise<Uint8Array<ArrayBuffer>>;
-  /** `fileName` must be unique within the job. */
-  writeOutput(fileName: string, bytes: Uint8Array): Promise<OutputFile>;
+  /** `fileName` must be unique within the job. `content` may come in consecutive segments. */
+  writeOutput(fileName: string, content: Uint8Array | Uint8Array[]): Promise<OutputFile>;
   /** Reports a fraction from 0 to 1, lets messages arrive, and throws if the job was cancelled. */
   reportProgress(fraction: number): Promise<void>;
   getResource<Value>(resource: Resource<Value>): Promise<Value>;

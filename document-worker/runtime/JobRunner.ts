@@ -1,6 +1,5 @@
 import { AppError } from '@/domain/AppError';
 import { deserializeError, serializeError } from '@/domain/serializeError';
-import type { OutputFile } from '@contracts/documentWorker/files';
 import type {
   HostMessage,
   HostRequest,
@@ -9,14 +8,10 @@ import type {
 } from '@contracts/documentWorker/messages';
 import type { DocumentOperations, OperationName } from '@contracts/documentWorker/operations';
 
-import { encodeBase64 } from './base64';
 import type { HandlerLoaders, JobContext } from './JobContext';
-import { loadBytes } from './loadBytes';
+import { type AskHost, JobFiles } from './JobFiles';
 import { ResourceCache } from './ResourceCache';
 
-const CHUNK_BYTES = 192 * 1024;
-/** The host writes one chunk while the next ones are encoded and cross the bridge. */
-const MAX_UNACKNOWLEDGED_CHUNK_COUNT = 4;
 const MIN_PROGRESS_STEP = 0.01;
 /** The magic number and version of an empty module. */
 const EMPTY_WASM_MODULE = new Uint8Array([0x00, 0x61, 0x73, 0x6d, 0x01, 0x00, 0x00, 0x00]);
@@ -79,21 +74,22 @@ export class JobRunner {
       const output = await handler(input, this.createContext(controller.signal));
       this.send({ type: 'result', output });
     } catch (error) {
-      // Stops any concurrent step of the failed job before the next job starts.
-      controller.abort();
       this.send({ type: 'failure', error: serializeError(error) });
     }
+    // Stops the job's threads, and any concurrent step of a failed job.
+    controller.abort();
     this.resources.scheduleRelease();
   }
 
   private createContext(signal: AbortSignal): JobContext {
     let reportedFraction = 0;
-    const locateFile = (path: string) => this.askHost({ action: 'locateFile', path }, signal);
+    const askHost: AskHost = request => this.askHost(request, signal);
+    const files = new JobFiles(askHost);
     return {
       signal,
-      locateFile,
-      readFile: async path => loadBytes((await locateFile(path)).uri),
-      writeOutput: (fileName, bytes) => this.writeOutput(fileName, bytes, signal),
+      locateFile: path => files.locateFile(path),
+      readFile: path => files.readFile(path),
+      writeOutput: (fileName, content) => files.writeOutput(fileName, [content].flat()),
       getResource: resource => this.resources.getResource(resource),
       reportProgress: async fraction => {
         if (!signal.aborted && fraction >= reportedFraction + MIN_PROGRESS_STEP) {
@@ -104,24 +100,6 @@ export class JobRunner {
         throwIfAborted(signal);
       },
     };
-  }
-
-  private async writeOutput(
-    fileName: string,
-    bytes: Uint8Array,
-    signal: AbortSignal,
-  ): Promise<OutputFile> {
-    const chunkCount = Math.max(1, Math.ceil(bytes.length / CHUNK_BYTES));
-    const writes: Promise<string>[] = [];
-    for (let chunkIndex = 0; chunkIndex < chunkCount; chunkIndex++) {
-      await writes[chunkIndex - MAX_UNACKNOWLEDGED_CHUNK_COUNT];
-      const chunk = bytes.subarray(chunkIndex * CHUNK_BYTES, (chunkIndex + 1) * CHUNK_BYTES);
-      writes.push(
-        this.askHost({ action: 'appendChunk', fileName, base64: encodeBase64(chunk) }, signal),
-      );
-    }
-    const [path = ''] = await Promise.all(writes);
-    return { path, sizeBytes: bytes.length };
   }
 
   private async askHost<Request extends HostRequest>(

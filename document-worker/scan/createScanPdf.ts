@@ -3,16 +3,18 @@ import { PageSizes, type PDFDocument } from '@cantoo/pdf-lib';
 import type { ImageOutput } from '@contracts/documentWorker/files';
 import type { ScanOperations, ScanSize } from '@contracts/documentWorker/scanOperations';
 
+import { classifyPage } from '../encoding/classifyPage';
 import { createImageStream } from '../encoding/createImageStream';
-import { encodeBilevelPage, type EncodedImage, encodePage } from '../encoding/encodePage';
+import { encodeBilevelPage, type EncodedImage, encodeJpegPage } from '../encoding/encodePage';
+import { EncoderPool } from '../encoding/EncoderPool';
 import { fitToBudget } from '../encoding/fitToBudget';
-import { jpegEncoder } from '../encoding/jpegEncoder';
 import { BEST_QUALITY, MEDIUM_QUALITY, type QualityLevel } from '../encoding/qualityLevels';
-import { releaseImage } from '../imaging/raster';
+import { limitSize } from '../imaging/raster';
 import { drawXObject } from '../pdf/drawXObject';
 import { createEmptyPdf, loadPdf } from '../pdf/loadPdf';
 import { writePdf } from '../pdf/savePdf';
 import type { Handler, JobContext } from '../runtime/JobContext';
+import { trackProgress } from '../runtime/trackProgress';
 import { writePageImage } from './pageOperations';
 import { PAGE_SIDE_PX, readImage } from './readImage';
 
@@ -28,6 +30,7 @@ type ProgressReporter = (fraction: number) => Promise<void>;
 
 async function encodePageImage(
   context: JobContext,
+  pool: EncoderPool,
   page: PageImage,
   level: QualityLevel,
 ): Promise<EncodedImage> {
@@ -35,14 +38,14 @@ async function encodePageImage(
     const { width, height } = page;
     return { format: 'colourJpeg', width, height, bytes: await context.readFile(page.path) };
   }
-  await context.getResource(jpegEncoder);
   const sidePx = level.bilevelSidePx ?? (page.isBilevel ? PAGE_SIDE_PX : level.maxSidePx);
-  const image = await readImage(context, page.path, sidePx);
-  const encoded = page.isBilevel
-    ? encodeBilevelPage(image, sidePx)
-    : await encodePage(image, level);
-  releaseImage(image);
-  return encoded;
+  const decode = () => readImage(context, page.path, sidePx);
+  return pool.run(limitSize(page, sidePx), decode, (image, encodeJpeg) => {
+    const { hasColour, isText } = classifyPage(image);
+    return page.isBilevel || (isText && level.bilevelSidePx)
+      ? encodeBilevelPage(image, sidePx)
+      : encodeJpegPage(image, level, hasColour, encodeJpeg);
+  });
 }
 
 async function encodePageImages(
@@ -51,21 +54,20 @@ async function encodePageImages(
   size: ScanSize,
   reportProgress: ProgressReporter,
 ): Promise<EncodedImage[]> {
-  if (size.kind === 'target') {
-    const budgetBytes = size.targetBytes - FILE_OVERHEAD_BYTES - pages.length * PAGE_OVERHEAD_BYTES;
-    const encoders = pages.map(
-      page => (level: QualityLevel) => encodePageImage(context, page, level),
-    );
-    return (await fitToBudget(encoders, budgetBytes, reportProgress)).images;
-  }
-  const images: EncodedImage[] = [];
-  for (const page of pages) {
-    await reportProgress(images.length / pages.length);
-    images.push(
-      await encodePageImage(context, page, size.kind === 'medium' ? MEDIUM_QUALITY : BEST_QUALITY),
+  const pool = new EncoderPool(context);
+  if (size.kind !== 'target') {
+    const level = size.kind === 'medium' ? MEDIUM_QUALITY : BEST_QUALITY;
+    return trackProgress(
+      pages.map(page => encodePageImage(context, pool, page, level)),
+      reportProgress,
     );
   }
-  return images;
+  const budgetBytes = size.targetBytes - FILE_OVERHEAD_BYTES - pages.length * PAGE_OVERHEAD_BYTES;
+  const encoders = pages.map(page => async (level: QualityLevel) => {
+    const image = await encodePageImage(context, pool, page, level);
+    return { ...image, sizeBytes: image.bytes.length };
+  });
+  return (await fitToBudget(encoders, budgetBytes, reportProgress)).images;
 }
 
 /** The page has the image's proportions and just fits on A4, upright or sideways. */

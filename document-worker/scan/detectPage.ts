@@ -1,5 +1,5 @@
 import { mapQuad, type Point, type Quad } from '../imaging/homography';
-import { removeDarkDetail } from '../imaging/lighting';
+import { removeDarkDetail } from '../imaging/morphology';
 import { convertToGrey, type RgbaImage, type Size } from '../imaging/raster';
 import { reduceRgba } from '../imaging/resize';
 import { type EdgePoint, findEdgePoints, findLines, isOnLine, type Line } from './edgeLines';

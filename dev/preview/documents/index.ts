@@ -5,6 +5,8 @@ import type { ConnectWorker } from '@/modules/documents/client/transport';
 import type { DocumentPorts } from '@/ports/documents';
 import type { PlatformPorts } from '@/ports/platform';
 
+import { appendRanges } from './appendRanges';
+
 const connectIframe: ConnectWorker = listener =>
   new Promise((resolve, reject) => {
     const iframe = document.createElement('iframe');
@@ -27,6 +29,7 @@ export function createPreviewDocumentPorts(platform: PlatformPorts): DocumentPor
     documentWorker: new DocumentWorkerClient(connectIframe, {
       ...platform,
       appendBase64: (path, base64) => platform.files.append(path, toByteArray(base64)),
+      appendRanges: (path, ranges) => appendRanges(platform.files, path, ranges),
     }),
     DocumentWorkerHost: () => null,
   };

@@ -4,7 +4,7 @@ import type { QualityLevel } from '../qualityLevels';
 /** Pages whose size is `weight` times the level's side: 4,000, 3,400, 3,000 … 400 bytes. */
 function createEncoders(weights: number[]) {
   return weights.map(weight => async (level: QualityLevel) => ({
-    bytes: new Uint8Array(weight * level.maxSidePx),
+    sizeBytes: weight * level.maxSidePx,
   }));
 }
 

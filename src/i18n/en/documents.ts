@@ -56,6 +56,8 @@ export const documents = {
       'This PDF is incomplete; its download probably stopped midway. Download it again.',
     pdfDamaged: 'This PDF is damaged and cannot be opened.',
     pdfTooLarge: 'This PDF is larger than the limit of {{maxMegabytes}} MB.',
+    pdfOutputTooLarge:
+      'The new PDF would be larger than the limit of {{maxMegabytes}} MB. Choose fewer or smaller files.',
     pdfTooManyPages: 'A PDF can have at most {{maxPageCount}} pages.',
     pdfPasswordRequired:
       'A PDF here has a password. Remove it first with the “Remove password” tool.',

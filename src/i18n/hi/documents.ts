@@ -56,6 +56,7 @@ export const documents: Translation<typeof english> = {
     pdfTruncated: 'यह PDF अधूरी है; शायद डाउनलोड बीच में रुक गया। इसे दोबारा डाउनलोड करें।',
     pdfDamaged: 'यह PDF खराब है और खुल नहीं सकती।',
     pdfTooLarge: 'यह PDF {{maxMegabytes}} MB की सीमा से बड़ी है।',
+    pdfOutputTooLarge: 'नई PDF {{maxMegabytes}} MB की सीमा से बड़ी हो जाएगी। कम या छोटी फाइलें चुनें।',
     pdfTooManyPages: 'एक PDF में अधिकतम {{maxPageCount}} पृष्ठ हो सकते हैं।',
     pdfPasswordRequired: 'इसमें एक PDF पर पासवर्ड लगा है। पहले “पासवर्ड हटाएँ” टूल से उसे हटाएँ।',
     pdfPasswordWrong: 'पासवर्ड सही नहीं है। छोटे और बड़े अक्षर जाँच लें।',

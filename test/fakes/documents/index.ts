@@ -4,7 +4,9 @@ import { DocumentWorkerClient } from '@/modules/documents/client/DocumentWorkerC
 import type { DocumentPorts, DocumentWorker } from '@/ports/documents';
 import type { FileSystem } from '@/ports/files';
 import type { PlatformPorts } from '@/ports/platform';
+import type { FileRange } from '@contracts/documentWorker/messages';
 import { ChromiumTransport } from '@dev/node/ChromiumTransport';
+import { appendRanges } from '@dev/preview/documents/appendRanges';
 
 // Jest evaluates this module once per test file, so the tests of a file share one loaded page.
 // It works on the files of the test that queued the latest job.
@@ -14,6 +16,8 @@ const clientPorts = {
   createUuid: randomUUID,
   appendBase64: (path: string, base64: string) =>
     clientPorts.files.append(path, Buffer.from(base64, 'base64')),
+  appendRanges: (path: string, ranges: FileRange[]) =>
+    appendRanges(clientPorts.files, path, ranges),
 };
 const client = new DocumentWorkerClient(transport.connect, clientPorts);
 

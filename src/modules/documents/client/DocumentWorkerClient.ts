@@ -1,7 +1,7 @@
 import { AppError } from '@/domain/AppError';
 import type { DocumentWorker, JobOptions } from '@/ports/documents';
 import type { FileSystem } from '@/ports/files';
-import type { HostRequest } from '@contracts/documentWorker/messages';
+import type { FileRange, HostRequest } from '@contracts/documentWorker/messages';
 import type {
   OperationInput,
   OperationName,
@@ -18,6 +18,8 @@ export interface ClientPorts {
   files: Pick<FileSystem, 'remove' | 'getSize' | 'getUri'>;
   /** Like `FileSystem.append`. A phone writes base64 natively, without decoding it in JavaScript. */
   appendBase64(path: string, base64: string): Promise<void>;
+  /** Appends parts of other files, in order. A phone copies them natively. */
+  appendRanges(path: string, ranges: FileRange[]): Promise<void>;
   createUuid(): string;
 }
 
@@ -131,13 +133,14 @@ export class DocumentWorkerClient implements DocumentWorker {
   }
 
   private async handleRequest(request: HostRequest, outputDirectory: string): Promise<unknown> {
-    const { files, appendBase64 } = this.ports;
+    const { files, appendBase64, appendRanges } = this.ports;
     if (request.action === 'locateFile') {
       const sizeBytes = await files.getSize(request.path);
       return { uri: files.getUri(request.path), sizeBytes };
     }
     const path = `${outputDirectory}/${request.fileName}`;
-    await appendBase64(path, request.base64);
+    if (request.action === 'appendChunk') await appendBase64(path, request.base64);
+    else await appendRanges(path, request.ranges);
     return path;
   }
 
