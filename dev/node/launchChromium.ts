@@ -5,6 +5,26 @@ import { type Browser, chromium } from 'playwright-core';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+const DISABLED_FEATURES = [
+  // Every new page would load the address bar's popups, at over a second of CPU time.
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // This list replaces Playwright's own, so it repeats the entries that affect requests or input.
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'ThirdPartyStoragePartitioning',
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'LensOverlay',
+];
+
 function findChromium(): string {
   const candidates = (process.env.PATH ?? '')
     .split(path.delimiter)
@@ -17,6 +37,11 @@ function findChromium(): string {
 export function launchChromium(extraArguments: string[] = []): Promise<Browser> {
   return chromium.launch({
     executablePath: findChromium(),
-    args: ['--disable-quic', '--enable-unsafe-swiftshader', ...extraArguments],
+    args: [
+      '--disable-quic',
+      '--enable-unsafe-swiftshader',
+      `--disable-features=${DISABLED_FEATURES.join(',')}`,
+      ...extraArguments,
+    ],
   });
 }

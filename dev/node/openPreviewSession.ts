@@ -36,15 +36,28 @@ export interface SessionOptions {
   emulatorPorts?: EmulatorPorts;
   width?: number;
   deviceScaleFactor?: number;
+  /** The system's colour scheme, which the app follows unless `settings` names a theme. */
+  colorScheme?: 'light' | 'dark';
+  /** Called before the app loads. */
+  preparePage?: (page: Page) => Promise<void>;
 }
 
 export async function openPreviewSession(
   browser: Browser,
-  { origin, settings, emulatorPorts, width = 360, deviceScaleFactor = 1 }: SessionOptions,
+  {
+    origin,
+    settings,
+    emulatorPorts,
+    width = 360,
+    deviceScaleFactor = 1,
+    colorScheme,
+    preparePage,
+  }: SessionOptions,
 ): Promise<PreviewSession> {
   const page = await browser.newPage({
     viewport: { width, height: 780 },
     deviceScaleFactor,
+    colorScheme,
     timezoneId: 'Asia/Kolkata',
     reducedMotion: 'reduce',
   });
@@ -55,6 +68,7 @@ export async function openPreviewSession(
   await page.addInitScript(`localStorage.settings ??= ${JSON.stringify(settingsJson)}`);
   if (emulatorPorts)
     await page.addInitScript(`localStorage.emulatorPorts = '${JSON.stringify(emulatorPorts)}'`);
+  await preparePage?.(page);
   await page.goto(`${origin}/app.html`);
   await page.waitForSelector('body[data-started]').catch(error => {
     throw pageErrors[0] ?? error;

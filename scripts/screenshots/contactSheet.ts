@@ -1,30 +1,43 @@
-import { readFileSync } from 'node:fs';
+import { mkdir, readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 
-import type { Browser } from 'playwright-core';
+import sharp, { type OverlayOptions } from 'sharp';
 
 const COLUMN_COUNT = 5;
 const IMAGES_PER_SHEET = 10;
+const GAP = 12;
+const IMAGE_HEIGHT = 780;
+const CELL_WIDTH = 360 + GAP;
+const CELL_HEIGHT = IMAGE_HEIGHT + 2 * GAP;
 
-function createFigure(imagePath: string): string {
-  const source = `data:image/png;base64,${readFileSync(imagePath, 'base64')}`;
-  return `<figure style="margin:0"><img width="360" src="${source}"><figcaption>${path.parse(imagePath).name}</figcaption></figure>`;
+function createOverlays(imagePath: string, imageIndex: number): OverlayOptions[] {
+  const left = GAP + (imageIndex % COLUMN_COUNT) * CELL_WIDTH;
+  const top = GAP + Math.floor(imageIndex / COLUMN_COUNT) * CELL_HEIGHT;
+  const caption = { text: path.parse(imagePath).name, font: 'sans 14', rgba: true };
+  return [
+    { input: imagePath, left, top },
+    { input: { text: caption }, left, top: top + IMAGE_HEIGHT + GAP / 3 },
+  ];
 }
 
-/** Writes `<pathPrefix>.1.png` and so on, each with up to ten labelled screenshots. */
-export async function writeContactSheets(
-  browser: Browser,
-  imagePaths: string[],
-  pathPrefix: string,
-): Promise<void> {
-  const page = await browser.newPage();
+async function removeContactSheets(pathPrefix: string): Promise<void> {
+  const directory = path.dirname(pathPrefix);
+  const sheetPaths = (await readdir(directory)).map(fileName => path.join(directory, fileName));
+  for (const sheetPath of sheetPaths)
+    if (sheetPath.startsWith(`${pathPrefix}.`)) await rm(sheetPath);
+}
+
+/** Replaces `<pathPrefix>.1.png` and so on, each with up to ten labelled screenshots. */
+export async function writeContactSheets(imagePaths: string[], pathPrefix: string): Promise<void> {
+  await mkdir(path.dirname(pathPrefix), { recursive: true });
+  await removeContactSheets(pathPrefix);
   for (let sheetIndex = 0; sheetIndex * IMAGES_PER_SHEET < imagePaths.length; sheetIndex++) {
     const sheetPaths = imagePaths.slice(sheetIndex * IMAGES_PER_SHEET).slice(0, IMAGES_PER_SHEET);
-    const columnCount = Math.min(COLUMN_COUNT, sheetPaths.length);
-    await page.setContent(
-      `<main style="display:inline-grid;grid-template-columns:repeat(${columnCount},360px);gap:12px;padding:12px;background:#bbb;font:13px sans-serif">${sheetPaths.map(createFigure).join('')}</main>`,
-    );
-    await page.locator('main').screenshot({ path: `${pathPrefix}.${sheetIndex + 1}.png` });
+    const width = GAP + Math.min(COLUMN_COUNT, sheetPaths.length) * CELL_WIDTH;
+    const height = GAP + Math.ceil(sheetPaths.length / COLUMN_COUNT) * CELL_HEIGHT;
+    await sharp({ create: { width, height, channels: 3, background: 'silver' } })
+      .composite(sheetPaths.flatMap(createOverlays))
+      .png({ compressionLevel: 3 })
+      .toFile(`${pathPrefix}.${sheetIndex + 1}.png`);
   }
-  await page.close();
 }

@@ -1,130 +1,110 @@
-// Usage: npm run screenshots [-- <scenario file>... --variant hi.light,en.dark --only <scenario>]
+// Usage: npm run screenshots -- [area...] [--variant hi.light,en.dark] [--only a,b] [--jobs 2]
 import { readdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import type { Browser } from 'playwright-core';
+import { buildSync } from 'esbuild';
+import limitConcurrency from 'p-limit';
 
-import { readEmulatorPorts } from '@dev/backend/readEmulatorPorts';
 import { startSharedBackend } from '@dev/backend/startSharedBackend';
 import { launchChromium } from '@dev/node/launchChromium';
-import { openPreviewSession, type SessionOptions } from '@dev/node/openPreviewSession';
+import { openPreviewSession } from '@dev/node/openPreviewSession';
 import { servePreview } from '@dev/node/servePreview';
 
 import { writeContactSheets } from './contactSheet';
+import { describeFindings } from './findings';
+import { type Capture, OUTPUT_DIRECTORY, type Preview, runScenario } from './runScenario';
 import type { Scenario } from './scenario';
+import { type Layout, selectLayouts } from './variants';
 
 const SCENARIO_DIRECTORY = path.resolve('scripts/screenshots/scenarios');
-const OUTPUT_DIRECTORY = 'build/screenshots';
-const SETTLE_DELAY_MS = 500;
+// Without a GPU, compositing in software costs far less than compositing in an emulated one.
+const CHROMIUM_ARGUMENTS = ['--disable-gpu-compositing', '--disable-gpu-rasterization'];
 
-const VARIANTS: Record<string, Omit<SessionOptions, 'origin'>> = {
-  'hi.light': { settings: { lang: 'hi', theme: 'light' } },
-  'hi.dark': { settings: { lang: 'hi', theme: 'dark' } },
-  'en.light': { settings: { lang: 'en', theme: 'light' } },
-  'en.dark': { settings: { lang: 'en', theme: 'dark' } },
-  'hi.large': { settings: { lang: 'hi', theme: 'light', textScale: 1.5 }, width: 320 },
-  'en.large': { settings: { lang: 'en', theme: 'light', textScale: 1.5 }, width: 320 },
-};
-
-interface Capture {
-  imagePath: string;
-  routeName: string | undefined;
+interface Area {
+  name: string;
+  scenarios: Scenario[];
 }
 
-async function runScenario(
-  browser: Browser,
-  origin: string,
-  scenario: Scenario,
-  variantName: string,
+async function loadArea(name: string, scenarioNames: string[] | undefined): Promise<Area> {
+  const { scenarios } = (await import(path.join(SCENARIO_DIRECTORY, name))) as Area;
+  return {
+    name,
+    scenarios: scenarios.filter(scenario => scenarioNames?.includes(scenario.name) ?? true),
+  };
+}
+
+function bundleInspector(): string {
+  const entryPoints = ['scripts/screenshots/inspector/index.ts'];
+  const { outputFiles } = buildSync({ entryPoints, bundle: true, write: false });
+  return outputFiles.map(({ text }) => text).join('');
+}
+
+async function captureArea(
+  preview: Preview,
+  area: Area,
+  layout: Layout,
+  limit: limitConcurrency.Limit,
 ): Promise<Capture[]> {
-  const variant = VARIANTS[variantName];
-  if (!variant)
-    throw new Error(`Unknown variant "${variantName}": ${Object.keys(VARIANTS).join(', ')}`);
-  const settings = { ...variant.settings, ...scenario.settings };
-  const session = await openPreviewSession(browser, {
-    ...variant,
-    origin,
-    settings,
-    emulatorPorts: readEmulatorPorts(),
-  });
-  const { page, pageErrors } = session;
-  const captures: Capture[] = [];
-
-  async function capture(name: string): Promise<void> {
-    const imagePath = path.join(OUTPUT_DIRECTORY, `${name}.${variantName}.png`);
-    await page.waitForTimeout(SETTLE_DELAY_MS);
-    await page.screenshot({ path: imagePath });
-    const routeName = await page.evaluate(
-      () => window.sihadda?.navigation.current?.getCurrentRoute()?.name,
-    );
-    captures.push({ imagePath, routeName });
+  const runs = area.scenarios.map(scenario => limit(runScenario, preview, scenario, layout));
+  const captures = (await Promise.all(runs)).flat();
+  for (const { name } of layout.variants) {
+    const imagePaths = captures
+      .filter(({ variantName }) => variantName === name)
+      .map(({ imagePath }) => imagePath);
+    const sheetPrefix = path.join(OUTPUT_DIRECTORY, 'sheets', `${area.name}.${name}`);
+    await writeContactSheets(imagePaths, sheetPrefix);
+    console.log(`${imagePaths.length} screenshots: ${sheetPrefix}.*.png`);
   }
-
-  try {
-    await scenario.run({ ...session, capture });
-    if (pageErrors[0]) throw pageErrors[0];
-  } catch (error) {
-    console.error(`Scenario "${scenario.name}" (${variantName}) failed:`, pageErrors[0] ?? error);
-    await capture(`failure.${scenario.name}`);
-    process.exitCode = 1;
-  }
-  await page.close();
   return captures;
 }
 
-async function checkRouteCoverage(
-  browser: Browser,
-  origin: string,
+async function describeMissingRoutes(
+  { browser, origin }: Preview,
   captures: Capture[],
-): Promise<void> {
+): Promise<string[]> {
   const { page } = await openPreviewSession(browser, { origin, settings: { lang: 'hi' } });
   const routeNames = await page.evaluate(() => window.sihadda.routeNames);
-  const missingNames = routeNames.filter(
-    name => !captures.some(({ routeName }) => routeName === name),
-  );
-  if (missingNames.length === 0) return;
-  console.error(`Routes with no screenshot: ${missingNames.join(', ')}`);
-  process.exitCode = 1;
+  return routeNames
+    .filter(name => !captures.some(({ routeName }) => routeName === name))
+    .map(name => `route with no screenshot: ${name}`);
 }
 
 async function takeScreenshots(): Promise<void> {
   const { positionals, values } = parseArgs({
     allowPositionals: true,
-    options: { variant: { type: 'string' }, only: { type: 'string' } },
+    options: { variant: { type: 'string' }, only: { type: 'string' }, jobs: { type: 'string' } },
   });
+  const limit = limitConcurrency(Number(values.jobs ?? availableParallelism()));
+  const layouts = selectLayouts(values.variant?.split(','));
   const allAreaNames = readdirSync(SCENARIO_DIRECTORY).map(fileName => path.parse(fileName).name);
-  const server = await servePreview();
-  const browser = await launchChromium();
-  const allCaptures: Capture[] = [];
-  let stopBackend: (() => Promise<void>) | undefined;
+  const areaNames = positionals.length > 0 ? positionals : allAreaNames;
+  const areas = await Promise.all(areaNames.map(name => loadArea(name, values.only?.split(','))));
+  const scenarios = areas.flatMap(area => area.scenarios);
+  if (scenarios.length === 0) throw new Error(`No scenario matches --only ${values.only}.`);
 
-  for (const areaName of positionals.length > 0 ? positionals : allAreaNames) {
-    const { scenarios } = (await import(path.join(SCENARIO_DIRECTORY, areaName))) as {
-      scenarios: Scenario[];
-    };
-    for (const variantName of values.variant?.split(',') ?? Object.keys(VARIANTS)) {
-      const captures: Capture[] = [];
-      for (const scenario of scenarios.filter(({ name }) => name === (values.only ?? name))) {
-        if (scenario.needsBackend)
-          stopBackend ??= await startSharedBackend('build/screenshot-backend');
-        captures.push(...(await runScenario(browser, server.origin, scenario, variantName)));
-      }
-      const sheetPrefix = path.join(OUTPUT_DIRECTORY, 'sheets', `${areaName}.${variantName}`);
-      await writeContactSheets(
-        browser,
-        captures.map(({ imagePath }) => imagePath),
-        sheetPrefix,
-      );
-      console.log(`${captures.length} screenshots: ${sheetPrefix}.*.png`);
-      allCaptures.push(...captures);
-    }
+  const stopBackend = scenarios.some(({ needsBackend }) => needsBackend)
+    ? await startSharedBackend('build/screenshot-backend')
+    : undefined;
+  const server = await servePreview();
+  const browser = await launchChromium(CHROMIUM_ARGUMENTS);
+  try {
+    const preview = { browser, origin: server.origin, inspectorScript: bundleInspector() };
+    const runs = areas.flatMap(area =>
+      layouts.map(layout => captureArea(preview, area, layout, limit)),
+    );
+    const captures = (await Promise.all(runs)).flat();
+    const problems = describeFindings(captures);
+    if (positionals.length === 0 && !values.only)
+      problems.push(...(await describeMissingRoutes(preview, captures)));
+    for (const problem of problems) console.error(problem);
+    if (problems.length > 0) process.exitCode = 1;
+  } finally {
+    await browser.close();
+    server.close();
+    await stopBackend?.();
   }
-  if (positionals.length === 0 && !values.only)
-    await checkRouteCoverage(browser, server.origin, allCaptures);
-  await browser.close();
-  server.close();
-  await stopBackend?.();
 }
 
 void takeScreenshots();

@@ -2,8 +2,9 @@ import type { Settings } from '@/modules/settings';
 import type { PreviewSession } from '@dev/node/openPreviewSession';
 
 export interface ScenarioSession extends PreviewSession {
-  /** Saves a screenshot. The name is `<screen>.<state>`. */
+  /** Waits for rendering, checks the screen and saves it. The name is `<screen>.<state>`. */
   capture(name: string): Promise<void>;
+  scrollToEnd(): Promise<void>;
 }
 
 /** Each file in scenarios/ exports `scenarios`. Every scenario starts on an empty install. */
