@@ -25,14 +25,13 @@ export type TextVariant = keyof Typography;
 export const TEXT_SCALES = [1, 1.15, 1.3, 1.5] as const;
 export type TextScale = (typeof TEXT_SCALES)[number];
 
+/** As on Android, text larger than the body grows only by as many points as the body does. */
 export function scaleTypography(scale: number): Typography {
-  const entries = Object.entries(BASE_TYPOGRAPHY).map(([variant, style]) => [
-    variant,
-    {
-      ...style,
-      fontSize: Math.round(style.fontSize * scale),
-      lineHeight: Math.round(style.lineHeight * scale),
-    },
-  ]);
+  const entries = Object.entries(BASE_TYPOGRAPHY).map(([variant, style]) => {
+    const growth = Math.min(style.fontSize, BASE_TYPOGRAPHY.body.fontSize) * (scale - 1);
+    const fontSize = Math.round(style.fontSize + growth);
+    const lineHeight = Math.round((style.lineHeight * fontSize) / style.fontSize);
+    return [variant, { ...style, fontSize, lineHeight }];
+  });
   return Object.fromEntries(entries) as Typography;
 }

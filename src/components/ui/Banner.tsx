@@ -56,6 +56,11 @@ export function Banner({ message, title, tone = 'info', icon, action }: BannerPr
 
 const styles = StyleSheet.create({
   banner: { padding: spacing.md, borderRadius: radii.card },
-  action: { minHeight: MIN_TOUCH_SIZE, marginBottom: -spacing.sm, justifyContent: 'center' },
+  action: {
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    marginBottom: -spacing.sm,
+    justifyContent: 'center',
+  },
   actionLabel: { textDecorationLine: 'underline' },
 });

@@ -59,6 +59,7 @@ export function Button({
 
 const useStyles = createStyleHook(({ colors }) => ({
   button: {
+    minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE + spacing.xs,
     flexDirection: 'row',
     alignItems: 'center',

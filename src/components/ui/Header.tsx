@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { createStyleHook, MIN_TOUCH_SIZE, spacing } from '@/theme';
 
 import { IconButton, type IconButtonProps } from './IconButton';
@@ -16,9 +17,13 @@ export interface HeaderProps {
   actions?: Pick<IconButtonProps, 'icon' | 'label' | 'onPress' | 'isDisabled'>[];
 }
 
+/** A longer title would wrap in the large type, and take space from the content. */
+const MAX_LARGE_TITLE_LENGTH = 20;
+
 export function Header({ title, subtitle, onBack, actions = [] }: HeaderProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const { top } = useSafeAreaInsets();
   return (
     <Row gap="xxs" style={[styles.header, { paddingTop: top + spacing.xs }]}>
@@ -28,7 +33,7 @@ export function Header({ title, subtitle, onBack, actions = [] }: HeaderProps): 
       <Column isFlexible style={[styles.titles, !onBack && styles.inset]}>
         <Text
           role="heading"
-          variant="title"
+          variant={hasLargeText || title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
           color="onHeader"
           numberOfLines={2}
           style={styles.title}
@@ -51,7 +56,7 @@ export function Header({ title, subtitle, onBack, actions = [] }: HeaderProps): 
 const useStyles = createStyleHook(({ colors }) => ({
   header: {
     paddingHorizontal: spacing.xs,
-    paddingBottom: spacing.md,
+    paddingBottom: spacing.sm,
     backgroundColor: colors.header,
   },
   titles: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },

@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { MIN_TOUCH_SIZE, spacing, type Tone, useTheme } from '@/theme';
 
 import { Icon, type IconComponent } from './Icon';
@@ -29,15 +30,20 @@ export function ListRow({
   subtitle,
   icon,
   tone,
-  leading = icon && <IconTile icon={icon} tone={tone} />,
+  leading,
   onPress,
-  trailing = onPress && <Icon icon={ChevronRight} color="textSecondary" size={20} />,
+  trailing,
   isDisabled,
   ...touchableProps
 }: ListRowProps): ReactElement {
+  // Large text takes the width of the chevron and of part of the icon tile.
+  const hasLargeText = useHasLargeText();
+  const chevron = onPress && !hasLargeText && (
+    <Icon icon={ChevronRight} color="textSecondary" size={20} />
+  );
   const content = (
     <>
-      {leading}
+      {leading ?? (icon && <IconTile icon={icon} tone={tone} size={hasLargeText ? 32 : 40} />)}
       <Column isFlexible>
         <Text variant="label" numberOfLines={3}>
           {title}
@@ -48,7 +54,7 @@ export function ListRow({
           </Text>
         ) : null}
       </Column>
-      {trailing}
+      {trailing === undefined ? chevron : trailing}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;

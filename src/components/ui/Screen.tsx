@@ -28,8 +28,13 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const bottomInset = useContext(HasTabBarContext) ? 0 : insets.bottom;
   return (
-    // The window is edge-to-edge on both platforms, so the keyboard never resizes it.
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    // The window is edge-to-edge on both platforms, so the keyboard never resizes it. The keyboard
+    // covers the system bar, so the offset takes that inset back while it is open.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottomInset}
+      style={styles.screen}
+    >
       <Header {...headerProps} />
       {isScrollable ? (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>

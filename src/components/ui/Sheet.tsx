@@ -1,13 +1,13 @@
 import BottomSheet, {
-  BottomSheetBackdrop,
-  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import X from 'lucide-react-native/icons/x';
 import { createContext, type ReactElement, type ReactNode, useEffect, useId } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import Animated, { Easing, FadeIn, FadeOut, SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackHandler } from '@/hooks/useBackHandler';
@@ -35,6 +35,9 @@ export interface SheetProps {
 const TALL_SNAP_POINTS = ['100%'];
 // The pan gesture activates in any direction by default, which cancels a horizontal drag on a child.
 const PAN_THRESHOLDS: [number, number] = [-spacing.sm, spacing.sm];
+const FADE_DURATION_MS = 200;
+// An exiting animation runs after the unmount, so it also covers a sheet whose parent is removed.
+const SHEET_EXITING = SlideOutDown.duration(300).easing(Easing.in(Easing.quad));
 
 /**
  * A modal bottom sheet. Its children render in a portal, one commit after their parent, so the
@@ -66,57 +69,86 @@ function OpenSheet({
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
-    <BottomSheet
-      accessible={false}
-      keyboardBlurBehavior="restore"
-      activeOffsetY={PAN_THRESHOLDS}
-      failOffsetX={PAN_THRESHOLDS}
-      enablePanDownToClose={!isPersistent}
-      enableDynamicSizing={!isTall}
-      snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
-      topInset={insets.top + spacing.xxl}
-      backdropComponent={isPersistent ? InertBackdrop : ClosingBackdrop}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
-      onClose={onClose}
-    >
-      <BottomSheetScrollView
-        accessibilityViewIsModal
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
+    <>
+      <Animated.View
+        aria-hidden
+        entering={FadeIn.duration(FADE_DURATION_MS)}
+        exiting={FadeOut.duration(FADE_DURATION_MS)}
+        style={styles.scrim}
       >
-        <Row style={styles.header}>
-          <Text role="heading" variant="heading" style={styles.title}>
-            {title}
-          </Text>
-          <IconButton icon={X} label={t('close')} color="textSecondary" onPress={onClose} />
-        </Row>
-        <IsInsideSheetContext value>
-          <Column style={!isFlush && styles.padded}>{children}</Column>
-        </IsInsideSheetContext>
-      </BottomSheetScrollView>
-    </BottomSheet>
+        <Pressable
+          onPress={isPersistent ? Keyboard.dismiss : onClose}
+          style={StyleSheet.absoluteFill}
+        />
+      </Animated.View>
+      <Animated.View
+        pointerEvents="box-none"
+        exiting={SHEET_EXITING}
+        onAccessibilityEscape={onClose}
+        style={StyleSheet.absoluteFill}
+      >
+        <BottomSheet
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          accessible={false}
+          keyboardBlurBehavior="restore"
+          activeOffsetY={PAN_THRESHOLDS}
+          failOffsetX={PAN_THRESHOLDS}
+          enablePanDownToClose={!isPersistent}
+          enableDynamicSizing={!isTall}
+          snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
+          topInset={insets.top + spacing.xxl}
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
+          onClose={onClose}
+        >
+          <BottomSheetScrollView
+            accessibilityViewIsModal
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
+          >
+            <Row style={styles.header}>
+              <Text role="heading" variant="heading" style={styles.title}>
+                {title}
+              </Text>
+              <IconButton icon={X} label={t('close')} color="textSecondary" onPress={onClose} />
+            </Row>
+            <IsInsideSheetContext value>
+              <Column style={!isFlush && styles.padded}>{children}</Column>
+            </IsInsideSheetContext>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </Animated.View>
+    </>
   );
 }
 
-function ClosingBackdrop(props: BottomSheetBackdropProps): ReactElement {
-  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
+// The library's own background and handle announce themselves to screen readers, in English.
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, useStyles().background]} />;
 }
 
-function InertBackdrop(props: BottomSheetBackdropProps): ReactElement {
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      pressBehavior="none"
-    />
-  );
+function SheetHandle(): ReactElement {
+  return <View style={useStyles().handle} />;
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  background: { backgroundColor: colors.surface, borderRadius: radii.sheet },
-  handle: { width: 36, backgroundColor: colors.controlBorder },
+  scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
+  background: {
+    backgroundColor: colors.surface,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    pointerEvents: 'none',
+  },
+  handle: {
+    width: 36,
+    height: spacing.xs,
+    alignSelf: 'center',
+    marginTop: spacing.sm,
+    marginBottom: spacing.md,
+    borderRadius: radii.pill,
+    backgroundColor: colors.controlBorder,
+  },
   header: { paddingLeft: spacing.lg, paddingRight: spacing.xs, marginTop: -spacing.xs },
   title: { flex: 1 },
   padded: { paddingHorizontal: spacing.lg, gap: spacing.md },

@@ -2,7 +2,7 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { type ReactElement, type ReactNode, useContext, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
-import { spacing, type TextVariant, useTheme } from '@/theme';
+import { MIN_TOUCH_SIZE, spacing, type TextVariant, useTheme } from '@/theme';
 
 import { Field, type FieldProps, useControlStyles } from './Field';
 import { Icon, type IconComponent } from './Icon';
@@ -85,7 +85,7 @@ export function TextField({
 const styles = StyleSheet.create({
   input: {
     flex: 1,
-    minWidth: 0,
+    minWidth: MIN_TOUCH_SIZE,
     alignSelf: 'stretch',
     paddingHorizontal: 0,
     paddingVertical: spacing.sm,

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing, useTheme } from '@/theme';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
+import { spacing } from '@/theme';
 
 import { Badge } from './Badge';
 import { Card } from './Card';
@@ -17,9 +18,13 @@ export interface Tile {
   onPress: () => void;
 }
 
+const COLUMN_COUNT = 4;
+
 export function TileGrid({ tiles }: { tiles: Tile[] }): ReactElement {
-  const { textScale } = useTheme();
-  const columnCount = textScale > 1.15 ? 3 : 4;
+  const hasLargeText = useHasLargeText();
+  // Four tiles in three columns would leave one alone on its row.
+  const largeTextColumnCount = tiles.length === COLUMN_COUNT ? 2 : 3;
+  const columnCount = hasLargeText ? largeTextColumnCount : COLUMN_COUNT;
   return (
     <Card style={styles.grid}>
       {tiles.map(({ label, icon, badge, onPress }) => (

@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { Column, Row } from '@/components/ui';
-
-import { useHasLargeText } from '../hooks/useHasLargeText';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 /** Fields side by side, or one under the other when the text is large. */
 export function FieldRow({

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card, Column, IconButton, Row, Text } from '@/components/ui';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useToast } from '@/hooks/useToast';
 import { usePorts } from '@/ports/PortsContext';
 import { spacing } from '@/theme';
 
 import { type CalculatorResult, formatAnswer } from '../calculatorResult';
-import { useHasLargeText } from '../hooks/useHasLargeText';
 
 /** A longer figure is set smaller, so that it does not break across lines. */
 const MAX_LARGE_FIGURE_LENGTH = 10;

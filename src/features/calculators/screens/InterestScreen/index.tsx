@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { SegmentedControl, SelectField } from '@/components/ui';
 import { RATE_PERIODS } from '@/domain/interest';
 import { parsePositiveNumber } from '@/domain/numbers';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 import { CalculatorScreen } from '../../components/CalculatorScreen';
 import { FieldRow } from '../../components/FieldRow';
@@ -12,7 +13,6 @@ import { NumberField } from '../../components/NumberField';
 import { ResultCard } from '../../components/ResultCard';
 import { ResultDetails } from '../../components/ResultDetails';
 import { useCalculatorInputs } from '../../hooks/useCalculatorInputs';
-import { useHasLargeText } from '../../hooks/useHasLargeText';
 import {
   COMPOUNDING_COUNTS,
   describeInterest,

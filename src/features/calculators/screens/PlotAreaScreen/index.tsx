@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner, SelectField } from '@/components/ui';
 import { PLOT_SHAPES } from '@/domain/plotArea';
 import { LENGTH_UNITS } from '@/domain/units';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useUnitFormatter } from '@/modules/units';
 
 import { BighaRow } from '../../components/BighaRow';
@@ -12,7 +13,6 @@ import { FieldRow } from '../../components/FieldRow';
 import { ResultCard } from '../../components/ResultCard';
 import { ResultDetails } from '../../components/ResultDetails';
 import { UnitField } from '../../components/UnitField';
-import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { describeImpossiblePlot, describeSolvedPlot } from './describePlot';
 import { LengthFields } from './LengthFields';
 import { PlotDiagram } from './PlotDiagram';
