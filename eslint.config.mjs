@@ -84,6 +84,7 @@ export default typescript.config(
           allowTypeImports: true,
           message: 'Import lucide-react-native/icons/<name>.',
         },
+        { name: 'date-fns', message: 'Import date-fns/<name>: the index evaluates 250 modules.' },
       ],
     },
   },

@@ -1,4 +1,5 @@
-import { set, startOfMinute } from 'date-fns';
+import { set } from 'date-fns/set';
+import { startOfMinute } from 'date-fns/startOfMinute';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';

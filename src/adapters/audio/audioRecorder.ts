@@ -16,15 +16,17 @@ const PROGRESS_INTERVAL_SECONDS = 0.1;
 const SILENCE_DECIBELS = -60;
 
 // ADTS has no trailing index, unlike MPEG-4, so a truncated file still plays. iOS selects the
-// container from the `.aac` extension.
-const SPEECH_SETTINGS: AudioSet = {
-  AudioSourceAndroid: AudioSourceAndroidType.MIC,
-  OutputFormatAndroid: OutputFormatAndroidType.AAC_ADTS,
-  AudioEncoderAndroid: AudioEncoderAndroidType.AAC,
-  AVFormatIDKeyIOS: 'aac',
-  AudioQuality: 'low',
-  AudioEncodingBitRate: 32_000,
-};
+// container from the `.aac` extension. A constant would load the library at launch.
+function getSpeechSettings(): AudioSet {
+  return {
+    AudioSourceAndroid: AudioSourceAndroidType.MIC,
+    OutputFormatAndroid: OutputFormatAndroidType.AAC_ADTS,
+    AudioEncoderAndroid: AudioEncoderAndroidType.AAC,
+    AVFormatIDKeyIOS: 'aac',
+    AudioQuality: 'low',
+    AudioEncodingBitRate: 32_000,
+  };
+}
 
 function convertDecibelsToLevel(decibels: number): number {
   return Math.min(1, Math.max(0, 1 - decibels / SILENCE_DECIBELS));
@@ -43,7 +45,7 @@ export function createAudioRecorder(files: FileSystem): AudioRecorder {
         onProgress({ durationMs: currentPosition, level: convertDecibelsToLevel(currentMetering) }),
       );
       try {
-        await sound.startRecorder(getAbsolutePath(path), SPEECH_SETTINGS, true);
+        await sound.startRecorder(getAbsolutePath(path), getSpeechSettings(), true);
       } catch (error) {
         sound.removeRecordBackListener();
         throw new AppError('recordingFailed', `startRecorder failed for "${path}": ${error}`);

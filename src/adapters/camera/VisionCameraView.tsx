@@ -18,11 +18,15 @@ import { moveIntoDataRoot } from '../platform/files';
 const MAX_USEFUL_ZOOM = 8;
 const FRAME_JPEG_QUALITY = 80;
 
-const OUTPUT_OPTIONS: Record<CameraSubject, Partial<PhotoOutputOptions>> = {
-  scene: { targetResolution: CommonResolutions.UHD_4_3, qualityPrioritization: 'balanced' },
-  document: { targetResolution: CommonResolutions.UHD_4_3, qualityPrioritization: 'quality' },
-  qrCode: { targetResolution: CommonResolutions.FHD_4_3, qualityPrioritization: 'balanced' },
-};
+// Not a constant: the first use of the library starts the camera service, which a launch must not.
+function getOutputOptions(subject: CameraSubject): Partial<PhotoOutputOptions> {
+  return {
+    targetResolution: subject === 'qrCode' ? CommonResolutions.FHD_4_3 : CommonResolutions.UHD_4_3,
+    qualityPrioritization: subject === 'document' ? 'quality' : 'balanced',
+    // The default container on iOS is HEIC, which Skia cannot decode.
+    containerFormat: 'jpeg',
+  };
+}
 
 /** CameraX rejects a zoom, focus or torch request when a newer one replaces it. */
 function ignoreCancellation(): void {}
@@ -42,8 +46,7 @@ export function VisionCameraView({
   const device = useCameraDevice(facing);
   const hasFrontCamera = useCameraDevice('front') !== undefined;
   const [isRunning, setIsRunning] = useState(false);
-  // The default container on iOS is HEIC, which Skia cannot decode.
-  const photoOutput = usePhotoOutput({ ...OUTPUT_OPTIONS[subject], containerFormat: 'jpeg' });
+  const photoOutput = usePhotoOutput(getOutputOptions(subject));
 
   useEffect(() => {
     if (!isRunning || !device) return;

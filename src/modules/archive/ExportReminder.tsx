@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { differenceInCalendarDays } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import HardDriveDownload from 'lucide-react-native/icons/hard-drive-download';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { addMonths, isSameMonth } from 'date-fns';
+import { addMonths } from 'date-fns/addMonths';
+import { isSameMonth } from 'date-fns/isSameMonth';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import FileText from 'lucide-react-native/icons/file-text';

@@ -1,4 +1,4 @@
-import { max } from 'date-fns';
+import { max } from 'date-fns/max';
 import { useEffect, useReducer } from 'react';
 import { AppState } from 'react-native';
 

@@ -1,4 +1,4 @@
-import { isSameDay } from 'date-fns';
+import { isSameDay } from 'date-fns/isSameDay';
 
 import { readCachedAccount } from '@/modules/account';
 import { readIsPro } from '@/modules/entitlements';

@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 
 import { AppError } from '@/domain/AppError';
 import { getMimeType } from '@/domain/fileNames';

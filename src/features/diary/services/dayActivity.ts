@@ -1,4 +1,4 @@
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 import type { TFunction } from 'i18next';
 
 import type { Database } from '@/database/createDatabase';

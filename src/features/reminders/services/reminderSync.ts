@@ -1,4 +1,4 @@
-import { startOfDay } from 'date-fns';
+import { startOfDay } from 'date-fns/startOfDay';
 
 import { createI18n } from '@/i18n/createI18n';
 import type { Language } from '@/i18n/languages';

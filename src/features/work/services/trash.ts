@@ -1,4 +1,5 @@
-import { differenceInDays, subDays } from 'date-fns';
+import { differenceInDays } from 'date-fns/differenceInDays';
+import { subDays } from 'date-fns/subDays';
 import { and, desc, eq, isNotNull, isNull, lte, notExists } from 'drizzle-orm';
 
 import type { Database } from '@/database/createDatabase';

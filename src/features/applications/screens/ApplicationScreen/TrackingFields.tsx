@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { startOfDay } from 'date-fns';
+import { startOfDay } from 'date-fns/startOfDay';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';

@@ -1,4 +1,7 @@
-import { addDays, differenceInCalendarDays, max, min } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { max } from 'date-fns/max';
+import { min } from 'date-fns/min';
 import type { TFunction } from 'i18next';
 
 import { getCalendarDuration } from '@/domain/dates';

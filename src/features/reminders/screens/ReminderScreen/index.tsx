@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
-import { addDays, setHours } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { setHours } from 'date-fns/setHours';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
