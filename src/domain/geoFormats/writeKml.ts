@@ -1,3 +1,4 @@
+import { escapeXml } from '@/domain/escapeXml';
 import type { LatLng } from '@/domain/geometry/types';
 
 /** Eight decimals of a degree are about a millimetre. */
@@ -5,14 +6,6 @@ const COORDINATE_DECIMALS = 8;
 
 export function toCoordinates({ lat, lng }: LatLng): number[] {
   return [lng, lat].map(degrees => Number(degrees.toFixed(COORDINATE_DECIMALS)));
-}
-
-export function escapeXml(text: string): string {
-  return text
-    .replace(/[^\t\n\r\x20-\uFFFD]/g, '')
-    .replaceAll('&', '&amp;')
-    .replaceAll('<', '&lt;')
-    .replaceAll('>', '&gt;');
 }
 
 /** Viewers render a description as HTML, so its text is escaped for both layers. */

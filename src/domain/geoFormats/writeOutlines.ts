@@ -1,7 +1,9 @@
 import type { Feature } from 'geojson';
 
+import { escapeXml } from '@/domain/escapeXml';
+
 import type { Outline, OutlineExportFormat } from './types';
-import { escapeXml, toCoordinates, writeDescription, writeKmlDocument } from './writeKml';
+import { toCoordinates, writeDescription, writeKmlDocument } from './writeKml';
 
 /** KML colours are alpha, blue, green, red: the map's yellow outline and a faint fill. */
 const KML_STYLE =

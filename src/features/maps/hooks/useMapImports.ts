@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import { removeExtension } from '@/domain/fileNames';
 import { addTilePack } from '@/modules/map';
-import { useServices } from '@/modules/services';
+import { type Services, useServices } from '@/modules/services';
+import { useToolJob } from '@/modules/toolFlow';
+import type { JobOptions } from '@/ports/documents';
 import type { IncomingFile } from '@/ports/exchange';
 
 import {
@@ -14,55 +16,78 @@ import {
 
 export type MapImportKind = 'imagery' | 'overlayFile' | 'overlayPhoto';
 
+type ImportResult =
+  OverlayImport | { kind: 'tilePack'; packId: string } | { kind: 'failed'; error: unknown } | null;
+
 interface MapImports {
   /** Opens a picker, imports the choice and shows it. */
   importMap: (kind: MapImportKind) => void;
-  isImporting: boolean;
-  error: Error | null;
+  /** From 0 to 1 during an import, otherwise undefined. */
+  progress: number | undefined;
+  cancel: () => void;
+  error: unknown;
   clearError: () => void;
+}
+
+async function importFiles(
+  services: Services,
+  kind: MapImportKind,
+  pickedFiles: IncomingFile[],
+  options: JobOptions,
+): Promise<ImportResult> {
+  const [file] = pickedFiles;
+  if (!file || options.signal?.aborted) return null;
+  switch (kind) {
+    case 'imagery': {
+      const pack = await addTilePack(services, file.path, { name: removeExtension(file.name) });
+      return { kind: 'tilePack', packId: pack.id };
+    }
+    case 'overlayFile':
+      return importOverlayFiles(services, pickedFiles, options);
+    case 'overlayPhoto':
+      return importOverlayPicture(services, file);
+  }
+}
+
+async function pickAndImport(services: Services, kind: MapImportKind, options: JobOptions) {
+  const { files, pickers } = services.ports;
+  const pickedFiles = await (kind === 'overlayPhoto'
+    ? pickers.pickImages({ isMultiple: false })
+    : pickers.pickFiles({ isMultiple: kind === 'overlayFile' }));
+  try {
+    return await importFiles(services, kind, pickedFiles, options);
+  } finally {
+    await Promise.all(pickedFiles.map(file => files.remove(file.path)));
+  }
 }
 
 export function useMapImports(): MapImports {
   const services = useServices();
-  const { files, pickers } = services.ports;
-  const navigation = useNavigation();
+  const { navigate } = useNavigation();
+  const [error, setError] = useState<unknown>(null);
 
-  function showOverlay(result: OverlayImport) {
-    if (result.kind === 'saved') navigation.navigate('MapOverlay', { overlayId: result.overlayId });
-    else navigation.navigate('OverlayAlignment', { picture: result.picture });
-  }
-
-  async function importFiles(kind: MapImportKind, file: IncomingFile, allFiles: IncomingFile[]) {
-    switch (kind) {
-      case 'imagery': {
-        const pack = await addTilePack(services, file.path, { name: removeExtension(file.name) });
-        return navigation.navigate('TilePack', { packId: pack.id });
-      }
-      case 'overlayFile':
-        return showOverlay(await importOverlayFiles(services, allFiles));
-      case 'overlayPhoto':
-        return showOverlay(await importOverlayPicture(services, file));
+  const { start, progress, cancel } = useToolJob((result: ImportResult) => {
+    switch (result?.kind) {
+      case 'tilePack':
+        return navigate('TilePack', { packId: result.packId });
+      case 'saved':
+        return navigate('MapOverlay', { overlayId: result.overlayId });
+      case 'needsAlignment':
+        return navigate('OverlayAlignment', { picture: result.picture });
+      case 'failed':
+        return setError(result.error);
     }
-  }
-
-  const mutation = useMutation({
-    meta: { isErrorShownInline: true },
-    mutationFn: async (kind: MapImportKind) => {
-      const pickedFiles = await (kind === 'overlayPhoto'
-        ? pickers.pickImages({ isMultiple: false })
-        : pickers.pickFiles({ isMultiple: kind === 'overlayFile' }));
-      try {
-        if (pickedFiles[0]) await importFiles(kind, pickedFiles[0], pickedFiles);
-      } finally {
-        await Promise.all(pickedFiles.map(file => files.remove(file.path)));
-      }
-    },
   });
 
-  return {
-    importMap: mutation.mutate,
-    isImporting: mutation.isPending,
-    error: mutation.error,
-    clearError: mutation.reset,
-  };
+  function importMap(kind: MapImportKind): void {
+    setError(null);
+    start(options =>
+      pickAndImport(services, kind, options).catch((cause: unknown) => ({
+        kind: 'failed',
+        error: cause,
+      })),
+    );
+  }
+
+  return { importMap, progress, cancel, error, clearError: () => setError(null) };
 }

@@ -1,8 +1,6 @@
 import { AppError, hasErrorKind } from '@/domain/AppError';
 import { removeExtension } from '@/domain/fileNames';
-import { assertGeoFileSize } from '@/domain/geoFormats/errors';
-import { normalizeImagePath, readGroundOverlays } from '@/domain/geoFormats/readGroundOverlays';
-import type { GroundOverlay } from '@/domain/geoFormats/types';
+import { normalizeImagePath } from '@/domain/geoFormats/normalizeImagePath';
 import { detectTileImageFormat } from '@/domain/maps/tileImage';
 import type { PlacedImage, Size } from '@/domain/maps/types';
 import {
@@ -12,7 +10,9 @@ import {
   prepareTilePack,
 } from '@/modules/map';
 import { createTemporaryPath, type Services } from '@/modules/services';
+import type { JobOptions } from '@/ports/documents';
 import type { IncomingFile } from '@/ports/exchange';
+import type { GroundOverlayOutput } from '@contracts/documentWorker/geoOperations';
 import { MAX_DECODED_PIXEL_COUNT, MAX_IMAGE_PIXEL_COUNT } from '@contracts/limits';
 
 /** The largest texture that every supported phone can draw. */
@@ -65,25 +65,18 @@ export async function importOverlayPicture(
   return { kind: 'needsAlignment', picture: { ...size, path, name: removeExtension(file.name) } };
 }
 
-async function findImagePath(
-  services: Services,
-  { href, imageBytes }: GroundOverlay,
-  pictures: IncomingFile[],
-): Promise<string> {
-  if (imageBytes) {
-    const path = createTemporaryPath(services, detectTileImageFormat(imageBytes) ?? 'bin');
-    await services.ports.files.write(path, imageBytes);
-    return path;
-  }
+function findImagePath({ href, imagePath }: GroundOverlayOutput, pictures: IncomingFile[]): string {
+  if (imagePath) return imagePath;
   const name = normalizeImagePath(href).split('/').at(-1) ?? '';
   const picture = pictures.find(file => normalizeImagePath(file.name) === name);
   if (picture) return picture.path;
   throw new AppError('overlayImageMissing', `The image "${href}" was not supplied.`, { name });
 }
 
-function readOverlayFile(bytes: Uint8Array): GroundOverlay[] {
+async function readGroundOverlays({ ports }: Services, path: string, options: JobOptions) {
+  const input = { path, maxOverlayCount: MAX_OVERLAY_IMAGE_COUNT };
   try {
-    return readGroundOverlays(bytes);
+    return (await ports.documentWorker.run('read-ground-overlays', input, options)).overlays;
   } catch (error) {
     if (!hasErrorKind(error, 'geoFormatUnknown')) throw error;
     throw new AppError('overlayFormatUnknown', 'The content is not an image, KML, KMZ or pack.');
@@ -94,17 +87,13 @@ async function importGroundOverlays(
   services: Services,
   file: IncomingFile,
   pictures: IncomingFile[],
+  options: JobOptions,
 ) {
-  assertGeoFileSize(file.sizeBytes);
-  const overlays = readOverlayFile(await services.ports.files.read(file.path));
-  if (overlays.length > MAX_OVERLAY_IMAGE_COUNT) {
-    throw new AppError('overlayTooManyImages', `The file has ${overlays.length} ground overlays.`, {
-      limit: MAX_OVERLAY_IMAGE_COUNT,
-    });
-  }
+  const overlays = await readGroundOverlays(services, file.path, options);
   const images: PlacedImage[] = [];
   for (const overlay of overlays) {
-    const path = await prepareImage(services, await findImagePath(services, overlay, pictures));
+    const path = await prepareImage(services, findImagePath(overlay, pictures));
+    if (options.signal?.aborted) throw new AppError('cancelled', 'The import was cancelled.');
     images.push({ path, corners: overlay.corners });
   }
   const name = (overlays.length === 1 && overlays[0]?.name) || removeExtension(file.name);
@@ -124,6 +113,7 @@ async function importTilePack(services: Services, { path, name }: IncomingFile) 
 export async function importOverlayFiles(
   services: Services,
   incomingFiles: IncomingFile[],
+  options: JobOptions,
 ): Promise<OverlayImport> {
   const imageFormats = await Promise.all(
     incomingFiles.map(file => detectImageFormat(services, file.path)),
@@ -138,6 +128,6 @@ export async function importOverlayFiles(
 
   const overlay = (await detectTilePackFormat(services.ports.files, file.path))
     ? await importTilePack(services, file)
-    : await importGroundOverlays(services, file, pictures);
+    : await importGroundOverlays(services, file, pictures, options);
   return { kind: 'saved', overlayId: overlay.id };
 }

@@ -2,7 +2,6 @@ import { fromByteArray } from 'base64-js';
 import { strFromU8, strToU8, unzipSync } from 'fflate';
 
 import { AppError } from '@/domain/AppError';
-import { readGroundOverlays } from '@/domain/geoFormats/readGroundOverlays';
 import type { LatLng } from '@/domain/geometry/types';
 import { getBounds, getBoundsCenter, getBoundsSizeM } from '@/domain/maps/mercator';
 import { planSheetTiles } from '@/domain/maps/villageSheet';
@@ -18,6 +17,7 @@ import {
 } from '@test/fixtures/bhuNaksha';
 import { createTestServices } from '@test/harness/createTestServices';
 
+import { readGroundOverlays } from '../../../../document-worker/geo/readGroundOverlays';
 import { downloadVillageMap } from '../services/downloadVillageMap';
 import { findGata } from '../services/findGata';
 import { sendVillageKmz } from '../services/sendVillageKmz';
@@ -188,10 +188,14 @@ describe('findGata', () => {
 });
 
 describe('sendVillageKmz', () => {
+  async function readExportedTiles() {
+    return readGroundOverlays((await exportKmz()).bytes, async () => {});
+  }
+
   test('places the four corners within 1 m of the published ones', async () => {
     await download(LARGE_VILLAGE);
     // Four columns and two rows; each tile's corners run clockwise from its top left.
-    const tiles = readGroundOverlays((await exportKmz()).bytes);
+    const tiles = await readExportedTiles();
     const distancesM = [
       getDistanceM(tiles[0]!.corners[0], NORTH_WEST),
       getDistanceM(tiles[3]!.corners[1], NORTH_EAST),
@@ -203,7 +207,7 @@ describe('sendVillageKmz', () => {
 
   test('holds each downloaded tile byte for byte', async () => {
     const { content } = await download();
-    const tiles = readGroundOverlays((await exportKmz()).bytes);
+    const tiles = await readExportedTiles();
     const storedTiles = content.images.map(({ path }) => services.ports.files.read(path));
     expect(tiles.map(tile => fromByteArray(tile.imageBytes!))).toEqual(
       (await Promise.all(storedTiles)).map(fromByteArray),
@@ -213,7 +217,7 @@ describe('sendVillageKmz', () => {
   test('applies the offset', async () => {
     const { id, content } = await download();
     await shiftOverlay(services, id, { eastM: 30, northM: 40 });
-    const [tile] = readGroundOverlays((await exportKmz()).bytes);
+    const [tile] = await readExportedTiles();
     expect(getDistanceM(tile!.corners[0], content.images[0]!.corners[0])).toBeCloseTo(50, 1);
   });
 

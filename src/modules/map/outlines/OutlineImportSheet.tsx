@@ -2,7 +2,7 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, Sheet, Skeleton } from '@/components/ui';
+import { Banner, Button, ProgressBar, Sheet } from '@/components/ui';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 
 import { OutlineList, SEARCH_THRESHOLD } from './OutlineList';
@@ -13,7 +13,7 @@ export function OutlineImportSheet({
 }: {
   outlineImport: OutlineImport;
 }): ReactElement | null {
-  const { t } = useTranslation('maps');
+  const { t } = useTranslation(['maps', 'common']);
   const getErrorMessage = useErrorMessage();
   if (state.status === 'closed') return null;
   const isChoosing = state.status === 'choosing';
@@ -22,12 +22,22 @@ export function OutlineImportSheet({
     <Sheet
       isVisible
       isFlush={isChoosing}
-      isTall={isChoosing && state.candidates.length > SEARCH_THRESHOLD}
+      isTall={isChoosing && state.index.outlines.length > SEARCH_THRESHOLD}
       title={t(`outlines.${state.status}`)}
       onClose={close}
     >
-      {state.status === 'reading' && <Skeleton rowCount={2} />}
-      {isChoosing && <OutlineList candidates={state.candidates} onSelect={selectOutline} />}
+      {state.status === 'reading' && (
+        <>
+          <ProgressBar fraction={state.fraction} label={t('outlines.reading')} />
+          <Button variant="secondary" label={t('common:cancel')} onPress={close} />
+        </>
+      )}
+      {isChoosing && (
+        <OutlineList
+          outlines={state.index.outlines}
+          onSelect={outline => selectOutline(state.index, outline)}
+        />
+      )}
       {state.status === 'failed' && (
         <>
           <Banner tone="danger" message={getErrorMessage(state.error)} />

@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ListRow, SearchField, Text } from '@/components/ui';
-import type { OutlineCandidate } from '@/domain/geoFormats/types';
 import { formatNumber } from '@/domain/numbers';
 import { foldSearchText } from '@/domain/searchText';
 import { spacing } from '@/theme';
+import type { OutlineSummary } from '@contracts/documentWorker/geoOperations';
 import { MAX_CORNER_COUNT } from '@contracts/limits';
 
 export const SEARCH_THRESHOLD = 8;
@@ -18,57 +18,60 @@ const MAX_ROW_COUNT = 40;
 const KIND_ICONS = { polygon: Pentagon, line: Spline };
 
 interface OutlineListProps {
-  candidates: OutlineCandidate[];
-  onSelect: (candidate: OutlineCandidate) => void;
+  outlines: OutlineSummary[];
+  onSelect: (outline: OutlineSummary) => void;
 }
 
-export function OutlineList({ candidates, onSelect }: OutlineListProps): ReactElement {
+/** Returns indexes into `outlines`, with the exact matches first. */
+function findMatches(outlines: OutlineSummary[], query: string): number[] {
+  const foldedQuery = foldSearchText(query.trim());
+  const exactIndexes: number[] = [];
+  const partialIndexes: number[] = [];
+  outlines.forEach(({ searchText }, index) => {
+    if (searchText === foldedQuery) exactIndexes.push(index);
+    else if (searchText.includes(foldedQuery)) partialIndexes.push(index);
+  });
+  return exactIndexes.concat(partialIndexes);
+}
+
+export function OutlineList({ outlines, onSelect }: OutlineListProps): ReactElement {
   const { t } = useTranslation(['maps', 'common']);
   const [query, setQuery] = useState('');
-  const rows = useMemo(
-    () =>
-      candidates.map((candidate, index) => {
-        const title = candidate.name || t('outlines.unnamed', { number: index + 1 });
-        return { candidate, index, title, searchText: foldSearchText(title) };
-      }),
-    [candidates, t],
-  );
-  const foldedQuery = foldSearchText(query.trim());
-  const matchingRows = [
-    ...rows.filter(row => row.searchText === foldedQuery),
-    ...rows.filter(row => row.searchText !== foldedQuery && row.searchText.includes(foldedQuery)),
-  ];
-  const hiddenCount = matchingRows.length - MAX_ROW_COUNT;
+  const matchingIndexes = useMemo(() => findMatches(outlines, query), [outlines, query]);
+  const hiddenCount = matchingIndexes.length - MAX_ROW_COUNT;
+
+  function renderRow(index: number): ReactElement | null {
+    const outline = outlines[index];
+    if (!outline) return null;
+    const title = outline.name || t('outlines.unnamed', { number: index + 1 });
+    return outline.refusal ? (
+      <ListRow
+        key={index}
+        icon={TriangleAlert}
+        tone="warning"
+        title={title}
+        subtitle={t(`outlines.${outline.refusal}`, { limit: formatNumber(MAX_CORNER_COUNT, 0) })}
+      />
+    ) : (
+      <ListRow
+        key={index}
+        icon={KIND_ICONS[outline.kind]}
+        title={title}
+        subtitle={t(`outlines.${outline.kind}`, { pointCount: outline.pointCount })}
+        onPress={() => onSelect(outline)}
+      />
+    );
+  }
 
   return (
     <>
-      {candidates.length > SEARCH_THRESHOLD && (
+      {outlines.length > SEARCH_THRESHOLD && (
         <View style={styles.padded}>
           <SearchField label={t('outlines.search')} value={query} onChangeText={setQuery} />
         </View>
       )}
-      {matchingRows.slice(0, MAX_ROW_COUNT).map(({ candidate, index, title }) =>
-        candidate.refusal ? (
-          <ListRow
-            key={index}
-            icon={TriangleAlert}
-            tone="warning"
-            title={title}
-            subtitle={t(`outlines.${candidate.refusal}`, {
-              limit: formatNumber(MAX_CORNER_COUNT, 0),
-            })}
-          />
-        ) : (
-          <ListRow
-            key={index}
-            icon={KIND_ICONS[candidate.kind]}
-            title={title}
-            subtitle={t(`outlines.${candidate.kind}`, { pointCount: candidate.points.length })}
-            onPress={() => onSelect(candidate)}
-          />
-        ),
-      )}
-      {(hiddenCount > 0 || matchingRows.length === 0) && (
+      {matchingIndexes.slice(0, MAX_ROW_COUNT).map(renderRow)}
+      {(hiddenCount > 0 || matchingIndexes.length === 0) && (
         <Text variant="detail" color="textSecondary" align="center" style={styles.padded}>
           {hiddenCount > 0
             ? t('outlines.moreResults', { hiddenCount: formatNumber(hiddenCount, 0) })

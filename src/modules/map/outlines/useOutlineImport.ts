@@ -1,69 +1,78 @@
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 
-import { assertGeoFileSize } from '@/domain/geoFormats/errors';
-import { readOutlines } from '@/domain/geoFormats/readOutlines';
-import type { Outline, OutlineCandidate } from '@/domain/geoFormats/types';
-import type { IncomingFile } from '@/ports/exchange';
-import type { FileSystem } from '@/ports/files';
+import type { Outline } from '@/domain/geoFormats/types';
+import { useToolJob } from '@/modules/toolFlow/useToolJob';
 import { usePorts } from '@/ports/PortsContext';
+import type { OutlineIndex, OutlineSummary } from '@contracts/documentWorker/geoOperations';
+
+import { indexOutlineFile, readOutline } from './outlineFiles';
+
+type ReadingResult =
+  { status: 'failed'; error: unknown } | { status: 'choosing'; index: OutlineIndex };
 
 export type OutlineImportState =
-  | { status: 'closed' }
-  | { status: 'reading' }
-  | { status: 'failed'; error: unknown }
-  | { status: 'choosing'; candidates: OutlineCandidate[] };
+  { status: 'closed' } | { status: 'reading'; fraction: number } | ReadingResult;
 
 export interface OutlineImport {
   state: OutlineImportState;
   pickFile: () => void;
-  selectOutline: (outline: Outline) => void;
+  selectOutline: (index: OutlineIndex, summary: OutlineSummary) => void;
+  /** Also cancels the reading. */
   close: () => void;
-}
-
-async function readOutlineFile(files: FileSystem, file: IncomingFile) {
-  try {
-    assertGeoFileSize(file.sizeBytes);
-    return readOutlines(await files.read(file.path));
-  } finally {
-    await files.remove(file.path);
-  }
 }
 
 /** Render `OutlineImportSheet` with the result. A file with one usable outline needs no choice. */
 export function useOutlineImport(onImport: (outline: Outline) => void): OutlineImport {
-  const { files, pickers } = usePorts();
-  const reading = useMutation({
-    mutationFn: (file: IncomingFile) => readOutlineFile(files, file),
-    meta: { isErrorShownInline: true },
+  const ports = usePorts();
+  const [result, setResult] = useState<ReadingResult | null>(null);
+
+  const selection = useMutation({
+    mutationFn: ([index, summary]: [OutlineIndex, OutlineSummary]) =>
+      readOutline(ports, index, summary),
+    onSuccess: outline => onImport(outline),
     gcTime: 0,
   });
 
-  function selectOutline({ name, kind, points }: Outline) {
-    reading.reset();
-    onImport({ name, kind, points });
+  function selectOutline(index: OutlineIndex, summary: OutlineSummary): void {
+    setResult(null);
+    selection.mutate([index, summary]);
   }
 
-  function selectIfOnly([candidate, ...others]: OutlineCandidate[]) {
-    if (candidate && !candidate.refusal && others.length === 0) selectOutline(candidate);
+  const job = useToolJob((newResult: ReadingResult) => {
+    if (newResult.status === 'failed') return setResult(newResult);
+    const { outlines } = newResult.index;
+    if (outlines.length === 1 && outlines[0]?.refusal === null) {
+      selectOutline(newResult.index, outlines[0]);
+    } else setResult(newResult);
+  });
+
+  function readFile(path: string): void {
+    setResult(null);
+    job.start(options =>
+      indexOutlineFile(ports, path, options).then(
+        index => ({ status: 'choosing', index }),
+        (error: unknown) => ({ status: 'failed', error }),
+      ),
+    );
   }
 
   const picking = useMutation({
     // Android knows no MIME type for GPX or GeoJSON, so a filter would hide them.
-    mutationFn: () => pickers.pickFiles({ isMultiple: false }),
-    onSuccess: ([file]) => file && reading.mutate(file, { onSuccess: selectIfOnly }),
+    mutationFn: () => ports.pickers.pickFiles({ isMultiple: false }),
+    onSuccess: ([file]) => file && readFile(file.path),
   });
 
-  function getState(): OutlineImportState {
-    if (reading.isPending) return { status: 'reading' };
-    if (reading.isError) return { status: 'failed', error: reading.error };
-    if (reading.isSuccess) return { status: 'choosing', candidates: reading.data };
-    return { status: 'closed' };
-  }
-
   return {
-    state: getState(),
+    state:
+      job.progress === undefined
+        ? (result ?? { status: 'closed' })
+        : { status: 'reading', fraction: job.progress },
     pickFile: () => picking.mutate(),
     selectOutline,
-    close: reading.reset,
+    close: () => {
+      job.cancel();
+      setResult(null);
+    },
   };
 }

@@ -3,16 +3,15 @@ import Eraser from 'lucide-react-native/icons/eraser';
 import Globe from 'lucide-react-native/icons/globe';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 
-import { Banner, ListRow, Row, RowGroup, Screen, SectionHeader, Text } from '@/components/ui';
+import { TaskRow } from '@/components/TaskRow';
+import { Banner, ListRow, RowGroup, Screen, SectionHeader } from '@/components/ui';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useToast } from '@/hooks/useToast';
 import { useMapPreferences } from '@/modules/map';
 import type { ScreenProps } from '@/navigation/types';
 import { usePorts } from '@/ports/PortsContext';
-import { useTheme } from '@/theme';
 
 import { useMapImports } from '../../hooks/useMapImports';
 import { ImagerySection } from './ImagerySection';
@@ -40,19 +39,16 @@ function useClearCache() {
 
 export function OfflineMapsScreen({ navigation }: ScreenProps<'OfflineMaps'>): ReactElement {
   const { t } = useTranslation(['maps', 'common']);
-  const { colors } = useTheme();
   const getErrorMessage = useErrorMessage();
   const { server } = useMapPreferences();
-  const { importMap, isImporting, error, clearError } = useMapImports();
+  const { importMap, progress, cancel, error, clearError } = useMapImports();
   const clearCache = useClearCache();
 
-  const progress = isImporting && (
-    <Row gap="md" aria-live="polite">
-      <ActivityIndicator color={colors.primary} />
-      <Text variant="label">{t('offline.importing')}</Text>
-    </Row>
+  const isImporting = progress !== undefined;
+  const task = isImporting && (
+    <TaskRow label={t('offline.importing')} fraction={progress || undefined} onCancel={cancel} />
   );
-  const failure = error && (
+  const failure = error !== null && (
     <Banner
       tone="danger"
       title={t('offline.importFailed')}
@@ -66,7 +62,7 @@ export function OfflineMapsScreen({ navigation }: ScreenProps<'OfflineMaps'>): R
       title={t('offline.title')}
       subtitle={t('offline.subtitle')}
       onBack={navigation.goBack}
-      footer={progress || failure}
+      footer={task || failure}
     >
       <ImagerySection isImporting={isImporting} onImport={importMap} />
       <OverlaySection isImporting={isImporting} onImport={importMap} />

@@ -7,12 +7,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { TaskRow } from '@/components/TaskRow';
 import { Button, Column, IconButton, Row, Text } from '@/components/ui';
 import { formatPosition } from '@/modules/measurements';
 
 import { CornerStepper } from '../../components/CornerStepper';
 import { Footnote } from '../../components/Footnote';
-import { TaskRow } from '../../components/TaskRow';
 import { FIX_COUNT_PER_CORNER } from '../../hooks/useCornerRecorder';
 import type { MeasureSession } from '../../hooks/useMeasureSession';
 import { useOptionalIcon } from '../../hooks/useOptionalIcon';

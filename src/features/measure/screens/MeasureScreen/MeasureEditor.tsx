@@ -10,13 +10,13 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { TaskRow } from '@/components/TaskRow';
 import { Button, IconButton, Row, SegmentedControl } from '@/components/ui';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { MapControlButton } from '@/modules/map';
 
 import { MapLayout } from '../../components/MapLayout';
 import { SaveSheet } from '../../components/SaveSheet';
-import { TaskRow } from '../../components/TaskRow';
 import { useFinishMeasuring } from '../../hooks/useFinishMeasuring';
 import { useMeasureSession } from '../../hooks/useMeasureSession';
 import { useOptionalIcon } from '../../hooks/useOptionalIcon';

@@ -6,6 +6,7 @@ import Send from 'lucide-react-native/icons/send';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { TaskRow } from '@/components/TaskRow';
 import { Banner, Button, Card, IconButton, Row, Screen, Text } from '@/components/ui';
 import { getPlotMethod } from '@/domain/measurement/plot';
 import { useDisclosure } from '@/hooks/useDisclosure';
@@ -15,7 +16,6 @@ import { type Measurement, SketchView } from '@/modules/measurements';
 
 import { Footnote } from '../../components/Footnote';
 import { PlotFigures } from '../../components/PlotFigures';
-import { TaskRow } from '../../components/TaskRow';
 import { useOptionalIcon } from '../../hooks/useOptionalIcon';
 import { usePlotAnalysis } from '../../hooks/usePlotAnalysis';
 import { usePlotSharing } from '../../hooks/usePlotSharing';
