@@ -12,6 +12,12 @@ export type CutDirection =
   | { kind: 'perpendicular' | 'parallel'; sideIndex: number }
   | { kind: 'bearing'; bearingDeg: number };
 
+/** An edit of the outline can remove the chosen side. The first side is then used. */
+export function resolveCutDirection(direction: CutDirection, sideCount: number): CutDirection {
+  const isSideMissing = direction.kind !== 'bearing' && direction.sideIndex >= sideCount;
+  return isSideMissing ? { ...direction, sideIndex: 0 } : direction;
+}
+
 /**
  * The `cutBearingDeg` for `partitionRing`. With perpendicular cuts the first part is at the side's
  * first corner; with parallel cuts it lies along the side.

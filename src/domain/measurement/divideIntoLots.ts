@@ -1,7 +1,12 @@
 import type Fraction from 'fraction.js';
 
 import { apportionTotal, normalizeShares, parseShare } from '../ansh';
-import { getCutBearing, getTapeOffsets, type TapeOffset } from '../geometry/cutDirection';
+import {
+  getCutBearing,
+  getTapeOffsets,
+  resolveCutDirection,
+  type TapeOffset,
+} from '../geometry/cutDirection';
 import { createLocalProjection } from '../geometry/localProjection';
 import { partitionRing, type PartitionVertex } from '../geometry/partitionRing';
 import { listSides } from '../geometry/planar';
@@ -61,12 +66,8 @@ export function divideIntoLots(plot: Plot, metrics: PlotMetrics): Division | nul
   if (!partition || !shares || metrics.areaM2 === 0) return null;
 
   const sides = listSides(metrics.planarPoints);
-  const { direction: plannedDirection, holders } = partition;
-  // An edit of the outline can remove the chosen side.
-  const direction =
-    plannedDirection.kind !== 'bearing' && plannedDirection.sideIndex >= sides.length
-      ? { ...plannedDirection, sideIndex: 0 }
-      : plannedDirection;
+  const { holders } = partition;
+  const direction = resolveCutDirection(partition.direction, sides.length);
   const sideIndex = direction.kind === 'bearing' ? null : direction.sideIndex;
   const cutBearingDeg = getCutBearing(metrics.planarPoints, direction);
   const shareValues = shares.map(share => share.valueOf());

@@ -31,14 +31,17 @@ export const partitionPlanSchema = z.object({
   ]),
 });
 
-const plotBaseSchema = z.object({
-  shape: z.enum(['area', 'length']),
-  targetCorners: z.int().positive().nullable(),
+export const plotDetailsSchema = z.object({
   gataNumber: z.string(),
   holderName: z.string(),
   /** The area in the Khatauni. */
   recordedAreaM2: z.number().positive().nullable(),
   lengthUnit: z.enum(PLOT_LENGTH_UNITS),
+});
+
+const plotBaseSchema = plotDetailsSchema.extend({
+  shape: z.enum(['area', 'length']),
+  targetCorners: z.int().positive().nullable(),
   partition: partitionPlanSchema.nullable(),
 });
 
@@ -57,6 +60,7 @@ export const plotSchema = z.discriminatedUnion('mode', [mapPlotSchema, tapePlotS
 
 export type Corner = z.infer<typeof cornerSchema>;
 export type PartitionPlan = z.infer<typeof partitionPlanSchema>;
+export type PlotDetails = z.infer<typeof plotDetailsSchema>;
 export type MapPlot = z.infer<typeof mapPlotSchema>;
 export type Plot = z.infer<typeof plotSchema>;
 

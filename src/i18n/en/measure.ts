@@ -113,6 +113,7 @@ export const measure = {
   },
   draft: {
     resumed: 'Continuing your unfinished measurement',
+    resumedForVisit: 'Continuing the measurement of your field visit',
     startNew: 'Start new',
     kept: 'Not saved yet. You can continue it later.',
     pendingEdit: 'This measurement has changes that are not saved.',

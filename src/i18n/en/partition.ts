@@ -8,6 +8,12 @@ export const partition = {
   save: 'Save the partition',
   remove: 'Remove the partition',
   removed: 'Partition removed',
+  draft: {
+    kept: 'The partition is not saved yet. You can continue it later.',
+    pending: 'This plot has a partition that is not saved.',
+    continue: 'Continue the partition',
+    discarded: 'Changes discarded',
+  },
   direction: {
     title: 'Direction of the cuts',
     perpendicular: 'Across',

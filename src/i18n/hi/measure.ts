@@ -116,6 +116,7 @@ export const measure: Translation<typeof english> = {
   },
   draft: {
     resumed: 'पिछला अधूरा माप जारी है',
+    resumedForVisit: 'मौका जाँच का अधूरा माप जारी है',
     startNew: 'नया माप',
     kept: 'माप अभी सहेजा नहीं गया। बाद में यहीं से जारी रख सकते हैं।',
     pendingEdit: 'इस माप में कुछ बदलाव अभी सहेजे नहीं गए हैं।',

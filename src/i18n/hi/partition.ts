@@ -11,6 +11,12 @@ export const partition: Translation<typeof english> = {
   save: 'बँटवारा सहेजें',
   remove: 'बँटवारा हटाएँ',
   removed: 'बँटवारा हटा दिया',
+  draft: {
+    kept: 'बँटवारा अभी सहेजा नहीं गया। बाद में यहीं से जारी रख सकते हैं।',
+    pending: 'इस खेत का बँटवारा अभी सहेजा नहीं गया है।',
+    continue: 'बँटवारा जारी रखें',
+    discarded: 'बदलाव हटा दिए',
+  },
   direction: {
     title: 'नई मेड़ों की दिशा',
     perpendicular: 'लंबवत',

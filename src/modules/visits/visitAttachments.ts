@@ -21,13 +21,22 @@ async function updateAttachment(
   return rows.length > 0;
 }
 
-/** Attaching an item twice has no further effect. Pass `transaction` when inside one. */
+/**
+ * Has no effect on an item that is already attached, or if the visit is gone: a draft can outlive
+ * its visit. Pass `transaction` when inside one.
+ */
 export async function attachItemsToVisit(
   services: Services,
   visitId: string,
   itemIds: string[],
   transaction: Database = services.database,
 ): Promise<void> {
+  const visit = await transaction
+    .select({ id: items.id })
+    .from(items)
+    .where(eq(items.id, visitId))
+    .get();
+  if (!visit) return;
   for (const itemId of itemIds) {
     const row = { ...createRecordFields(services), visitId, itemId };
     const isUpdated = await updateAttachment(transaction, row, {

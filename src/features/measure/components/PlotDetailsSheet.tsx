@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, ChipGroup, Field, Row, SelectField, Sheet, TextField } from '@/components/ui';
 import { normalizeGataNumber } from '@/domain/gata';
-import { type Plot, PLOT_LENGTH_UNITS } from '@/domain/measurement/plot';
+import { PLOT_LENGTH_UNITS, type PlotDetails } from '@/domain/measurement/plot';
 import { type AreaUnit, formatHectares, parseAreaM2 } from '@/domain/units';
 import { useUnitFormatter } from '@/modules/units';
 import { useWorkFile } from '@/modules/workFiles';
@@ -12,8 +12,6 @@ import { useWorkFile } from '@/modules/workFiles';
 import { getGataDetails } from '../services/measureDraft';
 
 const RECORDED_AREA_UNITS: AreaUnit[] = ['hectare', 'bigha', 'squareMetre', 'acre'];
-
-export type PlotDetails = Pick<Plot, 'gataNumber' | 'holderName' | 'recordedAreaM2' | 'lengthUnit'>;
 
 interface DetailsFormProps {
   details: PlotDetails;

@@ -1,9 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useLatest } from '@/hooks/useLatest';
 import { useToast } from '@/hooks/useToast';
 import { deleteDraft } from '@/modules/drafts';
 import { saveMeasurement } from '@/modules/measurements';
@@ -12,6 +10,7 @@ import { attachItemsToVisit } from '@/modules/visits';
 
 import type { SaveTarget } from '../components/SaveSheet';
 import { hasUnsavedWork } from '../services/measureDraft';
+import { useDraftKeptToast } from './useDraftKeptToast';
 import type { MeasureSession } from './useMeasureSession';
 
 export interface SaveRequest extends SaveTarget {
@@ -19,15 +18,15 @@ export interface SaveRequest extends SaveTarget {
 }
 
 /** Saves and leaves the screen. Leaving without saving says that the draft is kept. */
-export function useFinishMeasuring(
-  { start, editor: { plot }, bighaM2 }: MeasureSession,
-  visitId: string | undefined,
-): { save: (request: SaveRequest) => void; isSaving: boolean } {
+export function useFinishMeasuring({ start, editor: { plot, visitId }, bighaM2 }: MeasureSession): {
+  save: (request: SaveRequest) => void;
+  isSaving: boolean;
+} {
   const { t } = useTranslation(['measure', 'common']);
   const navigation = useNavigation();
   const services = useServices();
   const showToast = useToast();
-  const isSavedRef = useRef(false);
+  const markSaved = useDraftKeptToast(() => hasUnsavedWork(start, plot), t('draft.kept'));
 
   const { mutate, isPending } = useMutation({
     mutationFn: ({ title, workFileId }: SaveRequest) => {
@@ -38,21 +37,13 @@ export function useFinishMeasuring(
       });
     },
     onSuccess: (itemId, { opensPartition }) => {
-      isSavedRef.current = true;
+      markSaved();
       showToast({ message: t('common:saved') });
-      if (start.saved || visitId) navigation.goBack();
+      if (start.saved || start.visitId) navigation.goBack();
       else navigation.dispatch(StackActions.replace('Measurement', { itemId }));
       if (opensPartition) navigation.navigate('Partition', { itemId });
     },
   });
-
-  const announceDraftRef = useLatest(() => {
-    if (!isSavedRef.current && hasUnsavedWork(start, plot)) showToast({ message: t('draft.kept') });
-  });
-  useEffect(
-    () => navigation.addListener('beforeRemove', () => announceDraftRef.current()),
-    [navigation, announceDraftRef],
-  );
 
   return { save: mutate, isSaving: isPending };
 }

@@ -6,12 +6,11 @@ import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useToast } from '@/hooks/useToast';
 import { useServices } from '@/modules/services';
 
-import { type MeasureStart, storeDraft } from '../services/measureDraft';
+import { type MeasureDraft, type MeasureStart, storeDraft } from '../services/measureDraft';
 
 const MAX_UNDO_STEP_COUNT = 200;
 
-export interface PlotEditor {
-  plot: MapPlot;
+export interface PlotEditor extends MeasureDraft {
   canUndo: boolean;
   /** Applies an edit that can be undone. If `edit` throws, shows why and returns null. */
   applyEdit(edit: (plot: MapPlot) => MapPlot): MapPlot | null;
@@ -25,27 +24,29 @@ export function usePlotEditor(start: MeasureStart): PlotEditor {
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
   const [state, setState] = useState({
-    plot: start.draftPlot ?? start.basePlot,
-    history: [] as MapPlot[],
+    draft: start.draft ?? { plot: start.basePlot, visitId: start.visitId },
+    history: [] as MeasureDraft[],
   });
   // Two taps can arrive before the next render, and a toast's action outlives its render.
   const stateRef = useRef(state);
   const { mutate: writeDraft } = useMutation({
-    mutationFn: (plot: MapPlot) => storeDraft(services, start, plot),
+    mutationFn: (draft: MeasureDraft) => storeDraft(services, start, draft),
   });
 
-  function commit(plot: MapPlot, history: MapPlot[]): void {
-    stateRef.current = { plot, history };
+  function commit(draft: MeasureDraft, history: MeasureDraft[]): void {
+    stateRef.current = { draft, history };
     setState(stateRef.current);
-    writeDraft(plot);
+    writeDraft(draft);
   }
 
   function applyEdit(edit: (plot: MapPlot) => MapPlot): MapPlot | null {
-    const { plot, history } = stateRef.current;
+    const { draft, history } = stateRef.current;
     try {
-      const editedPlot = edit(plot);
-      commit(editedPlot, [...history, plot].slice(-MAX_UNDO_STEP_COUNT));
-      return editedPlot;
+      const plot = edit(draft.plot);
+      // A plot that starts over no longer belongs to the visit of the draft that was resumed.
+      const visitId = plot.points.length === 0 ? start.visitId : draft.visitId;
+      commit({ plot, visitId }, [...history, draft].slice(-MAX_UNDO_STEP_COUNT));
+      return plot;
     } catch (error) {
       services.ports.haptics.trigger('warning');
       showToast({ message: getErrorMessage(error) });
@@ -53,17 +54,21 @@ export function usePlotEditor(start: MeasureStart): PlotEditor {
     }
   }
 
+  function commitWithMode(draft: MeasureDraft, mode: MapPlot['mode'], history: MeasureDraft[]) {
+    commit({ ...draft, plot: { ...draft.plot, mode } }, history);
+  }
+
   function undo(): void {
-    const { plot, history } = stateRef.current;
-    const previousPlot = history.at(-1);
-    if (previousPlot) commit({ ...previousPlot, mode: plot.mode }, history.slice(0, -1));
+    const { draft, history } = stateRef.current;
+    const previousDraft = history.at(-1);
+    if (previousDraft) commitWithMode(previousDraft, draft.plot.mode, history.slice(0, -1));
   }
 
   return {
-    plot: state.plot,
+    ...state.draft,
     canUndo: state.history.length > 0,
     applyEdit,
     undo,
-    setMode: mode => commit({ ...stateRef.current.plot, mode }, stateRef.current.history),
+    setMode: mode => commitWithMode(stateRef.current.draft, mode, stateRef.current.history),
   };
 }

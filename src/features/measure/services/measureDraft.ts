@@ -11,17 +11,26 @@ import { readWorkFile } from '@/modules/workFiles';
 
 const PREFERENCES_KEY = 'measurePreferences';
 const preferencesSchema = mapPlotSchema.pick({ mode: true, lengthUnit: true });
-export const draftSchema = z.object({ plot: mapPlotSchema, workFileId: z.string().nullable() });
+export const draftSchema = z.object({
+  plot: mapPlotSchema,
+  workFileId: z.string().nullable(),
+  /** The field visit to which saving attaches the measurement. */
+  visitId: z.string().optional(),
+});
+
+export type MeasureDraft = Omit<z.infer<typeof draftSchema>, 'workFileId'>;
 
 export interface MeasureStart {
   draftId: string;
   workFileId: string | null;
+  /** The field visit from which the screen was opened. */
+  visitId: string | undefined;
   /** The measurement that is being edited. */
   saved: Measurement | null;
   /** The saved plot, or an empty one. Starting over returns to it. */
   basePlot: MapPlot;
   /** Unsaved work from an earlier session. */
-  draftPlot: MapPlot | null;
+  draft: MeasureDraft | null;
 }
 
 /** There is one draft for a new measurement, and one for each saved measurement being edited. */
@@ -52,17 +61,21 @@ async function createEmptyPlot(services: Services, workFileId?: string): Promise
 
 export async function loadMeasureStart(
   services: Services,
-  { itemId, workFileId }: { itemId?: string; workFileId?: string },
+  { itemId, workFileId, visitId }: { itemId?: string; workFileId?: string; visitId?: string },
 ): Promise<MeasureStart> {
   const draftId = getDraftId(itemId);
   const draft = await readDraft(services, draftId, draftSchema);
   if (!itemId) {
+    // A draft that is continued in another work file leaves its visit.
+    const isSameWorkFile = !workFileId || workFileId === draft?.workFileId;
+    const draftVisitId = isSameWorkFile ? draft?.visitId : undefined;
     return {
       draftId,
       workFileId: workFileId ?? draft?.workFileId ?? null,
+      visitId,
       saved: null,
       basePlot: await createEmptyPlot(services, workFileId),
-      draftPlot: draft?.plot ?? null,
+      draft: draft && { plot: draft.plot, visitId: visitId ?? draftVisitId },
     };
   }
 
@@ -70,9 +83,15 @@ export async function loadMeasureStart(
   if (saved.plot.mode === 'tape') {
     throw new AppError('plotHasNoPosition', `Measurement "${itemId}" has no coordinates.`);
   }
-  // The partition can have been changed since the draft was written.
-  const draftPlot = draft && { ...draft.plot, partition: saved.plot.partition };
-  return { draftId, workFileId: saved.workFileId, saved, basePlot: saved.plot, draftPlot };
+  return {
+    draftId,
+    workFileId: saved.workFileId,
+    visitId,
+    saved,
+    basePlot: saved.plot,
+    // The partition can have been changed since the draft was written.
+    draft: draft && { plot: { ...draft.plot, partition: saved.plot.partition }, visitId },
+  };
 }
 
 /** False when the plot holds nothing that would be lost: switching the mode alone is no change. */
@@ -84,11 +103,14 @@ export function hasUnsavedWork({ saved, basePlot }: MeasureStart, plot: MapPlot)
 export async function storeDraft(
   services: Services,
   start: MeasureStart,
-  plot: MapPlot,
+  { plot, visitId }: MeasureDraft,
 ): Promise<void> {
   const { draftId, workFileId } = start;
-  if (hasUnsavedWork(start, plot)) await saveDraft(services, draftId, { plot, workFileId });
-  else await deleteDraft(services.database, draftId);
+  if (hasUnsavedWork(start, plot)) {
+    await saveDraft(services, draftId, { plot, workFileId, visitId });
+  } else {
+    await deleteDraft(services.database, draftId);
+  }
   const { mode, lengthUnit } = plot;
   await writeStoredValue(services.ports.keyValueStore, PREFERENCES_KEY, { mode, lengthUnit });
 }

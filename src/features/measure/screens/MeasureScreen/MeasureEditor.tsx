@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Layers from 'lucide-react-native/icons/layers';
@@ -29,12 +30,7 @@ import { MeasureNotices } from './MeasureNotices';
 import { type MeasureSheet, MeasureSheets } from './MeasureSheets';
 import { MeasureSummary } from './MeasureSummary';
 
-interface MeasureEditorProps {
-  start: MeasureStart;
-  visitId: string | undefined;
-}
-
-export function MeasureEditor({ start, visitId }: MeasureEditorProps): ReactElement {
+export function MeasureEditor({ start }: { start: MeasureStart }): ReactElement {
   const { t } = useTranslation(['measure', 'common']);
   const getIcon = useOptionalIcon();
   const session = useMeasureSession(start);
@@ -42,11 +38,11 @@ export function MeasureEditor({ start, visitId }: MeasureEditorProps): ReactElem
   const isValid = session.analysis.metrics.defect === null;
   const record = usePlotRecord(session);
   const sharing = usePlotSharing(record, isValid);
-  const { save, isSaving } = useFinishMeasuring(session, visitId);
+  const { save, isSaving } = useFinishMeasuring(session);
   const [openSheet, setOpenSheet] = useState<MeasureSheet | null>(null);
   const hasSelection = corners.selectedIndex !== null;
   const isRecording = recorder.sampleCount !== null;
-  useBackHandler(hasSelection, () => corners.selectCorner(null));
+  useBackHandler(useIsFocused() && hasSelection, () => corners.selectCorner(null));
 
   const saveTarget = { title: record.title, workFileId: start.workFileId };
   function requestSave(opensPartition: boolean): void {

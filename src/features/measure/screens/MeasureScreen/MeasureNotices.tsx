@@ -18,7 +18,7 @@ export function MeasureNotices({ session }: { session: MeasureSession }): ReactE
   // Once there are corners, the reason that Walk is disabled gives its space to the map.
   const isGpsRelevant =
     gps.status !== 'blocked' || plot.points.length === 0 || plot.mode === 'walk';
-  const isUntouchedDraft = !start.saved && plot === start.draftPlot;
+  const isUntouchedDraft = !start.saved && plot === start.draft?.plot;
   return (
     <>
       {isGpsRelevant && <GpsNotice gps={gps} />}
@@ -31,7 +31,7 @@ export function MeasureNotices({ session }: { session: MeasureSession }): ReactE
         <MapNotice
           tone="info"
           icon={Info}
-          message={t('draft.resumed')}
+          message={t(editor.visitId ? 'draft.resumedForVisit' : 'draft.resumed')}
           action={{
             label: t('draft.startNew'),
             onPress: () => editor.applyEdit(() => start.basePlot),

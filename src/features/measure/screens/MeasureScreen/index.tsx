@@ -13,13 +13,13 @@ export function MeasureScreen({ route, navigation }: ScreenProps<'Measure'>): Re
   const { itemId, workFileId, visitId } = route.params ?? {};
   // It is read once: from then on the editor owns the plot.
   const startQuery = useDatabaseQuery({
-    key: ['measureStart', route.key, itemId, workFileId],
+    key: ['measureStart', route.key, itemId, workFileId, visitId],
     tables: [],
-    read: services => loadMeasureStart(services, { itemId, workFileId }),
+    read: services => loadMeasureStart(services, { itemId, workFileId, visitId }),
   });
   return (
     <QueryScreen query={startQuery} title={t('title')} onBack={navigation.goBack}>
-      {start => <MeasureEditor start={start} visitId={visitId} />}
+      {start => <MeasureEditor start={start} />}
     </QueryScreen>
   );
 }

@@ -20,13 +20,14 @@ import { useOptionalIcon } from '../../hooks/useOptionalIcon';
 import { usePlotAnalysis } from '../../hooks/usePlotAnalysis';
 import { usePlotSharing } from '../../hooks/usePlotSharing';
 import { getDraftId } from '../../services/measureDraft';
+import { getPartitionDraftId } from '../../services/partitionDraft';
 import { LotList, NewCornerList, SideList } from './MeasurementLists';
 import { MeasurementMenu } from './MeasurementMenu';
 
 const SKETCH_HEIGHT = 280;
 
 export function MeasurementView({ measurement }: { measurement: Measurement }): ReactElement {
-  const { t } = useTranslation(['measure', 'common']);
+  const { t } = useTranslation(['measure', 'partition', 'common']);
   const navigation = useNavigation();
   const { itemId, plot, village } = measurement;
   const analysis = usePlotAnalysis(plot, measurement.bighaM2);
@@ -34,8 +35,9 @@ export function MeasurementView({ measurement }: { measurement: Measurement }): 
   const sharing = usePlotSharing(measurement, true);
   const getIcon = useOptionalIcon();
   const menu = useDisclosure();
-  const hasPendingEdit = useDraftList().data?.some(draft => draft.id === getDraftId(itemId));
+  const draftIds = useDraftList().data?.map(draft => draft.id) ?? [];
   const editCorners = () => navigation.navigate('Measure', { itemId });
+  const editPartition = () => navigation.navigate('Partition', { itemId });
 
   const subtitle = [
     village && t('village', { name: village }),
@@ -60,7 +62,7 @@ export function MeasurementView({ measurement }: { measurement: Measurement }): 
           variant="secondary"
           icon={getIcon(ChartPie)}
           label={t('saved.partition')}
-          onPress={() => navigation.navigate('Partition', { itemId })}
+          onPress={editPartition}
         />
       )}
       <Button isFlexible icon={getIcon(Send)} label={t('sendPdf')} onPress={sharing.sendPdf} />
@@ -75,10 +77,16 @@ export function MeasurementView({ measurement }: { measurement: Measurement }): 
       actions={[{ icon: EllipsisVertical, label: t('common:more'), onPress: menu.open }]}
       footer={footer}
     >
-      {hasPendingEdit && (
+      {draftIds.includes(getDraftId(itemId)) && (
         <Banner
           message={t('draft.pendingEdit')}
           action={{ label: t('draft.continue'), onPress: editCorners }}
+        />
+      )}
+      {plot.shape === 'area' && draftIds.includes(getPartitionDraftId(itemId)) && (
+        <Banner
+          message={t('partition:draft.pending')}
+          action={{ label: t('partition:draft.continue'), onPress: editPartition }}
         />
       )}
       <Card>

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Save from 'lucide-react-native/icons/save';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,10 +9,11 @@ import { Button, ListRow, RowGroup, Screen, Text } from '@/components/ui';
 import { formatShare } from '@/domain/ansh';
 import { getShareBalance, type ShareBalance } from '@/domain/measurement/editHolders';
 import { useDisclosure } from '@/hooks/useDisclosure';
-import { type Measurement, type PlotAnalysis, SketchView } from '@/modules/measurements';
+import { type PlotAnalysis, SketchView } from '@/modules/measurements';
 
 import { PlotDetailsSheet } from '../../components/PlotDetailsSheet';
 import { usePartitionEditor } from '../../hooks/usePartitionEditor';
+import type { PartitionStart } from '../../services/partitionDraft';
 import { DirectionControls } from './DirectionControls';
 import { HolderList } from './HolderList';
 
@@ -36,11 +38,13 @@ function BalanceText({ balance, analysis }: { balance: ShareBalance; analysis: P
   );
 }
 
-export function PartitionEditor({ measurement }: { measurement: Measurement }): ReactElement {
+export function PartitionEditor({ start }: { start: PartitionStart }): ReactElement {
   const { t } = useTranslation(['partition', 'measure']);
   const navigation = useNavigation();
-  const editor = usePartitionEditor(measurement);
-  const { plot, plan, analysis } = editor;
+  const editor = usePartitionEditor(start);
+  const { measurement } = start;
+  const { plot, analysis } = editor;
+  const plan = plot.partition;
   const { formatter, metrics } = analysis;
   const detailsSheet = useDisclosure();
   const balance = getShareBalance(plan.holders);
@@ -56,6 +60,11 @@ export function PartitionEditor({ measurement }: { measurement: Measurement }): 
       t('recordedShare', { area: formatter.formatHectares(plot.recordedAreaM2) }),
     formatter.units.getUnitName(plot.lengthUnit),
   ];
+  const discardAction = {
+    icon: RotateCcw,
+    label: t('measure:menu.revert'),
+    onPress: editor.discardChanges,
+  };
   const footer = (
     <>
       <BalanceText balance={balance} analysis={analysis} />
@@ -74,6 +83,7 @@ export function PartitionEditor({ measurement }: { measurement: Measurement }): 
       title={t('title')}
       subtitle={`${measurement.title} · ${formatter.formatHectares(metrics.areaM2)}`}
       onBack={navigation.goBack}
+      actions={editor.hasChanges ? [discardAction] : []}
       footer={footer}
     >
       <SketchView input={sketchInput} height={SKETCH_HEIGHT} />
