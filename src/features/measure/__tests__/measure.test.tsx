@@ -31,6 +31,9 @@ import { changeAppState, press, typeInto } from '@test/harness/userActions';
 import { draftSchema } from '../services/measureDraft';
 import { loadPartitionStart } from '../services/partitionDraft';
 
+// No test here looks at an icon, and their SVG trees are a third of each render.
+jest.mock('@/components/ui/Icon', () => ({ Icon: () => null }));
+
 /** Spares a Chromium launch for each test: the composer is warmed up as soon as a plot is valid. */
 function suspendDocumentJobs({ ports }) {
   ports.documentWorker.run = jest.fn(
