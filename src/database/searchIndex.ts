@@ -1,12 +1,13 @@
-import { asc, gt, sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 
 import { foldSearchText } from '@/domain/searchText';
 
 import type { Database } from './createDatabase';
-import { type Item, items } from './schema/items';
-import { type WorkFile, workFiles } from './schema/workFiles';
+import type { Item } from './schema/items';
+import type { WorkFile } from './schema/workFiles';
 
-const REBUILD_BATCH_SIZE = 200;
+/** Keeps a statement within SQLite's limit on parameters. */
+const BATCH_SIZE = 200;
 const SEARCH_TABLES = ['search_headings', 'search_index'] as const;
 
 export type SearchTable = (typeof SEARCH_TABLES)[number];
@@ -29,69 +30,65 @@ export function getWorkFileContent({ village, gatas, parties }: WorkFile): strin
   return [...new Set(values)].filter(Boolean).join(' · ');
 }
 
-async function writeEntry(
-  database: Database,
-  { id, deletedAt }: Item | WorkFile,
-  texts: Record<SearchTable, string>,
-  scopeToken: string,
-): Promise<void> {
-  const rowId = sql`(select id from search_records where record_id = ${id})`;
-  for (const table of SEARCH_TABLES) {
-    await database.run(sql`delete from ${sql.raw(table)} where rowid = ${rowId}`);
-  }
-  if (deletedAt) {
-    await database.run(sql`delete from search_records where record_id = ${id}`);
-    return;
-  }
-  await database.run(sql`insert or ignore into search_records (record_id) values (${id})`);
+interface SearchEntry extends Record<SearchTable, string> {
+  record: Item | WorkFile;
+  scopeToken: string;
+}
+
+const selectRowId = (recordId: string): SQL =>
+  sql`(select id from search_records where record_id = ${recordId})`;
+
+async function writeBatch(database: Database, entries: SearchEntry[]): Promise<void> {
+  const isListed = sql`record_id in ${entries.map(({ record }) => record.id)}`;
   for (const table of SEARCH_TABLES) {
     await database.run(
-      sql`insert into ${sql.raw(table)} (rowid, body, scope)
-          values (${rowId}, ${foldSearchText(texts[table])}, ${scopeToken})`,
+      sql`delete from ${sql.raw(table)} where rowid in (select id from search_records where ${isListed})`,
     );
   }
+  const deletedIds = entries.flatMap(({ record }) => (record.deletedAt ? record.id : []));
+  if (deletedIds.length > 0)
+    await database.run(sql`delete from search_records where record_id in ${deletedIds}`);
+
+  const liveEntries = entries.filter(({ record }) => !record.deletedAt);
+  if (liveEntries.length === 0) return;
+  const listValues = (getValues: (entry: SearchEntry) => SQL): SQL =>
+    sql.join(liveEntries.map(getValues), sql`, `);
+  await database.run(
+    sql`insert or ignore into search_records (record_id) values ${listValues(({ record }) => sql`(${record.id})`)}`,
+  );
+  for (const table of SEARCH_TABLES) {
+    const values = listValues(
+      entry =>
+        sql`(${selectRowId(entry.record.id)}, ${foldSearchText(entry[table])}, ${entry.scopeToken})`,
+    );
+    await database.run(sql`insert into ${sql.raw(table)} (rowid, body, scope) values ${values}`);
+  }
+}
+
+async function writeEntries(database: Database, entries: SearchEntry[]): Promise<void> {
+  for (let startIndex = 0; startIndex < entries.length; startIndex += BATCH_SIZE)
+    await writeBatch(database, entries.slice(startIndex, startIndex + BATCH_SIZE));
 }
 
 export const WORK_FILE_SCOPE_TOKEN = 'scopeworkfiles';
 
-/** Brings the index in line with the row, in the transaction that changed it. */
-export function indexItem(database: Database, item: Item): Promise<void> {
-  const texts = {
+/** Brings the index in line with the rows, in the transaction that changed them. */
+export function indexItems(database: Database, changedItems: Item[]): Promise<void> {
+  const entries = changedItems.map(item => ({
+    record: item,
     search_headings: item.title,
     search_index: `${item.title} ${getItemContent(item)}`,
-  };
-  return writeEntry(database, item, texts, getScopeToken(item.workFileId));
+    scopeToken: getScopeToken(item.workFileId),
+  }));
+  return writeEntries(database, entries);
 }
 
-export function indexWorkFile(database: Database, workFile: WorkFile): Promise<void> {
-  const texts = {
+export function indexWorkFiles(database: Database, changedFiles: WorkFile[]): Promise<void> {
+  const entries = changedFiles.map(workFile => ({
+    record: workFile,
     search_headings: `${workFile.title} ${getWorkFileContent(workFile)}`,
     search_index: '',
-  };
-  return writeEntry(database, workFile, texts, WORK_FILE_SCOPE_TOKEN);
-}
-
-export async function rebuildSearchIndex(database: Database): Promise<void> {
-  for (const table of SEARCH_TABLES) {
-    await database.run(sql.raw(`insert into ${table} (${table}) values ('delete-all')`));
-  }
-  await database.run(sql`delete from search_records`);
-  for (const workFile of await database.select().from(workFiles).orderBy(workFiles.createdAt)) {
-    await indexWorkFile(database, workFile);
-  }
-  let lastRowId = 0;
-  for (;;) {
-    const rowId = sql<number>`${items}.rowid`;
-    const batch = await database
-      .select({ rowId, item: items })
-      .from(items)
-      .where(gt(rowId, lastRowId))
-      .orderBy(asc(rowId))
-      .limit(REBUILD_BATCH_SIZE);
-    if (batch.length === 0) return;
-    for (const row of batch) {
-      await indexItem(database, row.item);
-      lastRowId = row.rowId;
-    }
-  }
+    scopeToken: WORK_FILE_SCOPE_TOKEN,
+  }));
+  return writeEntries(database, entries);
 }

@@ -37,7 +37,7 @@ export interface ArchiveTable {
    * What becomes of an incoming row that was also edited here:
    * - `copy`: it is added under a new id, with the rows that it owns.
    * - `note`: its text is added as a note, because its id is a date that has only one row.
-   * - `newest`: the later edit wins. For settings, and for rows that are copied with their item.
+   * - `newest`: the later edit wins. An item's details are instead kept or copied with the item.
    */
   onConflict: 'copy' | 'note' | 'newest';
   /** The Trash screen lists its deleted rows, and removes them for good. */

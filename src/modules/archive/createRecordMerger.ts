@@ -1,8 +1,10 @@
 import { eq, inArray } from 'drizzle-orm';
 
 import type { Database } from '@/database/createDatabase';
-import { items } from '@/database/schema/items';
-import { createRecordFields, type Services } from '@/modules/services';
+import { type Item, items } from '@/database/schema/items';
+import { type WorkFile, workFiles } from '@/database/schema/workFiles';
+import { indexItems, indexWorkFiles } from '@/database/searchIndex';
+import { createRecordFields, type Services } from '@/modules/services/services';
 
 import { listOwnerKeys, type RecordRow, type RecordTable } from './archiveTables';
 import type { FileInstaller } from './createFileInstaller';
@@ -29,6 +31,24 @@ export interface RecordMerger {
   replacedPaths: string[];
 }
 
+async function indexRows(database: Database, table: RecordTable, rows: RecordRow[]): Promise<void> {
+  if (table === items) await indexItems(database, rows as Item[]);
+  if (table === workFiles) await indexWorkFiles(database, rows as WorkFile[]);
+}
+
+async function insertRows(
+  database: Database,
+  table: RecordTable,
+  rows: Partial<RecordRow>[],
+): Promise<void> {
+  if (rows.length === 0) return;
+  await indexRows(
+    database,
+    table,
+    (await database.insert(table).values(rows).returning()) as RecordRow[],
+  );
+}
+
 export function createRecordMerger({
   services,
   transaction,
@@ -38,6 +58,7 @@ export function createRecordMerger({
   const summary: ImportSummary = { insert: 0, keep: 0, replace: 0, conflict: 0, trash: 0 };
   const replacedPaths: string[] = [];
   const copyIdsByOriginalId = new Map<string, string>();
+  const outcomesByItemId = new Map<string, MergeOutcome>();
   // The trash restores a work file with the items that share its `deletedAt`.
   const now = services.ports.clock.now();
   const deletion = { deletedAt: now, updatedAt: now };
@@ -48,7 +69,12 @@ export function createRecordMerger({
     incomingRow: RecordRow,
   ): Promise<void> {
     const row = await installer.install(incomingRow);
-    await transaction.update(table).set(row).where(eq(table.id, row.id));
+    const storedRows = await transaction
+      .update(table)
+      .set(row)
+      .where(eq(table.id, row.id))
+      .returning();
+    await indexRows(transaction, table, storedRows as RecordRow[]);
     if (table !== items) return;
     const keptPaths = listFilePaths(row);
     replacedPaths.push(
@@ -94,9 +120,19 @@ export function createRecordMerger({
     const body = listStrings((content as { values?: unknown }).values)
       .filter(Boolean)
       .join('\n');
-    await transaction
-      .insert(items)
-      .values({ ...createRecordFields(services), kind: 'note', title: formatCopyTitle(id), body });
+    const note = {
+      ...createRecordFields(services),
+      kind: 'note',
+      title: formatCopyTitle(id),
+      body,
+    };
+    await insertRows(transaction, items, [note]);
+  }
+
+  /** An item's details go with the side of the item that was kept, whichever clock is later. */
+  function isIncomingPreferred(row: RecordRow, localRow: RecordRow, ownerKeys: string[]): boolean {
+    const outcomes = ownerKeys.flatMap(key => outcomesByItemId.get(String(row[key])) ?? []);
+    return outcomes.length > 0 ? outcomes.includes('replace') : row.updatedAt > localRow.updatedAt;
   }
 
   async function mergeFile({
@@ -124,6 +160,7 @@ export function createRecordMerger({
       const local = { row: localRow, versions: getVersions(incoming.row.id) };
       const outcome = resolveMerge(local, incoming, hasTrash);
       if (onConflict !== 'newest') summary[outcome]++;
+      if (table === items) outcomesByItemId.set(incoming.row.id, outcome);
 
       if (!localRow) {
         const row = outcome === 'trash' ? { ...incoming.row, ...deletion } : incoming.row;
@@ -133,11 +170,11 @@ export function createRecordMerger({
       else if (outcome === 'replace') await replaceRow(table, localRow, incoming.row);
       else if (onConflict === 'copy') newRows.push(await createCopy(incoming.row, ownerKeys));
       else if (onConflict === 'note') await insertAsNote(incoming.row);
-      else if (incoming.row.updatedAt > localRow.updatedAt)
+      else if (isIncomingPreferred(incoming.row, localRow, ownerKeys))
         await replaceRow(table, localRow, incoming.row);
     }
 
-    if (newRows.length > 0) await transaction.insert(table).values(newRows);
+    await insertRows(transaction, table, newRows);
     await saveIncomingVersions(transaction, table, records);
   }
 

@@ -1,5 +1,9 @@
+export const USER_FILE_DIRECTORIES = ['items', 'thumbnails', 'attachments'];
+
 /** No segment starts with a dot, so a match cannot leave its directory. */
-export const USER_FILE_PATH = /^(items|thumbnails|attachments)(\/[\w-][\w.-]*)+$/;
+export const USER_FILE_PATH = new RegExp(
+  `^(${USER_FILE_DIRECTORIES.join('|')})(/[\\w-][\\w.-]*)+$`,
+);
 
 function isContainer(value: unknown): value is object {
   return typeof value === 'object' && value !== null && !(value instanceof Date);

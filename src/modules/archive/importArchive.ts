@@ -3,8 +3,8 @@ import { and, inArray, isNotNull, isNull } from 'drizzle-orm';
 import type { Database } from '@/database/createDatabase';
 import { items } from '@/database/schema/items';
 import { workFiles } from '@/database/schema/workFiles';
-import { rebuildSearchIndex } from '@/database/searchIndex';
 import { removeScheduledFiles, scheduleFileRemoval } from '@/modules/items/fileRemovals';
+import { writeMatchingItems } from '@/modules/items/itemService';
 import type { Services } from '@/modules/services';
 
 import { type ArchiveJobOptions, throwIfCancelled } from './archiveFiles';
@@ -26,10 +26,8 @@ async function unfileStrandedItems(transaction: Database, now: Date): Promise<vo
     .select({ id: workFiles.id })
     .from(workFiles)
     .where(isNotNull(workFiles.deletedAt));
-  await transaction
-    .update(items)
-    .set({ workFileId: null, updatedAt: now })
-    .where(and(isNull(items.deletedAt), inArray(items.workFileId, deletedFileIds)));
+  const isStranded = and(isNull(items.deletedAt), inArray(items.workFileId, deletedFileIds));
+  await writeMatchingItems(transaction, isStranded, { workFileId: null, updatedAt: now });
 }
 
 /**
@@ -57,7 +55,6 @@ export async function importArchive(
         throwIfCancelled(signal);
       }
       await unfileStrandedItems(transaction, clock.now());
-      await rebuildSearchIndex(transaction);
       await installer.keepInstalledFiles(transaction);
       await scheduleFileRemoval(transaction, merger.replacedPaths);
       throwIfCancelled(signal);

@@ -8,6 +8,7 @@ export const MANIFEST_NAME = 'manifest.json';
 export const ARCHIVE_FORMAT = 'sihadda-archive';
 export const FORMAT_VERSION = 1;
 export const SCHEMA_VERSION = migrations.length;
+export const ROWS_PER_RECORD_FILE = 100;
 
 /** Record files are numbered in the order in which they must be merged. */
 export const RECORD_FILE_PATH = /^records\/\d{6}\.json$/;

@@ -8,7 +8,7 @@ import type { FileEntry, FileSystem } from '@/ports/files';
 
 import { type ArchiveJobOptions, readJson, throwIfCancelled, writeJson } from './archiveFiles';
 import { ARCHIVE_TABLES, type RecordRow, type RecordTable } from './archiveTables';
-import { listFilePaths } from './filePaths';
+import { listFilePaths, USER_FILE_DIRECTORIES } from './filePaths';
 import {
   ARCHIVE_FORMAT,
   FORMAT_VERSION,
@@ -17,11 +17,11 @@ import {
   MANIFEST_NAME,
   type ManifestFile,
   RECORD_FILE_PATH,
+  ROWS_PER_RECORD_FILE,
   SCHEMA_VERSION,
 } from './manifest';
 import { readRowVersions, saveCurrentVersions } from './rowVersions';
 
-const ROWS_PER_RECORD_FILE = 100;
 /** Bounds the memory that one part's file list takes. */
 const MAX_PART_FILE_COUNT = 10_000;
 /** A file above this size cannot be put in a ZIP file that stays under 2 GB. */
@@ -75,8 +75,10 @@ function readRowBatch(database: Database, table: RecordTable, afterRowId: number
     .limit(ROWS_PER_RECORD_FILE) as unknown as Promise<{ rowId: number; row: RecordRow }[]>;
 }
 
-async function getSizeIfPresent(files: FileSystem, path: string): Promise<number | null> {
-  return (await files.exists(path)) ? files.getSize(path) : null;
+/** One listing, because a call for each file would keep the app waiting on the transaction. */
+async function readFileSizes(files: FileSystem): Promise<Map<string, number>> {
+  const listings = await Promise.all(USER_FILE_DIRECTORIES.map(directory => files.list(directory)));
+  return new Map(listings.flat().map(({ path, sizeBytes }) => [path, sizeBytes]));
 }
 
 /** Writes every row to `directory` in one transaction, so that the rows agree with each other. */
@@ -97,6 +99,7 @@ export async function planArchive(
     transaction: Database,
     table: RecordTable,
     rows: RecordRow[],
+    fileSizes: Map<string, number>,
   ): Promise<void> {
     const getVersions = await readRowVersions(
       transaction,
@@ -112,8 +115,8 @@ export async function planArchive(
     });
     for (const row of rows) {
       for (const path of listFilePaths(row)) {
-        const sizeBytes = await getSizeIfPresent(files, path);
-        if (sizeBytes !== null && sizeBytes <= MAX_FILE_BYTES)
+        const sizeBytes = fileSizes.get(path);
+        if (sizeBytes !== undefined && sizeBytes <= MAX_FILE_BYTES)
           await planner.addFile({ path, sizeBytes });
         else if (!row.deletedAt) omittedFileCount++;
       }
@@ -121,6 +124,7 @@ export async function planArchive(
   }
 
   await database.transaction(async transaction => {
+    const fileSizes = await readFileSizes(files);
     for (const { table } of ARCHIVE_TABLES) {
       await saveCurrentVersions(transaction, table);
       let batch = await readRowBatch(transaction, table, 0);
@@ -130,6 +134,7 @@ export async function planArchive(
           transaction,
           table,
           batch.map(({ row }) => row),
+          fileSizes,
         );
         batch = await readRowBatch(
           transaction,

@@ -1,9 +1,9 @@
-import { eq, isNotNull, lte, type SQL } from 'drizzle-orm';
+import { eq, inArray, isNotNull, lte, type SQL } from 'drizzle-orm';
 
 import type { Database } from '@/database/createDatabase';
 import { type Item, items } from '@/database/schema/items';
 import { workFiles } from '@/database/schema/workFiles';
-import { indexItem } from '@/database/searchIndex';
+import { indexItems } from '@/database/searchIndex';
 import { AppError } from '@/domain/AppError';
 import { createRecordFields, type Services } from '@/modules/services';
 
@@ -50,8 +50,20 @@ export async function writeItemColumns(
 ): Promise<Item> {
   await transaction.update(items).set(columns).where(eq(items.id, itemId));
   const item = await readItem(transaction, itemId);
-  await indexItem(transaction, item);
+  await indexItems(transaction, [item]);
   return item;
+}
+
+/** Like `writeItemColumns`, for every item that matches `condition`. */
+export async function writeMatchingItems(
+  transaction: Database,
+  condition: SQL | undefined,
+  columns: Partial<Item> & Pick<Item, 'updatedAt'>,
+): Promise<void> {
+  await indexItems(
+    transaction,
+    await transaction.update(items).set(columns).where(condition).returning(),
+  );
 }
 
 export function createItem(
@@ -74,7 +86,7 @@ export function createItem(
         })
         .returning()
         .get();
-      await indexItem(transaction, item);
+      await indexItems(transaction, [item]);
       await writeDetails?.(transaction, item);
       return item;
     }),
@@ -122,16 +134,17 @@ export function moveItems(
       workFileId: await resolveWorkFileId(transaction, workFileId),
       updatedAt: ports.clock.now(),
     };
-    for (const itemId of itemIds) await writeItemColumns(transaction, itemId, columns);
+    await writeMatchingItems(transaction, inArray(items.id, itemIds), columns);
   });
 }
 
 export function trashItems({ database, ports }: Services, itemIds: string[]): Promise<void> {
   return database.transaction(async transaction => {
     const now = ports.clock.now();
-    for (const itemId of itemIds) {
-      await writeItemColumns(transaction, itemId, { deletedAt: now, updatedAt: now });
-    }
+    await writeMatchingItems(transaction, inArray(items.id, itemIds), {
+      deletedAt: now,
+      updatedAt: now,
+    });
   });
 }
 

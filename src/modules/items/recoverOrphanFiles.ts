@@ -1,5 +1,5 @@
 import { type ItemKind, items } from '@/database/schema/items';
-import { indexItem } from '@/database/searchIndex';
+import { indexItems } from '@/database/searchIndex';
 import { getMimeType } from '@/domain/fileNames';
 import { createRecordFields, type Services } from '@/modules/services';
 
@@ -29,7 +29,7 @@ export async function recoverOrphanFiles(services: Services, title: string): Pro
         .values({ ...createRecordFields(services), ...fields })
         .returning()
         .get();
-      await indexItem(transaction, item);
+      await indexItems(transaction, [item]);
     });
   }
 }

@@ -4,7 +4,7 @@ import { and, desc, eq, getTableColumns, inArray, isNull, sql } from 'drizzle-or
 import type { Database } from '@/database/createDatabase';
 import { items } from '@/database/schema/items';
 import { type WorkFile, workFiles } from '@/database/schema/workFiles';
-import { indexWorkFile } from '@/database/searchIndex';
+import { indexWorkFiles } from '@/database/searchIndex';
 import { AppError } from '@/domain/AppError';
 import { createRecordFields, type Services, useDatabaseQuery } from '@/modules/services';
 
@@ -21,7 +21,7 @@ export function createWorkFile(
       .values({ ...createRecordFields(services), ...fields })
       .returning()
       .get();
-    await indexWorkFile(transaction, workFile);
+    await indexWorkFiles(transaction, [workFile]);
     return workFile;
   });
 }
@@ -44,7 +44,7 @@ export async function writeWorkFileColumns(
 ): Promise<WorkFile> {
   await transaction.update(workFiles).set(columns).where(eq(workFiles.id, workFileId));
   const workFile = await readWorkFile(transaction, workFileId);
-  await indexWorkFile(transaction, workFile);
+  await indexWorkFiles(transaction, [workFile]);
   return workFile;
 }
 

@@ -6,6 +6,11 @@ import { diaryEntries, visits } from '@/database/schema/fieldwork';
 import { items } from '@/database/schema/items';
 import { workFiles } from '@/database/schema/workFiles';
 import {
+  createFamilyTree,
+  getFamilyTree,
+  updateFamilyTree,
+} from '@/modules/familyTrees/familyTreeService';
+import {
   createItem,
   purgeTrash,
   readItem,
@@ -133,6 +138,21 @@ describe('tombstones', () => {
     await transfer(second, first);
 
     expect(await listTitles(first)).toEqual(['Edited']);
+  });
+
+  it.each(['first', 'second'])('leave the details as the %s phone edited them', async editor => {
+    const { first, second } = await createSyncedPhones();
+    const [editingPhone, deletingPhone] = editor === 'first' ? [first, second] : [second, first];
+    const tree = { areaText: '1', areaUnit: 'hectare', members: [], bighaM2: 2_529.3 } as const;
+    const { id } = await createFamilyTree(first, tree, { title: 'Heirs', workFileId: null });
+    await transfer(first, second);
+    await updateFamilyTree(editingPhone, id, { ...tree, areaText: '2' });
+    await updateFamilyTree(deletingPhone, id, { ...tree, areaText: '3' });
+    await trashItems(deletingPhone, [id]);
+
+    await transfer(deletingPhone, editingPhone);
+
+    expect((await getFamilyTree(editingPhone.database, id)).areaText).toBe('2');
   });
 
   it('send an item that was added to a deleted work file to Unfiled', async () => {

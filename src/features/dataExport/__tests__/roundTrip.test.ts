@@ -24,7 +24,8 @@ import {
 const ROW_ID = 'row';
 const ATTACHMENT_PATH = 'attachments/overlays/row/0.png';
 
-function createSampleValue(column) {
+function createSampleValue(key: string, column) {
+  if (/path$/i.test(key)) return ATTACHMENT_PATH;
   if (column.hasDefault && column.dataType === 'json') return undefined;
   const valuesByType = {
     date: new Date(1_800_000_000_123),
@@ -43,7 +44,7 @@ async function fillEveryTable({ database, ports }: Phone) {
   for (const { table } of ARCHIVE_TABLES) {
     const entries = Object.entries(getTableColumns(table)).map(([key, column]) => [
       key,
-      createSampleValue(column),
+      createSampleValue(key, column),
     ]);
     await database.insert(table).values(Object.fromEntries(entries));
   }

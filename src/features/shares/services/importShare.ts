@@ -13,6 +13,7 @@ import { type Services, TEMPORARY_DIRECTORY } from '@/modules/services/services'
 import type { FileSystem } from '@/ports/files';
 
 import { removeOutsideReferences, SHARED_TABLES, type TableRows } from './sharedRows';
+import { throwShareError } from './throwShareError';
 import { writeShareArchive } from './writeShareArchive';
 
 const UUID_PATTERN = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
@@ -54,11 +55,7 @@ function createReplacements(rows: RecordRow[], createUuid: () => string): Map<st
   return replacements;
 }
 
-/**
- * Adds a downloaded share as new work. The sender is not trusted: every row and file is renamed
- * before the importer sees it, so none can replace, delete or attach to what this phone holds.
- */
-export async function importShare(
+async function importRenamedRows(
   services: Services,
   downloadDirectory: string,
   signal: AbortSignal,
@@ -92,4 +89,16 @@ export async function importShare(
   const listRows = (table: RecordTable): RecordRow[] =>
     tables.filter(entry => entry.table === table).flatMap(({ rows }) => rows);
   return { workFileId: listRows(workFiles)[0]?.id ?? null, items: listRows(items) as Item[] };
+}
+
+/**
+ * Adds a downloaded share as new work. The sender is not trusted: every row and file is renamed
+ * before the importer sees it, so none can replace, delete or attach to what this phone holds.
+ */
+export function importShare(
+  services: Services,
+  downloadDirectory: string,
+  signal: AbortSignal,
+): Promise<ImportedShare> {
+  return importRenamedRows(services, downloadDirectory, signal).catch(throwShareError);
 }

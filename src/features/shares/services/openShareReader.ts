@@ -18,6 +18,7 @@ import {
 } from '@contracts/sharePayload';
 
 import { type ImportedShare, importShare } from './importShare';
+import { throwShareError } from './throwShareError';
 
 /** No segment starts with a dot, so a file cannot be written outside the download directory. */
 const PAYLOAD_PATH = /^[\w-][\w.-]*(\/[\w-][\w.-]*)*$/;
@@ -52,15 +53,6 @@ function parseIndex(bytes: Uint8Array): ShareIndex {
   if (content?.formatVersion > SHARE_FORMAT_VERSION)
     throw new AppError('archiveTooNew', `The share has formatVersion ${content.formatVersion}.`);
   return parseArchiveValue(indexSchema, content, 'index');
-}
-
-/** The archive's own messages speak of ZIP files, which the recipient of a share never sees. */
-function throwShareError(error: unknown): never {
-  if (!(error instanceof AppError) || !error.kind.startsWith('archive')) throw error;
-  throw new AppError(
-    error.kind === 'archiveTooNew' ? 'shareTooNew' : 'shareInvalid',
-    error.message,
-  );
 }
 
 async function createShareReader(
@@ -127,7 +119,7 @@ async function createShareReader(
       );
     }
     onProgress?.(1);
-    return importShare(services, directory, signal).catch(throwShareError).finally(removeDownload);
+    return importShare(services, directory, signal).finally(removeDownload);
   }
 
   return { summary: opened.share, index, importContent };

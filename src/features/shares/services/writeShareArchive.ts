@@ -8,13 +8,17 @@ import {
   type Manifest,
   MANIFEST_NAME,
   type ManifestFile,
-  SCHEMA_VERSION,
+  ROWS_PER_RECORD_FILE,
 } from '@/modules/archive/manifest';
 import type { Services } from '@/modules/services';
 
 import type { TableRows } from './sharedRows';
 
-const ROWS_PER_RECORD_FILE = 100;
+/**
+ * The number of migrations up to the last one that changed a table in `SHARED_TABLES`. A colleague
+ * whose app lacks only the later migrations can therefore still open a share.
+ */
+export const SHARE_SCHEMA_VERSION = 2;
 
 /**
  * Completes `directory`, which already holds the rows' files, as an archive of one part. The rows
@@ -46,7 +50,7 @@ export async function writeShareArchive(
   const manifest: Manifest = {
     format: ARCHIVE_FORMAT,
     formatVersion: FORMAT_VERSION,
-    schemaVersion: SCHEMA_VERSION,
+    schemaVersion: SHARE_SCHEMA_VERSION,
     archiveId: ports.createUuid(),
     createdAt: ports.clock.now().toISOString(),
     partNumber: 1,
