@@ -1,7 +1,8 @@
 rules_version = '2';
 
 // The functions use the Admin SDK, which these rules do not bind. Every path that is not matched
-// here, among them accounts, devices, shares, backups and codes, is closed to clients.
+// here, among them accounts, devices, shares, backups, purchases, trials and codes, is closed
+// to clients.
 service cloud.firestore {
   match /databases/{database}/documents {
     // A removed device keeps its ID token, so its id must still be on the account.

@@ -4,5 +4,7 @@ import { createPhonePorts } from '@/adapters/createPhonePorts';
 import { registerApp } from '@/app/registerApp';
 
 import { createEmulatorConfig, DEFAULT_PORTS } from './backend/addresses';
+import { FakeBilling } from './standIns/FakeBilling';
 
-registerApp(createPhonePorts(createEmulatorConfig(DEFAULT_PORTS)));
+const ports = createPhonePorts(createEmulatorConfig(DEFAULT_PORTS));
+registerApp({ ...ports, billing: new FakeBilling(ports) });

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { defineEndpoint, emptyBodySchema } from './endpoint';
-import { entitlementSchema } from './entitlements';
+import { entitlementSchema, PASS_KINDS } from './entitlements';
 
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;
@@ -17,10 +17,13 @@ export const accountSchema = z.object({
   name: z.string(),
   colleagueCode: z.string(),
   entitlements: z.array(entitlementSchema),
+  /** The default reads an account that was cached without this field. */
+  usedTrials: z.array(z.enum(PASS_KINDS)).default([]),
   devices: z.array(
     z.object({
       id: z.string(),
       name: z.string(),
+      /** For the current device, the server's time of this response. */
       lastSeen: z.iso.datetime(),
       isCurrent: z.boolean(),
       /** True for the at most two devices on which Pro works. */
@@ -30,6 +33,11 @@ export const accountSchema = z.object({
 });
 
 export type Account = z.infer<typeof accountSchema>;
+export type Device = Account['devices'][number];
+
+export function getCurrentDevice(account: Account | null | undefined): Device | undefined {
+  return account?.devices.find(device => device.isCurrent);
+}
 
 export const requestCode = defineEndpoint(
   'requestCode',

@@ -11,6 +11,7 @@ import { findOrCreateUid } from '@functions/accounts/registration';
 import { getEntitlementsReference } from '@functions/core/accountRecords';
 import { createFunctions } from '@functions/createFunctions';
 
+import { cannedStores } from './cannedStores';
 import { createDirectoryMediaStore } from './createDirectoryMediaStore';
 
 initializeApp();
@@ -25,6 +26,7 @@ export const { api } = createFunctions(() => {
     auth: getAuth(),
     firestore: getFirestore(),
     mediaStore: createDirectoryMediaStore(String(process.env.SIHADDA_MEDIA_DIRECTORY)),
+    stores: cannedStores,
     sendMail: mail => transport.sendMail({ ...mail, from: 'Sihadda <codes@sihadda.test>' }),
     serverSecret: 'emulator-only-secret',
     // Every caller of the emulator has the same address.

@@ -1,4 +1,5 @@
 import type { PermissionName, PermissionStatus } from '@/ports/permissions';
+import type { PurchaseOutcome } from '@dev/standIns/FakeBilling';
 
 import type { PreviewHandle } from './previewHandle';
 import { SAMPLE_WALK } from './sampleWalk';
@@ -45,6 +46,13 @@ getElement('lose-signal').onclick = () => {
 };
 getElement('online').onchange = () =>
   getApp().ports.network.setOnline(getElement('online').checked);
+getElement('store-available').onchange = () => {
+  getApp().ports.billing.isAvailable = getElement('store-available').checked;
+};
+getElement('purchase-outcome').onchange = () => {
+  getApp().ports.billing.outcome = getElement('purchase-outcome').value as PurchaseOutcome;
+};
+getElement('complete-payments').onclick = () => getApp().ports.billing.completePendingPayments();
 getElement('device').append(
   ...(Object.keys(PERMISSION_CHOICES) as PermissionName[]).map(createPermissionControl),
 );

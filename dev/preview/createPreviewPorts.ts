@@ -1,4 +1,5 @@
 import { createStandInArchivePorts } from '@dev/standIns/createStandInArchivePorts';
+import { FakeBilling } from '@dev/standIns/FakeBilling';
 
 import { createPreviewAudioPorts } from './audio';
 import { createPreviewBackendPorts } from './backend';
@@ -19,7 +20,7 @@ export type PreviewPorts = PreviewPlatformPorts &
   ReturnType<typeof createPreviewDocumentPorts> &
   ReturnType<typeof createPreviewMapPorts> &
   ReturnType<typeof createPreviewReminderPorts> &
-  ReturnType<typeof createPreviewSecurityPorts>;
+  ReturnType<typeof createPreviewSecurityPorts> & { billing: FakeBilling };
 
 export function createPreviewPorts(platform: PreviewPlatformPorts): PreviewPorts {
   return {
@@ -33,5 +34,6 @@ export function createPreviewPorts(platform: PreviewPlatformPorts): PreviewPorts
     ...createPreviewMapPorts(platform),
     ...createPreviewReminderPorts(platform),
     ...createPreviewSecurityPorts(platform),
+    billing: new FakeBilling(platform),
   };
 }

@@ -69,6 +69,21 @@
         <button id="walk">Walk to the next corner</button>
         <button id="lose-signal">Lose the GPS signal</button>
       </fieldset>
+      <fieldset>
+        <legend>Store</legend>
+        <label>Available <input id="store-available" type="checkbox" checked /></label>
+        <label>
+          Purchases end as
+          <select id="purchase-outcome">
+            <option value="paid">paid</option>
+            <option value="cancelled">cancelled</option>
+            <option value="pending">pending</option>
+            <option value="failed">failed</option>
+            <option value="interrupted">interrupted (then reload)</option>
+          </select>
+        </label>
+        <button id="complete-payments">Complete pending payments</button>
+      </fieldset>
       <fieldset id="device">
         <legend>Phone</legend>
         <label>Online <input id="online" type="checkbox" checked /></label>

@@ -10,6 +10,7 @@ export function createSampleAccount(
     email: 'sample@sihadda.test',
     name: '',
     colleagueCode: 'ABCD2345',
+    usedTrials: entitlements.flatMap(({ isTrial, passKind }) => (isTrial && passKind) || []),
     devices: [
       {
         id: 'sample-device',

@@ -10,10 +10,11 @@ import { backupModule } from './backup';
 import { ApiError } from './core/ApiError';
 import type { Dependencies } from './core/dependencies';
 import { addSignedInEndpoint } from './core/routing';
+import { purchasesModule } from './purchases';
 import { sharesModule } from './shares';
 
 /** Accounts come last, so that a deletion that fails midway can be requested again. */
-export const SERVER_MODULES = [sharesModule, backupModule, accountsModule];
+export const SERVER_MODULES = [sharesModule, backupModule, purchasesModule, accountsModule];
 
 function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;

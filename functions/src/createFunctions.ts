@@ -1,4 +1,5 @@
 import type { Express } from 'express';
+import { logger } from 'firebase-functions';
 import { type HttpsFunction, type HttpsOptions, onRequest } from 'firebase-functions/https';
 import { onSchedule, type ScheduleFunction } from 'firebase-functions/scheduler';
 
@@ -25,8 +26,9 @@ export function createFunctions(
       { ...options, schedule: 'every 1 hours', timeoutSeconds: MAINTENANCE_TIMEOUT_SECONDS },
       async () => {
         const dependencies = createDependencies();
+        // A store or bucket that is unreachable must not stop the other modules.
         for (const serverModule of SERVER_MODULES)
-          await serverModule.runMaintenance?.(dependencies);
+          await serverModule.runMaintenance?.(dependencies).catch(error => logger.error(error));
       },
     ),
   };

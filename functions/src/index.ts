@@ -1,14 +1,20 @@
 // The production entry. docs/backend.md describes each parameter.
 import path from 'node:path';
 
+import { auth as googleAuth } from '@googleapis/androidpublisher';
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
-import { defineSecret, defineString } from 'firebase-functions/params';
+import { defineInt, defineList, defineSecret, defineString } from 'firebase-functions/params';
 import { createTransport } from 'nodemailer';
 
 import { createFunctions } from './createFunctions';
 import { createS3MediaStore } from './media/createS3MediaStore';
+import { createAppStore } from './purchases/createAppStore';
+import { createPlayStore } from './purchases/createPlayStore';
+
+const APPLICATION_ID = 'app.sihadda';
+const PLAY_SCOPE = 'https://www.googleapis.com/auth/androidpublisher';
 
 const serverSecret = defineSecret('SERVER_SECRET');
 const smtpUrl = defineSecret('SMTP_URL');
@@ -17,6 +23,9 @@ const mailFrom = defineString('MAIL_FROM');
 const s3BucketUrl = defineString('S3_BUCKET_URL');
 const s3Region = defineString('S3_REGION');
 const s3AccessKeyId = defineString('S3_ACCESS_KEY_ID');
+const appStoreAppId = defineInt('APP_STORE_APP_ID', { default: 0 });
+const appStoreEnvironments = defineList('APP_STORE_ENVIRONMENTS', { default: ['Production'] });
+const appStoreRootCertificates = defineList('APP_STORE_ROOT_CERTIFICATES', { default: [] });
 
 initializeApp();
 
@@ -30,6 +39,19 @@ export const { api, maintenance } = createFunctions(
       accessKeyId: s3AccessKeyId.value(),
       secretAccessKey: s3SecretAccessKey.value(),
     }),
+    stores: {
+      play: createPlayStore({
+        packageName: APPLICATION_ID,
+        auth: new googleAuth.GoogleAuth({ scopes: PLAY_SCOPE }),
+      }),
+      appStore: createAppStore({
+        bundleId: APPLICATION_ID,
+        appAppleId: appStoreAppId.value(),
+        environments: appStoreEnvironments.value(),
+        rootCertificates: appStoreRootCertificates.value().map(text => Buffer.from(text, 'base64')),
+        isRevocationChecked: true,
+      }),
+    },
     sendMail: mail =>
       createTransport(smtpUrl.value()).sendMail({ ...mail, from: mailFrom.value() }),
     serverSecret: serverSecret.value(),

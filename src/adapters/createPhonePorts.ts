@@ -4,6 +4,7 @@ import type { Ports } from '@/ports/types';
 import { createArchivePorts } from './archive';
 import { createAudioPorts } from './audio';
 import { createBackendPorts } from './backend';
+import { billing } from './billing';
 import { createCameraPorts } from './camera';
 import { createDocumentPorts } from './documents';
 import { createMapPorts } from './map';
@@ -20,6 +21,7 @@ export function createPhonePorts(backendConfig = buildConfig.backend): Ports {
     ...createAudioPorts(platform),
     ...createPortalPorts(platform),
     ...createBackendPorts(platform, backendConfig),
+    billing,
     ...createCameraPorts(platform),
     ...createDocumentPorts(platform),
     ...createMapPorts(platform),

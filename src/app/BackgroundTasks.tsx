@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useAccountSync } from '@/features/account/hooks/useAccountSync';
 import { useAutomaticBackup } from '@/features/backup/hooks/useAutomaticBackup';
 import { usePendingCaptures } from '@/features/camera/hooks/usePendingCaptures';
+import { usePurchaseSync } from '@/features/passes/hooks/usePurchaseSync';
 import { useReminderSync } from '@/features/reminders/hooks/useReminderSync';
 import { useRecognitionQueue } from '@/features/scanner/hooks/useRecognitionQueue';
 import { useShareLinks } from '@/features/shares/hooks/useShareLinks';
@@ -17,6 +18,7 @@ export function BackgroundTasks(): ReactElement {
   useRecognitionQueue();
   useReminderSync();
   useAccountSync();
+  usePurchaseSync();
   useAutomaticBackup();
   useShareLinks();
   useTrashExpiry();

@@ -1,6 +1,7 @@
 import type { ArchivePorts } from './archive';
 import type { AudioPorts } from './audio';
 import type { BackendPorts } from './backend';
+import type { BillingPorts } from './billing';
 import type { CameraPorts } from './camera';
 import type { DocumentPorts } from './documents';
 import type { MapPorts } from './map';
@@ -15,6 +16,7 @@ export type Ports = PlatformPorts &
   AudioPorts &
   PortalPorts &
   BackendPorts &
+  BillingPorts &
   CameraPorts &
   DocumentPorts &
   MapPorts &

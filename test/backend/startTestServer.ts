@@ -9,6 +9,7 @@ import { FieldValue, getFirestore } from 'firebase-admin/firestore';
 import { callApi } from '@/api';
 import { getAccount, requestCode, verifyCode } from '@contracts/api/accounts';
 import { DEMO_PROJECT_ID } from '@dev/backend/addresses';
+import { cannedStores } from '@dev/functions/cannedStores';
 import { createStandInBackendPorts } from '@dev/standIns/createStandInBackendPorts';
 import { createAdjustableClock, createAdjustableNetwork } from '@dev/standIns/deviceState';
 import { findOrCreateUid } from '@functions/accounts/registration';
@@ -48,6 +49,7 @@ export async function startTestServer(overrides = {}) {
   const dependencies = {
     ...connectAdminSdk(),
     mediaStore,
+    stores: cannedStores,
     sendMail: async mail => sentMails.push(mail),
     serverSecret: randomUUID(),
     maxHourlyCodesPerCaller: 1000,

@@ -7,6 +7,7 @@ import { SETTINGS_KEY, type Settings } from '@/modules/settings';
 import { ConfirmDialog } from '@dev/standIns/ConfirmDialog';
 import { createStandInArchivePorts } from '@dev/standIns/createStandInArchivePorts';
 import { DateTimeDialog } from '@dev/standIns/DateTimeDialog';
+import { FakeBilling } from '@dev/standIns/FakeBilling';
 
 import { createFakeAudioPorts } from '../fakes/audio';
 import { createFakeBackendPorts } from '../fakes/backend';
@@ -31,6 +32,7 @@ function createTestPorts() {
     ...createFakeMapPorts(platform),
     ...createFakeReminderPorts(platform),
     ...createFakeSecurityPorts(platform),
+    billing: new FakeBilling(platform),
   };
 }
 

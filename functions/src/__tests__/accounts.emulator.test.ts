@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { logger } from 'firebase-functions';
+
 import {
   deleteAccount,
   getAccount,
@@ -7,8 +9,10 @@ import {
   requestCode,
   verifyCode,
 } from '@contracts/api/accounts';
+import { getOutcome } from '@test/backend/getOutcome';
 import { createEmail, startTestServer } from '@test/backend/startTestServer';
 
+import { finishAccountDeletions } from '../accounts/deletion';
 import { readAccount } from '../accounts/readAccount';
 
 const MINUTE_MS = 60_000;
@@ -22,11 +26,6 @@ beforeEach(async () => {
   email = createEmail();
 });
 
-const getOutcome = (call: Promise<unknown>) =>
-  call.then(
-    () => 'accepted',
-    error => error.kind,
-  );
 const sendCode = (address = email, headers = {}) =>
   getOutcome(client.callPublic(requestCode, { email: address, language: 'hi' }, { headers }));
 const submitCode = (code: string, requestId = randomUUID()) =>
@@ -161,4 +160,51 @@ test('deleting an account removes its documents and its user', async () => {
   );
   expect(snapshots.filter(snapshot => snapshot.exists)).toEqual([]);
   expect((await auth.getUsers([{ uid: user.uid }])).users).toEqual([]);
+});
+
+describe('a deletion that fails', () => {
+  const hasUser = async (uid: string) =>
+    (await server.dependencies.auth.getUsers([{ uid }])).users.length === 1;
+  const hasAccountDocument = async (uid: string) =>
+    (await server.dependencies.firestore.doc(`accounts/${uid}`).get()).exists;
+  const failAuthDeletion = () =>
+    jest.spyOn(server.dependencies.auth, 'deleteUser').mockRejectedValueOnce(new Error('Outage'));
+
+  beforeEach(() => jest.spyOn(logger, 'error').mockImplementation());
+  afterEach(() => jest.restoreAllMocks());
+
+  test('at the Auth user succeeds when it is requested again', async () => {
+    const user = await server.signIn();
+    failAuthDeletion();
+    const outcomes = [
+      await getOutcome(user.call(deleteAccount)),
+      await getOutcome(user.call(deleteAccount)),
+    ];
+    expect(outcomes).toEqual(['serverUnavailable', 'accepted']);
+    expect([await hasUser(user.uid), await hasAccountDocument(user.uid)]).toEqual([false, false]);
+  });
+
+  test('at the Auth user is not completed without the user', async () => {
+    const user = await server.signIn();
+    failAuthDeletion();
+    await getOutcome(user.call(deleteAccount));
+    await finishAccountDeletions(server.dependencies);
+    expect(await getOutcome(user.call(getAccount))).toBe('accepted');
+  });
+
+  test('after the Auth user is completed by maintenance', async () => {
+    const user = await server.signIn();
+    const { auth, firestore } = server.dependencies;
+    const deleteUser = auth.deleteUser.bind(auth);
+    jest.spyOn(auth, 'deleteUser').mockImplementationOnce(async uid => {
+      await deleteUser(uid);
+      jest.spyOn(firestore, 'batch').mockImplementationOnce(() => {
+        throw new Error('Outage');
+      });
+    });
+    await user.call(deleteAccount);
+    expect(await hasAccountDocument(user.uid)).toBe(true);
+    await finishAccountDeletions(server.dependencies);
+    expect(await hasAccountDocument(user.uid)).toBe(false);
+  });
 });

@@ -7,6 +7,9 @@ import { getEmulatorPorts } from '@test/backend/emulatorPorts';
 
 const SERVER_ONLY_PATHS = [
   'accounts/owner',
+  'accountDeletions/owner',
+  'purchases/hash',
+  'trials/hash',
   'colleagueCodes/ABCD2345',
   'signInCodes/hash',
   'rateLimits/hash',
@@ -96,4 +99,19 @@ test.each([
   ['a name that is not text', { name: ['Name'] }],
 ])('a profile with %s is refused', async (_case, profile) => {
   expect(await isAllowed(clients.owner.doc('users/owner').set(profile))).toBe(false);
+});
+
+test.each([
+  ['entitlements/owner', { entitlements: [{ tier: 'pro', endsAt: '2100-01-01T00:00:00Z' }] }],
+  ['accounts/owner', { 'devices.phone.hasProSlot': true }],
+  ['trials/hash', { usedTrials: [] }],
+  ['purchases/hash', { uid: 'owner', state: 'granted' }],
+])('the owner cannot give themselves a paid feature by updating %s', async (path, fields) => {
+  expect(await isAllowed(clients.owner.doc(path).update(fields))).toBe(false);
+});
+
+test('a user with no entitlements cannot create them', async () => {
+  expect(
+    await isAllowed(clients['other user'].doc('entitlements/other').set({ entitlements: [] })),
+  ).toBe(false);
 });

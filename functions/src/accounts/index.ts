@@ -2,9 +2,10 @@ import { FieldPath, FieldValue } from 'firebase-admin/firestore';
 
 import { getAccount, removeDevice, requestCode, verifyCode } from '@contracts/api/accounts';
 
-import { getAccountReference, getEntitlementsReference } from '../core/accountRecords';
+import { getAccountReference } from '../core/accountRecords';
 import { getCallerAddress } from '../core/rateLimit';
 import { addPublicEndpoint, addSignedInEndpoint, type ServerModule } from '../core/routing';
+import { deleteUserAndDocuments, finishAccountDeletions } from './deletion';
 import { readAccount } from './readAccount';
 import { findOrCreateUid, registerDevice } from './registration';
 import { redeemSignInCode, sendSignInCode } from './signInCodes';
@@ -45,16 +46,6 @@ export const accountsModule: ServerModule = {
     );
   },
 
-  async deleteAccountData({ auth, firestore }, uid) {
-    const accountReference = getAccountReference(firestore, uid);
-    const colleagueCode = (await accountReference.get()).data()?.colleagueCode;
-    await firestore
-      .batch()
-      .delete(firestore.doc(`users/${uid}`))
-      .delete(firestore.doc(`colleagueCodes/${colleagueCode}`))
-      .delete(getEntitlementsReference(firestore, uid))
-      .delete(accountReference)
-      .commit();
-    await auth.deleteUser(uid);
-  },
+  deleteAccountData: deleteUserAndDocuments,
+  runMaintenance: finishAccountDeletions,
 };

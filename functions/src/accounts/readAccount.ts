@@ -1,41 +1,50 @@
 import { type Account, MAX_PRO_DEVICE_COUNT } from '@contracts/api/accounts';
 import { hasActivePro } from '@contracts/api/entitlements';
 
-import { getAccountReference, readDisplayName, readEntitlements } from '../core/accountRecords';
-import { ApiError } from '../core/ApiError';
+import {
+  getAccountReference,
+  getTrialsReference,
+  readCallerRecords,
+  readDisplayName,
+  readEntitlements,
+} from '../core/accountRecords';
 import type { Caller } from '../core/authenticate';
 import type { Dependencies } from '../core/dependencies';
 
 /** Also marks the caller's device as seen, and gives it a Pro slot if one is free. */
-export async function readAccount(
-  { firestore, now }: Dependencies,
-  { uid, deviceId }: Caller,
-): Promise<Account> {
-  const reference = getAccountReference(firestore, uid);
+export async function readAccount(dependencies: Dependencies, caller: Caller): Promise<Account> {
+  const { firestore, now } = dependencies;
+  const { uid, deviceId } = caller;
+  // Taken before any read, so that the app can order two responses by it.
+  const lastSeen = now().toISOString();
   const [name, entitlements] = await Promise.all([
     readDisplayName(firestore, uid),
     readEntitlements(firestore, uid),
   ]);
 
-  return firestore.runTransaction(async transaction => {
-    const account = (await transaction.get(reference)).data();
-    const device = account?.devices[deviceId];
-    if (!account || !device)
-      throw new ApiError(403, 'deviceRemoved', `Device "${deviceId}" is not on the account.`);
-
+  const { email, colleagueCode, devices } = await firestore.runTransaction(async transaction => {
+    const { account, device } = await readCallerRecords(firestore, caller, transaction);
     const usedSlotCount = Object.values(account.devices).filter(
       ({ hasProSlot }) => hasProSlot,
     ).length;
     device.hasProSlot ||= hasActivePro(entitlements, now()) && usedSlotCount < MAX_PRO_DEVICE_COUNT;
-    device.lastSeen = now().toISOString();
-    transaction.set(reference, account);
+    device.lastSeen = lastSeen;
+    transaction.set(getAccountReference(firestore, uid), account);
+    return account;
+  });
+  const trials = await getTrialsReference(dependencies, email).get();
 
-    const devices = Object.entries(account.devices).map(([id, record]) => ({
+  return {
+    uid,
+    email,
+    name,
+    colleagueCode,
+    entitlements,
+    usedTrials: trials.data()?.usedTrials ?? [],
+    devices: Object.entries(devices).map(([id, record]) => ({
       ...record,
       id,
       isCurrent: id === deviceId,
-    }));
-    const { email, colleagueCode } = account;
-    return { uid, email, name, colleagueCode, entitlements, devices };
-  });
+    })),
+  };
 }

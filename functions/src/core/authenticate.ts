@@ -3,7 +3,7 @@ import { type DecodedIdToken, FirebaseAuthError } from 'firebase-admin/auth';
 
 import { hasActivePro } from '@contracts/api/entitlements';
 
-import { getAccountReference, readEntitlements } from './accountRecords';
+import { readCallerRecords, readEntitlements } from './accountRecords';
 import { ApiError } from './ApiError';
 import type { Dependencies } from './dependencies';
 
@@ -45,12 +45,9 @@ async function verifyBearerToken(
 export async function authenticate(dependencies: Dependencies, request: Request): Promise<Caller> {
   const { firestore, now } = dependencies;
   const { uid, deviceId } = await verifyBearerToken(dependencies, request);
-  const [account, entitlements] = await Promise.all([
-    getAccountReference(firestore, uid).get(),
+  const [{ device }, entitlements] = await Promise.all([
+    readCallerRecords(firestore, { uid, deviceId }),
     readEntitlements(firestore, uid),
   ]);
-  const device = account.data()?.devices[deviceId];
-  if (!device)
-    throw new ApiError(403, 'deviceRemoved', `Device "${deviceId}" is not on the account.`);
   return { uid, deviceId, isPro: device.hasProSlot && hasActivePro(entitlements, now()) };
 }

@@ -3,6 +3,8 @@ import type { Firestore } from 'firebase-admin/firestore';
 
 import type { MediaStore } from '@contracts/mediaStore';
 
+import type { Stores } from './stores';
+
 export interface Mail {
   to: string;
   subject: string;
@@ -14,6 +16,7 @@ export interface Dependencies {
   auth: Auth;
   firestore: Firestore;
   mediaStore: MediaStore;
+  stores: Stores;
   sendMail(mail: Mail): Promise<unknown>;
   /** Keys the hashes of sign-in codes, and wraps the stored encryption keys. */
   serverSecret: string;

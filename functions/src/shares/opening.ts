@@ -1,3 +1,5 @@
+import { GrpcStatus } from 'firebase-admin/firestore';
+
 import type { OpenedShare } from '@contracts/api/shares';
 import { getChunkId } from '@contracts/shareAccess';
 import { countChunks } from '@contracts/sharePayload';
@@ -20,40 +22,47 @@ import {
 const WRONG_PINS_PER_LOCK = 5;
 const LOCK_DURATION_MS = 15 * MINUTE_MS;
 
-function findLockError(share: ShareRecord, now: Date): ApiError | null {
+function throwIfLocked(share: ShareRecord, now: Date): void {
   const status = getShareStatus(share, now);
   if (status === 'disabled')
-    return new ApiError(423, 'shareDisabled', 'The owner must enable the share again.');
-  if (status !== 'locked') return null;
+    throw new ApiError(423, 'shareDisabled', 'The owner must enable the share again.');
+  if (status !== 'locked') return;
   const minutes = Math.ceil((share.lockedUntilMs - now.getTime()) / MINUTE_MS);
-  return new ApiError(423, 'shareLocked', `The share is locked for ${minutes} min.`, { minutes });
+  throw new ApiError(423, 'shareLocked', `The share is locked for ${minutes} min.`, { minutes });
 }
 
-/** Resolves to the refusal, because throwing would roll back the count of wrong PINs. */
-function checkPin(
-  { firestore, serverSecret, now }: Dependencies,
-  shareId: string,
-  pin: string,
-): Promise<ApiError | null> {
-  const pinHash = hashPin(serverSecret, shareId, pin);
-  return firestore.runTransaction(async transaction => {
-    const share = await readShare(firestore, shareId, transaction);
-    const lockError = findLockError(share, now());
-    if (lockError || pinHash === share.pinHash) return lockError;
+function isWriteConflict(error: unknown): boolean {
+  const { code } = error as { code?: number };
+  return code === GrpcStatus.FAILED_PRECONDITION || code === GrpcStatus.ABORTED;
+}
 
-    const wrongPinCount = share.wrongPinCount + 1;
-    const countSinceLock = wrongPinCount % WRONG_PINS_PER_LOCK;
-    const lockedUntilMs = countSinceLock === 0 ? now().getTime() + LOCK_DURATION_MS : 0;
-    transaction.update(getShareCollection(firestore).doc(shareId), {
-      wrongPinCount,
-      lockedUntilMs,
-    });
-    return (
-      findLockError({ ...share, wrongPinCount, lockedUntilMs }, now()) ??
-      new ApiError(403, 'sharePinIncorrect', 'The PIN is incorrect.', {
-        remainingCount: WRONG_PINS_PER_LOCK - countSinceLock,
-      })
-    );
+/**
+ * Every attempt, right or wrong, takes effect only by a write on the version that it read, so
+ * parallel guesses are judged one at a time. A conflict means that another attempt was counted,
+ * so the retries end at the lock.
+ */
+async function checkPin(dependencies: Dependencies, shareId: string, pin: string): Promise<void> {
+  const { firestore, serverSecret, now } = dependencies;
+  const snapshot = await getShareCollection(firestore).doc(shareId).get();
+  const share = snapshot.data();
+  if (!share) throw createNotFoundError(shareId);
+  throwIfLocked(share, now());
+
+  const isCorrect = hashPin(serverSecret, shareId, pin) === share.pinHash;
+  const wrongPinCount = share.wrongPinCount + (isCorrect ? 0 : 1);
+  const countSinceLock = wrongPinCount % WRONG_PINS_PER_LOCK;
+  const lockedUntilMs = !isCorrect && countSinceLock === 0 ? now().getTime() + LOCK_DURATION_MS : 0;
+  try {
+    const precondition = { lastUpdateTime: snapshot.updateTime };
+    await snapshot.ref.update({ wrongPinCount, lockedUntilMs }, precondition);
+  } catch (error) {
+    if (!isWriteConflict(error)) throw error;
+    return checkPin(dependencies, shareId, pin);
+  }
+  if (isCorrect) return;
+  throwIfLocked({ ...share, wrongPinCount, lockedUntilMs }, now());
+  throw new ApiError(403, 'sharePinIncorrect', 'The PIN is incorrect.', {
+    remainingCount: WRONG_PINS_PER_LOCK - countSinceLock,
   });
 }
 
@@ -70,12 +79,10 @@ export async function grantAccess(
   throwIfEnded(share, now());
   if (share.state === 'uploading') throw createNotFoundError(shareId);
 
-  const lockError = findLockError(share, now());
-  if (lockError) throw lockError;
+  throwIfLocked(share, now());
   if (share.pinHash !== null) {
     if (pin === null) throw new ApiError(403, 'sharePinRequired', 'The share needs a PIN.');
-    const refusal = await checkPin(dependencies, shareId, pin);
-    if (refusal) throw refusal;
+    await checkPin(dependencies, shareId, pin);
   }
   return {
     share: summarizeShare(share, now()),

@@ -1,13 +1,14 @@
 export const account = {
   title: 'Account',
-  signedOutHint: 'Sign in for sharing and backup',
+  signedOutHint: 'Sign in for sharing, backup and passes',
   tiers: {
     free: 'Free',
     pro: 'Pro',
   },
   gate: {
     title: 'Sign in first',
-    reason: 'An account is needed only for sharing and backup. Everything else works without one.',
+    reason:
+      'An account is needed only for sharing, backup, Pro and passes. Everything else works without one.',
     unavailable: 'Not available here',
   },
   signIn: {
@@ -50,7 +51,7 @@ export const account = {
   deleteAccount: {
     title: 'Delete your account?',
     message:
-      'Your backups, shares and Pro are deleted for good, with no refund. Your files stay on this phone.',
+      'Your backups, shares, Pro and passes are deleted for good, with no refund. Your files stay on this phone.',
     confirm: 'Delete account',
   },
   errors: {

@@ -36,10 +36,15 @@ export const entitlements = {
   lock: {
     title: '{{feature}} is in Pro',
     message: 'Pro adds these. Every other tool is free.',
+    showPrices: 'See Pro prices',
+    dismiss: 'Not now',
+  },
+  benefits: {
+    backup: '25 GB backup, with restore on a new phone',
+    noLimits: 'No daily limits',
+    sharing: 'Unlimited sharing',
     pdfExtras: 'PDF watermark, password and several pages per sheet',
     batchResize: 'Resize many pictures at once',
-    noLimits: 'No daily limits',
-    notOnSale: 'Pro cannot be bought in this version of the app.',
-    dismiss: 'OK',
+    phones: 'Works on 2 phones',
   },
 } as const;

@@ -3,14 +3,14 @@ import type { Translation } from '../types';
 
 export const account: Translation<typeof english> = {
   title: 'अकाउंट',
-  signedOutHint: 'साझा करने और बैकअप के लिए साइन इन करें',
+  signedOutHint: 'साझा करने, बैकअप और पास के लिए साइन इन करें',
   tiers: {
     free: 'मुफ्त',
     pro: 'Pro',
   },
   gate: {
     title: 'पहले साइन इन करें',
-    reason: 'अकाउंट केवल साझा करने और बैकअप के लिए चाहिए। बाकी सब उसके बिना चलता है।',
+    reason: 'अकाउंट केवल साझा करने, बैकअप, Pro और पास के लिए चाहिए। बाकी सब उसके बिना चलता है।',
     unavailable: 'यहाँ उपलब्ध नहीं',
   },
   signIn: {
@@ -53,7 +53,7 @@ export const account: Translation<typeof english> = {
   deleteAccount: {
     title: 'अकाउंट मिटा दें?',
     message:
-      'आपके बैकअप, साझा की गई चीजें और Pro हमेशा के लिए मिट जाएँगे और पैसा वापस नहीं होगा। फाइलें इसी फोन में रहेंगी।',
+      'आपके बैकअप, साझा की गई चीजें, Pro और पास हमेशा के लिए मिट जाएँगे और पैसा वापस नहीं होगा। फाइलें इसी फोन में रहेंगी।',
     confirm: 'अकाउंट मिटाएँ',
   },
   errors: {

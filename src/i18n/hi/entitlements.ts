@@ -38,10 +38,15 @@ export const entitlements: Translation<typeof english> = {
   lock: {
     title: '{{feature}} Pro में है',
     message: 'Pro में ये सुविधाएँ मिलती हैं। बाकी सभी टूल मुफ्त हैं।',
+    showPrices: 'Pro की कीमत देखें',
+    dismiss: 'अभी नहीं',
+  },
+  benefits: {
+    backup: '25 GB बैकअप, नए फोन पर भी वापस पाएँ',
+    noLimits: 'रोज की कोई सीमा नहीं',
+    sharing: 'जितना चाहें साझा करें',
     pdfExtras: 'PDF पर वॉटरमार्क, पासवर्ड और एक शीट पर कई पृष्ठ',
     batchResize: 'कई फोटो का आकार एक साथ बदलना',
-    noLimits: 'रोज की कोई सीमा नहीं',
-    notOnSale: 'ऐप के इस संस्करण में Pro अभी खरीदा नहीं जा सकता।',
-    dismiss: 'ठीक है',
+    phones: '2 फोन पर चलता है',
   },
 };

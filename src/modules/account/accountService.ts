@@ -4,12 +4,18 @@ import { hasErrorKind } from '@/domain/AppError';
 import type { Language } from '@/i18n/languages';
 import type { Ports } from '@/ports/types';
 import * as endpoints from '@contracts/api/accounts';
-import { type Account, accountSchema, MAX_NAME_LENGTH } from '@contracts/api/accounts';
+import {
+  type Account,
+  accountSchema,
+  getCurrentDevice,
+  MAX_NAME_LENGTH,
+} from '@contracts/api/accounts';
+import type { Endpoint } from '@contracts/api/endpoint';
 
 /** The cached copy of the server's record. Nothing in the app grants an entitlement by itself. */
 export const ACCOUNT_KEY = 'account';
 
-type AccountPorts = ApiPorts & Pick<Ports, 'keyValueStore' | 'getDeviceName'>;
+export type AccountPorts = ApiPorts & Pick<Ports, 'keyValueStore' | 'getDeviceName'>;
 
 /** Null when nobody is signed in. */
 export async function readCachedAccount({
@@ -27,16 +33,34 @@ async function clearSession(ports: AccountPorts): Promise<void> {
   await ports.backend?.auth.signOut();
 }
 
-/** Caches the server's record. If the server has ended the session, signs out and throws. */
-export async function refreshAccount(ports: AccountPorts): Promise<Account> {
+/** Ignores a response that the server composed before the cached one, which may hold a new grant. */
+export async function cacheAccount(ports: AccountPorts, account: Account): Promise<void> {
+  const cachedDevice = getCurrentDevice(await readCachedAccount(ports));
+  const isOutdated = account.devices.some(
+    ({ id, isCurrent, lastSeen }) =>
+      isCurrent && id === cachedDevice?.id && lastSeen < cachedDevice.lastSeen,
+  );
+  if (!isOutdated) await writeStoredValue(ports.keyValueStore, ACCOUNT_KEY, account);
+}
+
+/** As `callApi`, but if the server has ended the session, signs out before it throws. */
+export async function callAccountApi<Request, Response>(
+  ports: AccountPorts,
+  endpoint: Endpoint<Request, Response>,
+  body: NoInfer<Request>,
+): Promise<Response> {
   try {
-    const account = await callApi(ports, endpoints.getAccount, {});
-    await writeStoredValue(ports.keyValueStore, ACCOUNT_KEY, account);
-    return account;
+    return await callApi(ports, endpoint, body);
   } catch (error) {
     if (isSessionEnded(error)) await clearSession(ports);
     throw error;
   }
+}
+
+export async function refreshAccount(ports: AccountPorts): Promise<Account> {
+  const account = await callAccountApi(ports, endpoints.getAccount, {});
+  await cacheAccount(ports, account);
+  return account;
 }
 
 export async function requestSignInCode(
@@ -68,18 +92,18 @@ export async function saveDisplayName(ports: AccountPorts, name: string): Promis
 }
 
 export async function removeDevice(ports: AccountPorts, deviceId: string): Promise<void> {
-  await callApi(ports, endpoints.removeDevice, { deviceId });
+  await callAccountApi(ports, endpoints.removeDevice, { deviceId });
   await refreshAccount(ports);
 }
 
 /** Works offline too. The device then stays on the account's list until another one removes it. */
 export async function signOut(ports: AccountPorts, account: Account): Promise<void> {
-  const deviceId = account.devices.find(device => device.isCurrent)?.id;
+  const deviceId = getCurrentDevice(account)?.id;
   if (deviceId) await callApi(ports, endpoints.removeDevice, { deviceId }).catch(() => undefined);
   await clearSession(ports);
 }
 
 export async function deleteAccount(ports: AccountPorts): Promise<void> {
-  await callApi(ports, endpoints.deleteAccount, {});
+  await callAccountApi(ports, endpoints.deleteAccount, {});
   await clearSession(ports);
 }

@@ -1,5 +1,6 @@
 import {
   useMutation,
+  type UseMutationOptions,
   type UseMutationResult,
   useQuery,
   useQueryClient,
@@ -18,20 +19,25 @@ export function useAccount(): UseQueryResult<Account | null> {
   return useQuery({ queryKey: [ACCOUNT_KEY], queryFn: () => readCachedAccount(ports) });
 }
 
+export type AccountMutationOptions<Input, Result> = Pick<
+  UseMutationOptions<Result, Error, Input>,
+  'meta' | 'scope' | 'onSuccess'
+>;
+
 /** A mutation that may change the cached account, which `useAccount` then shows. */
 export function useAccountMutation<Input = void, Result = unknown>(
   operation: (ports: Ports, input: Input) => Promise<Result>,
-  meta?: { isErrorShownInline: boolean },
+  options?: AccountMutationOptions<Input, Result>,
 ): UseMutationResult<Result, Error, Input> {
   const ports = usePorts();
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: input => operation(ports, input),
     onSettled: () => queryClient.invalidateQueries({ queryKey: [ACCOUNT_KEY] }),
-    meta,
+    ...options,
   });
 }
 
 export function useAccountRefresh(): UseMutationResult<Account, Error, void> {
-  return useAccountMutation(refreshAccount, { isErrorShownInline: true });
+  return useAccountMutation(refreshAccount, { meta: { isErrorShownInline: true } });
 }

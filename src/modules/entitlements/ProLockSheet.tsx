@@ -1,17 +1,10 @@
-import FileLock from 'lucide-react-native/icons/file-lock';
-import Images from 'lucide-react-native/icons/images';
-import InfinityIcon from 'lucide-react-native/icons/infinity';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Banner, Button, Column, IconTile, Row, Sheet, Text } from '@/components/ui';
+import { Button, Column, Sheet, Text } from '@/components/ui';
 
-const BENEFITS = [
-  { icon: FileLock, key: 'pdfExtras' },
-  { icon: Images, key: 'batchResize' },
-  { icon: InfinityIcon, key: 'noLimits' },
-] as const;
+import { ProBenefits } from './ProBenefits';
 
 interface ProLockSheetProps {
   isVisible: boolean;
@@ -22,9 +15,12 @@ interface ProLockSheetProps {
 
 export function ProLockSheet({ isVisible, featureName, onClose }: ProLockSheetProps): ReactElement {
   const { t } = useTranslation('entitlements');
+  const navigation = useNavigation();
+  // The tool's screen stays under the Pro screen, so that a buyer returns to it unlocked.
+  const isFocused = useIsFocused();
   return (
     <Sheet
-      isVisible={isVisible}
+      isVisible={isVisible && isFocused}
       title={t('lock.title', { feature: featureName })}
       onClose={onClose}
     >
@@ -32,19 +28,12 @@ export function ProLockSheet({ isVisible, featureName, onClose }: ProLockSheetPr
         <Text variant="detail" color="textSecondary">
           {t('lock.message')}
         </Text>
-        {BENEFITS.map(({ icon, key }) => (
-          <Row key={key} gap="md">
-            <IconTile icon={icon} tone="warning" />
-            <Text variant="label" style={styles.benefit}>
-              {t(`lock.${key}`)}
-            </Text>
-          </Row>
-        ))}
-        <Banner message={t('lock.notOnSale')} />
-        <Button label={t('lock.dismiss')} onPress={onClose} />
+        <ProBenefits />
+        <Column>
+          <Button label={t('lock.showPrices')} onPress={() => navigation.navigate('Pro')} />
+          <Button variant="text" label={t('lock.dismiss')} onPress={onClose} />
+        </Column>
       </Column>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ benefit: { flex: 1 } });

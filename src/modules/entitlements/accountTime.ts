@@ -3,7 +3,7 @@ import { useEffect, useReducer } from 'react';
 import { AppState } from 'react-native';
 
 import { usePorts } from '@/ports/PortsContext';
-import type { Account } from '@contracts/api/accounts';
+import { type Account, getCurrentDevice } from '@contracts/api/accounts';
 
 const UPDATE_INTERVAL_MS = 30_000;
 
@@ -12,7 +12,7 @@ const UPDATE_INTERVAL_MS = 30_000;
  * therefore neither delays a period that has just started nor revives one that has ended.
  */
 export function getAccountTime(account: Account | null | undefined, phoneTime: Date): Date {
-  const serverTime = account?.devices.find(device => device.isCurrent)?.lastSeen;
+  const serverTime = getCurrentDevice(account)?.lastSeen;
   return max([phoneTime, serverTime ?? phoneTime]);
 }
 

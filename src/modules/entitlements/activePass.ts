@@ -5,7 +5,7 @@ import { type Entitlement, listActivePeriods, type PassKind } from '@contracts/a
 
 import { getAccountTime, useAccountTime } from './accountTime';
 
-function listPasses(
+export function listPasses(
   account: Account | null | undefined,
   passKind: PassKind,
   now: Date,

@@ -1,14 +1,14 @@
 import { readCachedAccount, useAccount } from '@/modules/account';
 import { usePorts } from '@/ports/PortsContext';
 import type { Ports } from '@/ports/types';
-import type { Account } from '@contracts/api/accounts';
+import { type Account, getCurrentDevice } from '@contracts/api/accounts';
 import { hasActivePro } from '@contracts/api/entitlements';
 
 import { getAccountTime } from './accountTime';
 
 /** Pro works offline until it ends, on the devices that hold one of its slots. */
 function isProOnThisDevice(account: Account | null | undefined, phoneTime: Date): boolean {
-  if (!account?.devices.some(device => device.isCurrent && device.hasProSlot)) return false;
+  if (!account || !getCurrentDevice(account)?.hasProSlot) return false;
   return hasActivePro(account.entitlements, getAccountTime(account, phoneTime));
 }
 

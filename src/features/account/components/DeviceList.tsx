@@ -7,20 +7,22 @@ import { Banner, IconButton, ListRow, RowGroup, SectionHeader } from '@/componen
 import { useConfirm } from '@/hooks/useConfirm';
 import { formatDateTime } from '@/i18n/dates';
 import { removeDevice, useAccountMutation } from '@/modules/account';
-import { usePorts } from '@/ports/PortsContext';
-import { type Account, MAX_PRO_DEVICE_COUNT } from '@contracts/api/accounts';
+import { useAccountTime } from '@/modules/entitlements';
+import {
+  type Account,
+  type Device,
+  getCurrentDevice,
+  MAX_PRO_DEVICE_COUNT,
+} from '@contracts/api/accounts';
 import { hasActivePro } from '@contracts/api/entitlements';
-
-type Device = Account['devices'][number];
 
 export function DeviceList({ account }: { account: Account }): ReactElement {
   const { t } = useTranslation('account');
-  const { clock } = usePorts();
+  const now = useAccountTime(account);
   const confirm = useConfirm();
   const remove = useAccountMutation(removeDevice);
-  const isProAccount = hasActivePro(account.entitlements, clock.now());
-  const isOverLimit =
-    isProAccount && account.devices.some(device => device.isCurrent && !device.hasProSlot);
+  const isProAccount = hasActivePro(account.entitlements, now);
+  const isOverLimit = isProAccount && !getCurrentDevice(account)?.hasProSlot;
   const devices = [...account.devices].sort((first, second) =>
     second.lastSeen.localeCompare(first.lastSeen),
   );

@@ -23,7 +23,7 @@ export function useSignIn(onCodeSent: () => void, onSignedIn: () => void): SignI
   const { lang } = useSettings();
   // One requestId per code lets a retry succeed after a response was lost.
   const [attempt, setAttempt] = useState<{ email: string; requestId: string } | null>(null);
-  const verify = useAccountMutation(signInWithCode, INLINE_ERROR);
+  const verify = useAccountMutation(signInWithCode, { meta: INLINE_ERROR });
   const send = useMutation({
     mutationFn: (email: string) => requestSignInCode(ports, email, lang),
     onMutate: verify.reset,
