@@ -35,7 +35,8 @@ function findRootName(xml: string): string | null {
 
 /** Without the checksum, a damaged entry can inflate to well-formed XML with other digits. */
 async function unzipEntries(bytes: Uint8Array): Promise<Map<string, Uint8Array>> {
-  const options = { useWebWorkers: false, checkCrc32: true };
+  // Streaming writers leave local headers that differ from the central directory.
+  const options = { useWebWorkers: false, checkCrc32: true, strictness: 'tolerant' } as const;
   const entries = await new ZipReader(new Uint8ArrayReader(bytes), options).getEntries();
   assertGeoFileSize(entries.reduce((total, entry) => total + entry.uncompressedSize, 0));
   const contents = new Map<string, Uint8Array>();

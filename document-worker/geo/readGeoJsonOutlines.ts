@@ -1,7 +1,7 @@
 import { AppError } from '@/domain/AppError';
 import type { LatLng } from '@/domain/geometry/types';
 
-import { toPosition } from './coordinates';
+import { parsePosition, toPosition } from './coordinates';
 import { createDamagedFileError, createFormatError } from './errors';
 import {
   convertPath,
@@ -20,7 +20,13 @@ function asArray(value: unknown): unknown[] {
 }
 
 function readPath(coordinates: unknown): LatLng[] {
-  return asArray(coordinates).map(toPosition);
+  // A file that was converted from a spreadsheet has its numbers in quotes.
+  return asArray(coordinates).map(coordinate => {
+    const [lng, lat] = asArray(coordinate);
+    return typeof lng === 'string' && typeof lat === 'string'
+      ? parsePosition(lng, lat)
+      : toPosition(coordinate);
+  });
 }
 
 function listOutlines(geoJson: unknown, name = ''): OutlineCandidate[] {

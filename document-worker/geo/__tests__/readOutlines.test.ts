@@ -172,6 +172,11 @@ describe('GeoJSON', () => {
     ]);
   });
 
+  it('reads coordinates that are in quotes', async () => {
+    const coordinates = [SQUARE_RING.map(pair => pair.map(String))];
+    expect((await readJson({ type: 'Polygon', coordinates }))[0]?.points).toEqual(SQUARE);
+  });
+
   it('refuses projected coordinates', async () => {
     const geometry = { type: 'LineString', coordinates: [[495032, 2969821]] };
     await expectErrorKind(readJson(geometry), 'geoCoordinateInvalid');

@@ -71,6 +71,11 @@ describe('editing corners', () => {
     );
   });
 
+  it('accepts corner 5,000', () => {
+    const plot = { ...EMPTY_PLOT, points: createWavyOutline(4_999).map(createPlacedCorner) };
+    expect(insertCorner(plot, 4_999, createPlacedCorner(CORNER_A)).points).toHaveLength(5_000);
+  });
+
   it('refuses corner 5,001', () => {
     const plot = { ...EMPTY_PLOT, points: createWavyOutline(5_000).map(createPlacedCorner) };
     expect(() => insertCorner(plot, 5_000, createPlacedCorner(CORNER_A))).toThrow(

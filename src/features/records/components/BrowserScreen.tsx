@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import FileDown from 'lucide-react-native/icons/file-down';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -47,7 +46,7 @@ export function BrowserScreen({
   const styles = useStyles();
   const saving = useRecordSaving(browser, subject);
   const isKeyboardVisible = useIsKeyboardVisible();
-  useBackHandler(useIsFocused() && !form, onHardwareBack ?? headerProps.onBack);
+  useBackHandler(!form, onHardwareBack ?? headerProps.onBack);
 
   // The keyboard leaves little of the page, so the actions make way for it.
   const pageFooter = !browser.failure && !isKeyboardVisible && (

@@ -8,6 +8,7 @@ import { planSheetTiles } from '@/domain/maps/villageSheet';
 import { shiftOverlay } from '@/modules/map/overlays/overlayService';
 import { getDrawnCorners, listVillageMaps } from '@/modules/map/overlays/villageMaps';
 import type { BhuNakshaClient } from '@/modules/portals';
+import { createStandInArchivePorts } from '@dev/standIns/createStandInArchivePorts';
 import {
   BLANK_VILLAGE,
   LARGE_VILLAGE,
@@ -35,7 +36,7 @@ const offlineClient: BhuNakshaClient = () => Promise.reject(new AppError('portal
 let services: Awaited<ReturnType<typeof createTestServices>>;
 
 beforeEach(async () => {
-  services = await createTestServices();
+  services = await createTestServices(createStandInArchivePorts);
 });
 
 async function getSavedMap() {

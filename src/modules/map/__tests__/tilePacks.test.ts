@@ -127,6 +127,16 @@ describe('PMTiles', () => {
 
     await expect(prepareTilePack(ports, PATH)).rejects.toMatchObject({ kind: 'tilePackDamaged' });
   });
+
+  it('refuses a pack whose first level is above its last', async () => {
+    const ports = await createPortsWithPack();
+    const minZoomOffset = 100;
+    const bytes = await ports.files.read(PATH);
+    bytes[minZoomOffset] = LUCKNOW_TILE.zoom + 1;
+    await ports.files.write(PATH, bytes);
+
+    await expect(prepareTilePack(ports, PATH)).rejects.toMatchObject({ kind: 'tilePackDamaged' });
+  });
 });
 
 describe('download', () => {

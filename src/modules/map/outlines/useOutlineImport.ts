@@ -31,7 +31,6 @@ export function useOutlineImport(onImport: (outline: Outline) => void): OutlineI
     mutationFn: ([index, summary]: [OutlineIndex, OutlineSummary]) =>
       readOutline(ports, index, summary),
     onSuccess: outline => onImport(outline),
-    gcTime: 0,
   });
 
   function selectOutline(index: OutlineIndex, summary: OutlineSummary): void {

@@ -86,7 +86,6 @@ export function useOverlayImages(
         ? extractTiles(ports, `${TEMPORARY_DIRECTORY}/${overlay.id}`, overlay.content, tiles)
         : NO_IMAGES,
     placeholderData: (images, query) => (query?.queryKey[1] === overlay?.id ? images : undefined),
-    gcTime: 0,
   });
   return overlay?.content.kind === 'images' ? overlay.content.images : tileImages;
 }

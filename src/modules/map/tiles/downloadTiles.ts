@@ -2,11 +2,11 @@ import { AppError } from '@/domain/AppError';
 import { countTiles, getTileKey, getTileUrl, listTiles } from '@/domain/maps/tileGrid';
 import { detectTileImageFormat } from '@/domain/maps/tileImage';
 import type { TileServer } from '@/domain/maps/tileServer';
-import type { GeoBounds, TileCoverage } from '@/domain/maps/types';
+import type { GeoBounds, TileCoverage, TileIndex } from '@/domain/maps/types';
 import type { TileSource } from '@/ports/map';
 import { BYTES_PER_KB } from '@contracts/limits';
 
-import { createMbtilesSchema, insertTiles, listStoredTiles } from './mbtiles';
+import { createMbtilesSchema, insertTiles, listStoredTiles, type StoredTile } from './mbtiles';
 import type { TilePorts } from './types';
 
 const MAX_TILE_COUNT = 20_000;
@@ -15,6 +15,8 @@ const TYPICAL_TILE_BYTES = 20 * BYTES_PER_KB;
 /** From a view of several villages down to about 27 cm a pixel in Uttar Pradesh. */
 const ZOOM_RANGE = { min: 12, max: 19 };
 const PARALLEL_REQUEST_COUNT = 6;
+/** Each batch is one transaction, whose flush costs more than its inserts. */
+const BATCH_TILE_COUNT = 120;
 const REQUEST_TIMEOUT_MS = 30_000;
 const NO_TILE_STATUSES = [204, 404];
 
@@ -78,6 +80,29 @@ async function fetchTileImage(tileSource: TileSource, url: string, signal: Abort
   return bytes;
 }
 
+/** Passes each tile to `onTile` as it arrives. After a failure no new request is started. */
+async function fetchTiles(
+  tileSource: TileSource,
+  { urlTemplate }: TileServer,
+  tiles: TileIndex[],
+  signal: AbortSignal,
+  onTile: (tile: TileIndex, bytes: Uint8Array | null) => void,
+): Promise<void> {
+  const queue = [...tiles];
+  const errors: unknown[] = [];
+  async function drainQueue(): Promise<void> {
+    for (let tile = queue.shift(); tile && errors.length === 0; tile = queue.shift()) {
+      onTile(tile, await fetchTileImage(tileSource, getTileUrl(urlTemplate, tile), signal));
+    }
+  }
+  await Promise.all(
+    Array.from({ length: PARALLEL_REQUEST_COUNT }, () =>
+      drainQueue().catch(error => errors.push(error)),
+    ),
+  );
+  if (errors.length > 0) throw errors[0];
+}
+
 /** Fills the MBTiles file at `path`. Calling it again after a failure fetches only what is missing. */
 export async function downloadTiles(
   { files, tileSource }: TilePorts,
@@ -96,18 +121,19 @@ export async function downloadTiles(
     const storedKeys = new Set((await listStoredTiles(database)).map(getTileKey));
     const missingTiles = listTiles(plan).filter(tile => !storedKeys.has(getTileKey(tile)));
 
-    for (let index = 0; index < missingTiles.length; index += PARALLEL_REQUEST_COUNT) {
-      const batch = missingTiles.slice(index, index + PARALLEL_REQUEST_COUNT);
-      const results = await Promise.all(
-        batch.map(async tile => {
-          const url = getTileUrl(plan.server.urlTemplate, tile);
-          const bytes = await fetchTileImage(tileSource, url, signal);
-          return bytes ? [{ ...tile, bytes }] : [];
-        }),
-      );
-      await insertTiles(database, results.flat());
+    let completedCount = storedKeys.size;
+    for (let index = 0; index < missingTiles.length; index += BATCH_TILE_COUNT) {
+      const batch = missingTiles.slice(index, index + BATCH_TILE_COUNT);
+      const fetchedTiles: StoredTile[] = [];
+      try {
+        await fetchTiles(tileSource, plan.server, batch, signal, (tile, bytes) => {
+          if (bytes) fetchedTiles.push({ ...tile, bytes });
+          onProgress(++completedCount);
+        });
+      } finally {
+        await insertTiles(database, fetchedTiles);
+      }
       assertNotCancelled(signal);
-      onProgress(storedKeys.size + index + batch.length);
     }
     if ((await listStoredTiles(database)).length === 0) {
       throw new AppError('tileServerNoImagery', 'The server has no tile within the bounds.');

@@ -13,14 +13,13 @@ const SCHEMA_STATEMENTS = [
   'CREATE UNIQUE INDEX IF NOT EXISTS tile_index ON tiles (zoom_level, tile_column, tile_row)',
 ];
 
+export type StoredTile = TileIndex & { bytes: Uint8Array };
+
 export async function createMbtilesSchema(database: TileDatabase): Promise<void> {
   for (const statement of SCHEMA_STATEMENTS) await database.execute(statement);
 }
 
-export async function insertTiles(
-  database: TileDatabase,
-  tiles: (TileIndex & { bytes: Uint8Array })[],
-): Promise<void> {
+export async function insertTiles(database: TileDatabase, tiles: StoredTile[]): Promise<void> {
   if (tiles.length === 0) return;
   await database.execute(
     `INSERT INTO tiles VALUES ${tiles.map(() => '(?, ?, ?, ?)').join(', ')}`,

@@ -39,7 +39,10 @@ export async function describePmtiles(
 ): Promise<TilePackDescription> {
   const header = await openArchive(files, path).getHeader();
   if (!RASTER_TILE_TYPES.includes(header.tileType)) throw createNotRasterError();
-  const expectedBytes = header.tileDataOffset + (header.tileDataLength ?? 0);
+  const expectedBytes = Math.max(
+    header.tileDataOffset + (header.tileDataLength ?? 0),
+    header.jsonMetadataOffset + header.jsonMetadataLength,
+  );
   const sizeBytes = await files.getSize(path);
   if (sizeBytes < expectedBytes) {
     throw new Error(`sizeBytes is ${sizeBytes}, but the header requires ${expectedBytes}.`);

@@ -1,5 +1,5 @@
 import { AppError } from '@/domain/AppError';
-import type { TilePackFormat } from '@/domain/maps/types';
+import type { TileCoverage, TilePackFormat } from '@/domain/maps/types';
 import type { FileSystem } from '@/ports/files';
 
 import { createMbtilesReader, describeMbtiles, writeCoverageMetadata } from './mbtiles';
@@ -7,6 +7,7 @@ import { createPmtilesReader, describePmtiles } from './pmtiles';
 import type { TilePackDescription, TilePackReader, TilePorts } from './types';
 
 const SIGNATURE_BYTE_COUNT = 16;
+const MAX_ZOOM = 30;
 
 /** Recognises a pack by content, whatever its extension. Returns null for any other file. */
 export async function detectTilePackFormat(
@@ -39,6 +40,22 @@ async function prepareMbtiles({ tileSource }: TilePorts, path: string) {
   }
 }
 
+function isAscending(values: number[]): boolean {
+  return values.every((value, index) => value >= (values[index - 1] ?? value));
+}
+
+function assertCoverage({ minZoom, maxZoom, bounds }: TileCoverage): void {
+  const { west, south, east, north } = bounds;
+  const ranges = [
+    [0, minZoom, maxZoom, MAX_ZOOM],
+    [-180, west, east, 180],
+    [-90, south, north, 90],
+  ];
+  const invalidRange = ranges.find(range => !isAscending(range));
+  if (invalidRange)
+    throw new RangeError(`The coverage ${invalidRange.join(' <= ')} is not ascending.`);
+}
+
 /** Pack metadata holds HTML, and the map shows plain text. */
 function stripHtml(html: string): string {
   return html
@@ -59,6 +76,7 @@ export async function prepareTilePack(
     const description = await (format === 'pmtiles'
       ? describePmtiles(ports.files, path)
       : prepareMbtiles(ports, path));
+    assertCoverage(description);
     return { ...description, format, attribution: stripHtml(description.attribution) };
   } catch (error) {
     if (error instanceof AppError) throw error;

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Layers from 'lucide-react-native/icons/layers';
@@ -42,7 +41,7 @@ export function MeasureEditor({ start }: { start: MeasureStart }): ReactElement 
   const [openSheet, setOpenSheet] = useState<MeasureSheet | null>(null);
   const hasSelection = corners.selectedIndex !== null;
   const isRecording = recorder.sampleCount !== null;
-  useBackHandler(useIsFocused() && hasSelection, () => corners.selectCorner(null));
+  useBackHandler(hasSelection, () => corners.selectCorner(null));
 
   const saveTarget = { title: record.title, workFileId: start.workFileId };
   function requestSave(opensPartition: boolean): void {
