@@ -26,6 +26,9 @@ export type ScriptMessage =
 /** Dispatched on `window`, with the call's id as its detail. */
 export const CANCEL_EVENT_NAME = 'sihadda-cancel';
 
+/** The `window` property that holds the ids of the calls that its document has received. */
+export const CALL_IDS_PROPERTY = 'sihaddaCallIds';
+
 /** The name of a script's bundle among the app's web assets. */
 export function getScriptFileName(name: string): string {
   return `portal-script-${name}.js`;

@@ -10,6 +10,10 @@ export const COLUMNS = {
   decision: 'decision',
 } as const;
 
+export function isIdentityColumn(column: string | null | undefined): boolean {
+  return column === COLUMNS.no || column === COLUMNS.code;
+}
+
 /** Cell texts by column name. An absent column equals an empty cell. */
 export type ColumnValues = Record<string, string>;
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-export const MAX_TEXT_LENGTH = 2000;
+import { MAX_TEXT_LENGTH } from './limits';
+
 export const pageTextSchema = z.string().max(MAX_TEXT_LENGTH);
 
 /** Where a page shows a text: after `label`, or under that header in `table`. */

@@ -12,6 +12,7 @@ import {
   type ReplicaModule,
   type ReplicaOptions,
 } from '@dev/portalReplicas/base/replica';
+import { StaffPortal } from '@dev/portalReplicas/staff/StaffPortal';
 
 import { bundlePortalScript } from '../../scripts/bundlePortalScripts';
 
@@ -23,10 +24,12 @@ export interface ReplicaPage {
   session: PortalSession;
   /** Every request of the page, as `METHOD url`. */
   requests: string[];
+  /** Everything that has crossed the bridge, in either direction, since `traceBridge` was called. */
+  traceBridge(): string[];
 }
 
 /** Answers a listed host from its replica and aborts all else, so no request leaves the browser. */
-async function serveReplica(route: Route): Promise<void> {
+async function serveReplica(route: Route, staffPortal: StaffPortal): Promise<void> {
   const request = route.request();
   if (!findPortalByUrl(request.url())) return route.abort();
   const basePath = path.join(REPLICA_DIRECTORY, new URL(request.url()).host);
@@ -42,6 +45,7 @@ async function serveReplica(route: Route): Promise<void> {
         ? ((await import(`${basePath}.ts`)) as ReplicaModule)
         : undefined,
     },
+    staffPortal,
   );
   await route.fulfill({
     status: response.status,
@@ -55,29 +59,37 @@ export async function openReplicaPage(
   browser: Browser,
   portalId: PortalId,
   options: ReplicaOptions = {},
+  staffPortal = new StaffPortal(options),
 ): Promise<ReplicaPage> {
   const page = await browser.newPage({ viewport: { width: 360, height: 640 }, offline: true });
   const requests: string[] = [];
+  let bridgeTrace: string[] | undefined;
+  let documentStartScript = '';
   const session = new PortalSession(portalId, {
     // Like the web view, this drops a script whose document is replaced during evaluation.
-    inject: source => void page.evaluate(source).catch(() => undefined),
+    inject: source => {
+      bridgeTrace?.push(source);
+      page.evaluate(source).catch(() => undefined);
+    },
+    setDocumentStartScript: source => {
+      // The driver adds a script where the web view replaces it.
+      if (source !== documentStartScript) page.addInitScript(source).catch(() => undefined);
+      documentStartScript = source;
+    },
     loadPortalScript: bundlePortalScript,
     createUuid: randomUUID,
   });
-  await page.context().route('**/*', serveReplica);
-  await page.exposeBinding('postReplicaMessage', ({ frame }, data: string) =>
-    session.handleMessage(data, frame.url()),
-  );
+  await page.context().route('**/*', route => serveReplica(route, staffPortal));
+  await page.exposeBinding('postReplicaMessage', ({ frame }, data: string) => {
+    bridgeTrace?.push(data);
+    session.handleMessage(data, frame.url());
+  });
   await page.addInitScript(`
     window.replicaOptions = ${JSON.stringify(options)};
     window.ReactNativeWebView = { postMessage: data => void postReplicaMessage(data) };`);
   page.on('request', request => requests.push(`${request.method()} ${request.url()}`));
   page.on('framenavigated', () => session.handleNavigation(page.url()));
-  page.on('load', () => {
-    // The driver loses a binding call made during pagehide, which is how a script reports this.
-    session.handleUnload();
-    session.handleLoad(page.url());
-  });
+  page.on('load', () => session.handleLoad(page.url()));
   await page.goto(PORTAL_URLS[portalId]);
-  return { page, session, requests };
+  return { page, session, requests, traceBridge: () => (bridgeTrace ??= []) };
 }

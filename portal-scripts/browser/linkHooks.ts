@@ -63,6 +63,8 @@ function createBlankPopup(): Window | null {
 }
 
 export function hookPopups(): void {
+  // A pop-up opens in this view, so closing it returns to its opener.
+  window.close = () => history.back();
   window.open = address => {
     if (!address || address === 'about:blank') return createBlankPopup();
     const { href } = Object.assign(document.createElement('a'), { href: String(address) });

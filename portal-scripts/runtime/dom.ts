@@ -55,7 +55,8 @@ export function setFieldValue(
   field: HTMLInputElement | HTMLSelectElement | HTMLTextAreaElement,
   value: string,
 ): void {
-  field.value = value;
+  // React ignores an input event whose value was assigned through the element's own property.
+  Reflect.set(Object.getPrototypeOf(field), 'value', value, field);
   field.dispatchEvent(new Event('input', { bubbles: true }));
   field.dispatchEvent(new Event('change', { bubbles: true }));
 }

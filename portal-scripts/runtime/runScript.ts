@@ -1,5 +1,6 @@
 import { getHttpsOrigin } from '@contracts/portalScripts/origins';
 import {
+  CALL_IDS_PROPERTY,
   CANCEL_EVENT_NAME,
   type PortalScript,
   type ScriptCall,
@@ -30,6 +31,9 @@ export async function runScript(
 ): Promise<void> {
   // The page can navigate between the app's own check and this evaluation.
   if (getHttpsOrigin(location.href) !== origin) return;
+
+  const owner = window as { [CALL_IDS_PROPERTY]?: Record<string, true> };
+  (owner[CALL_IDS_PROPERTY] ??= {})[callId] = true;
 
   const controller = new AbortController();
   const handleCancel = (event: Event): void => {

@@ -18,6 +18,8 @@ export type PortalFailure = 'network' | 'server' | 'certificate' | 'crash';
 export interface PortalWebViewProps {
   ref: Ref<PortalWebViewHandle>;
   initialUrl: string;
+  /** Evaluated in the top frame as each document starts. Android may be late by a few scripts. */
+  documentStartScript?: string;
   /** Advisory: Android skips it for a POST, and navigates if the answer takes over 250 ms. */
   shouldNavigate(url: string): boolean;
   /** The top frame's URL changed, with or without a new document. */

@@ -4,6 +4,7 @@ import {
   type ReplicaModule,
   type ReplicaOptions,
 } from '@dev/portalReplicas/base/replica';
+import type { StaffPortal } from '@dev/portalReplicas/staff/StaffPortal';
 
 import { DEVANAGARI_STYLE } from './devanagariStyle';
 
@@ -25,12 +26,16 @@ interface NavigateEvent extends Event {
 
 type FrameWindow = Window & typeof globalThis & { navigation: EventTarget };
 
-async function fetchReplica(request: Request): Promise<Response> {
+async function fetchReplica(request: Request, staffPortal: StaffPortal): Promise<Response> {
   const basePath = `../../portalReplicas/${new URL(request.url).host}`;
-  return answerRequest(request, {
-    html: await htmlByPath[`${basePath}.html`]?.(),
-    module: await modulesByPath[`${basePath}.ts`]?.(),
-  });
+  return answerRequest(
+    request,
+    {
+      html: await htmlByPath[`${basePath}.html`]?.(),
+      module: await modulesByPath[`${basePath}.ts`]?.(),
+    },
+    staffPortal,
+  );
 }
 
 function removeHash(url: string): string {
@@ -47,6 +52,7 @@ export class ReplicaFrame implements PortalWebViewHandle {
   constructor(
     private readonly frame: HTMLIFrameElement,
     private readonly options: ReplicaOptions,
+    private readonly staffPortal: StaffPortal,
     private readonly getProps: () => PortalWebViewProps,
   ) {
     Object.assign(frame, { attachReplica: () => this.attach() });
@@ -58,7 +64,7 @@ export class ReplicaFrame implements PortalWebViewHandle {
   async open(url: string, init?: RequestInit): Promise<void> {
     this.getProps().onProgress(0.3);
     if (this.options.loadFailure) return this.getProps().onFailure('server');
-    const response = await fetchReplica(new Request(url, init));
+    const response = await fetchReplica(new Request(url, init), this.staffPortal);
     if (!response.headers.get('Content-Type')?.startsWith('text/html')) {
       this.getProps().onProgress(1);
       return this.getProps().onDownload(url);
@@ -109,15 +115,20 @@ export class ReplicaFrame implements PortalWebViewHandle {
       },
       fetch: (input: string, init?: RequestInit) => {
         const url = new URL(input, this.getNavigation().url);
-        return url.protocol === 'https:' ? fetchReplica(new Request(url, init)) : fetchLocal(input);
+        return url.protocol === 'https:'
+          ? fetchReplica(new Request(url, init), this.staffPortal)
+          : fetchLocal(input);
       },
     });
+    // The frame shares its history with the app's page.
+    frameWindow.history.back = () => this.goBack();
     const reportNavigation = (): void => this.getProps().onNavigate(this.getNavigation());
     frameWindow.addEventListener('hashchange', reportNavigation);
     frameWindow.navigation.addEventListener('navigate', event =>
       this.handleNavigate(event as NavigateEvent),
     );
     reportNavigation();
+    this.inject(this.getProps().documentStartScript ?? '');
   }
 
   private handleNavigate(event: NavigateEvent): void {
@@ -125,6 +136,8 @@ export class ReplicaFrame implements PortalWebViewHandle {
     if (url.startsWith('blob:')) return;
     event.preventDefault();
     if (!this.getProps().shouldNavigate(url)) return;
+    // A navigation that was prevented raises no such event by itself.
+    this.frame.contentWindow?.dispatchEvent(new Event('beforeunload'));
     const fields = event.formData && ([...event.formData] as [string, string][]);
     void this.open(url, fields ? { method: 'POST', body: new URLSearchParams(fields) } : undefined);
   }

@@ -3,6 +3,7 @@ import { type ComponentType, useEffect, useImperativeHandle, useRef, useState } 
 import { useLatest } from '@/hooks/useLatest';
 import type { PortalWebViewProps } from '@/ports/portals';
 import type { ReplicaOptions } from '@dev/portalReplicas/base/replica';
+import type { StaffPortal } from '@dev/portalReplicas/staff/StaffPortal';
 
 import { ReplicaFrame } from './ReplicaFrame';
 
@@ -14,7 +15,10 @@ const LABEL_STYLE = {
   textAlign: 'center',
 } as const;
 
-export function createReplicaWebView(options: ReplicaOptions): ComponentType<PortalWebViewProps> {
+export function createReplicaWebView(
+  options: ReplicaOptions,
+  staffPortal: StaffPortal,
+): ComponentType<PortalWebViewProps> {
   return function ReplicaWebView(props) {
     const propsRef = useLatest(props);
     const frameRef = useRef<HTMLIFrameElement>(null);
@@ -28,7 +32,12 @@ export function createReplicaWebView(options: ReplicaOptions): ComponentType<Por
     }));
     useEffect(() => {
       if (!frameRef.current) return;
-      replicaRef.current = new ReplicaFrame(frameRef.current, options, () => propsRef.current);
+      replicaRef.current = new ReplicaFrame(
+        frameRef.current,
+        options,
+        staffPortal,
+        () => propsRef.current,
+      );
       void replicaRef.current.open(initialUrl);
     }, [initialUrl, propsRef]);
     return (

@@ -15,7 +15,12 @@ function isCertificateError({ domain, code, description }: WebViewErrorEvent['na
   return /SSL|ERR_CERT/.test(description);
 }
 
-export function PortalWebView({ ref, initialUrl, ...events }: PortalWebViewProps): ReactElement {
+export function PortalWebView({
+  ref,
+  initialUrl,
+  documentStartScript,
+  ...events
+}: PortalWebViewProps): ReactElement {
   const webViewRef = useRef<WebView>(null);
   const [source] = useState({ uri: initialUrl });
   useImperativeHandle(
@@ -33,6 +38,7 @@ export function PortalWebView({ ref, initialUrl, ...events }: PortalWebViewProps
       ref={webViewRef}
       testID="portal-web-view"
       source={source}
+      injectedJavaScriptBeforeContentLoaded={documentStartScript}
       // The library hands a URL outside this list to another app without asking.
       originWhitelist={['*']}
       // A second window would lose a pop-up's POST body, so pop-ups open in this one.

@@ -80,3 +80,13 @@ export function isSameIdentifier(shown: string, expected: string): boolean {
 export function isUniqueCode(text: string): boolean {
   return /^\d{16}$/.test(normalizeValue(text));
 }
+
+/** Replaces every number but zero, so that `3 saved` equals `5 saved` and not `0 saved`. */
+export function maskNumbers(text: string): string {
+  return normalizeValue(text).replace(/\d+([.,:/-]\d+)*/g, digits => (digits === '0' ? '0' : '#'));
+}
+
+/** True for a label such as `गाटा संख्या` or `Khasra No.`. */
+export function isGataLabel(label: string): boolean {
+  return /गाटा|गाटे|खसरा|भूखण्ड|भूखंड|gata|khasra|plot|survey n/i.test(label);
+}

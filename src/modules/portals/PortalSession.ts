@@ -4,6 +4,7 @@ import { AppError } from '@/domain/AppError';
 import { findPortalByUrl, PORTAL_URLS, type PortalId } from '@/domain/portals/portalList';
 import { getHttpsOrigin } from '@contracts/portalScripts/origins';
 import {
+  CALL_IDS_PROPERTY,
   CANCEL_EVENT_NAME,
   type PortalScript,
   type ScriptCall,
@@ -28,6 +29,8 @@ function parseMessage(data: string): ScriptMessage | undefined {
 
 export interface SessionHost {
   inject(source: string): void;
+  /** Has the web view evaluate `source` at the start of every later document. */
+  setDocumentStartScript(source: string): void;
   loadPortalScript(name: string): Promise<string>;
   createUuid(): string;
 }
@@ -54,6 +57,7 @@ interface PendingCall {
 export class PortalSession {
   private origin: string | null = null;
   private isLoaded = false;
+  private readonly bundles = new Map<string, string>();
   private readonly calls = new Map<string, PendingCall>();
   private readonly pageEventListeners = new Set<(value: unknown) => void>();
 
@@ -72,7 +76,7 @@ export class PortalSession {
     input: NoInfer<Input>,
     { portalId = this.portalId, signal, timeoutMs, onEvent }: RunOptions<Event> = {},
   ): Promise<Output> {
-    const bundle = await this.host.loadPortalScript(script.name);
+    const bundle = await this.loadBundle(script.name);
     const origin = getHttpsOrigin(PORTAL_URLS[portalId]);
     const callId = this.host.createUuid();
     const call: ScriptCall = { callId, origin: String(origin), input: script.input.parse(input) };
@@ -87,7 +91,7 @@ export class PortalSession {
     signal?.addEventListener('abort', handleAbort);
     try {
       const value = await new Promise((resolve, reject) => {
-        const source = `(function(scriptCall){${bundle}\n})(${JSON.stringify(call)});true;`;
+        const source = bindCall(bundle, call);
         const emit = (event: unknown): void => {
           const parsedEvent = script.event?.safeParse(event);
           if (parsedEvent?.success) onEvent?.(parsedEvent.data);
@@ -104,6 +108,13 @@ export class PortalSession {
       signal?.removeEventListener('abort', handleAbort);
       this.calls.delete(callId);
     }
+  }
+
+  /** Runs the script at the start of every later document on the portal's origin. */
+  async runAtDocumentStart(script: PortalScript<null, null>): Promise<void> {
+    const origin = String(getHttpsOrigin(PORTAL_URLS[this.portalId]));
+    const call: ScriptCall = { callId: script.name, origin, input: null };
+    this.host.setDocumentStartScript(bindCall(await this.loadBundle(script.name), call));
   }
 
   /** Returns the unsubscribe. */
@@ -129,6 +140,7 @@ export class PortalSession {
   handleLoad(url: string): void {
     this.handleNavigation(url);
     this.isLoaded = true;
+    this.detectLostCalls();
     this.injectWaitingCalls();
   }
 
@@ -161,6 +173,27 @@ export class PortalSession {
     }
   }
 
+  private async loadBundle(name: string): Promise<string> {
+    const bundle = this.bundles.get(name) ?? (await this.host.loadPortalScript(name));
+    this.bundles.set(name, bundle);
+    return bundle;
+  }
+
+  /**
+   * A call that is injected while the document is being replaced never runs, and a load event does
+   * not say whether the document is new. The page reports each call that it does not know.
+   */
+  private detectLostCalls(): void {
+    this.calls.forEach((call, callId) => {
+      if (call.source !== null) return;
+      const message = JSON.stringify({ type: 'unload', callId } satisfies ScriptMessage);
+      const isKnown = `(window.${CALL_IDS_PROPERTY}||{})[${JSON.stringify(callId)}]`;
+      this.host.inject(
+        `${isKnown}||ReactNativeWebView.postMessage(${JSON.stringify(message)});true;`,
+      );
+    });
+  }
+
   private injectWaitingCalls(): void {
     if (!this.isLoaded) return;
     this.calls.forEach(call => {
@@ -182,6 +215,10 @@ export class PortalSession {
     }
     call.reject(error);
   }
+}
+
+function bindCall(bundle: string, call: ScriptCall): string {
+  return `(function(scriptCall){${bundle}\n})(${JSON.stringify(call)});true;`;
 }
 
 function createPageChangedError(): AppError {

@@ -10,13 +10,20 @@ import { PortalSession } from './PortalSession';
 export function usePortalSession(portalId: PortalId): {
   session: PortalSession;
   webViewRef: RefObject<PortalWebViewHandle | null>;
+  documentStartScript: string | undefined;
 } {
   const { loadPortalScript, createUuid } = usePorts();
   const webViewRef = useRef<PortalWebViewHandle>(null);
+  const [documentStartScript, setDocumentStartScript] = useState<string>();
   const [session] = useState(() => {
     const inject = (source: string): void => webViewRef.current?.inject(source);
-    return new PortalSession(portalId, { inject, loadPortalScript, createUuid });
+    return new PortalSession(portalId, {
+      inject,
+      setDocumentStartScript,
+      loadPortalScript,
+      createUuid,
+    });
   });
   useEffect(() => () => session.handleFailure(), [session]);
-  return { session, webViewRef };
+  return { session, webViewRef, documentStartScript };
 }

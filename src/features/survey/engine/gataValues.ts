@@ -16,10 +16,6 @@ export function resolveGataValues(job: SurveyJob, { no, code, rows }: SurveyGata
   return { no, code, rows: rows.map(row => ({ ...commonValues, ...omitEmptyCells(row) })) };
 }
 
-export function isIdentityColumn(column: string | null | undefined): boolean {
-  return column === COLUMNS.no || column === COLUMNS.code;
-}
-
 export function getCell(gata: GataValues, row: ColumnValues, column: string): string {
   if (column === COLUMNS.no) return gata.no;
   if (column === COLUMNS.code) return gata.code ?? '';

@@ -4,3 +4,7 @@ export * from './gataValues';
 export * from './jobRepository';
 export * from './macroRepository';
 export * from './types';
+export * from './macro/macroProblems';
+export * from './readPortalTable';
+export * from './record/createRecorder';
+export * from './replay/createRunner';

@@ -6,6 +6,7 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import type { PortalFailure, PortalNavigation, PortalWebViewProps } from '@/ports/portals';
 import { usePorts } from '@/ports/PortsContext';
 
+import { useOpenPortalRegistration } from '../openPortals';
 import type { PortalSession } from '../PortalSession';
 import { usePortalSession } from '../usePortalSession';
 import { useOpenExternalUrl } from './useOpenExternalUrl';
@@ -57,7 +58,8 @@ export function usePortalBrowser({
   initialUrl = PORTAL_URLS[portalId],
   allowsPayment = false,
 }: PortalBrowserOptions): PortalBrowserController {
-  const { session, webViewRef } = usePortalSession(portalId);
+  const { session, webViewRef, documentStartScript } = usePortalSession(portalId);
+  useOpenPortalRegistration();
   const openExternalUrl = useOpenExternalUrl();
   const { clock } = usePorts();
   const isOnline = useIsOnline();
@@ -97,6 +99,7 @@ export function usePortalBrowser({
   const webViewProps: PortalBrowserController['webViewProps'] = {
     ref: webViewRef,
     initialUrl,
+    documentStartScript,
     shouldNavigate: url => {
       const decision = decideNavigation(url, allowsPayment);
       if (decision === 'external') void openExternalUrl(url);

@@ -1,0 +1,1 @@
+export { handleApiRequest as handleRequest } from './staff/handleApiRequest';

@@ -1,0 +1,28 @@
+import { handleFileInputClick, hookForms } from './formHooks';
+import {
+  handleLinkClick,
+  hookDetachedLinks,
+  hookPopups,
+  hookPrinting,
+  trackBlobs,
+} from './linkHooks';
+import { getPageState } from './pageState';
+
+/** Does nothing in a document that already has the hooks. */
+export function installPageHooks(hasFileForms: boolean): void {
+  const state = getPageState();
+  if (state.hasHooks) return;
+  state.hasHooks = true;
+
+  const handleSubmit = hookForms(hasFileForms, addListeners);
+  function addListeners(): void {
+    window.addEventListener('click', handleLinkClick);
+    window.addEventListener('click', handleFileInputClick, true);
+    window.addEventListener('submit', handleSubmit);
+  }
+  addListeners();
+  trackBlobs();
+  hookDetachedLinks();
+  hookPopups();
+  hookPrinting(window);
+}

@@ -1,0 +1,118 @@
+import { getSurveyState, reportProgress } from './surveyState';
+
+/** A longer timer is a toast's lifetime or a keep-alive, not part of a reaction. */
+const MAX_REACTION_DELAY_MS = 1000;
+const GATEWAY_ERROR_STATUSES = [502, 503, 504];
+
+/** Returns the function that ends the activity. */
+function startActivity(): () => void {
+  const { activities } = getSurveyState();
+  const token = {};
+  activities.add(token);
+  return () => {
+    activities.delete(token);
+    reportProgress();
+  };
+}
+
+/** Keeps the page busy for two more tasks, in which frameworks render and chain their requests. */
+export function trackReaction(): void {
+  const state = getSurveyState();
+  const endActivity = startActivity();
+  state.reactionCount++;
+  state.setTimeout(() =>
+    state.setTimeout(() => {
+      state.reactionCount--;
+      endActivity();
+    }),
+  );
+}
+
+/** Returns the function to call with the response's status, or with 0 after a network error. */
+function trackRequest(): (status: number) => void {
+  const endActivity = startActivity();
+  return status => {
+    if (status === 0 || GATEWAY_ERROR_STATUSES.includes(status)) {
+      getSurveyState().hasFailedRequest = true;
+    }
+    trackReaction();
+    endActivity();
+  };
+}
+
+function hookRequests(): void {
+  const { fetch } = window;
+  window.fetch = (...parameters) => {
+    const endRequest = trackRequest();
+    const response = fetch(...parameters);
+    // The body arrives after the promise resolves, and a clone's end shows when it has.
+    response
+      .then(answer =>
+        answer
+          .clone()
+          .arrayBuffer()
+          .then(() => answer.status),
+      )
+      .then(endRequest, () => endRequest(0));
+    return response;
+  };
+  for (const method of ['json', 'text'] as const) {
+    const readBody = Response.prototype[method];
+    Response.prototype[method] = function () {
+      const endActivity = startActivity();
+      return readBody.call(this).finally(() => {
+        trackReaction();
+        endActivity();
+      });
+    };
+  }
+  const { send } = XMLHttpRequest.prototype;
+  XMLHttpRequest.prototype.send = function (body) {
+    const endRequest = trackRequest();
+    this.addEventListener('load', trackReaction, { capture: true, once: true });
+    this.addEventListener('loadend', () => endRequest(this.status), { once: true });
+    send.call(this, body);
+  };
+}
+
+function hookTimers(): void {
+  const state = getSurveyState();
+  const { setTimeout } = window as Window;
+  (window as Window).setTimeout = (handler, delayMs = 0, ...parameters) => {
+    const timerId = setTimeout(handler, delayMs, ...parameters);
+    if (state.reactionCount > 0 && delayMs <= MAX_REACTION_DELAY_MS) {
+      state.setTimeout(startActivity(), delayMs);
+    }
+    return timerId;
+  };
+}
+
+function hookNavigation(): void {
+  const state = getSurveyState();
+  const handleUnloadStart = (): void => void (state.isUnloading = true);
+  window.addEventListener('beforeunload', handleUnloadStart);
+  window.addEventListener('pageshow', () => (state.isUnloading = false));
+  // iOS has no beforeunload event.
+  window.addEventListener('submit', event => {
+    if (!event.defaultPrevented && (event.target as HTMLFormElement).method !== 'dialog') {
+      handleUnloadStart();
+    }
+  });
+  const { submit } = HTMLFormElement.prototype;
+  HTMLFormElement.prototype.submit = function () {
+    handleUnloadStart();
+    submit.call(this);
+  };
+}
+
+/** Tracks what the page is waiting for, so that a run waits for the same and no longer. */
+export function hookActivity(): void {
+  hookRequests();
+  hookTimers();
+  hookNavigation();
+}
+
+export function hasActivity(): boolean {
+  const { activities, isUnloading } = getSurveyState();
+  return activities.size > 0 || isUnloading || document.readyState === 'loading';
+}

@@ -1,0 +1,41 @@
+/** What the separately bundled survey scripts of one document share. */
+interface SurveyState {
+  hasHooks: boolean;
+  /** The browser's own, which the activity hooks do not see. */
+  setTimeout: Window['setTimeout'];
+  /** One token for each request or short timer that is pending. */
+  activities: Set<object>;
+  /** While positive, the page is reacting to an action or a response, and its timers count. */
+  reactionCount: number;
+  isUnloading: boolean;
+  hasFailedRequest: boolean;
+  /** A field that the user or the run has edited shows the input, not what the portal stored. */
+  editedFields: WeakSet<Element>;
+  /** A field stays secret when "show password" changes its type. */
+  passwordFields: WeakSet<Element>;
+  /** The messages on display at the last action, by their first text node. */
+  staleMessages: WeakMap<Node, string>;
+}
+
+/** Dispatched on `window` when an activity ends or a native dialog is logged. */
+export const PROGRESS_EVENT_NAME = 'sihadda-progress';
+
+export function getSurveyState(): SurveyState {
+  const owner = window as { sihaddaSurveyState?: SurveyState };
+  owner.sihaddaSurveyState ??= {
+    hasHooks: false,
+    setTimeout: window.setTimeout.bind(window),
+    activities: new Set(),
+    reactionCount: 0,
+    isUnloading: false,
+    hasFailedRequest: false,
+    editedFields: new WeakSet(),
+    passwordFields: new WeakSet(),
+    staleMessages: new WeakMap(),
+  };
+  return owner.sihaddaSurveyState;
+}
+
+export function reportProgress(): void {
+  window.dispatchEvent(new Event(PROGRESS_EVENT_NAME));
+}

@@ -1,0 +1,71 @@
+import { parseSwitchValue } from '@/domain/portals/shownValues';
+import { COLUMNS, isIdentityColumn } from '@contracts/survey/gatas';
+import type { MacroStep } from '@contracts/survey/macro';
+
+import { type GataValues, getCell, listColumns } from '../gataValues';
+import { findSelectionIndex, getLabelSimilarity, isSameCell, listBest } from '../macro/steps';
+
+/** How portals label the columns that a list names in English. */
+const COLUMN_LABELS: Record<string, string> = {
+  [COLUMNS.no]: 'गाटा खसरा gata khasra plot',
+  [COLUMNS.landKind]: 'भूमि प्रकार land',
+  [COLUMNS.crop]: 'फसल crop',
+  [COLUMNS.area]: 'क्षेत्रफल रकबा area',
+  [COLUMNS.holder]: 'खातेदार holder',
+  [COLUMNS.share]: 'अंश हिस्सा share',
+};
+
+/** Returns null unless one column fits best, since a wrong suggestion is worse than none. */
+function findColumn(
+  text: string,
+  label: string,
+  gata: GataValues,
+  isGataSelected: boolean,
+): string | null {
+  const columns = [COLUMNS.no, COLUMNS.code, ...listColumns(gata)].filter(column =>
+    gata.rows.some(row => text !== '' && isSameCell(column, text, getCell(gata, row, column))),
+  );
+  const [column = null, otherColumn] = listBest(
+    columns,
+    candidate =>
+      Number(getLabelSimilarity(label, COLUMN_LABELS[candidate] ?? candidate) > 0) +
+      Number(isIdentityColumn(candidate) !== isGataSelected) / 2,
+  );
+  return otherColumn ? null : column;
+}
+
+/** A tile or link whose text is one of the gata's values is a choice of that value. */
+function convertToChoice(
+  step: MacroStep,
+  column: string | null,
+  landKindColumn: string,
+): MacroStep {
+  const { name, dialog } = step.target;
+  const isAnswer = dialog !== null && parseSwitchValue(name) !== null;
+  // Each kind of land has its own macro, and a row is already found by its key.
+  if (!column || column === landKindColumn || isAnswer || step.row?.column === column) return step;
+  return { ...step, action: 'choose', value: name, binding: { kind: 'column', column } };
+}
+
+/** Binds each value that equals one of the gata's. The others are left for the user to settle. */
+export function suggestBindings(
+  steps: MacroStep[],
+  gata: GataValues,
+  landKindColumn: string,
+): MacroStep[] {
+  const boundSteps: MacroStep[] = [];
+  for (const step of steps) {
+    const { name } = step.target;
+    const isGataSelected = findSelectionIndex(boundSteps) >= 0;
+    if (step.action === 'click') {
+      boundSteps.push(
+        convertToChoice(step, findColumn(name, '', gata, isGataSelected), landKindColumn),
+      );
+    } else {
+      const column =
+        step.value === null ? null : findColumn(step.value, name, gata, isGataSelected);
+      boundSteps.push({ ...step, binding: column ? { kind: 'column', column } : null });
+    }
+  }
+  return boundSteps;
+}
