@@ -3,7 +3,6 @@ export * from './bhuNaksha/useBhuNaksha';
 export * from './browser/PortalBrowser';
 export * from './browser/useOpenExternalUrl';
 export * from './browser/usePortalBrowser';
-export { useIsPortalOpen } from './openPortals';
 export * from './PortalDirectory';
 export * from './PortalSession';
 export * from './saving/PortalSourceNote';

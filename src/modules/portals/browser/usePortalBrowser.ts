@@ -3,10 +3,10 @@ import { useEffect, useState } from 'react';
 import { decideNavigation } from '@/domain/portals/navigationPolicy';
 import { findPortalByUrl, PORTAL_URLS, type PortalId } from '@/domain/portals/portalList';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useRecognitionPause } from '@/modules/recognition/recognitionPause';
 import type { PortalFailure, PortalNavigation, PortalWebViewProps } from '@/ports/portals';
 import { usePorts } from '@/ports/PortsContext';
 
-import { useOpenPortalRegistration } from '../openPortals';
 import type { PortalSession } from '../PortalSession';
 import { usePortalSession } from '../usePortalSession';
 import { useOpenExternalUrl } from './useOpenExternalUrl';
@@ -59,7 +59,7 @@ export function usePortalBrowser({
   allowsPayment = false,
 }: PortalBrowserOptions): PortalBrowserController {
   const { session, webViewRef, documentStartScript } = usePortalSession(portalId);
-  useOpenPortalRegistration();
+  useRecognitionPause();
   const openExternalUrl = useOpenExternalUrl();
   const { clock } = usePorts();
   const isOnline = useIsOnline();
