@@ -32,6 +32,8 @@ const sharedConfig = {
     '^@functions/(.*)$': '<rootDir>/functions/src/$1',
     '^@(contracts|dev|test)/(.*)$': '<rootDir>/$1/$2',
   },
+  // Reading a global is slow in Jest's sandbox; these become local variables of each module.
+  sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object'],
   modulePathIgnorePatterns: ['<rootDir>/build/'],
   transform: { '\\.m?[jt]sx?$': '<rootDir>/test/setup/transformer.js' },
   transformIgnorePatterns: [`/node_modules/(${precompiledPackages})/`],

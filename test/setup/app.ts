@@ -15,6 +15,8 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   // The library's mock has no view of its own, so stacked modal sheets would hide each other.
   default: require('react-native').View,
 }));
+// An icon has no text or role to assert, and its SVG tree is a quarter of a test's time.
+jest.mock('@/components/ui/Icon', () => ({ Icon: () => null }));
 
 // The app does real I/O, whose results arrive outside act(). Tests wait for them with findBy.
 const reportError = console.error;

@@ -1,21 +1,16 @@
-// Runs Skia's imperative API on CanvasKit, so that tests check real pixels. The WebAssembly module
-// is loaded only for test files that import Skia. `Canvas` renders a view without its drawing.
+// Runs Skia's imperative API on CanvasKit, so that tests check real pixels. `Canvas` renders a view
+// without its drawing.
 
 const mockSkiaBuild = '@shopify/react-native-skia/lib/commonjs';
-let mockSkiaModule: { Skia?: unknown } | undefined;
+let mockCanvasKit: unknown;
 
-jest.mock('@shopify/react-native-skia', () => {
-  mockSkiaModule = {
-    ...require(`${mockSkiaBuild}/skia/types`),
-    ...require(`${mockSkiaBuild}/renderer/components`),
-    Canvas: (props: object) => require('react').createElement('View', props, null),
-  };
-  return mockSkiaModule;
-});
+jest.mock('@shopify/react-native-skia', () => ({
+  ...require(`${mockSkiaBuild}/skia/types`),
+  ...require(`${mockSkiaBuild}/renderer/components`),
+  Canvas: (props: object) => require('react').createElement('View', props, null),
+  Skia: require(`${mockSkiaBuild}/skia/web`).JsiSkApi(mockCanvasKit),
+}));
 
 beforeAll(async () => {
-  if (!mockSkiaModule) return;
-  const initializeCanvasKit = require('canvaskit-wasm/bin/full/canvaskit');
-  const { JsiSkApi } = require(`${mockSkiaBuild}/skia/web`);
-  mockSkiaModule.Skia = JsiSkApi(await initializeCanvasKit());
+  mockCanvasKit = await require('canvaskit-wasm/bin/full/canvaskit')();
 });

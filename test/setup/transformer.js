@@ -1,19 +1,28 @@
 // SWC is many times faster than Babel, so Babel gets only the files that need the app's own
-// configuration: React Native packages (Flow) and code with worklets.
+// configuration: React Native packages that may hold Flow, and the app's code with worklets.
 const { default: createCacheKeyFunction } = require('@jest/create-cache-key-function');
 const { createTransformer: createSwcTransformer } = require('@swc/jest');
 const { createTransformer: createBabelTransformer } = require('babel-jest');
 
-const REACT_NATIVE_PACKAGE = /node_modules\/@?react-native/;
+const FLOW_PACKAGE =
+  /node_modules\/@?react-native(?!-(gesture-handler|reanimated|screens|svg|worklets)\/)/;
 const WORKLET_IMPORT = /from 'react-native-(reanimated|gesture-handler|worklets)'/;
+// Harness modules register Jest hooks, which must happen before the first test.
+const TEST_FILE = /\.test\.tsx?$|\/test\/(backend|fakes|harness|setup)\//;
 
 const babel = createBabelTransformer();
-const swc = createSwcTransformer({
-  jsc: { target: 'es2022', transform: { react: { runtime: 'automatic' } } },
+const jsc = { target: 'es2022', transform: { react: { runtime: 'automatic' } } };
+const eagerSwc = createSwcTransformer({ jsc });
+// Evaluates an import at its first use, as Metro's inline requires do on a phone.
+const lazySwc = createSwcTransformer({
+  jsc,
+  module: { type: 'commonjs', lazy: { patterns: ['.'] } },
 });
 
 function selectTransformer(source, filePath) {
-  return REACT_NATIVE_PACKAGE.test(filePath) || WORKLET_IMPORT.test(source) ? babel : swc;
+  const hasAppWorklets = !filePath.includes('node_modules') && WORKLET_IMPORT.test(source);
+  if (hasAppWorklets || FLOW_PACKAGE.test(filePath)) return babel;
+  return TEST_FILE.test(filePath) ? eagerSwc : lazySwc;
 }
 
 module.exports = {
