@@ -1,5 +1,4 @@
 import { createI18n } from '@/i18n/createI18n';
-import { rollBackImport } from '@/modules/archive/importJournal';
 import { recoverOrphanFiles } from '@/modules/items/recoverOrphanFiles';
 import { openServices, type Services, TEMPORARY_DIRECTORY } from '@/modules/services';
 import { readSettings } from '@/modules/settings/settingsStore';
@@ -11,9 +10,7 @@ async function startServices(ports: Ports): Promise<Services> {
   const services = await openServices(ports);
   const { lang } = await readSettings(ports.keyValueStore);
   // A failure, such as a full disk, must not stop the launch: the next launch tries again.
-  await rollBackImport(services)
-    .then(() => recoverOrphanFiles(services, createI18n(lang).t('recoveredFile')))
-    .catch(console.warn);
+  await recoverOrphanFiles(services, createI18n(lang).t('recoveredFile')).catch(console.warn);
   return services;
 }
 

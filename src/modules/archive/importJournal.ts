@@ -1,1 +1,0 @@
-export { finishFileRemovals as rollBackImport } from '@/modules/items/fileRemovals';
