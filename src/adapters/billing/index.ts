@@ -17,16 +17,6 @@ import { AppError } from '@/domain/AppError';
 import type { Billing, StorePurchase } from '@/ports/billing';
 import { PRODUCT_IDS, type ProductId, productIdSchema } from '@contracts/api/purchases';
 
-const PENDING_CODES = [ErrorCode.DeferredPayment, ErrorCode.Pending];
-const UNAVAILABLE_CODES = [
-  ErrorCode.IapNotAvailable,
-  ErrorCode.InitConnection,
-  ErrorCode.NetworkError,
-  ErrorCode.NotPrepared,
-  ErrorCode.ServiceDisconnected,
-  ErrorCode.ServiceTimeout,
-];
-
 /** Play may drop the connection at any time, and connecting again while connected does nothing. */
 async function runConnected<Result>(operation: () => Promise<Result>): Promise<Result> {
   try {
@@ -49,8 +39,19 @@ function convertPurchase(purchase: Purchase, productId: ProductId): StorePurchas
 }
 
 function getErrorKind(code: ErrorCode): string {
-  if (code === ErrorCode.AlreadyOwned) return 'productAlreadyOwned';
-  return UNAVAILABLE_CODES.includes(code) ? 'storeUnavailable' : 'paymentFailed';
+  switch (code) {
+    case ErrorCode.AlreadyOwned:
+      return 'productAlreadyOwned';
+    case ErrorCode.IapNotAvailable:
+    case ErrorCode.InitConnection:
+    case ErrorCode.NetworkError:
+    case ErrorCode.NotPrepared:
+    case ErrorCode.ServiceDisconnected:
+    case ErrorCode.ServiceTimeout:
+      return 'storeUnavailable';
+    default:
+      return 'paymentFailed';
+  }
 }
 
 /** The library reports the outcome to its listeners, and not through `requestPurchase`. */
@@ -63,7 +64,8 @@ const purchaseProduct: Billing['purchase'] = (productId, accountToken) => {
       }),
       purchaseErrorListener(({ code = ErrorCode.Unknown, message }) => {
         if (code === ErrorCode.UserCancelled) resolve({ state: 'cancelled' });
-        else if (PENDING_CODES.includes(code)) resolve({ state: 'pending', productId });
+        else if (code === ErrorCode.DeferredPayment || code === ErrorCode.Pending)
+          resolve({ state: 'pending', productId });
         else
           reject(new AppError(getErrorKind(code), `The purchase failed with ${code}: ${message}`));
       }),

@@ -1,9 +1,9 @@
-import { readCachedAccount, useAccount } from '@/modules/account';
+import { readCachedAccount } from '@/modules/account/accountService';
 import type { Ports } from '@/ports/types';
 import type { Account } from '@contracts/api/accounts';
 import { type Entitlement, listActivePeriods, type PassKind } from '@contracts/api/entitlements';
 
-import { getAccountTime, useAccountTime } from './accountTime';
+import { getAccountTime } from './accountTime';
 
 export function listPasses(
   account: Account | null | undefined,
@@ -30,10 +30,4 @@ export async function readActivePass(
   passKind: PassKind,
 ): Promise<Entitlement | null> {
   return (await readActivePasses(ports, passKind))[0] ?? null;
-}
-
-/** As `readActivePass`; null also while the cached account is being read. */
-export function useActivePass(passKind: PassKind): Entitlement | null {
-  const { data: account } = useAccount();
-  return listPasses(account, passKind, useAccountTime(account))[0] ?? null;
 }
