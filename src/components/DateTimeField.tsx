@@ -3,14 +3,12 @@ import { startOfMinute } from 'date-fns/startOfMinute';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useDisclosure } from '@/hooks/useDisclosure';
-import { useIsContentCovered } from '@/hooks/useIsContentCovered';
 import { formatDate, formatTime } from '@/i18n/dates';
 import { usePorts } from '@/ports/PortsContext';
-import { useTheme } from '@/theme';
 
+import { DateTimePicker } from './DateTimePicker';
 import { type FieldProps, PressableField } from './ui';
 
 interface DateTimeFieldProps extends FieldProps {
@@ -27,17 +25,13 @@ export function DateTimeField({
   onChange,
   ...fieldProps
 }: DateTimeFieldProps): ReactElement {
-  const { t, i18n } = useTranslation();
-  const { DateTimeDialog, clock } = usePorts();
-  const { colors, colorScheme } = useTheme();
+  const { clock } = usePorts();
   const dialog = useDisclosure();
-  const isContentCovered = useIsContentCovered();
   const currentValue = value ?? startOfMinute(clock.now());
 
   const handleSelect = (selectedValue: Date): void => {
     const [day, time] =
       mode === 'date' ? [selectedValue, currentValue] : [currentValue, selectedValue];
-    dialog.close();
     onChange(startOfMinute(set(day, { hours: time.getHours(), minutes: time.getMinutes() })));
   };
 
@@ -49,19 +43,7 @@ export function DateTimeField({
         onPress={dialog.open}
         {...fieldProps}
       />
-      {dialog.isOpen && !isContentCovered && (
-        <DateTimeDialog
-          mode={mode}
-          value={currentValue}
-          locale={`${i18n.language}-IN`}
-          confirmLabel={t('done')}
-          cancelLabel={t('cancel')}
-          colorScheme={colorScheme}
-          colors={colors}
-          onSelect={handleSelect}
-          onCancel={dialog.close}
-        />
-      )}
+      <DateTimePicker dialog={dialog} mode={mode} value={currentValue} onSelect={handleSelect} />
     </>
   );
 }

@@ -9,6 +9,8 @@ import { GroupedRow } from './ui';
 
 interface GroupedListProps<Entry> {
   query: UseQueryResult<Entry[]>;
+  /** Lists only the entries that pass, as a search field does. */
+  isListed?: (entry: Entry) => boolean;
   renderRow: (entry: Entry) => ReactElement;
   emptyState: ReactElement;
   header?: ReactElement;
@@ -18,12 +20,13 @@ interface GroupedListProps<Entry> {
 /** A virtualised card of rows that fills a screen, with its loading, error and empty states. */
 export function GroupedList<Entry extends { id: string }>({
   query,
+  isListed = () => true,
   renderRow,
   emptyState,
   header,
   onEndReached,
 }: GroupedListProps<Entry>): ReactElement {
-  const entries = query.data ?? [];
+  const entries = query.data?.filter(isListed) ?? [];
   return (
     <FlatList
       data={entries}

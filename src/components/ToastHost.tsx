@@ -6,10 +6,11 @@ import {
   useEffect,
   useState,
 } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsContentCovered } from '@/hooks/useIsContentCovered';
+import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { type Toast, ToastContext, useToast } from '@/hooks/useToast';
 import { createStyleHook, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
 
@@ -40,6 +41,7 @@ interface ToastHostProps {
 export function ToastHost({ showsOnlyErrors = false }: ToastHostProps): ReactElement | null {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const keyboardHeight = useIsKeyboardVisible() ? (Keyboard.metrics()?.height ?? 0) : 0;
   const setToast = useToast();
   const currentToast = useContext(CurrentToastContext);
   const isHidden = useIsContentCovered() || (showsOnlyErrors && !currentToast?.isError);
@@ -59,7 +61,7 @@ export function ToastHost({ showsOnlyErrors = false }: ToastHostProps): ReactEle
     toast.action?.onPress();
   };
   return (
-    <Row role="alert" style={[styles.toast, { bottom: bottom + BOTTOM_OFFSET }]}>
+    <Row role="alert" style={[styles.toast, { bottom: bottom + keyboardHeight + BOTTOM_OFFSET }]}>
       <Text variant="detail" color="onInverseSurface" style={styles.message}>
         {toast.message}
       </Text>

@@ -1,8 +1,8 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { type ConfirmOptions, useConfirm } from './useConfirm';
+import type { ConfirmOptions } from './useConfirm';
+import { useConfirmDiscard } from './useConfirmDiscard';
 
 /**
  * Asks before the screen is left with unsaved changes. Returns a function to call after a save,
@@ -12,23 +12,12 @@ export function useDiscardGuard(
   hasUnsavedChanges: boolean,
   wording?: Partial<ConfirmOptions>,
 ): () => void {
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard(wording);
   const isReleased = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    const canLeave =
-      isReleased.current ||
-      (await confirm({
-        title: t('discardTitle'),
-        message: t('discardMessage'),
-        confirmLabel: t('discard'),
-        cancelLabel: t('keepEditing'),
-        isDestructive: true,
-        ...wording,
-      }));
-    if (canLeave) navigation.dispatch(data.action);
+    if (isReleased.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });
 
   return () => {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { type ColorName, createStyleHook, MIN_TOUCH_SIZE, radii, spacing, useTheme } from '@/theme';
 
 import { Icon, type IconComponent } from './Icon';
@@ -39,17 +40,26 @@ export function Button({
 }: ButtonProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const color = FOREGROUND_COLORS[variant];
+  const isMuted = isDisabled && !isBusy && variant === 'primary';
+  const color = isMuted ? 'textSecondary' : FOREGROUND_COLORS[variant];
+  // A large label needs the icon's width.
+  const hasRoomForIcon = !useHasLargeText();
   return (
     <Touchable
       aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}
-      style={[styles.button, styles[variant], isFlexible && styles.flexible]}
+      style={[
+        styles.button,
+        styles[variant],
+        isFlexible && styles.flexible,
+        isMuted && styles.muted,
+        isBusy && styles.busy,
+      ]}
     >
       {isBusy && <ActivityIndicator color={colors[color]} />}
-      {icon && !isBusy && <Icon icon={icon} color={color} size={20} />}
+      {icon && hasRoomForIcon && !isBusy && <Icon icon={icon} color={color} size={20} />}
       <Text variant="bodyStrong" color={color} align="center" style={styles.label}>
         {label}
       </Text>
@@ -73,6 +83,9 @@ const useStyles = createStyleHook(({ colors }) => ({
   secondary: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.controlBorder },
   text: { minHeight: MIN_TOUCH_SIZE },
   danger: { backgroundColor: colors.dangerTint },
+  // These two replace the dimming of a disabled control, so that the label stays legible in the sun.
+  muted: { opacity: 1, backgroundColor: colors.divider },
+  busy: { opacity: 1 },
   flexible: { flex: 1, alignSelf: 'stretch' },
   label: { flexShrink: 1 },
 }));

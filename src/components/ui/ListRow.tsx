@@ -11,7 +11,10 @@ import { Column } from './Stack';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
-export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked'> {
+export interface ListRowProps extends Pick<
+  TouchableProps,
+  'role' | 'aria-checked' | 'aria-expanded'
+> {
   title: string;
   subtitle?: string;
   icon?: IconComponent;

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { foldSearchText } from '@/domain/searchText';
 import { spacing } from '@/theme';
 
+import { Button } from './Button';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
 import type { ChoiceProps } from './options';
@@ -14,6 +15,8 @@ import { Sheet, type SheetProps } from './Sheet';
 import { Text } from './Text';
 
 const MAX_OPTION_COUNT_WITHOUT_SEARCH = 12;
+/** Holds all 75 districts. */
+const PAGE_SIZE = 80;
 
 type OptionSheetProps<Value> = ChoiceProps<Value> &
   Pick<SheetProps, 'isVisible' | 'title' | 'onClose'>;
@@ -44,6 +47,7 @@ export function OptionList<Value extends string | number>({
 }: ChoiceProps<Value>): ReactElement {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
+  const [limit, setLimit] = useState(PAGE_SIZE);
   const foldedQuery = foldSearchText(query.trim());
   const matchingOptions = options.filter(({ label, description = '' }) =>
     foldSearchText(`${label} ${description}`).includes(foldedQuery),
@@ -55,7 +59,7 @@ export function OptionList<Value extends string | number>({
           <SearchField label={t('search')} value={query} onChangeText={setQuery} />
         </View>
       )}
-      {matchingOptions.map(option => (
+      {matchingOptions.slice(0, limit).map(option => (
         <ListRow
           key={option.value}
           role="radio"
@@ -68,6 +72,9 @@ export function OptionList<Value extends string | number>({
           onPress={() => onChange(option.value)}
         />
       ))}
+      {matchingOptions.length > limit && (
+        <Button variant="text" label={t('showMore')} onPress={() => setLimit(limit + PAGE_SIZE)} />
+      )}
       {matchingOptions.length === 0 && (
         <Text color="textSecondary" align="center" style={styles.padded}>
           {t('noMatches')}

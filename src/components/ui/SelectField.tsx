@@ -34,6 +34,7 @@ export function PressableField({
     <Field {...fieldProps}>
       <Touchable
         aria-label={fieldProps.label}
+        accessibilityHint={fieldProps.error ?? fieldProps.hint}
         aria-valuetext={valueText ?? undefined}
         onPress={() => onPress()}
         style={[controlStyles.box, Boolean(fieldProps.error) && controlStyles.invalid]}

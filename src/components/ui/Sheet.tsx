@@ -4,20 +4,21 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import X from 'lucide-react-native/icons/x';
-import { createContext, type ReactElement, type ReactNode, useEffect, useId } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useId, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { Easing, FadeIn, FadeOut, SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackHandler } from '@/hooks/useBackHandler';
+import { useConfirmDiscard } from '@/hooks/useConfirmDiscard';
 import { createStyleHook, radii, spacing } from '@/theme';
 
+import { ActionBar } from './ActionBar';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
-
-export const IsInsideSheetContext = createContext(false);
+import { EditedFieldsContext } from './useSheetField';
 
 export interface SheetProps {
   isVisible: boolean;
@@ -27,8 +28,10 @@ export interface SheetProps {
   isTall?: boolean;
   /** Removes the side padding, for rows that bring their own. */
   isFlush?: boolean;
-  /** Ignores a swipe or a tap outside, so that neither discards typed text. */
+  /** Protects typed text: ignores a swipe or a tap outside, and asks before Close or Back. */
   isPersistent?: boolean;
+  /** The main action of a tall sheet, fixed under its scrolling content. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -60,13 +63,23 @@ function OpenSheet({
   isTall = false,
   isFlush = false,
   isPersistent = false,
+  footer,
   children,
 }: Omit<SheetProps, 'isVisible'>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  useBackHandler(true, onClose);
+  const confirmDiscard = useConfirmDiscard();
+  const [editedFieldIds] = useState(() => new Set<string>());
+  const requestClose = async (): Promise<void> => {
+    const hasUnsavedText = isPersistent && editedFieldIds.size > 0;
+    if (!hasUnsavedText || (await confirmDiscard())) onClose();
+  };
+  const handleClose = (): void => void requestClose();
+
+  useBackHandler(true, handleClose);
   useEffect(() => Keyboard.dismiss(), []);
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
 
   return (
     <>
@@ -84,7 +97,7 @@ function OpenSheet({
       <Animated.View
         pointerEvents="box-none"
         exiting={SHEET_EXITING}
-        onAccessibilityEscape={onClose}
+        onAccessibilityEscape={handleClose}
         style={StyleSheet.absoluteFill}
       >
         <BottomSheet
@@ -105,18 +118,28 @@ function OpenSheet({
           <BottomSheetScrollView
             accessibilityViewIsModal
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
+            contentContainerStyle={{ paddingBottom: (footer ? 0 : insets.bottom) + spacing.lg }}
+            stickyHeaderIndices={[0]}
           >
-            <Row style={styles.header}>
-              <Text role="heading" variant="heading" style={styles.title}>
-                {title}
-              </Text>
-              <IconButton icon={X} label={t('close')} color="textSecondary" onPress={onClose} />
-            </Row>
-            <IsInsideSheetContext value>
+            {/* The scroll view moves the style of a sticky child to its own wrapper. */}
+            <View>
+              <Row style={styles.header}>
+                <Text role="heading" variant="heading" style={styles.title}>
+                  {title}
+                </Text>
+                <IconButton
+                  icon={X}
+                  label={t('close')}
+                  color="textSecondary"
+                  onPress={handleClose}
+                />
+              </Row>
+            </View>
+            <EditedFieldsContext value={editedFieldIds}>
               <Column style={!isFlush && styles.padded}>{children}</Column>
-            </IsInsideSheetContext>
+            </EditedFieldsContext>
           </BottomSheetScrollView>
+          {footer && <ActionBar bottomInset={insets.bottom}>{footer}</ActionBar>}
         </BottomSheet>
       </Animated.View>
     </>
@@ -145,11 +168,11 @@ const useStyles = createStyleHook(({ colors }) => ({
     height: spacing.xs,
     alignSelf: 'center',
     marginTop: spacing.sm,
-    marginBottom: spacing.md,
+    marginBottom: spacing.sm,
     borderRadius: radii.pill,
     backgroundColor: colors.controlBorder,
   },
-  header: { paddingLeft: spacing.lg, paddingRight: spacing.xs, marginTop: -spacing.xs },
+  header: { paddingLeft: spacing.lg, paddingRight: spacing.xs, backgroundColor: colors.surface },
   title: { flex: 1 },
   padded: { paddingHorizontal: spacing.lg, gap: spacing.md },
 }));

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { spacing, type Tone } from '@/theme';
 
 import { Button, type ButtonProps } from './Button';
@@ -30,11 +31,17 @@ export function StateView({
   secondaryAction,
   children,
 }: StateViewProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <Column gap="sm" style={styles.container}>
       <Column gap="sm" align="center" style={styles.explanation}>
-        <IconTile icon={icon} tone={tone} size={96} isRound />
-        <Text role="heading" variant="title" align="center" style={styles.title}>
+        <IconTile icon={icon} tone={tone} size={hasLargeText ? 72 : 96} isRound />
+        <Text
+          role="heading"
+          variant={hasLargeText ? 'heading' : 'title'}
+          align="center"
+          style={styles.title}
+        >
           {title}
         </Text>
         {message ? (

@@ -1,13 +1,13 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { type ReactElement, type ReactNode, useContext, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, spacing, type TextVariant, useTheme } from '@/theme';
 
 import { Field, type FieldProps, useControlStyles } from './Field';
 import { Icon, type IconComponent } from './Icon';
-import { IsInsideSheetContext } from './Sheet';
 import { Text } from './Text';
+import { useSheetField } from './useSheetField';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   icon?: IconComponent;
@@ -37,8 +37,9 @@ export function TextField({
   const controlStyles = useControlStyles();
   const { colors, typography, maxSystemFontScale } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const isInsideSheet = useSheetField(inputProps.value);
   // A sheet rises above the keyboard only for its own input component.
-  const Input = useContext(IsInsideSheetContext) ? BottomSheetTextInput : TextInput;
+  const Input = isInsideSheet ? BottomSheetTextInput : TextInput;
   const { fontFamily, fontSize } = typography[variant];
   return (
     <Field {...{ label, isLabelHidden, hint, error, isFlexible }}>
@@ -52,6 +53,7 @@ export function TextField({
         {icon && <Icon icon={icon} color="textSecondary" size={20} />}
         <Input
           aria-label={label}
+          accessibilityHint={error ?? hint}
           maxFontSizeMultiplier={maxSystemFontScale}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.primary}

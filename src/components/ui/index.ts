@@ -17,6 +17,7 @@ export * from './ProgressBar';
 export * from './Screen';
 export * from './SearchField';
 export * from './SectionHeader';
+export * from './SectionTabs';
 export * from './SegmentedControl';
 export * from './SelectField';
 export * from './Sheet';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import Eraser from 'lucide-react-native/icons/eraser';
-import Share2 from 'lucide-react-native/icons/share-2';
+import Send from 'lucide-react-native/icons/send';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -34,7 +34,7 @@ export function CalculatorScreen({
   const send = useMutation({ mutationFn: (text: string) => shareSheet.sendText(text) });
   const clearActions = onClear ? [{ icon: Eraser, label: t('reset'), onPress: onClear }] : [];
   const sendAction = {
-    icon: Share2,
+    icon: Send,
     label: t('sendResult'),
     isDisabled: !result,
     onPress: () => result && send.mutate(`${title}\n${formatFullResult(result)}`),

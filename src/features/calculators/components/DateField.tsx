@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { DateTimePicker } from '@/components/DateTimePicker';
 import { IconButton } from '@/components/ui';
 import { parseDayFirstDate } from '@/domain/dates';
 import { useDisclosure } from '@/hooks/useDisclosure';
-import { useIsContentCovered } from '@/hooks/useIsContentCovered';
 import { formatDate } from '@/i18n/dates';
 import { usePorts } from '@/ports/PortsContext';
-import { spacing, useTheme } from '@/theme';
+import { spacing } from '@/theme';
 
 import { NumberField } from './NumberField';
 
@@ -25,21 +25,15 @@ interface DateFieldProps {
 
 /** A typed date, because a calendar is slow for one that is decades old. The calendar is offered too. */
 export function DateField({ label, value, onChangeText, error }: DateFieldProps): ReactElement {
-  const { t, i18n } = useTranslation(['calculators', 'common']);
-  const { DateTimeDialog, clock } = usePorts();
-  const { colors, colorScheme } = useTheme();
+  const { t } = useTranslation('calculators');
+  const { clock } = usePorts();
   const dialog = useDisclosure();
-  const isContentCovered = useIsContentCovered();
   const date = parseDayFirstDate(value);
 
   // The number pad has no slash, so one is added after the day and after the month.
   const handleChangeText = (text: string): void => {
     const isDeletion = value.startsWith(text);
     onChangeText(!isDeletion && ENDS_WITH_DAY_OR_MONTH.test(text) ? `${text}/` : text);
-  };
-  const handleSelect = (selectedDate: Date): void => {
-    dialog.close();
-    onChangeText(formatDate(selectedDate));
   };
 
   return (
@@ -62,19 +56,12 @@ export function DateField({ label, value, onChangeText, error }: DateFieldProps)
           </View>
         }
       />
-      {dialog.isOpen && !isContentCovered && (
-        <DateTimeDialog
-          mode="date"
-          value={date ?? clock.now()}
-          locale={`${i18n.language}-IN`}
-          confirmLabel={t('common:done')}
-          cancelLabel={t('common:cancel')}
-          colorScheme={colorScheme}
-          colors={colors}
-          onSelect={handleSelect}
-          onCancel={dialog.close}
-        />
-      )}
+      <DateTimePicker
+        dialog={dialog}
+        mode="date"
+        value={date ?? clock.now()}
+        onSelect={selectedDate => onChangeText(formatDate(selectedDate))}
+      />
     </>
   );
 }

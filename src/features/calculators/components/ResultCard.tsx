@@ -12,7 +12,7 @@ import { spacing } from '@/theme';
 import { type CalculatorResult, formatAnswer } from '../calculatorResult';
 
 /** A longer figure is set smaller, so that it does not break across lines. */
-const MAX_LARGE_FIGURE_LENGTH = 10;
+const MAX_LARGE_FIGURE_LENGTH = { regularText: 10, largeText: 7 };
 
 interface ResultCardProps {
   result: CalculatorResult | null;
@@ -36,7 +36,8 @@ export function ResultCard({ result, prompt }: ResultCardProps): ReactElement {
     );
   }
 
-  const isFigureCompact = hasLargeText || result.figure.length > MAX_LARGE_FIGURE_LENGTH;
+  const isFigureCompact =
+    result.figure.length > MAX_LARGE_FIGURE_LENGTH[hasLargeText ? 'largeText' : 'regularText'];
   const copyAnswer = (): void => {
     clipboard.setText(formatAnswer(result));
     showToast({ message: t('common:copied') });

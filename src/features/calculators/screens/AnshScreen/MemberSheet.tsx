@@ -107,6 +107,7 @@ function MemberForm({
           render={({ field }) => (
             <Field label={t('familyTree.relation')}>
               <ChipGroup
+                isWrapping
                 options={([...RELATIONS, OTHER_RELATION] as const).map(value => ({
                   value,
                   label: t(`familyTree.relations.${value}`),

@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { createStyleHook, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
+
+import type { ChoiceProps } from './options';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const UNDERLINE_HEIGHT = 3;
+
+/** Switches between the sections of a screen, under its header. It scrolls when text is large. */
+export function SectionTabs<Value extends string>({
+  options,
+  value,
+  onChange,
+}: ChoiceProps<Value>): ReactElement {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
+      contentContainerStyle={styles.content}
+    >
+      <View role="tablist" style={styles.row}>
+        {options.map(option => {
+          const isSelected = option.value === value;
+          return (
+            <Touchable
+              key={option.value}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={() => onChange(option.value)}
+              style={styles.tab}
+            >
+              <Text variant="subheading" color={isSelected ? 'primary' : 'textSecondary'}>
+                {option.label}
+              </Text>
+              {isSelected && <View style={styles.underline} />}
+            </Touchable>
+          );
+        })}
+      </View>
+    </ScrollView>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  scroller: { flexGrow: 0, flexShrink: 0, borderBottomWidth: 1, borderBottomColor: colors.divider },
+  content: { flexGrow: 1 },
+  row: { flexGrow: 1, flexDirection: 'row', paddingHorizontal: spacing.xs },
+  tab: {
+    flexGrow: 1,
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.sm,
+  },
+  underline: {
+    position: 'absolute',
+    left: spacing.sm,
+    right: spacing.sm,
+    bottom: 0,
+    height: UNDERLINE_HEIGHT,
+    borderRadius: radii.pill,
+    backgroundColor: colors.primary,
+  },
+}));
