@@ -81,6 +81,11 @@ export const settings = {
         message:
           'With one, our server keeps your email address, name, phone models, and your shares and backups in encrypted form. It also keeps the keys to backups and to shares sent to a colleague. Deleting the account removes all of this.',
       },
+      purchases: {
+        title: 'The store takes the payment',
+        message:
+          'We never see your card or UPI details. Our server keeps the store’s purchase number, the dates of your passes and the employee code on a survey pass. Your gata lists are not sent to it, except inside a backup.',
+      },
       imagery: {
         title: 'Online imagery',
         message: 'If an imagery address is set, its provider can see which areas you view.',

@@ -4,7 +4,7 @@ import type { Translation } from '../types';
 export const settings: Translation<typeof english> = {
   title: 'सेटिंग',
   groups: {
-    display: 'दिखावट',
+    display: 'भाषा और डिस्प्ले',
     land: 'भूमि और नक्शे',
     data: 'सुरक्षा और डेटा',
     app: 'ऐप के बारे में',
@@ -13,8 +13,8 @@ export const settings: Translation<typeof english> = {
   theme: 'थीम',
   themes: {
     system: 'फोन के अनुसार',
-    light: 'हल्की',
-    dark: 'गहरी',
+    light: 'लाइट',
+    dark: 'डार्क',
   },
   textSize: 'अक्षरों का आकार',
   textSizes: {
@@ -53,7 +53,7 @@ export const settings: Translation<typeof english> = {
     approximate: 'फोन के GPS में कुछ मीटर का अंतर हो सकता है। यहाँ की माप सर्वेक्षण नहीं है।',
   },
   privacy: {
-    title: 'निजता',
+    title: 'गोपनीयता',
     points: {
       storage: {
         title: 'आपका काम इसी फोन में रहता है',
@@ -67,7 +67,7 @@ export const settings: Translation<typeof english> = {
       location: {
         title: 'लोकेशन केवल उपयोग के समय',
         message:
-          'लोकेशन नक्शे और कैमरे की स्क्रीन पर ही पढ़ी जाती है, पीछे से कभी नहीं। GPS फोटो जिसे भेजेंगे, उसे उसके निर्देशांक भी मिलेंगे।',
+          'लोकेशन नक्शे और कैमरे की स्क्रीन पर ही पढ़ी जाती है, बैकग्राउंड में कभी नहीं। GPS फोटो जिसे भेजेंगे, उसे उसके निर्देशांक भी मिलेंगे।',
       },
       text: {
         title: 'स्कैन फोन में ही पढ़े जाते हैं',
@@ -81,6 +81,11 @@ export const settings: Translation<typeof english> = {
         title: 'अकाउंट बनाना जरूरी नहीं',
         message:
           'अकाउंट होने पर हमारा सर्वर आपका ईमेल, नाम, फोन के मॉडल, और साझा की गई चीजें व बैकअप एन्क्रिप्ट करके रखता है। बैकअप और सहकर्मी को भेजी चीजों की चाबी भी सर्वर पर रहती है। अकाउंट मिटाने पर यह सब मिट जाता है।',
+      },
+      purchases: {
+        title: 'भुगतान स्टोर पर होता है',
+        message:
+          'आपके कार्ड या UPI का विवरण हमें नहीं मिलता। हमारा सर्वर स्टोर की खरीद संख्या, पास की तारीखें और सर्वे पास का कर्मचारी कोड रखता है। गाटों की सूची बैकअप के सिवा सर्वर पर नहीं जाती।',
       },
       imagery: {
         title: 'ऑनलाइन नक्शा',

@@ -17,7 +17,12 @@ import {
 import { useToday } from '@/hooks/useToday';
 
 import { ApplicationRow } from './ApplicationRow';
-import { APPLICATION_FILTERS, type ApplicationFilter, useApplications } from './applicationService';
+import {
+  APPLICATION_FILTERS,
+  type ApplicationFilter,
+  createApplicationMatcher,
+  useApplications,
+} from './applicationService';
 
 const MAX_COUNT_WITHOUT_SEARCH = 4;
 
@@ -28,8 +33,8 @@ export function ApplicationList(): ReactElement {
   const today = useToday();
   const [filter, setFilter] = useState<ApplicationFilter>('open');
   const [searchText, setSearchText] = useState('');
-  const query = useApplications(filter, searchText);
-  const { data: allApplications = [] } = useApplications(filter, '');
+  const query = useApplications(filter);
+  const applicationCount = query.data?.length ?? 0;
 
   const header = (
     <Column gap="md">
@@ -38,7 +43,7 @@ export function ApplicationList(): ReactElement {
         value={filter}
         onChange={setFilter}
       />
-      {(allApplications.length > MAX_COUNT_WITHOUT_SEARCH || searchText !== '') && (
+      {(applicationCount > MAX_COUNT_WITHOUT_SEARCH || searchText !== '') && (
         <SearchField label={t('search')} value={searchText} onChangeText={setSearchText} />
       )}
     </Column>
@@ -56,6 +61,7 @@ export function ApplicationList(): ReactElement {
     <Column isFlexible>
       <GroupedList
         query={query}
+        isListed={createApplicationMatcher(searchText)}
         header={header}
         emptyState={emptyState}
         renderRow={application => <ApplicationRow application={application} today={today} />}

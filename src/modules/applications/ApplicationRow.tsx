@@ -40,8 +40,8 @@ export function ApplicationRow({
       onPress={() => navigation.navigate('Application', { applicationId: id })}
       style={styles.row}
     >
-      <Row align="flex-start">
-        <Column isFlexible>
+      <Row isWrapping align="flex-start" style={styles.heading}>
+        <Column style={styles.names}>
           <Text variant="label" numberOfLines={2}>
             {applicant}
           </Text>
@@ -77,5 +77,8 @@ export function ApplicationRow({
 
 const styles = StyleSheet.create({
   row: { gap: spacing.xxs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  // With large text the badge wraps under the names instead of squeezing them.
+  heading: { rowGap: spacing.xs },
+  names: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
   dates: { rowGap: 0 },
 });

@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { and, desc, eq, inArray, isNull, notInArray, sql } from 'drizzle-orm';
 
+import type { Database } from '@/database/createDatabase';
 import {
   type Application,
   applications,
@@ -52,33 +53,47 @@ export function useApplication(applicationId: string): UseQueryResult<Applicatio
   });
 }
 
-/** Open applications come by due date, those with none last. Closed ones come latest first. */
+/** `searchText` is folded once, when the row is read, so that each keystroke only compares. */
+export type ListedApplication = Application & { searchText: string };
+
+/** Open applications come by due date, those with none last. Others come latest first. */
+export async function listApplications(
+  database: Database,
+  filter: ApplicationFilter | 'all',
+): Promise<ListedApplication[]> {
+  const matchStatus = filter === 'open' ? inArray : notInArray;
+  const dueDateOrder = filter === 'open' ? [sql`${applications.dueAt} nulls last`] : [];
+  const rows = await database
+    .select()
+    .from(applications)
+    .where(
+      and(
+        isNull(applications.deletedAt),
+        filter === 'all' ? undefined : matchStatus(applications.status, OPEN_APPLICATION_STATUSES),
+      ),
+    )
+    .orderBy(...dueDateOrder, desc(applications.updatedAt));
+  return rows.map(row => ({
+    ...row,
+    searchText: foldSearchText(`${row.applicant} ${row.number} ${row.subject}`),
+  }));
+}
+
+/** Matches an application that has every word of `query`, in any order. */
+export function createApplicationMatcher(
+  query: string,
+): (application: ListedApplication) => boolean {
+  const words = foldSearchText(query).split(/\s+/);
+  return ({ searchText }) => words.every(word => searchText.includes(word));
+}
+
 export function useApplications(
-  filter: ApplicationFilter,
-  searchText: string,
-): UseQueryResult<Application[]> {
-  const isOpen = filter === 'open';
-  const matchStatus = isOpen ? inArray : notInArray;
-  const dueDateOrder = isOpen ? [sql`${applications.dueAt} nulls last`] : [];
-  const foldedText = foldSearchText(searchText.trim());
-  const isMatch = ({ applicant, number, subject }: Application): boolean =>
-    foldSearchText(`${applicant} ${number} ${subject}`).includes(foldedText);
+  filter: ApplicationFilter | 'all',
+): UseQueryResult<ListedApplication[]> {
   return useDatabaseQuery({
-    key: ['applications', filter, foldedText],
+    key: ['applications', filter],
     tables: [applications],
     keepsPreviousData: true,
-    read: async ({ database }) => {
-      const rows = await database
-        .select()
-        .from(applications)
-        .where(
-          and(
-            isNull(applications.deletedAt),
-            matchStatus(applications.status, OPEN_APPLICATION_STATUSES),
-          ),
-        )
-        .orderBy(...dueDateOrder, desc(applications.updatedAt));
-      return foldedText ? rows.filter(isMatch) : rows;
-    },
+    read: ({ database }) => listApplications(database, filter),
   });
 }

@@ -26,21 +26,18 @@ interface ItemPickerProps {
 }
 
 /** A sheet for choosing saved items. It closes on selection. */
-export function ItemPicker({ isVisible, title, ...listProps }: ItemPickerProps): ReactElement {
-  return (
-    <Sheet isVisible={isVisible} title={title} onClose={listProps.onClose} isTall isFlush>
-      <ItemChoices {...listProps} />
-    </Sheet>
-  );
+export function ItemPicker({ isVisible, ...sheetProps }: ItemPickerProps): ReactElement | null {
+  return isVisible ? <ItemSheet {...sheetProps} /> : null;
 }
 
-function ItemChoices({
+function ItemSheet({
+  title,
   kinds,
   workFileId,
   isMultiple = false,
   onClose,
   onPick,
-}: Omit<ItemPickerProps, 'isVisible' | 'title'>): ReactElement {
+}: Omit<ItemPickerProps, 'isVisible'>): ReactElement {
   const { t } = useTranslation(['work', 'common']);
   const [scope, setScope] = useState(workFileId ?? ALL_FILES_VALUE);
   const [limit, setLimit] = useState(PAGE_SIZE);
@@ -64,9 +61,24 @@ function ItemChoices({
         : [...selectedItems, item],
     );
 
+  const addButton = (
+    <Button
+      label={t('items.addSelected', { count: selectedItems.length })}
+      isDisabled={selectedItems.length === 0}
+      onPress={() => pickItems(selectedItems)}
+    />
+  );
+
   return (
-    <>
-      <Column gap="xs" style={styles.padded}>
+    <Sheet
+      isVisible
+      isTall
+      isFlush
+      title={title}
+      onClose={onClose}
+      footer={isMultiple && addButton}
+    >
+      <Column style={styles.padded}>
         <ChipGroup
           value={scope}
           onChange={setScope}
@@ -75,13 +87,6 @@ function ItemChoices({
             ...workFiles.map(({ id, title }) => ({ value: id, label: title })),
           ]}
         />
-        {isMultiple && (
-          <Button
-            label={t('items.addSelected', { count: selectedItems.length })}
-            isDisabled={selectedItems.length === 0}
-            onPress={() => pickItems(selectedItems)}
-          />
-        )}
       </Column>
       {items?.map(item => (
         <ItemRow
@@ -103,7 +108,7 @@ function ItemChoices({
           onPress={() => setLimit(limit + PAGE_SIZE)}
         />
       )}
-    </>
+    </Sheet>
   );
 }
 

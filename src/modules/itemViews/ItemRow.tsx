@@ -1,16 +1,15 @@
 import type { TFunction } from 'i18next';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Icon, ListRow, type ListRowProps } from '@/components/ui';
+import { ListRow, type ListRowProps } from '@/components/ui';
 import type { Item } from '@/database/schema/items';
 import { formatByteSize, formatDuration } from '@/i18n/quantities';
 import { useMeasurement } from '@/modules/measurements/measurementQueries';
 import { useUnitFormatter } from '@/modules/units';
 
 import { ItemThumbnail } from './ItemThumbnail';
+import { SelectionMark } from './SelectionMark';
 
 const THUMBNAIL_SIZE = 48;
 
@@ -24,14 +23,6 @@ export function describeItem(t: TFunction<'work'>, item: Item): string {
   ]
     .filter(Boolean)
     .join(' · ');
-}
-
-export function SelectionMark({ isSelected }: { isSelected: boolean }): ReactElement {
-  return isSelected ? (
-    <Icon icon={CircleCheck} color="primary" size={24} />
-  ) : (
-    <Icon icon={Circle} color="controlBorder" size={24} />
-  );
 }
 
 interface ItemRowProps extends Pick<

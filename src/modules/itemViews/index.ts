@@ -1,3 +1,4 @@
 export * from './ItemPicker';
 export * from './ItemRow';
 export * from './ItemThumbnail';
+export * from './SelectionMark';

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import Check from 'lucide-react-native/icons/check';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Plus from 'lucide-react-native/icons/plus';
@@ -16,9 +17,11 @@ import {
   Row,
   SearchField,
   Sheet,
+  Text,
 } from '@/components/ui';
 import { foldSearchText } from '@/domain/searchText';
 import { useDisclosure } from '@/hooks/useDisclosure';
+import { useToast } from '@/hooks/useToast';
 import { useServices } from '@/modules/services';
 import { spacing } from '@/theme';
 
@@ -72,9 +75,18 @@ export function VillageField({
 }
 
 function VillageList({ value, onChange }: VillageChoiceProps): ReactElement {
-  const { t } = useTranslation('work');
+  const { t } = useTranslation(['work', 'common']);
   const services = useServices();
-  const forget = useMutation({ mutationFn: (name: string) => forgetVillage(services, name) });
+  const showToast = useToast();
+  const restore = useMutation({ mutationFn: (name: string) => rememberVillage(services, name) });
+  const forget = useMutation({
+    mutationFn: (name: string) => forgetVillage(services, name),
+    onSuccess: (_result, name) =>
+      showToast({
+        message: t('village.forgotten', { name }),
+        action: { label: t('common:undo'), onPress: () => restore.mutate(name) },
+      }),
+  });
   const { data: names = [] } = useVillageNames();
   const [query, setQuery] = useState('');
   const typedName = query.trim().replace(/\s+/g, ' ');
@@ -83,9 +95,14 @@ function VillageList({ value, onChange }: VillageChoiceProps): ReactElement {
   );
   return (
     <>
-      <View style={styles.search}>
+      <View style={styles.padded}>
         <SearchField label={t('village.search')} value={query} onChangeText={setQuery} />
       </View>
+      {names.length === 0 && typedName === '' && (
+        <Text variant="detail" color="textSecondary" style={styles.padded}>
+          {t('village.emptyHint')}
+        </Text>
+      )}
       {typedName !== '' && !names.includes(typedName) && (
         <ListRow
           icon={Plus}
@@ -97,7 +114,14 @@ function VillageList({ value, onChange }: VillageChoiceProps): ReactElement {
       {matchingNames.map(name => (
         <Row key={name} style={styles.row}>
           <Column isFlexible>
-            <ListRow icon={MapPin} title={name} trailing={null} onPress={() => onChange(name)} />
+            <ListRow
+              role="radio"
+              aria-checked={name === value}
+              icon={name === value ? Check : MapPin}
+              title={name}
+              trailing={null}
+              onPress={() => onChange(name)}
+            />
           </Column>
           <IconButton
             icon={Trash}
@@ -121,6 +145,6 @@ function VillageList({ value, onChange }: VillageChoiceProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  padded: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   row: { paddingRight: spacing.xs },
 });

@@ -3,15 +3,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Column, Icon, IconTile, Text, Touchable } from '@/components/ui';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { ITEM_ICONS } from '@/modules/items';
 import { createStyleHook, radii, spacing } from '@/theme';
 
 export function MeasureCard({ onPress }: { onPress: () => void }): ReactElement {
   const { t } = useTranslation('home');
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
     <Touchable onPress={onPress} style={styles.card}>
-      <IconTile icon={ITEM_ICONS.measurement} size={52} isRound />
+      <IconTile icon={ITEM_ICONS.measurement} size={hasLargeText ? 40 : 52} isRound />
       <Column isFlexible>
         <Text variant="heading" color="onPrimary">
           {t('measureTitle')}
@@ -20,7 +22,7 @@ export function MeasureCard({ onPress }: { onPress: () => void }): ReactElement 
           {t('measureSubtitle')}
         </Text>
       </Column>
-      <Icon icon={ChevronRight} color="onPrimary" size={20} />
+      {!hasLargeText && <Icon icon={ChevronRight} color="onPrimary" size={20} />}
     </Touchable>
   );
 }

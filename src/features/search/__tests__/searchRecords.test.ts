@@ -1,6 +1,6 @@
 import { rebuildSearchIndex } from '@/database/searchIndex';
-import { createItem, moveItems, trashItems, updateItem } from '@/modules/items';
-import { createWorkFile } from '@/modules/workFiles';
+import { createItem, moveItems, trashItems, updateItem } from '@/modules/items/itemService';
+import { createWorkFile } from '@/modules/workFiles/workFileService';
 import { createTestServices } from '@test/harness/createTestServices';
 
 import { searchRecords } from '../services/searchRecords';

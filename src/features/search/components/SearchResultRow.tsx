@@ -20,7 +20,10 @@ interface SearchResultRowProps {
 export function SearchResultRow({ result, onPress }: SearchResultRowProps): ReactElement {
   const { t } = useTranslation('work');
   const styles = useStyles();
-  const { item, title, snippet } = result;
+  const { item, workFileTitle, title, snippet } = result;
+  const details = item
+    ? [t(`kinds.${item.kind}`), formatDate(item.createdAt), workFileTitle]
+    : [t('file.label')];
 
   const renderSegments = (segments: TextSegment[], variant: TextVariant): ReactElement => (
     <Text variant={variant} numberOfLines={3}>
@@ -46,8 +49,8 @@ export function SearchResultRow({ result, onPress }: SearchResultRowProps): Reac
       <Column isFlexible>
         {renderSegments(title, 'label')}
         {snippet.length > 0 && renderSegments(snippet, 'caption')}
-        <Text variant="caption" color="textSecondary">
-          {item ? `${t(`kinds.${item.kind}`)} · ${formatDate(item.createdAt)}` : t('file.label')}
+        <Text variant="caption" color="textSecondary" numberOfLines={2}>
+          {details.filter(Boolean).join(' · ')}
         </Text>
       </Column>
     </Touchable>

@@ -26,6 +26,8 @@ export interface SearchResult {
   id: string;
   /** Null when the result is a work file. */
   item: Item | null;
+  /** The title of the item's work file. */
+  workFileTitle: string | undefined;
   title: TextSegment[];
   snippet: TextSegment[];
 }
@@ -84,6 +86,15 @@ export async function searchRecords(
     .select()
     .from(workFiles)
     .where(inArray(workFiles.id, resultIds));
+  const parentFiles = await database
+    .select({ id: workFiles.id, title: workFiles.title })
+    .from(workFiles)
+    .where(
+      inArray(
+        workFiles.id,
+        foundItems.flatMap(item => item.workFileId ?? []),
+      ),
+    );
   const pattern = createHighlightPattern(terms);
   return [
     ...foundFiles.map(file => ({ record: file, item: null, content: getWorkFileContent(file) })),
@@ -92,6 +103,7 @@ export async function searchRecords(
     .map(({ record, item, content }) => ({
       id: record.id,
       item,
+      workFileTitle: parentFiles.find(({ id }) => id === item?.workFileId)?.title,
       title: highlightText(record.title, pattern),
       snippet: createSnippet(content, pattern),
     }))

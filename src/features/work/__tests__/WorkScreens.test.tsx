@@ -1,6 +1,7 @@
 import { PDFDocument } from '@cantoo/pdf-lib';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { createApplication } from '@/modules/applications';
 import { createItem, listItems } from '@/modules/items';
 import { createWorkFile, listWorkFiles, readWorkFile } from '@/modules/workFiles';
 import { createQuadrantPhoto } from '@test/fixtures/photos';
@@ -49,6 +50,27 @@ describe('work files', () => {
     await press('Create file');
     expect(await screen.findByRole('heading', { name: 'Demarcation' })).toBeOnTheScreen();
     expect(screen.getByText('Village Khiriya')).toBeOnTheScreen();
+  });
+
+  test('closing the form asks before it discards a typed name', async () => {
+    await renderApp();
+    await press('Work');
+    await press('New work file');
+    await typeInto('File name', 'Demarcation');
+    await press('Close');
+    await press('Keep editing');
+    expect(screen.getByDisplayValue('Demarcation')).toBeOnTheScreen();
+  });
+
+  test('an application added from a work file is listed in it', async () => {
+    await openWorkFile();
+    await press('Add');
+    await press('Application');
+    await typeInto('Application number', '40000000000001');
+    await typeInto('Applicant', 'Applicant A');
+    await press('Save');
+    await press('1 thing pending');
+    expect(screen.getByText('Applicant A')).toBeOnTheScreen();
   });
 
   test('a file needs a name', async () => {
@@ -126,10 +148,20 @@ describe('items', () => {
     const { listTitles } = await openWorkFile();
     await press('Select items');
     await press('Select all');
+    await screen.findByText('2 selected');
     await press('Move');
     await press('Unfiled');
     await screen.findByText('2 items moved');
     expect(await listTitles(null)).toEqual(['Boundary', 'Order 12/3']);
+  });
+
+  test('Select all includes the items that the list has not loaded', async () => {
+    const { app, workFileId } = await openWorkFile();
+    for (let noteIndex = 0; noteIndex < 98; noteIndex++)
+      await createItem(app.services, { kind: 'note', title: `Note ${noteIndex}`, workFileId });
+    await press('Select items');
+    await press('Select all');
+    expect(await screen.findByText('100 selected')).toBeOnTheScreen();
   });
 
   test('a renamed item shows its new name', async () => {
@@ -196,6 +228,19 @@ describe('notes', () => {
     await press('Done');
     await screen.findByText('Measure a plot');
     expect(await listItems(app.services.database, {})).toEqual([]);
+  });
+
+  test('search finds an application by its number in Devanagari digits', async () => {
+    const app = await renderApp();
+    await createApplication(app.services, {
+      number: '40000000000001',
+      portal: 'igrs',
+      applicant: 'Applicant A',
+      status: 'disposed',
+    });
+    await app.navigate('Search');
+    await typeInto('Name, village, gata or any word', '४०००');
+    expect(await screen.findByText('Applicant A')).toBeOnTheScreen();
   });
 
   test('a search result opens its note', async () => {

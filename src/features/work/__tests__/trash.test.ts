@@ -1,5 +1,6 @@
-import { createItem, listItems, restoreItems, trashItems } from '@/modules/items';
-import { createWorkFile } from '@/modules/workFiles';
+import { listItems } from '@/modules/items/itemQueries';
+import { createItem, restoreItems, trashItems } from '@/modules/items/itemService';
+import { createWorkFile } from '@/modules/workFiles/workFileService';
 import { createTestServices } from '@test/harness/createTestServices';
 
 import { listTrash, purgeExpiredTrash, restoreWorkFile, trashWorkFile } from '../services/trash';

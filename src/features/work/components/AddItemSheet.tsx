@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import BellPlus from 'lucide-react-native/icons/bell-plus';
 import Camera from 'lucide-react-native/icons/camera';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import FileUp from 'lucide-react-native/icons/file-up';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -63,6 +64,11 @@ export function AddItemSheet({ sheet, workFileId }: AddItemSheetProps): ReactEle
             onPress: () => navigate('VoiceNote', params),
           },
           { icon: BellPlus, label: t('add.reminder'), onPress: () => navigate('Reminder', params) },
+          {
+            icon: ClipboardList,
+            label: t('add.application'),
+            onPress: () => navigate('Application', params),
+          },
           {
             icon: ITEM_ICONS.familyTree,
             label: t('add.familyTree'),

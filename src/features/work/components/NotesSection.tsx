@@ -19,7 +19,7 @@ export function NotesSection(): ReactElement {
   const navigation = useNavigation();
   const canRecord = useCanRecord();
   const pagedItems = usePagedItems({ kinds: ITEM_FILTERS.notes });
-  const selection = useItemSelection(pagedItems.query.data ?? []);
+  const selection = useItemSelection();
   return (
     <>
       <ItemList

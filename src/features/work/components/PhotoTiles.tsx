@@ -79,7 +79,5 @@ const useStyles = createStyleHook(({ colors }) => ({
     position: 'absolute',
     top: spacing.xs,
     right: spacing.xs,
-    borderRadius: radii.pill,
-    backgroundColor: colors.surface,
   },
 }));

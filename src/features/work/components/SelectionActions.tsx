@@ -18,6 +18,9 @@ import { MAX_TITLE_LENGTH, WorkFilePicker } from '@/modules/workFiles';
 
 import type { ItemSelection } from '../hooks/useItemSelection';
 
+/** Messaging apps refuse more files than this at once. */
+const MAX_SENT_FILE_COUNT = 100;
+
 /** The footer of a list in selection mode. */
 export function SelectionActions({ selection }: { selection: ItemSelection }): ReactElement {
   const { t } = useTranslation(['work', 'common']);
@@ -47,8 +50,11 @@ export function SelectionActions({ selection }: { selection: ItemSelection }): R
     onSuccess: selection.end,
   });
   const handleSend = (): void => {
-    if (selectedItems.every(item => item.path)) sendItems(selectedItems);
-    else showToast({ message: t('items.sendNeedsFile'), isError: true });
+    if (selectedItems.length > MAX_SENT_FILE_COUNT)
+      showToast({ message: t('items.sendLimit', { max: MAX_SENT_FILE_COUNT }), isError: true });
+    else if (selectedItems.some(item => !item.path))
+      showToast({ message: t('items.sendNeedsFile'), isError: true });
+    else sendItems(selectedItems);
   };
   const handleDelete = (): void => {
     deleteItems(itemIds);
@@ -68,6 +74,7 @@ export function SelectionActions({ selection }: { selection: ItemSelection }): R
         isFlexible
         variant="secondary"
         icon={FolderInput}
+        isBusy={move.isPending}
         label={t('items.move')}
         isDisabled={isEmpty}
         onPress={movePicker.open}

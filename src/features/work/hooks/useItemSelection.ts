@@ -1,34 +1,48 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import type { Item } from '@/database/schema/items';
 import { useBackHandler } from '@/hooks/useBackHandler';
+import { type ItemFilter, listItems } from '@/modules/items';
+import { useServices } from '@/modules/services';
 
 export interface ItemSelection {
   isActive: boolean;
   selectedItems: Item[];
   /** Undefined outside selection mode. */
   isSelected: (item: Item) => boolean | undefined;
+  start: () => void;
   toggle: (item: Item) => void;
-  /** Enters selection mode with exactly these items selected. */
-  select: (items: Item[]) => void;
+  /** Adds every item that matches the filter, also those that the list has not loaded. */
+  selectAll: (filter: ItemFilter) => void;
   end: () => void;
 }
 
-export function useItemSelection(listedItems: Item[]): ItemSelection {
-  const [selectedIds, setSelectedIds] = useState<Set<string> | null>(null);
-  const end = (): void => setSelectedIds(null);
-  useBackHandler(useIsFocused() && selectedIds !== null, end);
+export function useItemSelection(): ItemSelection {
+  const { database } = useServices();
+  const [itemsById, setItemsById] = useState<Map<string, Item> | null>(null);
+  const end = (): void => setItemsById(null);
+  useBackHandler(itemsById !== null, end);
+
+  const { mutate: selectAll } = useMutation({
+    mutationFn: (filter: ItemFilter) => listItems(database, filter),
+    onSuccess: items =>
+      setItemsById(
+        current => current && new Map([...current, ...items.map(item => [item.id, item] as const)]),
+      ),
+  });
+
   return {
-    isActive: selectedIds !== null,
-    selectedItems: listedItems.filter(item => selectedIds?.has(item.id)),
-    isSelected: item => selectedIds?.has(item.id),
+    isActive: itemsById !== null,
+    selectedItems: [...(itemsById?.values() ?? [])],
+    isSelected: item => itemsById?.has(item.id),
+    start: () => setItemsById(current => current ?? new Map()),
     toggle: item => {
-      const newIds = new Set(selectedIds);
-      if (!newIds.delete(item.id)) newIds.add(item.id);
-      setSelectedIds(newIds);
+      const newItemsById = new Map(itemsById);
+      if (!newItemsById.delete(item.id)) newItemsById.set(item.id, item);
+      setItemsById(newItemsById);
     },
-    select: items => setSelectedIds(new Set(items.map(item => item.id))),
+    selectAll,
     end,
   };
 }

@@ -22,7 +22,9 @@ export interface NoteEditor {
 }
 
 function getFirstLine(body: string): string {
-  return (body.trim().split('\n')[0] ?? '').slice(0, MAX_TITLE_LENGTH).trim();
+  const [firstLine = ''] = body.trim().split('\n', 1);
+  // Counted in code points, so that the cut never splits a surrogate pair.
+  return Array.from(firstLine).slice(0, MAX_TITLE_LENGTH).join('').trim();
 }
 
 /** A new note is created by its first typed text. Its first line is its title. */

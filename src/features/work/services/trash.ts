@@ -1,13 +1,14 @@
 import { differenceInDays } from 'date-fns/differenceInDays';
 import { subDays } from 'date-fns/subDays';
-import { and, desc, eq, isNotNull, isNull, lte, notExists } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, isNull, notExists } from 'drizzle-orm';
 
 import type { Database } from '@/database/createDatabase';
 import { type Item, items } from '@/database/schema/items';
 import { type WorkFile, workFiles } from '@/database/schema/workFiles';
-import { itemListColumns, writeItemColumns } from '@/modules/items';
+import { itemListColumns } from '@/modules/items/itemQueries';
+import { purgeTrash, writeItemColumns } from '@/modules/items/itemService';
 import type { Services } from '@/modules/services';
-import { readWorkFile, writeWorkFileColumns } from '@/modules/workFiles';
+import { readWorkFile, writeWorkFileColumns } from '@/modules/workFiles/workFileService';
 
 export const TRASH_RETENTION_DAYS = 30;
 
@@ -65,21 +66,6 @@ export async function listTrash(database: Database): Promise<(WorkFile | Item)[]
 
 export function getRemainingDays(deletedAt: Date, now: Date): number {
   return Math.max(0, TRASH_RETENTION_DAYS - differenceInDays(now, deletedAt));
-}
-
-/** Removes for good what was deleted up to `cutoff`. Rows go first, so none outlives its file. */
-export async function purgeTrash({ database, ports }: Services, cutoff: Date): Promise<void> {
-  const purgedItems = await database.transaction(async transaction => {
-    const itemRows = await transaction
-      .delete(items)
-      .where(lte(items.deletedAt, cutoff))
-      .returning({ path: items.path, thumbnailPath: items.thumbnailPath });
-    await transaction.delete(workFiles).where(lte(workFiles.deletedAt, cutoff));
-    return itemRows;
-  });
-  for (const path of purgedItems.flatMap(item => [item.path, item.thumbnailPath])) {
-    if (path) await ports.files.remove(path);
-  }
 }
 
 export function purgeExpiredTrash(services: Services): Promise<void> {

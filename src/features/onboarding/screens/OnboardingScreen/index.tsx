@@ -17,6 +17,7 @@ import {
   SelectField,
   Text,
 } from '@/components/ui';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { LANGUAGE_OPTIONS } from '@/i18n/languages';
 import { useDistrictOptions, useSettings, useUpdateSettings } from '@/modules/settings';
 import { createStyleHook, radii, spacing } from '@/theme';
@@ -30,6 +31,7 @@ const POINTS = [
 export function OnboardingScreen(): ReactElement {
   const { t } = useTranslation(['onboarding', 'common', 'settings']);
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const insets = useSafeAreaInsets();
   const { lang, districtCode } = useSettings();
   const updateSettings = useUpdateSettings();
@@ -39,7 +41,7 @@ export function OnboardingScreen(): ReactElement {
       <View style={[styles.statusBar, { height: insets.top }]} />
       <ScrollView contentContainerStyle={styles.scrollContent}>
         <View style={styles.hero}>
-          <Emblem size={120} />
+          <Emblem size={hasLargeText ? 72 : 120} />
           <Text role="heading" variant="figure" color="onHeader">
             {t('common:appName')}
           </Text>

@@ -7,14 +7,18 @@ import { QueryView } from '@/components/QueryView';
 import { RowGroup, Screen, SearchField, StateView, Text } from '@/components/ui';
 import { items } from '@/database/schema/items';
 import { workFiles } from '@/database/schema/workFiles';
+import { createApplicationMatcher, useApplications } from '@/modules/applications';
 import { useItemActions } from '@/modules/items';
 import { RecognitionBanner } from '@/modules/recognition/RecognitionBanner';
 import { useDatabaseQuery } from '@/modules/services';
 import { useWorkFileTitle } from '@/modules/workFiles';
 import type { ScreenProps } from '@/navigation/types';
 
+import { ApplicationResults } from '../../components/ApplicationResults';
 import { SearchResultRow } from '../../components/SearchResultRow';
 import { MAX_RESULT_COUNT, type SearchResult, searchRecords } from '../../services/searchRecords';
+
+const MAX_APPLICATION_COUNT = 5;
 
 export function SearchScreen({ navigation, route }: ScreenProps<'Search'>): ReactElement {
   const { t } = useTranslation(['work', 'common']);
@@ -28,6 +32,11 @@ export function SearchScreen({ navigation, route }: ScreenProps<'Search'>): Reac
     read: ({ database }) => searchRecords(database, query, workFileId),
     keepsPreviousData: true,
   });
+  const { data: applications = [] } = useApplications('all');
+  const matchingApplications = applications
+    .filter(application => workFileId === undefined || application.workFileId === workFileId)
+    .filter(createApplicationMatcher(query))
+    .slice(0, MAX_APPLICATION_COUNT);
 
   const openResult = ({ id, item }: SearchResult): void =>
     item ? openItem(item) : navigation.navigate('WorkFile', { workFileId: id });
@@ -37,12 +46,12 @@ export function SearchScreen({ navigation, route }: ScreenProps<'Search'>): Reac
       return (
         <StateView
           icon={Search}
-          title={t('search.promptTitle')}
+          title={t(workFileId === undefined ? 'search.promptTitle' : 'file.search')}
           message={t('search.promptMessage')}
         />
       );
     }
-    if (results.length === 0) {
+    if (results.length === 0 && matchingApplications.length === 0) {
       return resultsQuery.isPlaceholderData ? null : (
         <StateView
           icon={SearchX}
@@ -54,15 +63,20 @@ export function SearchScreen({ navigation, route }: ScreenProps<'Search'>): Reac
     }
     return (
       <>
-        <RowGroup>
-          {results.map(result => (
-            <SearchResultRow key={result.id} result={result} onPress={() => openResult(result)} />
-          ))}
-        </RowGroup>
+        {results.length > 0 && (
+          <RowGroup>
+            {results.map(result => (
+              <SearchResultRow key={result.id} result={result} onPress={() => openResult(result)} />
+            ))}
+          </RowGroup>
+        )}
         {results.length === MAX_RESULT_COUNT && (
           <Text variant="caption" color="textSecondary" align="center">
             {t('search.moreResults')}
           </Text>
+        )}
+        {matchingApplications.length > 0 && (
+          <ApplicationResults applications={matchingApplications} />
         )}
       </>
     );

@@ -5,6 +5,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import Smartphone from 'lucide-react-native/icons/smartphone';
+import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -18,6 +19,7 @@ const POINTS = [
   { name: 'text', icon: ScanText },
   { name: 'portals', icon: Landmark },
   { name: 'account', icon: AtSign },
+  { name: 'purchases', icon: Ticket },
   { name: 'imagery', icon: MapIcon },
 ] as const;
 
@@ -27,15 +29,17 @@ export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>): ReactElem
     <Screen title={t('privacy.title')} onBack={navigation.goBack}>
       {POINTS.map(({ name, icon }) => (
         <Card key={name}>
-          <Row gap="md" align="flex-start">
+          <Row gap="md">
             <IconTile icon={icon} />
             <Column isFlexible>
-              <Text variant="label">{t(`privacy.points.${name}.title`)}</Text>
-              <Text variant="caption" color="textSecondary">
-                {t(`privacy.points.${name}.message`)}
+              <Text role="heading" variant="label">
+                {t(`privacy.points.${name}.title`)}
               </Text>
             </Column>
           </Row>
+          <Text variant="detail" color="textSecondary">
+            {t(`privacy.points.${name}.message`)}
+          </Text>
         </Card>
       ))}
     </Screen>

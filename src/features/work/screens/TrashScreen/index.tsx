@@ -11,12 +11,12 @@ import { type Item, items } from '@/database/schema/items';
 import { type WorkFile, workFiles } from '@/database/schema/workFiles';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useToast } from '@/hooks/useToast';
-import { restoreItems } from '@/modules/items';
+import { purgeTrash, restoreItems } from '@/modules/items';
 import { ItemThumbnail } from '@/modules/itemViews';
 import { useDatabaseQuery, useServices } from '@/modules/services';
 import type { ScreenProps } from '@/navigation/types';
 
-import { getRemainingDays, listTrash, purgeTrash, restoreWorkFile } from '../../services/trash';
+import { getRemainingDays, listTrash, restoreWorkFile } from '../../services/trash';
 
 const THUMBNAIL_SIZE = 48;
 
@@ -36,7 +36,7 @@ export function TrashScreen({ navigation }: ScreenProps<'Trash'>): ReactElement 
       'kind' in record ? restoreItems(services, [record.id]) : restoreWorkFile(services, record.id),
     onSuccess: () => showToast({ message: t('trash.restored') }),
   });
-  const purge = useMutation({ mutationFn: () => purgeTrash(services, clock.now()) });
+  const purge = useMutation({ mutationFn: () => purgeTrash(services) });
 
   async function confirmPurge(): Promise<void> {
     const isConfirmed = await confirm({
@@ -96,7 +96,9 @@ export function TrashScreen({ navigation }: ScreenProps<'Trash'>): ReactElement 
       <GroupedList
         query={query}
         renderRow={renderRow}
-        emptyState={<StateView icon={Trash} title={t('trash.emptyTitle')} />}
+        emptyState={
+          <StateView icon={Trash} title={t('trash.emptyTitle')} message={t('trash.emptyMessage')} />
+        }
       />
     </Screen>
   );

@@ -4,20 +4,11 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Plus from 'lucide-react-native/icons/plus';
 import Share2 from 'lucide-react-native/icons/share-2';
-import Table from 'lucide-react-native/icons/table';
+import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  Column,
-  type HeaderProps,
-  ListRow,
-  Row,
-  RowGroup,
-  Screen,
-  StateView,
-} from '@/components/ui';
+import { Button, Column, type HeaderProps, Row, Screen, StateView } from '@/components/ui';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { ITEM_ICONS } from '@/modules/items';
 import { RecognitionBanner } from '@/modules/recognition/RecognitionBanner';
@@ -32,6 +23,7 @@ import { WorkFileMenu } from '../../components/WorkFileMenu';
 import { useItemSelection } from '../../hooks/useItemSelection';
 import { usePagedItems } from '../../hooks/usePagedItems';
 import { ITEM_FILTERS, type ItemFilterName } from '../../services/itemListRows';
+import { WorkFileOverview } from './WorkFileOverview';
 
 export function WorkFileScreen({ navigation, route }: ScreenProps<'WorkFile'>): ReactElement {
   const { t } = useTranslation(['work', 'shares', 'common']);
@@ -39,20 +31,32 @@ export function WorkFileScreen({ navigation, route }: ScreenProps<'WorkFile'>): 
   const isUnfiled = workFileId === null;
   const { data: workFile } = useWorkFile(workFileId);
   const [filterName, setFilterName] = useState<ItemFilterName | 'all'>('all');
-  const pagedItems = usePagedItems({
-    workFileId,
-    kinds: filterName === 'all' ? undefined : ITEM_FILTERS[filterName],
-  });
-  const items = pagedItems.query.data ?? [];
-  const selection = useItemSelection(items);
+  const filter = { workFileId, kinds: filterName === 'all' ? undefined : ITEM_FILTERS[filterName] };
+  const pagedItems = usePagedItems(filter);
+  const selection = useItemSelection();
   const menu = useDisclosure();
   const addSheet = useDisclosure();
+
+  // A notification or a screen lower in the stack can lead to a work file that is now in the trash.
+  if (!isUnfiled && workFile === null) {
+    return (
+      <Screen title={t('file.label')} onBack={navigation.goBack}>
+        <StateView
+          icon={Trash}
+          tone="info"
+          title={t('common:errors.itemMissing')}
+          message={t('trash.description')}
+          action={{ label: t('trash.open'), onPress: () => navigation.navigate('Trash') }}
+        />
+      </Screen>
+    );
+  }
 
   const selectionHeader: HeaderProps = {
     title: t('items.selected', { count: selection.selectedItems.length }),
     onBack: selection.end,
     actions: [
-      { icon: CheckCheck, label: t('items.selectAll'), onPress: () => selection.select(items) },
+      { icon: CheckCheck, label: t('items.selectAll'), onPress: () => selection.selectAll(filter) },
     ],
   };
   const fileHeader: HeaderProps = {
@@ -102,23 +106,12 @@ export function WorkFileScreen({ navigation, route }: ScreenProps<'WorkFile'>): 
         header={
           <Column gap="md">
             <RecognitionBanner />
-            {workFile?.gatas.length === 0 && (
-              <RowGroup>
-                <ListRow
-                  icon={Table}
-                  title={t('file.details')}
-                  subtitle={t('file.detailsHint')}
-                  onPress={() =>
-                    navigation.navigate('WorkFileDetails', { workFileId: workFile.id })
-                  }
-                />
-              </RowGroup>
-            )}
+            {workFile && <WorkFileOverview workFile={workFile} />}
             <ItemFilterBar
               workFileId={workFileId}
               value={filterName}
               onChange={setFilterName}
-              onSelectItems={() => selection.select([])}
+              onSelectItems={selection.start}
             />
           </Column>
         }

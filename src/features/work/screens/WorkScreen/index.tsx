@@ -5,14 +5,12 @@ import Search from 'lucide-react-native/icons/search';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { ActionSheet, ChipGroup, Screen } from '@/components/ui';
+import { ActionSheet, Screen, SectionTabs } from '@/components/ui';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { ApplicationList } from '@/modules/applications/ApplicationList';
 import { DiaryList } from '@/modules/diary/DiaryList';
 import { ReminderList } from '@/modules/reminders/ReminderList';
-import { spacing } from '@/theme';
 
 import { NotesSection } from '../../components/NotesSection';
 import { OpenFilesSection } from '../../components/OpenFilesSection';
@@ -46,9 +44,7 @@ export function WorkScreen(): ReactElement {
         { icon: EllipsisVertical, label: t('common:more'), onPress: menu.open },
       ]}
     >
-      <View style={styles.sections}>
-        <ChipGroup options={options} value={sectionName} onChange={setSectionName} />
-      </View>
+      <SectionTabs options={options} value={sectionName} onChange={setSectionName} />
       <Section />
       <ActionSheet
         isVisible={menu.isOpen}
@@ -67,7 +63,3 @@ export function WorkScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  sections: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
-});
