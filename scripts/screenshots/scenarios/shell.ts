@@ -15,13 +15,20 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'tabs',
-    run: async ({ t, press, navigate, capture, loadSampleData }) => {
+    run: async ({ t, press, navigate, capture, scrollToEnd, loadSampleData }) => {
       await loadSampleData();
       await capture('home.filled');
+      await scrollToEnd();
+      await capture('home.filled-end');
       await press(t('tabs.Tools'));
       await capture('tools.list');
       await press(t('tabs.Settings'));
       await capture('settings.list');
+      await press(t('settings:textSize'));
+      await capture('settings.text-size');
+      await press(t('close'));
+      await scrollToEnd();
+      await capture('settings.list-end');
       for (const routeName of ['Profile', 'About', 'Privacy', 'Licenses'] as const) {
         await navigate(routeName);
         await capture(`${routeName.toLowerCase()}.filled`);

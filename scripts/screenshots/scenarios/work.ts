@@ -5,7 +5,7 @@ const SAMPLE_FILE_TITLE = 'खिरिया पैमाइश';
 export const scenarios: Scenario[] = [
   {
     name: 'empty',
-    run: async ({ t, press, typeInto, navigate, capture }) => {
+    run: async ({ t, page, press, typeInto, navigate, waitForText, capture }) => {
       await press(t('tabs.Work'));
       await capture('work.empty');
       await press(t('work:file.new'));
@@ -13,11 +13,27 @@ export const scenarios: Scenario[] = [
       await capture('work.new-file');
       await typeInto(t('work:file.titleLabel'), SAMPLE_FILE_TITLE);
       await press(t('work:village.label'));
+      await capture('work.no-villages');
       await typeInto(t('work:village.search'), 'खिरिया');
-      await capture('work.village');
       await press(t('work:village.add', { name: 'खिरिया' }));
       await press(t('work:file.create'));
       await capture('work-file.empty');
+      await press(t('more'));
+      await capture('work-file.menu');
+      await press(t('close'));
+      await press(t('add'));
+      const fileChooser = page.waitForEvent('filechooser');
+      await press(t('work:add.importFiles'));
+      await (
+        await fileChooser
+      ).setFiles({ name: 'सूची.docx', mimeType: 'text/plain', buffer: Buffer.from('text') });
+      await waitForText(t('work:imports.failedTitle'));
+      await capture('work-file.import-failed');
+      await press(t('done'));
+      await navigate('WorkFile', { workFileId: 'deleted' });
+      await capture('work-file.deleted');
+      await navigate('Note', { itemId: 'deleted' });
+      await capture('note.error');
       await navigate('ArchivedFiles');
       await capture('archived-files.empty');
       await navigate('Trash');
@@ -45,6 +61,9 @@ export const scenarios: Scenario[] = [
       await press(t('work:gatas.add'));
       await capture('work-file-details.gata');
       await press(t('close'));
+      await press(t('work:parties.add'));
+      await capture('work-file-details.party');
+      await press(t('close'));
       await press(t('back'));
       await press('मेड़ का विवाद');
       await capture('note.filled');
@@ -56,6 +75,8 @@ export const scenarios: Scenario[] = [
       await press(t('delete'));
       await navigate('Trash');
       await capture('trash.filled');
+      await press(t('work:trash.empty'));
+      await capture('trash.confirm');
     },
   },
   {
