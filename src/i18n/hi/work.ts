@@ -45,6 +45,7 @@ export const work: Translation<typeof english> = {
     unarchive: 'चालू फाइलों में वापस लाएँ',
     archived: 'फाइल पुरानी फाइलों में रख दी',
     delete: 'फाइल हटाएँ',
+    deletedTitle: 'यह फाइल हटाई जा चुकी है',
     trashed: 'फाइल कूड़ेदान में डाल दी',
     search: 'इस फाइल में खोजें',
     report: 'आख्या',

@@ -69,7 +69,7 @@ describe('work files', () => {
     await typeInto('Application number', '40000000000001');
     await typeInto('Applicant', 'Applicant A');
     await press('Save');
-    await press('1 thing pending');
+    await press('1 pending task');
     expect(screen.getByText('Applicant A')).toBeOnTheScreen();
   });
 

@@ -6,7 +6,7 @@ import type { Database } from '@/database/createDatabase';
 import { type Item, items } from '@/database/schema/items';
 import { type WorkFile, workFiles } from '@/database/schema/workFiles';
 import { itemListColumns } from '@/modules/items/itemQueries';
-import { purgeTrash, writeItemColumns } from '@/modules/items/itemService';
+import { purgeTrash, writeMatchingItems } from '@/modules/items/itemService';
 import type { Services } from '@/modules/services';
 import { readWorkFile, writeWorkFileColumns } from '@/modules/workFiles/workFileService';
 
@@ -22,17 +22,13 @@ function setWorkFileDeletion(
     const now = ports.clock.now();
     const columns = { deletedAt: isDeleted ? now : null, updatedAt: now };
     const { deletedAt } = await readWorkFile(transaction, workFileId);
-    const itemRows = await transaction
-      .select({ id: items.id })
-      .from(items)
-      .where(
-        and(
-          eq(items.workFileId, workFileId),
-          deletedAt ? eq(items.deletedAt, deletedAt) : isNull(items.deletedAt),
-        ),
-      );
     await writeWorkFileColumns(transaction, workFileId, columns);
-    for (const { id } of itemRows) await writeItemColumns(transaction, id, columns);
+    const hasSameDeletion = deletedAt ? eq(items.deletedAt, deletedAt) : isNull(items.deletedAt);
+    await writeMatchingItems(
+      transaction,
+      and(eq(items.workFileId, workFileId), hasSameDeletion),
+      columns,
+    );
   });
 }
 

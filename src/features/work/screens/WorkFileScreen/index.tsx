@@ -44,7 +44,7 @@ export function WorkFileScreen({ navigation, route }: ScreenProps<'WorkFile'>): 
         <StateView
           icon={Trash}
           tone="info"
-          title={t('common:errors.itemMissing')}
+          title={t('file.deletedTitle')}
           message={t('trash.description')}
           action={{ label: t('trash.open'), onPress: () => navigation.navigate('Trash') }}
         />
