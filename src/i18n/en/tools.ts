@@ -1,6 +1,7 @@
 export const tools = {
   groups: {
     field: 'In the field',
+    portals: 'Many gatas on a portal',
     pdf: 'PDF',
     images: 'Pictures',
     calculators: 'Calculators',

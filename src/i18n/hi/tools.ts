@@ -4,6 +4,7 @@ import type { Translation } from '../types';
 export const tools: Translation<typeof english> = {
   groups: {
     field: 'मौके पर',
+    portals: 'पोर्टल पर कई गाटे',
     pdf: 'PDF',
     images: 'फोटो',
     calculators: 'कैलकुलेटर',

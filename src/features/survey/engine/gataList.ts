@@ -1,11 +1,12 @@
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, inArray, max, ne, sql } from 'drizzle-orm';
 
+import type { Database } from '@/database/createDatabase';
 import { type SurveyGata, surveyGatas } from '@/database/schema/survey';
 import { normalizeGataNumber } from '@/domain/gata';
 import type { Services } from '@/modules/services/services';
 import type { GataRow } from '@contracts/survey/gatas';
 
-const WRITE_BATCH_SIZE = 250;
+const BATCH_SIZE = 250;
 
 type ListedGata = Pick<SurveyGata, 'no' | 'code' | 'rows'>;
 
@@ -29,7 +30,8 @@ function groupRows(jobId: string, rows: GataRow[]): Map<string, ListedGata> {
   return gatasById;
 }
 
-function isFrozen(gata: SurveyGata): boolean {
+/** A gata that is locked, or may be, keeps its values and stays in its list. */
+export function isFrozen(gata: SurveyGata): boolean {
   return gata.state === 'locked' || gata.isLockPending;
 }
 
@@ -37,9 +39,23 @@ function hasSameContent(first: ListedGata, second: ListedGata): boolean {
   return first.no === second.no && JSON.stringify(first.rows) === JSON.stringify(second.rows);
 }
 
+function splitIntoBatches<Entry>(entries: Entry[]): Entry[][] {
+  return Array.from({ length: Math.ceil(entries.length / BATCH_SIZE) }, (_, index) =>
+    entries.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE),
+  );
+}
+
+/** Includes deleted gatas. */
+export async function readGatasById(database: Database, gataIds: string[]): Promise<SurveyGata[]> {
+  const gatas: SurveyGata[] = [];
+  for (const ids of splitIntoBatches(gataIds))
+    gatas.push(...(await database.select().from(surveyGatas).where(inArray(surveyGatas.id, ids))));
+  return gatas;
+}
+
 /**
- * Replaces a job's list, writing only the gatas that differ. A gata whose values change is queued
- * again. One that is locked, or may be, keeps its values and stays in the list.
+ * Writes the gatas that `rows` name, and leaves the job's others as they are. A new gata goes to
+ * the end of the list. One whose values change is queued again, unless it is frozen.
  */
 export async function saveGataList(
   { database, ports }: Services,
@@ -49,41 +65,61 @@ export async function saveGataList(
   const now = ports.clock.now();
   const listedGatas = groupRows(jobId, rows);
   await database.transaction(async transaction => {
-    const storedGatas = await transaction
-      .select()
+    const storedGatas = await readGatasById(transaction, [...listedGatas.keys()]);
+    const storedById = new Map(storedGatas.map(gata => [gata.id, gata]));
+    const [lastGata] = await transaction
+      .select({ position: max(surveyGatas.position) })
       .from(surveyGatas)
       .where(eq(surveyGatas.jobId, jobId));
-    const storedById = new Map(storedGatas.map(gata => [gata.id, gata]));
+    const firstFreePosition = (lastGata?.position ?? -1) + 1;
 
-    const removedGatas = storedGatas
-      .filter(gata => !gata.deletedAt && !listedGatas.has(gata.id) && !isFrozen(gata))
-      .map(gata => ({ ...gata, deletedAt: now }));
-    const editedGatas = [...listedGatas].flatMap(([id, listed], position): SurveyGata[] => {
+    const changedGatas = [...listedGatas].flatMap(([id, listed], index): SurveyGata[] => {
       const stored = storedById.get(id);
-      if (stored && !stored.deletedAt && (isFrozen(stored) || hasSameContent(stored, listed))) {
-        return stored.position === position ? [] : [{ ...stored, position }];
-      }
+      const isListed = stored !== undefined && !stored.deletedAt;
+      if (isListed && (isFrozen(stored) || hasSameContent(stored, listed))) return [];
+      const position = isListed ? stored.position : firstFreePosition + index;
       const record = { id, jobId, position, createdAt: now, updatedAt: now, deletedAt: null };
       return [{ ...record, ...listed, state: 'queued', failure: null, isLockPending: false }];
     });
 
-    const changedGatas = [...removedGatas, ...editedGatas];
-    for (let start = 0; start < changedGatas.length; start += WRITE_BATCH_SIZE) {
+    for (const gatas of splitIntoBatches(changedGatas)) {
       await transaction
         .insert(surveyGatas)
-        .values(changedGatas.slice(start, start + WRITE_BATCH_SIZE))
+        .values(gatas)
         .onConflictDoUpdate({
           target: surveyGatas.id,
           set: {
             updatedAt: now,
-            deletedAt: sql`excluded.deleted_at`,
+            deletedAt: null,
             position: sql`excluded.position`,
             no: sql`excluded.no`,
             rows: sql`excluded.rows`,
-            state: sql`excluded.state`,
-            failure: sql`excluded.failure`,
+            state: 'queued',
+            failure: null,
           },
         });
     }
+  });
+}
+
+/** Deletes or restores gatas, except frozen ones. Returns the ids of those that it changed. */
+export function setGatasDeleted(
+  { database, ports }: Services,
+  gataIds: string[],
+  isDeleted: boolean,
+): Promise<string[]> {
+  const now = ports.clock.now();
+  const isEditable = and(ne(surveyGatas.state, 'locked'), eq(surveyGatas.isLockPending, false));
+  return database.transaction(async transaction => {
+    const changedIds: string[] = [];
+    for (const ids of splitIntoBatches(gataIds)) {
+      const changedGatas = await transaction
+        .update(surveyGatas)
+        .set({ deletedAt: isDeleted ? now : null, updatedAt: now })
+        .where(and(inArray(surveyGatas.id, ids), isEditable))
+        .returning({ id: surveyGatas.id });
+      changedIds.push(...changedGatas.map(gata => gata.id));
+    }
+    return changedIds;
   });
 }

@@ -36,11 +36,11 @@ const INVISIBLE_CHARACTERS = /[\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g;
 const TEXT_MARKER = /^="(.*)"$|^'(.*)$/;
 /** A lone `०` after a letter is the abbreviation mark of a name such as `मो० रफी`. */
 const DEVANAGARI_NUMBER = /(^|[^\u0900-\u0963])[०-९]+|[१-९][०-९]*/g;
-const CLEAN_CELL = /^[\w./\u0900-\u0963]*$/;
+const UNCLEAN_CHARACTER = /[^\u0900-\u0963\w./]/;
 
 /** Removes padding and a spreadsheet's text markers (`="12/3"`, `'12/3`); digits become ASCII. */
 export function cleanCell(cell: string): string {
-  if (CLEAN_CELL.test(cell)) return cell;
+  if (!UNCLEAN_CHARACTER.test(cell)) return cell;
   const text = cell.replace(INVISIBLE_CHARACTERS, '').replace(/\s+/g, ' ').trim();
   return text.replace(TEXT_MARKER, '$1$2').replace(DEVANAGARI_NUMBER, normalizeDigits);
 }

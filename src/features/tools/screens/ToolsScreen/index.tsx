@@ -7,7 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { Screen, SectionHeader, type Tile, TileGrid } from '@/components/ui';
 import { IMAGE_TOOLS } from '@/modules/toolFlow/imageTools';
 import { PDF_TOOLS } from '@/modules/toolFlow/pdfTools';
-import { useRouteTile } from '@/modules/toolTiles';
+import { PASS_ICONS, useRouteTile } from '@/modules/toolTiles';
+import { PASS_KINDS } from '@contracts/api/entitlements';
 
 const FIELD_ROUTES = [
   'Measure',
@@ -30,7 +31,7 @@ const CALCULATOR_ROUTES = [
 const COLLAPSED_TILE_COUNT = 7;
 
 export function ToolsScreen(): ReactElement {
-  const { t } = useTranslation(['tools', 'common', 'pdfTools', 'imageTools']);
+  const { t } = useTranslation(['tools', 'common', 'pdfTools', 'imageTools', 'survey']);
   const { navigate } = useNavigation();
   const createRouteTile = useRouteTile();
   const [arePdfToolsExpanded, setArePdfToolsExpanded] = useState(false);
@@ -47,6 +48,11 @@ export function ToolsScreen(): ReactElement {
     badge: isPro ? t('pro') : undefined,
     onPress: () => navigate('ImageTool', { tool: id }),
   }));
+  const surveyTiles = PASS_KINDS.map((passKind): Tile => ({
+    icon: PASS_ICONS[passKind],
+    label: t(`survey:kinds.${passKind}.title`),
+    onPress: () => navigate('SurveyJobs', { passKind }),
+  }));
   const expandTile = {
     icon: LayoutGrid,
     label: t('allTools'),
@@ -60,6 +66,8 @@ export function ToolsScreen(): ReactElement {
     >
       <SectionHeader title={t('groups.field')} />
       <TileGrid tiles={FIELD_ROUTES.map(createRouteTile)} />
+      <SectionHeader title={t('groups.portals')} />
+      <TileGrid tiles={surveyTiles} />
       <SectionHeader title={t('groups.calculators')} />
       <TileGrid tiles={CALCULATOR_ROUTES.map(createRouteTile)} />
       <SectionHeader title={t('groups.pdf')} />
