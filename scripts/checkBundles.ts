@@ -1,111 +1,89 @@
 // Checks as much of a release build as is possible without a platform SDK.
-import { execFileSync } from 'node:child_process';
-import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
-import path from 'node:path';
+import { mkdirSync, rmSync } from 'node:fs';
 
-import { findDevelopmentSources, listPackageNames } from './bundles/sourceChecks';
+import { assertEmpty } from './bundles/assertEmpty';
+import { type BundleModule, readBundleModules } from './bundles/bundleModules';
+import { checkAutolinking, checkCodegen } from './bundles/checkNativeModules';
+import { findMissingFeatures } from './bundles/findMissingFeatures';
+import { launchBundle } from './bundles/launchBundle';
+import { buildBundle, compileBytecode } from './bundles/reactNativeTools';
+import { REVIEWED_FEATURES } from './bundles/reviewedFeatures';
+import { findDevelopmentSources, getPackageName, listPackageNames } from './bundles/sourceChecks';
 
 const OUTPUT_DIRECTORY = 'build/bundles';
-const PLATFORMS = ['android', 'ios'] as const;
-const HERMESC_PATHS: Record<string, string> = {
-  'darwin-arm64': 'osx-bin/hermesc',
-  'darwin-x64': 'osx-bin/hermesc',
-  'linux-x64': 'linux64-bin/hermesc',
-  'win32-x64': 'win64-bin/hermesc.exe',
-};
+const MAX_BYTECODE_MB = 12;
+/** Slow to evaluate or to start natively, and needed by no part of a launch. */
+const LAZY_PACKAGES = [
+  '@firebase/auth',
+  '@firebase/firestore',
+  '@maplibre/maplibre-react-native',
+  '@shopify/react-native-skia',
+  'proj4',
+  'react-hook-form',
+  'react-native-iap',
+  'react-native-nitro-sound',
+  'react-native-quick-crypto',
+  'react-native-vision-camera',
+  'react-native-webview',
+];
 
-type Platform = (typeof PLATFORMS)[number];
+const getBundlePath = (platform: string): string => `${OUTPUT_DIRECTORY}/${platform}.bundle`;
 
-function runCommand(executable: string, parameters: string[]): string {
-  return execFileSync(executable, parameters, { encoding: 'utf8', maxBuffer: 100_000_000 });
+function buildModules(platform: string): BundleModule[] {
+  buildBundle(platform, getBundlePath(platform));
+  const modules = readBundleModules(getBundlePath(platform));
+  console.log(`${platform}: ${modules.length} modules`);
+  return modules;
 }
 
-function runReactNative(parameters: string[]): string {
-  return runCommand(process.execPath, ['node_modules/react-native/cli.js', ...parameters]);
+function checkBytecode(): void {
+  // Optimising takes most of the compiler's time, and the two bundles are all but equal in size.
+  compileBytecode(getBundlePath('ios'), '-O0');
+  const sizeBytes = compileBytecode(getBundlePath('android'), '-O');
+  if (sizeBytes === null) return console.log('bytecode NOT compiled: this machine has no hermesc');
+  const sizeMb = sizeBytes / 1_000_000;
+  console.log(`bytecode: ${sizeMb.toFixed(1)} MB`);
+  if (sizeMb > MAX_BYTECODE_MB) throw new Error(`The bytecode exceeds ${MAX_BYTECODE_MB} MB.`);
 }
 
-/** Returns the path of every module in the bundle, relative to the repository. */
-function buildBundle(platform: Platform, bundlePath: string): string[] {
-  runReactNative([
-    'bundle',
-    `--platform=${platform}`,
-    '--entry-file=index.js',
-    '--dev=false',
-    // Gradle and Xcode leave minification to hermesc.
-    '--minify=false',
-    `--bundle-output=${bundlePath}`,
-    `--sourcemap-output=${bundlePath}.map`,
-    `--assets-dest=${OUTPUT_DIRECTORY}/${platform}-assets`,
-  ]);
-  const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')) as {
-    sources: string[];
-  };
-  return sources.map(source => path.relative('.', source).replaceAll(path.sep, '/'));
+function checkFeatures(modules: BundleModule[]): void {
+  const uses = modules.flatMap(({ source, code }) => {
+    const reviewedFeatures = REVIEWED_FEATURES[getPackageName(source) ?? ''] ?? [];
+    return findMissingFeatures(code)
+      .filter(feature => !reviewedFeatures.includes(feature))
+      .map(feature => `${feature} in ${source}`);
+  });
+  assertEmpty([...new Set(uses)], 'Hermes and React Native lack these. See docs/release.md:');
 }
 
-/** Returns a description of the result. */
-function compileBytecode(bundlePath: string): string {
-  const host = `${process.platform}-${process.arch}`;
-  const hermescPath = HERMESC_PATHS[host];
-  if (!hermescPath) return `bytecode NOT compiled: hermes-compiler has no binary for ${host}`;
-
-  const bytecodePath = `${bundlePath}.hbc`;
-  runCommand(path.join('node_modules/hermes-compiler/hermesc', hermescPath), [
-    '-O',
-    '-w',
-    '-emit-binary',
-    '-output-source-map',
-    `-out=${bytecodePath}`,
-    bundlePath,
-  ]);
-  return `${(statSync(bytecodePath).size / 1_000_000).toFixed(1)} MB of bytecode`;
-}
-
-function hasNativeCode(packageName: string): boolean {
-  const directory = path.join('node_modules', packageName);
-  return (
-    existsSync(path.join(directory, 'android/build.gradle')) ||
-    (existsSync(directory) && readdirSync(directory).some(name => name.endsWith('.podspec')))
+async function checkLaunch(androidModules: BundleModule[]): Promise<void> {
+  const launch = await launchBundle(getBundlePath('android'));
+  const sources = launch.indexesAfterStartupTasks.map(index => androidModules[index]?.source ?? '');
+  console.log(
+    `launch: ${launch.indexesBeforeHome.length} of ${androidModules.length} modules evaluated ` +
+      `before Home, ${sources.length} with the start-up tasks`,
   );
-}
-
-function listAutolinkedPackages(): string[] {
-  const config = JSON.parse(runReactNative(['config'])) as { dependencies: object };
-  return ['react-native', ...Object.keys(config.dependencies)];
-}
-
-/** Parses every native module's specification, the app's own included, and generates its bindings. */
-function runCodegen(): void {
-  const outputPath = `${OUTPUT_DIRECTORY}/codegen`;
-  runReactNative(['codegen', '--path=.', '--platform=all', `--outputPath=${outputPath}`]);
-  const generatedPaths = readdirSync(outputPath, { recursive: true, encoding: 'utf8' });
-  for (const name of ['NativePlatformSupportSpec.java', 'SihaddaSpec.h']) {
-    if (!generatedPaths.some(generatedPath => generatedPath.endsWith(name))) {
-      throw new Error(`Codegen did not generate ${name}. Check codegenConfig in package.json.`);
-    }
-  }
-}
-
-function assertEmpty(names: string[], message: string): void {
-  if (names.length > 0) throw new Error(`${message}\n  ${names.join('\n  ')}`);
-}
-
-rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
-mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
-
-const autolinkedPackages = listAutolinkedPackages();
-runCodegen();
-console.log(`codegen passed; ${autolinkedPackages.length - 1} native packages are autolinked`);
-
-for (const platform of PLATFORMS) {
-  const bundlePath = `${OUTPUT_DIRECTORY}/${platform}.bundle`;
-  const sources = buildBundle(platform, bundlePath);
-  assertEmpty(findDevelopmentSources(sources), `The ${platform} bundle holds development modules:`);
   assertEmpty(
-    listPackageNames(sources).filter(
-      name => hasNativeCode(name) && !autolinkedPackages.includes(name),
-    ),
-    'Bundled native packages are not autolinked. Add them to dependencies in package.json:',
+    listPackageNames(sources).filter(name => LAZY_PACKAGES.includes(name)),
+    'A launch evaluates these packages. Import them by name, and use them inside a function:',
   );
-  console.log(`${platform}: ${sources.length} modules, ${compileBytecode(bundlePath)}`);
 }
+
+async function checkBundles(): Promise<void> {
+  rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
+  mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
+  checkCodegen(`${OUTPUT_DIRECTORY}/codegen`);
+
+  const androidModules = buildModules('android');
+  await checkLaunch(androidModules);
+
+  const modules = [...androidModules, ...buildModules('ios')];
+  const sources = modules.map(({ source }) => source);
+  assertEmpty(findDevelopmentSources(sources), 'A release bundle holds development modules:');
+  checkAutolinking(listPackageNames(sources));
+  checkFeatures(modules);
+  console.log('codegen, autolinking and JavaScript features passed');
+  checkBytecode();
+}
+
+void checkBundles();
