@@ -12,11 +12,13 @@ import { type Asset, launchImageLibrary } from 'react-native-image-picker';
 import type { IncomingFile, Pickers } from '@/ports/exchange';
 
 import { getErrorCode, guardWrite } from './fileErrors';
-import { moveIncomingFile } from './incomingFiles';
+import { createEmptyIncomingFile, moveIncomingFile } from './incomingFiles';
 import { removeOutgoingFile, stageOutgoingFile } from './outgoingFiles';
 import { convertUriToPath } from './paths';
 
 const UNNAMED_FILE = 'file';
+/** On Android the library refuses to copy an empty file, which the importer has to explain. */
+const EMPTY_FILE_ERROR = 'No data was copied';
 
 function ignoreCancellation(error: unknown): [] {
   if (getErrorCode(error) !== errorCodes.OPERATION_CANCELED) throw error;
@@ -36,10 +38,13 @@ async function importDocument({ uri, name }: DocumentPickerResponse): Promise<In
       files: [{ uri, fileName: UNNAMED_FILE }],
       destination: 'cachesDirectory',
     });
-    if (copy.status === 'error') throw new Error(`keepLocalCopy failed: ${copy.copyError}`);
-    return copy.localUri;
+    if (copy.status === 'success') return copy.localUri;
+    if (copy.copyError.startsWith(EMPTY_FILE_ERROR)) return null;
+    throw new Error(`keepLocalCopy failed: ${copy.copyError}`);
   });
-  return moveIncomingFile(convertUriToPath(localUri), name ?? UNNAMED_FILE);
+  return localUri === null
+    ? createEmptyIncomingFile(name ?? UNNAMED_FILE)
+    : moveIncomingFile(convertUriToPath(localUri), name ?? UNNAMED_FILE);
 }
 
 function importImage({ uri, fileName }: Asset): Promise<IncomingFile> {
@@ -61,7 +66,8 @@ export const pickers: Pickers = {
     const response = await launchImageLibrary({
       mediaType: 'photo',
       selectionLimit: isMultiple ? 0 : 1,
-      assetRepresentationMode: 'compatible',
+      // On Android the library would also convert a HEIC at full size. iOS converts it itself.
+      assetRepresentationMode: Platform.OS === 'android' ? 'current' : 'compatible',
     });
     if (response.errorCode) {
       throw new Error(`launchImageLibrary failed: ${response.errorCode} ${response.errorMessage}`);

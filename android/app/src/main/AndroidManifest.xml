@@ -26,6 +26,11 @@
     <uses-feature android:name="android.hardware.location" android:required="false" />
     <uses-feature android:name="android.hardware.microphone" android:required="false" />
 
+    <!-- Lets Notifee find Xiaomi's autostart settings, which Android 11 would hide from it. -->
+    <queries>
+        <package android:name="com.miui.securitycenter" />
+    </queries>
+
     <application
         android:name=".MainApplication"
         android:allowBackup="false"

@@ -1,4 +1,5 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { useState } from 'react';
 
 import { lightColors } from '@/theme/colors';
 
@@ -9,21 +10,37 @@ const labels = { confirmLabel: 'OK', cancelLabel: 'Cancel', colors: lightColors 
 
 beforeAll(() => jest.useFakeTimers());
 
-it('confirms through the dialog button', () => {
-  const onConfirm = jest.fn();
-  render(
-    <ConfirmDialog
-      {...labels}
-      isVisible
-      isDestructive
-      title="Delete?"
-      message="It goes to the trash."
-      onConfirm={onConfirm}
-      onCancel={jest.fn()}
-    />,
-  );
-  fireEvent.press(screen.getByText('OK'));
-  expect(onConfirm).toHaveBeenCalledTimes(1);
+describe('ConfirmDialog', () => {
+  const props = { ...labels, isDestructive: true, message: 'Gone.', onCancel: jest.fn() };
+  const finishFade = () => act(() => void jest.advanceTimersByTime(1000));
+
+  it('reports a confirmation only once it has faded out', () => {
+    const onConfirm = jest.fn();
+    render(<ConfirmDialog {...props} isVisible title="Delete?" onConfirm={onConfirm} />);
+    fireEvent.press(screen.getByText('OK'));
+    expect(onConfirm).not.toHaveBeenCalled();
+    finishFade();
+    expect(onConfirm).toHaveBeenCalledTimes(1);
+  });
+
+  it('shows a second question that follows the answer at once', () => {
+    function TwoQuestions() {
+      const [title, setTitle] = useState('First?');
+      return <ConfirmDialog {...props} isVisible title={title} onConfirm={() => setTitle('Second?')} />;
+    }
+    render(<TwoQuestions />);
+    fireEvent.press(screen.getByText('OK'));
+    finishFade();
+    finishFade();
+    expect(screen.getByText('Second?')).toBeOnTheScreen();
+  });
+
+  it('disappears without a fade when hidden', () => {
+    const dialogProps = { ...props, title: 'Delete?', onConfirm: jest.fn() };
+    render(<ConfirmDialog {...dialogProps} isVisible />);
+    screen.rerender(<ConfirmDialog {...dialogProps} isVisible={false} />);
+    expect(screen.queryByText('Delete?')).not.toBeOnTheScreen();
+  });
 });
 
 it('on iOS reports the last date chosen, once it is confirmed', () => {

@@ -39,6 +39,23 @@ describe('pickers', () => {
     ]);
   });
 
+  it('hands on an empty document, which Android refuses to copy', async () => {
+    documentPicker.pick.mockResolvedValue([{ uri: 'content://a', name: 'empty.csv' }]);
+    documentPicker.keepLocalCopy.mockResolvedValue([
+      { status: 'error', copyError: 'No data was copied to the destination file' },
+    ]);
+    expect(await pickers.pickFiles({ isMultiple: false })).toEqual([
+      { path: 'tmp/uuid.csv', name: 'empty.csv', sizeBytes: 0 },
+    ]);
+  });
+
+  it('leaves a HEIC on Android to the subsampling resizer', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    imagePicker.launchImageLibrary.mockImplementation((_options, respond) => respond({}));
+    await pickers.pickImages({ isMultiple: false });
+    expect(imagePicker.launchImageLibrary.mock.calls[0][0].assetRepresentationMode).toBe('current');
+  });
+
   it('resolves to no files when the document picker is cancelled', async () => {
     documentPicker.pick.mockRejectedValue(createNativeError('OPERATION_CANCELED'));
     expect(await pickers.pickFiles({ isMultiple: true })).toEqual([]);
