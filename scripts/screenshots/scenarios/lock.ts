@@ -15,10 +15,15 @@ export const scenarios: Scenario[] = [
       await press(t('lock:settings.enable'));
       await capture('pin-setup.choose');
       await enterPin(session, '2580');
+      await enterPin(session, '2581');
+      await capture('pin-setup.mismatch');
+      await enterPin(session, '2580');
       await enterPin(session, '2580');
       page.once('dialog', dialog => dialog.accept());
       await press(t('lock:settings.biometrics'));
       await capture('lock-settings.on');
+      await press(t('lock:settings.changePin'));
+      await capture('pin-setup.current');
 
       await page.reload();
       await waitForText(t('lock:useBiometrics'));

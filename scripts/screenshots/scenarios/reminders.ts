@@ -40,6 +40,9 @@ export const scenarios: Scenario[] = [
       await press(t('reminders:nextDate.save'));
       await waitForText(t('reminders:notifyAt'));
       await capture('reminder.upcoming');
+      await press(t('edit'));
+      await capture('reminder-form.edit');
+      await press(t('back'));
       await press(t('back'));
       await press(t('reminders:list.done'));
       await capture('reminders.done');

@@ -57,6 +57,9 @@ export const scenarios: Scenario[] = [
       await page.mouse.up();
       await press(t('done'));
 
+      await press(t('scanner:review.retake'));
+      await capture('scanCamera.retake');
+
       await navigate('Scanner');
       await session.waitForText(t('scanner:unfinished.title'));
       await capture('scanner.unfinished');
@@ -88,6 +91,15 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'denied',
+    run: async ({ t, page, navigate, waitForText, capture }) => {
+      await page.evaluate(() => (window.sihadda.ports.permissions.statuses.camera = 'denied'));
+      await navigate('Scanner');
+      await waitForText(t('camera:permission.denied'));
+      await capture('scanner.cameraDenied');
+    },
+  },
+  {
     name: 'readText',
     run: async ({ t, press, capture, navigate, loadSampleData, waitForText, page }) => {
       await loadSampleData(['photos']);
@@ -101,6 +113,8 @@ export const scenarios: Scenario[] = [
         .click();
       await waitForText(t('scanner:readText.start'));
       await capture('readText.ready');
+      await press(t('scanner:readText.start'));
+      await capture('readText.working');
     },
   },
 ];

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { Fragment, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -74,7 +73,7 @@ function SourceChooser({ onBack }: { onBack(): void }): ReactElement {
       setSource({ file, kind, item: await findItemByPath(database, file.path) }),
   });
   const clearSource = (): void => setSource(null);
-  useBackHandler(useIsFocused() && source !== null, clearSource);
+  useBackHandler(source !== null, clearSource);
 
   if (source?.item) return <ItemText itemId={source.item.id} onBack={clearSource} />;
   if (source) return <TextReader source={source} onBack={clearSource} />;
