@@ -22,7 +22,8 @@ export interface Launch {
 /** The app's timers, which `stopTimers` ends so that the process can exit. */
 function createTimers() {
   const timerIds: number[] = [];
-  const recordTimer = (startTimer: (callback: () => void, delayMs: number) => unknown) =>
+  const recordTimer =
+    (startTimer: (callback: () => void, delayMs: number) => unknown) =>
     (callback: () => void, delayMs = 0): number => {
       const timerId = Number(startTimer(callback, delayMs));
       timerIds.push(timerId);

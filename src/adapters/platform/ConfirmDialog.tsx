@@ -22,6 +22,8 @@ function OpenDialog(props: ConfirmDialogProps): ReactElement {
     if (answer) props[answer]();
   };
 
+  // The container passes this on to the library's modal, but its typings leave it out.
+  const modalProps = { onHide: reportAnswer };
   const surfaceStyle = { backgroundColor: colors.surface };
   const textStyle = { color: colors.text };
   return (
@@ -31,7 +33,7 @@ function OpenDialog(props: ConfirmDialogProps): ReactElement {
       blurStyle={surfaceStyle}
       onBackdropPress={cancel}
       onRequestClose={cancel}
-      onHide={reportAnswer}
+      {...modalProps}
     >
       <Dialog.Title style={textStyle}>{props.title}</Dialog.Title>
       <Dialog.Description style={textStyle}>{props.message}</Dialog.Description>

@@ -26,7 +26,9 @@ describe('ConfirmDialog', () => {
   it('shows a second question that follows the answer at once', () => {
     function TwoQuestions() {
       const [title, setTitle] = useState('First?');
-      return <ConfirmDialog {...props} isVisible title={title} onConfirm={() => setTitle('Second?')} />;
+      return (
+        <ConfirmDialog {...props} isVisible title={title} onConfirm={() => setTitle('Second?')} />
+      );
     }
     render(<TwoQuestions />);
     fireEvent.press(screen.getByText('OK'));
