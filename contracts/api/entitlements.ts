@@ -32,21 +32,19 @@ export function hasSameScope(first: EntitlementScope, second: EntitlementScope):
   return first.passKind === second.passKind && first.employeeCode === second.employeeCode;
 }
 
+function joinPeriods(period: Entitlement, next: Entitlement): Entitlement {
+  const isConsecutive = hasSameScope(period, next) && isActive(next, new Date(period.endsAt));
+  return isConsecutive ? { ...period, endsAt: next.endsAt, isTrial: next.isTrial } : period;
+}
+
 /**
  * The periods that contain `now`, most recently granted first. Each has the `endsAt` of the last
  * period that follows it without a gap, and is a trial only if no paid period follows.
  */
 export function listActivePeriods(entitlements: Entitlement[], now: Date): Entitlement[] {
-  const joinFollowingPeriods = (period: Entitlement): Entitlement => {
-    const next = entitlements.find(
-      other => hasSameScope(other, period) && isActive(other, new Date(period.endsAt)),
-    );
-    return next
-      ? joinFollowingPeriods({ ...period, endsAt: next.endsAt, isTrial: next.isTrial })
-      : period;
-  };
+  // The periods of one scope are stored in chronological order.
   return entitlements
     .filter(entitlement => isActive(entitlement, now))
-    .map(joinFollowingPeriods)
+    .map(period => entitlements.reduce(joinPeriods, period))
     .reverse();
 }

@@ -23,6 +23,11 @@ export type ProductId = keyof typeof PRODUCTS;
 export const PRODUCT_IDS = Object.keys(PRODUCTS) as ProductId[];
 export const productIdSchema = z.enum(PRODUCT_IDS);
 
+/** The products of a pass, or of Pro for null, shortest first. */
+export function listProductIds(passKind: PassKind | null): ProductId[] {
+  return PRODUCT_IDS.filter(id => PRODUCTS[id].passKind === passKind);
+}
+
 /** Free text, because the portals differ. */
 export const employeeCodeSchema = z
   .string()

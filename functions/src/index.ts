@@ -5,7 +5,7 @@ import { auth as googleAuth } from '@googleapis/androidpublisher';
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
-import { defineInt, defineList, defineSecret, defineString } from 'firebase-functions/params';
+import { defineInt, defineSecret, defineString } from 'firebase-functions/params';
 import { createTransport } from 'nodemailer';
 
 import { createFunctions } from './createFunctions';
@@ -24,8 +24,12 @@ const s3BucketUrl = defineString('S3_BUCKET_URL');
 const s3Region = defineString('S3_REGION');
 const s3AccessKeyId = defineString('S3_ACCESS_KEY_ID');
 const appStoreAppId = defineInt('APP_STORE_APP_ID', { default: 0 });
-const appStoreEnvironments = defineList('APP_STORE_ENVIRONMENTS', { default: ['Production'] });
-const appStoreRootCertificates = defineList('APP_STORE_ROOT_CERTIFICATES', { default: [] });
+const appStoreEnvironments = defineString('APP_STORE_ENVIRONMENTS', { default: 'Production' });
+const appStoreRootCertificates = defineString('APP_STORE_ROOT_CERTIFICATES', { default: '' });
+
+function splitList(text: string): string[] {
+  return text.match(/[^,\s]+/g) ?? [];
+}
 
 initializeApp();
 
@@ -47,8 +51,10 @@ export const { api, maintenance } = createFunctions(
       appStore: createAppStore({
         bundleId: APPLICATION_ID,
         appAppleId: appStoreAppId.value(),
-        environments: appStoreEnvironments.value(),
-        rootCertificates: appStoreRootCertificates.value().map(text => Buffer.from(text, 'base64')),
+        environments: splitList(appStoreEnvironments.value()),
+        rootCertificates: splitList(appStoreRootCertificates.value()).map(text =>
+          Buffer.from(text, 'base64'),
+        ),
         isRevocationChecked: true,
       }),
     },

@@ -72,7 +72,7 @@ test('an interrupted purchase completes at the next launch, with its employee co
   app.ports.billing.outcome = 'interrupted';
   await typeInto('Employee code', 'UP123');
   await press('Survey pass: Buy 7 days, ₹99.00');
-  await press('Yes, continue');
+  await press('Continue');
   await waitFor(async () => expect(await app.ports.billing.restore()).toHaveLength(1));
   await app.relaunch();
   await screen.findByText('Your purchase is active');
@@ -83,8 +83,9 @@ test('Pro bought from the lock sheet unlocks the tool', async () => {
   const app = await renderApp({ prepare: signInToApp });
   await app.navigate('PdfTool', { tool: 'watermark' });
   await press('See Pro prices');
-  await press('Sihadda Pro: Buy 30 days, ₹129.00');
-  await screen.findByText('Active · 30 days left');
+  await press('365 days');
+  await press('Buy 365 days · ₹1,099.00');
+  await screen.findByText('Active · 365 days left');
   await press('Back');
   expect(await screen.findByText('From the phone')).toBeOnTheScreen();
 });

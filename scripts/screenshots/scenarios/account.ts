@@ -20,6 +20,13 @@ export const scenarios: Scenario[] = [
       await signIn({ isPro: true });
       await waitForText(t('account:devices.title'));
       await capture('account.pro');
+      await press(t('account:deleteAccount.confirm'));
+      await capture('account.confirm-deletion');
+      await press(t('cancel'));
+      await press(t('back'));
+      await press(t('tabs.Settings'));
+      await page.getByText(t('passes:hint')).scrollIntoViewIfNeeded();
+      await capture('settings.signed-in');
     },
   },
 ];

@@ -22,10 +22,6 @@ function setOutcome({ page }: ScenarioSession, outcome: PurchaseOutcome): Promis
   return page.evaluate(value => void (window.sihadda.ports.billing.outcome = value), outcome);
 }
 
-function pressBuy({ t, press }: ScenarioSession, count: number, price: string): Promise<void> {
-  return press(new RegExp(`${t('passes:plan.buy', { count })}, ${price}`));
-}
-
 export const scenarios: Scenario[] = [
   {
     name: 'offers',
@@ -82,11 +78,11 @@ export const scenarios: Scenario[] = [
       await capture('pro.lock-sheet');
       await press(t('entitlements:lock.showPrices'));
       await setOutcome(session, 'failed');
-      await pressBuy(session, 30, '₹129');
+      await press(/₹129/);
       await waitForText(t('passes:errors.paymentFailed'));
       await capture('pro.failed');
       await setOutcome(session, 'pending');
-      await pressBuy(session, 30, '₹129');
+      await press(/₹129/);
       await waitForText(t('passes:pending.title'));
       await capture('pro.pending');
 
@@ -99,7 +95,7 @@ export const scenarios: Scenario[] = [
       await waitForText(t('passes:granted'));
       await capture('pro.active');
       await setOutcome(session, 'interrupted');
-      await press(new RegExp(t('passes:plan.extend', { count: 365 })));
+      await press(/₹129/);
       await capture('pro.paying');
     },
   },

@@ -1,6 +1,6 @@
 export const passes = {
   title: 'Passes',
-  subtitle: 'Prepaid. Never renews by itself.',
+  subtitle: 'No auto-renewal',
   hint: 'Crop survey, review and ansh runs',
   kinds: {
     survey: {
@@ -19,6 +19,8 @@ export const passes = {
   pro: {
     title: 'Sihadda Pro',
     hint: 'Backup, unlimited sharing, no daily limits',
+    days_one: '{{count}} day',
+    days_other: '{{count}} days',
     benefits: 'What Pro adds',
     noSlotMessage: 'Remove one of your other phones to use Pro on this one.',
     showPhones: 'See my phones',
@@ -40,7 +42,7 @@ export const passes = {
     invalid: 'Type your employee code first.',
     confirmTitle: 'Is {{code}} your employee code?',
     confirmMessage: 'The pass will work only with this code. It cannot be changed after you pay.',
-    confirm: 'Yes, continue',
+    confirm: 'Continue',
   },
   trial: {
     start: 'Start trial',
@@ -52,7 +54,7 @@ export const passes = {
     buy_other: 'Buy {{count}} days',
     extend_one: 'Add {{count}} day',
     extend_other: 'Add {{count}} days',
-    noPrice: 'No price',
+    noPrice: 'Price unavailable',
   },
   granted: 'Your purchase is active',
   signInHint: 'Sign in first, so that what you buy stays with you on a new phone.',

@@ -3,7 +3,7 @@ import type { Translation } from '../types';
 
 export const passes: Translation<typeof english> = {
   title: 'पास',
-  subtitle: 'प्रीपेड। अपने आप पैसा नहीं कटता।',
+  subtitle: 'अपने आप पैसा नहीं कटता',
   hint: 'फसल सर्वे, समीक्षा और अंश निर्धारण',
   kinds: {
     survey: {
@@ -22,6 +22,8 @@ export const passes: Translation<typeof english> = {
   pro: {
     title: 'सिहद्दा Pro',
     hint: 'बैकअप, असीमित साझा, रोज की कोई सीमा नहीं',
+    days_one: '{{count}} दिन',
+    days_other: '{{count}} दिन',
     benefits: 'Pro में क्या मिलता है',
     noSlotMessage: 'इस फोन पर Pro चलाने के लिए अपना कोई दूसरा फोन हटाएँ।',
     showPhones: 'मेरे फोन देखें',
@@ -43,7 +45,7 @@ export const passes: Translation<typeof english> = {
     invalid: 'पहले अपना कर्मचारी कोड लिखें।',
     confirmTitle: 'क्या आपका कर्मचारी कोड {{code}} है?',
     confirmMessage: 'पास केवल इसी कोड पर चलेगा। भुगतान के बाद कोड बदला नहीं जा सकेगा।',
-    confirm: 'हाँ, आगे बढ़ें',
+    confirm: 'आगे बढ़ें',
   },
   trial: {
     start: 'ट्रायल शुरू करें',

@@ -59,8 +59,10 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
 
   return (
     <Screen title={t('signIn.title')} onBack={navigation.goBack} footer={mainAction}>
-      <Column gap="sm" align="center">
-        <IconTile icon={email ? MailCheck : Mail} size={72} isRound />
+      <Column gap="sm">
+        <Column align="center">
+          <IconTile icon={email ? MailCheck : Mail} size={72} isRound />
+        </Column>
         <Text variant="detail" color="textSecondary" align="center">
           {email
             ? t('signIn.codeSent', { email, minutes: SIGN_IN_CODE_LIFETIME_MINUTES })

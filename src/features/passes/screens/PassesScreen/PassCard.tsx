@@ -9,13 +9,17 @@ import { Button, Card, Column, IconTile, Row, Text } from '@/components/ui';
 import { listPasses, useAccountTime } from '@/modules/entitlements';
 import type { Account } from '@contracts/api/accounts';
 import type { PassKind } from '@contracts/api/entitlements';
-import { MAX_EMPLOYEE_CODE_LENGTH, needsEmployeeCode } from '@contracts/api/purchases';
+import {
+  listProductIds,
+  MAX_EMPLOYEE_CODE_LENGTH,
+  needsEmployeeCode,
+} from '@contracts/api/purchases';
 
 import { ActivePeriod } from '../../components/ActivePeriod';
 import { EndedPeriod } from '../../components/EndedPeriod';
-import { PlanButtons } from '../../components/PlanButtons';
 import type { Checkout } from '../../hooks/useCheckout';
 import { useEmployeeCodeForm } from '../../hooks/useEmployeeCodeForm';
+import { PlanButton } from './PlanButton';
 
 const ICONS = { survey: Wheat, reviewer: ClipboardCheck, ansh: ChartPie };
 
@@ -31,6 +35,7 @@ export function PassCard({ passKind, account, checkout, isFeatured }: PassCardPr
   const { t } = useTranslation('passes');
   const now = useAccountTime(account);
   const form = useEmployeeCodeForm(account, passKind);
+  const title = t(`kinds.${passKind}.title`);
   const activePasses = listPasses(account, passKind, now);
   const isTrialOffered = activePasses.length === 0 && !account?.usedTrials.includes(passKind);
 
@@ -41,7 +46,7 @@ export function PassCard({ passKind, account, checkout, isFeatured }: PassCardPr
           <IconTile icon={ICONS[passKind]} size={48} />
           <Column isFlexible>
             <Text role="heading" variant="heading">
-              {t(`kinds.${passKind}.title`)}
+              {title}
             </Text>
             <Text variant="caption" color="textSecondary">
               {t(`kinds.${passKind}.description`)}
@@ -80,14 +85,18 @@ export function PassCard({ passKind, account, checkout, isFeatured }: PassCardPr
             </Text>
           </Column>
         )}
-        <PlanButtons
-          passKind={passKind}
-          isExtension={activePasses.some(pass => pass.employeeCode === form.employeeCode)}
-          checkout={checkout}
-          onPress={productId =>
-            form.submit(employeeCode => checkout.buy({ productId, employeeCode }))
-          }
-        />
+        <Column gap="sm">
+          {listProductIds(passKind).map(productId => (
+            <PlanButton
+              key={productId}
+              passTitle={title}
+              productId={productId}
+              isExtension={activePasses.some(pass => pass.employeeCode === form.employeeCode)}
+              checkout={checkout}
+              onPress={() => form.submit(employeeCode => checkout.buy({ productId, employeeCode }))}
+            />
+          ))}
+        </Column>
       </Column>
     </Card>
   );

@@ -1,20 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryScreen } from '@/components/QueryView';
-import { Banner, Card, Screen, SectionHeader } from '@/components/ui';
+import { Banner, Button, Card, Screen, SectionHeader } from '@/components/ui';
 import { useAccount } from '@/modules/account';
 import { ProBenefits, useAccountTime } from '@/modules/entitlements';
 import { type Account, getCurrentDevice, MAX_PRO_DEVICE_COUNT } from '@contracts/api/accounts';
 import { listActivePeriods } from '@contracts/api/entitlements';
+import type { ProductId } from '@contracts/api/purchases';
 
 import { ActivePeriod } from '../../components/ActivePeriod';
 import { EndedPeriod } from '../../components/EndedPeriod';
-import { PlanButtons } from '../../components/PlanButtons';
 import { PurchaseTerms } from '../../components/PurchaseTerms';
 import { StoreNotices } from '../../components/StoreNotices';
 import { useCheckout } from '../../hooks/useCheckout';
+import { usePlan } from '../../hooks/usePlan';
+import { PriceCard } from './PriceCard';
 
 export function ProScreen(): ReactElement {
   const { t } = useTranslation('passes');
@@ -34,12 +36,14 @@ function ProOffer({ account }: { account: Account | null }): ReactElement {
   const period = listActivePeriods(account?.entitlements ?? [], now).find(
     ({ tier }) => tier === 'pro',
   );
-  const plans = (
-    <PlanButtons
-      passKind={null}
-      isExtension={period !== undefined}
-      checkout={checkout}
-      onPress={productId => void checkout.buy({ productId, employeeCode: null })}
+  const [productId, setProductId] = useState<ProductId>('pro_30_days');
+  const plan = usePlan(productId, period !== undefined);
+  const buyButton = (
+    <Button
+      label={plan.isOnSale ? `${plan.action} · ${plan.priceText}` : plan.action}
+      isDisabled={checkout.isDisabled || !plan.isOnSale}
+      isBusy={checkout.busyProductId !== null}
+      onPress={() => void checkout.buy({ productId, employeeCode: null })}
     />
   );
 
@@ -48,7 +52,7 @@ function ProOffer({ account }: { account: Account | null }): ReactElement {
       title={t('pro.title')}
       subtitle={t('subtitle')}
       onBack={navigation.goBack}
-      footer={plans}
+      footer={buyButton}
     >
       <StoreNotices isSignedIn={account !== null} />
       {period ? (
@@ -64,6 +68,7 @@ function ProOffer({ account }: { account: Account | null }): ReactElement {
           action={{ label: t('pro.showPhones'), onPress: () => navigation.navigate('Account') }}
         />
       )}
+      <PriceCard productId={productId} plan={plan} onChange={setProductId} />
       <SectionHeader title={t('pro.benefits')} />
       <Card>
         <ProBenefits />
