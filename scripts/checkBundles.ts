@@ -23,6 +23,7 @@ const LAZY_PACKAGES = [
   'react-native-iap',
   'react-native-nitro-sound',
   'react-native-quick-crypto',
+  'react-native-reanimated',
   'react-native-vision-camera',
   'react-native-webview',
 ];

@@ -26,7 +26,7 @@ export function CaptionSheet({ item, onClose }: { item: Item; onClose: () => voi
   }
 
   return (
-    <Sheet isVisible isPersistent title={t('viewer.caption')} onClose={saveAndClose}>
+    <Sheet isVisible title={t('viewer.caption')} onClose={saveAndClose}>
       <CaptionField
         initialText={typedCaption.current}
         onChange={text => (typedCaption.current = text)}
