@@ -9,7 +9,7 @@ import { createSampleAccount } from '@dev/standIns/createSampleAccount';
 
 const PASS_DURATION_MS = 5 * 24 * 60 * 60 * 1000;
 
-/** Call it before any data is created: it reloads the preview, which reads the account at launch. */
+/** Caches an account that has the pass, and detaches the server, which would replace it. */
 export async function grantPass({ page }: PreviewSession, passKind: PassKind): Promise<void> {
   const account = createSampleAccount([
     {
@@ -18,9 +18,11 @@ export async function grantPass({ page }: PreviewSession, passKind: PassKind): P
       endsAt: new Date(Date.now() + PASS_DURATION_MS).toISOString(),
     },
   ]);
-  await page.evaluate(json => localStorage.setItem('account', json), JSON.stringify(account));
-  await page.reload();
-  await page.waitForSelector('body[data-started]');
+  await page.evaluate(async json => {
+    const { ports } = window.sihadda;
+    ports.backend = null;
+    await ports.keyValueStore.setItem('account', json);
+  }, JSON.stringify(account));
   page.on('dialog', dialog => void dialog.accept());
 }
 

@@ -70,7 +70,7 @@ export function ColumnChoices({
 
   return (
     <>
-      <SectionHeader title={t('import.columns')} />
+      {list.gataSource !== null && <SectionHeader title={t('import.columns')} />}
       <Card>
         <SelectField
           label={t('import.gataSource')}

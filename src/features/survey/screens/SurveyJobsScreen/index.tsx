@@ -86,14 +86,13 @@ function JobRow({ job, onPress }: JobRowProps): ReactElement {
       total: formatNumber(totalCount, 0),
     }),
     job.counts.failed > 0 && `${formatNumber(job.counts.failed, 0)} ${t('states.failed')}`,
-    formatDate(job.createdAt),
   ];
   return (
     <ListRow
       icon={ListChecks}
       tone={isComplete ? 'primary' : 'info'}
       title={job.title}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={`${details.filter(Boolean).join(' · ')}\n${formatDate(job.createdAt)}`}
       trailing={isComplete ? <Badge label={t('jobs.complete')} /> : undefined}
       onPress={onPress}
     />

@@ -56,7 +56,10 @@ export function SetValueForm({ job, gataIds, onDone }: SetValueFormProps): React
           isWrapping
           options={columns.map(name => ({ value: name, label: formatColumn(t, name) }))}
           value={column}
-          onChange={setColumn}
+          onChange={name => {
+ setColumn(name);
+ setText('');
+}}
         />
       )}
       <ValueField column={column} hint={t('list.valueHint')} value={text} onChangeText={setText} />
