@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
-import { visitAttachments } from '@/database/schema/fieldwork';
+import { reports, visitAttachments } from '@/database/schema/fieldwork';
 import { items } from '@/database/schema/items';
 import { photoMeta } from '@/database/schema/photos';
 import { profiles } from '@/database/schema/user';
@@ -217,6 +217,17 @@ describe('the payload', () => {
     const copy = await readItem(phone.database, (await importStaged()).items[0].id);
     expect(await readItem(phone.database, item.id)).toEqual(item);
     expect(copy).toMatchObject({ workFileId: null, path: expect.not.stringContaining(item.path) });
+  });
+
+  test('of a report leaves out the signature that could be put on another', async () => {
+    const { id: itemId } = await addFileItem(phone, new Uint8Array(1), { kind: 'report' });
+    const content = { templateId: 'inspection', signature: { pathData: 'M1 2 L3 4' } };
+    await phone.database
+      .insert(reports)
+      .values({ ...createRecordFields(phone), title: 'Report', itemId, content });
+    expect(await readPayloadText({ itemIds: [itemId] })).toContain(
+      '"content":{"templateId":"inspection","signature":null}',
+    );
   });
 
   test('with a profile row is refused', async () => {

@@ -12,7 +12,7 @@ import { verifyArchive } from '@/modules/archive/verifyArchive';
 import { type Services, TEMPORARY_DIRECTORY } from '@/modules/services/services';
 import type { FileSystem } from '@/ports/files';
 
-import { removeOutsideReferences, SHARED_TABLES, type TableRows } from './sharedRows';
+import { removePrivateValues, SHARED_TABLES, type TableRows } from './sharedRows';
 import { throwShareError } from './throwShareError';
 import { writeShareArchive } from './writeShareArchive';
 
@@ -33,7 +33,7 @@ async function readTables(files: FileSystem, recordFilePaths: string[]): Promise
       throw new AppError('shareInvalid', `A share may not hold "${getTableName(table)}" rows.`);
     tables.push({ table, rows });
   }
-  return removeOutsideReferences(tables);
+  return removePrivateValues(tables);
 }
 
 /** Maps every row id and file path in `rows` to one that no phone has used. */

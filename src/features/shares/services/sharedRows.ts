@@ -2,6 +2,7 @@ import { and, eq, getTableColumns, inArray, isNull } from 'drizzle-orm';
 import { getTableConfig, type SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import type { Database } from '@/database/createDatabase';
+import { reports } from '@/database/schema/fieldwork';
 import { type Item, items } from '@/database/schema/items';
 import { workFiles } from '@/database/schema/workFiles';
 import { AppError } from '@/domain/AppError';
@@ -45,7 +46,7 @@ function listReferenceColumns(table: RecordTable): [string, SQLiteColumn][] {
 }
 
 /** Clears each reference to a row outside `tables`, and drops a row that cannot exist without it. */
-export function removeOutsideReferences(tables: TableRows[]): TableRows[] {
+function removeOutsideReferences(tables: TableRows[]): TableRows[] {
   const parentIds = new Set<unknown>(
     tables
       .filter(({ table }) => !DETAIL_TABLES.includes(table))
@@ -60,6 +61,20 @@ export function removeOutsideReferences(tables: TableRows[]): TableRows[] {
     });
     return { table, rows: keptRows };
   });
+}
+
+/** The recipient could otherwise sign a changed report, or their next one, as the sender. */
+function removeSignature({ table, rows }: TableRows): TableRows {
+  if (table !== reports) return { table, rows };
+  return {
+    table,
+    rows: rows.map(row => ({ ...row, content: { ...(row.content as object), signature: null } })),
+  };
+}
+
+/** Both ends apply it, because the sender's app may be older or changed. */
+export function removePrivateValues(tables: TableRows[]): TableRows[] {
+  return removeOutsideReferences(tables).map(removeSignature);
 }
 
 function readWorkFileRows(database: Database, selection: ShareSelection) {
@@ -110,5 +125,5 @@ export async function readSharedRows(
       .where(and(...isOwned))) as RecordRow[];
     tables.push({ table, rows: rows.filter(row => !row.deletedAt) });
   }
-  return removeOutsideReferences(tables);
+  return removePrivateValues(tables);
 }
