@@ -1,14 +1,15 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { callApi } from '@/api';
 import { items } from '@/database/schema/items';
 import { saveDisplayName } from '@/modules/account';
-import { listShares } from '@contracts/api/shares';
+import { listShares, openShare } from '@contracts/api/shares';
 import { formatAppLink } from '@contracts/shareAccess';
 
 import { addNote, uploadShare } from '../backend/shareFixtures';
 import { signInToApp } from '../backend/signInToApp';
+import { stallChunkRequests } from '../backend/stallChunkRequests';
 import { createFakeBackendPorts } from '../fakes/backend';
 import { createTestServices } from '../harness/createTestServices';
 import { renderApp } from '../harness/renderApp';
@@ -77,4 +78,49 @@ test('a link stops opening once it is stopped on the Shares screen', async () =>
   await screen.findByText('Ended', {}, NETWORK_WAIT);
   await press('Open a copied link');
   expect(await screen.findByText('No longer shared', {}, NETWORK_WAIT)).toBeOnTheScreen();
+});
+
+test('a colleague’s share opens from the Received tab', async () => {
+  const colleague = await createTestServices(createFakeBackendPorts);
+  await signInToApp(colleague);
+  await saveDisplayName(colleague.ports, 'Halka 12');
+  const { id } = await addNote(colleague, 'Boundary agreed', { title: 'Khiriya' });
+  const app = await renderApp({
+    prepare: async services => {
+      const { colleagueCode } = await signInToApp(services);
+      await saveDisplayName(services.ports, 'Halka 7');
+      await uploadShare(colleague, { itemIds: [id] }, { colleagueCode });
+    },
+  });
+  await app.navigate('Shares');
+  await press('Received');
+  await screen.findByText('Halka 12', {}, NETWORK_WAIT);
+  await press(/Halka 12/);
+  expect(await screen.findByText(/^From Halka 12/, {}, NETWORK_WAIT)).toBeOnTheScreen();
+});
+
+test('a link that wrong PINs have locked opens again once its sender unlocks it', async () => {
+  const { app, selection } = await renderWithNote();
+  const { shareId } = await uploadShare(app.services, selection, { pin: '1234' });
+  const open = pin => callApi(app.ports, openShare, { shareId, pin }, { isPublic: true });
+  for (let count = 0; count < 5; count++) await open('0000').catch(() => undefined);
+  await app.navigate('Shares');
+  await screen.findByText(/Locked for a while/, {}, NETWORK_WAIT);
+  await press(/Note/);
+  await press(/^Unlock/);
+  await screen.findByText(/Open until/, {}, NETWORK_WAIT);
+  expect((await open('1234')).share.status).toBe('active');
+});
+
+test('a cancelled upload does not count as an active share', async () => {
+  const { app, selection } = await renderWithNote();
+  const stalledRequest = stallChunkRequests(app.ports);
+  await app.navigate('ShareCreate', selection);
+  await press('Create link');
+  await act(() => stalledRequest);
+  await press('Cancel');
+  await screen.findByText('Create link');
+  await waitFor(async () => {
+    expect((await callApi(app.ports, listShares, {})).sent).toMatchObject([{ status: 'revoked' }]);
+  }, NETWORK_WAIT);
 });

@@ -5,13 +5,7 @@ import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
 import { migrate } from '@/database/migrate';
 import migrations from '@/database/migrations/statements.json';
-import {
-  createPhone,
-  exportFrom,
-  importInto,
-  readState,
-} from '@/features/dataExport/__tests__/phones';
-import { loadMeasureStart } from '@/features/measure/services/measureDraft';
+import { draftSchema, getDraftId } from '@/features/measure/services/measureDraft';
 import { readReport } from '@/features/reports/services/reportRepository';
 import { readScanDraft } from '@/features/scanner/services/scanDraft';
 import { searchRecords } from '@/features/search/services/searchRecords';
@@ -19,15 +13,17 @@ import { SHARED_TABLES } from '@/features/shares/services/sharedRows';
 import { SHARE_SCHEMA_VERSION } from '@/features/shares/services/writeShareArchive';
 import { listFilePaths } from '@/modules/archive/filePaths';
 import { listDiaryEntries } from '@/modules/diary/diaryService';
+import { readDraft } from '@/modules/drafts';
 import { getFamilyTree } from '@/modules/familyTrees/familyTreeService';
 import { getMeasurement } from '@/modules/measurements/measurementService';
 import { openServices } from '@/modules/services/services';
 import { listKeptSignatures } from '@/modules/signatures/signatureService';
 import { readVisit } from '@/modules/visits/visitQueries';
 import { openSqliteConnection } from '@dev/node/openSqliteConnection';
+import { createPhone, exportFrom, importInto, readState } from '@test/harness/archivePhones';
 
 import { createTestPlatform } from '../harness/createTestServices';
-import * as release from './firstRelease';
+import * as release from './firstReleaseData';
 
 const ALL_ROWS = { ...release.ARCHIVED_ROWS, ...release.LOCAL_ROWS };
 const FILE_PATHS = listFilePaths(release.ARCHIVED_ROWS);
@@ -164,10 +160,10 @@ test('the first release’s database keeps the rows that no archive holds', asyn
 
 test('the first release’s drafts reopen', async () => {
   const services = await openReleasedDatabase();
-  expect([await readScanDraft(services), await loadMeasureStart(services, {})]).toMatchObject([
-    release.SCAN_DRAFT,
-    { draftPlot: release.PLOT },
-  ]);
+  expect([
+    await readScanDraft(services),
+    await readDraft(services, getDraftId(), draftSchema),
+  ]).toMatchObject([release.SCAN_DRAFT, release.MEASUREMENT_DRAFT]);
 });
 
 test('the first release’s ZIP file brings every file', async () => {

@@ -2,14 +2,14 @@ import { getTableName } from 'drizzle-orm';
 import { strToU8, unzipSync, zipSync } from 'fflate';
 
 import { items } from '@/database/schema/items';
+import { exportZipFiles } from '@/features/dataExport/services/exportZipFiles';
+import { importZipFiles } from '@/features/dataExport/services/importZipFiles';
 import { ARCHIVE_TABLES } from '@/modules/archive/archiveTables';
 import { createItem } from '@/modules/items/itemService';
 import { createStandInArchivePorts } from '@dev/standIns/createStandInArchivePorts';
-import type { ExternalFile } from '@test/fakes/platform/exchange';
-import { createTestServices } from '@test/harness/createTestServices';
 
-import { exportZipFiles } from '../services/exportZipFiles';
-import { importZipFiles } from '../services/importZipFiles';
+import type { ExternalFile } from '../fakes/platform/exchange';
+import { createTestServices } from './createTestServices';
 
 export type Phone = Awaited<ReturnType<typeof createPhone>>;
 

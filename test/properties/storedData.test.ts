@@ -5,6 +5,12 @@ import { strFromU8, strToU8 } from 'fflate';
 import { z } from 'zod';
 
 import { readStoredValue } from '@/database/storedValues';
+import { savePin, verifyPin } from '@/features/lock/services/pinService';
+import { searchRecords } from '@/features/search/services/searchRecords';
+import { createItem, purgeTrash, trashItems, updateItem } from '@/modules/items/itemService';
+import { createWorkFile } from '@/modules/workFiles/workFileService';
+import { MAX_CHUNK_BYTES } from '@contracts/mediaStore';
+import { countChunks, listFileSpans, sumFileBytes } from '@contracts/sharePayload';
 import {
   addPdf,
   createPhone,
@@ -12,13 +18,7 @@ import {
   exportFrom,
   importInto,
   readState,
-} from '@/features/dataExport/__tests__/phones';
-import { savePin, verifyPin } from '@/features/lock/services/pinService';
-import { searchRecords } from '@/features/search/services/searchRecords';
-import { createItem, purgeTrash, trashItems, updateItem } from '@/modules/items/itemService';
-import { createWorkFile } from '@/modules/workFiles/workFileService';
-import { MAX_CHUNK_BYTES } from '@contracts/mediaStore';
-import { countChunks, listFileSpans, sumFileBytes } from '@contracts/sharePayload';
+} from '@test/harness/archivePhones';
 
 import { createFakeSecurityPorts } from '../fakes/security';
 import { createTestPlatform, createTestServices } from '../harness/createTestServices';

@@ -34,6 +34,10 @@ async function captureTransfer({
   await waitForText(t('archive:export.doneTitle'));
   await capture('dataExport.exported');
   await press(t('done'));
+  // The import then has a deleted item to report.
+  await page.evaluate(() =>
+    window.sihadda.services.database.run("delete from items where kind = 'note'"),
+  );
   await importFile(await download.path());
   await waitForText(t('archive:import.doneTitle'));
   await capture('dataExport.imported');

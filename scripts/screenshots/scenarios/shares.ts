@@ -1,4 +1,65 @@
-import type { Scenario } from '../scenario';
+import type { Scenario, ScenarioSession } from '../scenario';
+import { stallChunkRequests } from '../stallChunkRequests';
+
+const MAX_PIN_ATTEMPT_COUNT = 5;
+
+async function openShareForm({ t, page, press, navigate }: ScenarioSession): Promise<void> {
+  await navigate('Search');
+  await page.getByRole('textbox').or(page.getByRole('searchbox')).last().fill('खिरिया');
+  await press('खिरिया पैमाइश');
+  await press(t('shares:action'));
+}
+
+async function captureFormStates(session: ScenarioSession): Promise<void> {
+  const { t, page, press, typeInto, waitForText, capture } = session;
+  await press(t('shares:create.colleague.label'));
+  await typeInto(t('shares:create.code'), '00000000');
+  await press(t('shares:create.colleague.submit'));
+  await waitForText(t('shares:errors.colleagueNotFound'));
+  await capture('share-create.colleague-unknown');
+  await press(t('shares:create.link.label'));
+  const resumeRequests = await stallChunkRequests(page);
+  const chunkRequest = page.waitForRequest(/\/media\//);
+  await press(t('retry'));
+  await chunkRequest;
+  await capture('share-create.uploading');
+  await press(t('cancel'));
+  await resumeRequests();
+}
+
+async function captureRefusals(session: ScenarioSession): Promise<void> {
+  const { t, page, press, typeInto, navigate, waitForText, capture } = session;
+  await session.loadSampleData(['notes']);
+  await navigate('Shares');
+  await capture('shares.signed-out');
+  await session.signIn();
+  await openShareForm(session);
+  await captureFormStates(session);
+  await typeInto(t('shares:create.pin'), '1234');
+  await press(t('shares:create.link.submit'));
+  await press(t('shares:link.copy'));
+
+  await navigate('Shares');
+  await press(t('shares:list.paste'));
+  for (let remainingCount = MAX_PIN_ATTEMPT_COUNT - 1; remainingCount >= 0; remainingCount--) {
+    await typeInto(t('shares:pin.label'), '0000');
+    await press(t('open'));
+    if (remainingCount > 0)
+      await waitForText(t('shares:errors.sharePinIncorrect', { remainingCount }));
+  }
+  await waitForText(t('shares:refusals.shareLocked'));
+  await capture('share-viewer.locked');
+  await press(t('back'));
+  await press(t('shares:list.refresh'));
+  await waitForText(t('shares:statuses.locked'));
+  await capture('shares.locked');
+  await press(new RegExp(t('shares:statuses.locked')));
+  await capture('shares.menu');
+
+  await page.goto(await page.evaluate(() => window.sihadda.ports.clipboard.getText()));
+  await page.locator('.warning').waitFor();
+  await capture('share-page.locked');
+}
 
 export const scenarios: Scenario[] = [
   {
@@ -11,11 +72,11 @@ export const scenarios: Scenario[] = [
       await navigate('Shares');
       await waitForText(t('shares:list.noneSent'));
       await capture('shares.empty');
+      await press(t('shares:list.received'));
+      await capture('shares.none-received');
+      await press(t('shares:list.sent'));
 
-      await navigate('Search');
-      await page.getByRole('textbox').or(page.getByRole('searchbox')).last().fill('खिरिया');
-      await press('खिरिया पैमाइश');
-      await press(t('shares:action'));
+      await openShareForm(session);
       await typeInto(t('shares:create.pin'), '1234');
       await capture('share-create.link');
       await press(t('shares:create.link.submit'));
@@ -47,4 +108,5 @@ export const scenarios: Scenario[] = [
       await capture('share-page.content');
     },
   },
+  { name: 'shares-refused', needsBackend: true, run: captureRefusals },
 ];

@@ -112,7 +112,7 @@ export const shares = {
   },
   errors: {
     shareLimitReached:
-      'A free account can have {{limit}} active shares at once. Stop one to share this.',
+      'A free account can have {{limit}} active shares at once. Stop one to share this, or get Pro, which has no limit.',
     shareTooLarge:
       'This is too much for one share, which holds up to {{limitMb}} MB. Share fewer items at a time.',
     shareFileMissing: 'The file of “{{title}}” is no longer on the phone. Share without it.',

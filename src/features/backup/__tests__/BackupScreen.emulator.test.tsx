@@ -1,11 +1,12 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { reminders } from '@/database/schema/reminders';
 import { refreshAccount } from '@/modules/account';
-import { createItem } from '@/modules/items';
+import { createItem, listItems } from '@/modules/items';
 import { createRecordFields } from '@/modules/services';
 import { openServices } from '@/modules/services/services';
 import { getBackupReferences } from '@functions/backup/records';
+import { stallChunkRequests } from '@test/backend/stallChunkRequests';
 import { startTestServer } from '@test/backend/startTestServer';
 import { createTestPlatform } from '@test/harness/createTestServices';
 import { renderApp } from '@test/harness/renderApp';
@@ -80,25 +81,62 @@ test('the automatic backup runs once it is turned on', async () => {
   expect(await screen.findByText('Last backup')).toBeOnTheScreen();
 });
 
-test('a restore on a new phone brings back reminders and search', async () => {
-  const server = await startTestServer();
-  const platform = createTestPlatform();
-  const client = await server.signIn({ isPro: true, deviceName: 'Old phone', platform });
-  const oldPhone = await openServices({ ...platform, ...client.ports });
-  await createItem(oldPhone, { kind: 'note', title: 'Boundary dispute', workFileId: null });
-  const record = createRecordFields(oldPhone);
-  const dueAt = new Date(Date.now() + 5 * 86_400_000);
-  await oldPhone.database
-    .insert(reminders)
-    .values({ ...record, seriesId: record.id, kind: 'task', title: 'Survey', dueAt });
-  await runBackup(oldPhone, { signal: new AbortController().signal });
+test('a stopped backup leaves no error and no snapshot', async () => {
+  const { ports } = await openProScreen();
+  const stalledRequest = stallChunkRequests(ports);
+  await press('Back up now');
+  await act(() => stalledRequest);
+  await press('Stop');
+  expect(await screen.findByText('This phone is not backed up')).toBeOnTheScreen();
+  expect(screen.queryByText('The backup did not finish')).toBeNull();
+});
 
-  const app = await openBackupScreen(server, { email: client.email });
-  await press(/Old phone/);
-  await press(/^Restore to this phone/);
-  await screen.findByText('Your work is restored');
-  await waitFor(() => expect(app.ports.notifications.scheduled).toHaveLength(1));
-  await app.navigate('Search');
-  await typeInto('Name, village, gata or any word', 'dispute');
-  expect(await screen.findByText(/Boundary/)).toBeOnTheScreen();
+describe('a restore on a new phone', () => {
+  async function openNewPhone() {
+    const server = await startTestServer();
+    const platform = createTestPlatform();
+    const client = await server.signIn({ isPro: true, deviceName: 'Old phone', platform });
+    const oldPhone = await openServices({ ...platform, ...client.ports });
+    await createItem(oldPhone, { kind: 'note', title: 'Boundary dispute', workFileId: null });
+    const record = createRecordFields(oldPhone);
+    const dueAt = new Date(Date.now() + 5 * 86_400_000);
+    await oldPhone.database
+      .insert(reminders)
+      .values({ ...record, seriesId: record.id, kind: 'task', title: 'Survey', dueAt });
+    await runBackup(oldPhone, { signal: new AbortController().signal });
+
+    const app = await openBackupScreen(server, { email: client.email });
+    await press(/Old phone/);
+    return app;
+  }
+
+  it('brings back reminders and search', async () => {
+    const app = await openNewPhone();
+    await press(/^Restore to this phone/);
+    await screen.findByText('Your work is restored');
+    await waitFor(() => expect(app.ports.notifications.scheduled).toHaveLength(1));
+    await app.navigate('Search');
+    await typeInto('Name, village, gata or any word', 'dispute');
+    expect(await screen.findByText(/Boundary/)).toBeOnTheScreen();
+  });
+
+  it('says how much space it lacks, and succeeds when tried again', async () => {
+    const { ports } = await openNewPhone();
+    ports.disk.isFull = true;
+    await press(/^Restore to this phone/);
+    await screen.findByText(/^The phone needs .* more free space/);
+    ports.disk.isFull = false;
+    await press('Try again');
+    expect(await screen.findByText('Your work is restored')).toBeOnTheScreen();
+  });
+
+  it('returns to the list with nothing added when it is cancelled', async () => {
+    const { ports, services } = await openNewPhone();
+    const stalledRequest = stallChunkRequests(ports);
+    await press(/^Restore to this phone/);
+    await act(() => stalledRequest);
+    await press('Cancel');
+    await screen.findByText('Saved backups');
+    expect(await listItems(services.database, {})).toEqual([]);
+  });
 });

@@ -2,13 +2,13 @@ import { randomBytes } from 'node:crypto';
 
 import { strToU8 } from 'fflate';
 
-import { addPdf, listTitles, readState } from '@/features/dataExport/__tests__/phones';
 import { createItem, trashItems, updateItem } from '@/modules/items/itemService';
 import { openServices } from '@/modules/services/services';
 import { listSnapshots } from '@contracts/api/backup';
 import { getMediaUsage } from '@contracts/api/media';
 import { MAX_CHUNK_BYTES, MAX_STORED_CHUNK_BYTES } from '@contracts/mediaStore';
 import { startTestServer } from '@test/backend/startTestServer';
+import { addPdf, listTitles, readState } from '@test/harness/archivePhones';
 import { createTestPlatform } from '@test/harness/createTestServices';
 
 import { restoreSnapshot } from '../services/restoreSnapshot';

@@ -4,8 +4,14 @@ import { strFromU8, strToU8, zipSync } from 'fflate';
 
 import { finishFileRemovals } from '@/modules/items/fileRemovals';
 import { openServices } from '@/modules/services';
-
-import { addPdf, createPhone, editZip, exportFrom, importInto, readState } from './phones';
+import {
+  addPdf,
+  createPhone,
+  editZip,
+  exportFrom,
+  importInto,
+  readState,
+} from '@test/harness/archivePhones';
 
 const RECORD_PATH = 'records/000001.json';
 

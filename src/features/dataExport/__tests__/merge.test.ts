@@ -18,9 +18,9 @@ import {
   trashItems,
   updateItem,
 } from '@/modules/items/itemService';
-import { createRecordFields } from '@/modules/services';
+import { recoverOrphanFiles } from '@/modules/items/recoverOrphanFiles';
+import { createRecordFields, openServices } from '@/modules/services';
 import { createWorkFile } from '@/modules/workFiles/workFileService';
-
 import {
   addPdf,
   createPhone,
@@ -31,7 +31,7 @@ import {
   readState,
   transfer,
   writeSource,
-} from './phones';
+} from '@test/harness/archivePhones';
 
 /** Two phones that hold the same PDF. The second one's clock is a year behind. */
 async function createSyncedPhones() {
@@ -226,6 +226,20 @@ describe('a conflict', () => {
 
     expect(await first.ports.files.list('items')).toHaveLength(2);
     expect(await readItemFiles(first)).toEqual(['Original', 'Original']);
+  });
+
+  it('leaves no copy to be recovered when the import is killed', async () => {
+    const { first, second } = await createConflict();
+    const zipFiles = await exportFrom(second);
+    await new Promise(resolve => {
+      const onProgress = fraction => fraction === 1 && resolve(first.ports.disk.closeConnections());
+      void importInto(first, zipFiles, { onProgress });
+    });
+
+    const relaunched = await openServices(first.ports);
+    await recoverOrphanFiles(relaunched, 'Recovered');
+
+    expect(await listTitles(relaunched)).toEqual(['First']);
   });
 
   it('makes no second copy when the archive is imported again', async () => {

@@ -7,8 +7,6 @@ import { strFromU8, strToU8, unzipSync } from 'fflate';
 import { completedExports } from '@/database/schema/archive';
 import { ARCHIVE_TABLES } from '@/modules/archive/archiveTables';
 import { createItem } from '@/modules/items/itemService';
-
-import { exportZipFiles } from '../services/exportZipFiles';
 import {
   addPdf,
   createPhone,
@@ -19,7 +17,9 @@ import {
   type Phone,
   readState,
   transfer,
-} from './phones';
+} from '@test/harness/archivePhones';
+
+import { exportZipFiles } from '../services/exportZipFiles';
 
 const ROW_ID = 'row';
 const ATTACHMENT_PATH = 'attachments/overlays/row/0.png';

@@ -3,7 +3,14 @@ import { createWorkFile } from '@/modules/workFiles';
 import { createTestServices } from '@test/harness/createTestServices';
 
 import { listItems } from '../itemQueries';
-import { createItem, updateItem } from '../itemService';
+import {
+  createItem,
+  moveItems,
+  purgeTrash,
+  readItem,
+  trashItems,
+  updateItem,
+} from '../itemService';
 import { recoverOrphanFiles } from '../recoverOrphanFiles';
 
 const ABC_BYTES = new TextEncoder().encode('abc');
@@ -71,4 +78,34 @@ test('a finished file with no row is recovered into Unfiled once', async () => {
   expect(await listItems(services.database, { workFileId: null })).toMatchObject([
     { kind: 'photo', path: 'items/orphan.jpg', sha256: ABC_SHA256 },
   ]);
+});
+
+test('an item moved into a deleted work file goes to Unfiled', async () => {
+  const workFile = await createWorkFile(services, { title: 'File' });
+  const { id } = await createItem(services, NEW_PDF);
+  await trashWorkFile(services, workFile.id);
+  await moveItems(services, [id], workFile.id);
+  expect((await readItem(services.database, id)).workFileId).toBeNull();
+});
+
+describe('a file whose removal was interrupted is not recovered', () => {
+  async function listRecoveredItems() {
+    await recoverOrphanFiles(services, 'Recovered');
+    return (await listItems(services.database, {})).filter(item => item.title === 'Recovered');
+  }
+
+  it('after the trash was emptied', async () => {
+    await trashItems(services, [(await createItem(services, NEW_PDF)).id]);
+    jest.spyOn(files, 'remove').mockRejectedValueOnce(new Error('interrupted'));
+    await purgeTrash(services);
+    expect(await listRecoveredItems()).toEqual([]);
+  });
+
+  it('after it was replaced', async () => {
+    const { id } = await createItem(services, NEW_PDF);
+    await files.write('tmp/b.pdf', new Uint8Array(5));
+    jest.spyOn(files, 'remove').mockRejectedValueOnce(new Error('interrupted'));
+    await updateItem(services, id, { sourcePath: 'tmp/b.pdf' });
+    expect(await listRecoveredItems()).toEqual([]);
+  });
 });

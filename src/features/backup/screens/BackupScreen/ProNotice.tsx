@@ -3,7 +3,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/ui';
+import { Banner, Button } from '@/components/ui';
 import { usePorts } from '@/ports/PortsContext';
 import { type Account, MAX_PRO_DEVICE_COUNT } from '@contracts/api/accounts';
 import { hasActivePro } from '@contracts/api/entitlements';
@@ -26,11 +26,14 @@ export function ProNotice({ account: { entitlements } }: { account: Account }): 
   }
   const reason = entitlements.some(({ tier }) => tier === 'pro') ? 'ended' : 'free';
   return (
-    <Banner
-      icon={CloudOff}
-      title={t(`pro.${reason}Title`)}
-      message={t(`pro.${reason}Message`)}
-      action={{ label: t('pro.export'), onPress: () => navigation.navigate('DataExport') }}
-    />
+    <>
+      <Banner
+        icon={CloudOff}
+        title={t(`pro.${reason}Title`)}
+        message={t(`pro.${reason}Message`)}
+        action={{ label: t('pro.export'), onPress: () => navigation.navigate('DataExport') }}
+      />
+      <Button label={t('pro.showPrices')} onPress={() => navigation.navigate('Pro')} />
+    </>
   );
 }
