@@ -5,6 +5,7 @@ import { createDataTable, createHeading, createParagraph } from '@/modules/docum
 import { composeDocument } from '@/modules/documents/composeDocument';
 import { WORKER_PAGE_URL } from '@dev/node/ChromiumTransport';
 import {
+  createBlankPdf,
   createCroppedRotatedPdf,
   createSignedPdf,
   createTextPdf,
@@ -69,6 +70,35 @@ describe('laying out', () => {
       await compose(createDataTable({ columns: [{ title: 'Gata' }], rows })),
     );
     expect(pageTexts[1]!.split('\n')[0]).toBe('Gata');
+  });
+
+  describe('at the end of a page', () => {
+    const createTable = (firstRowLineCount: number) =>
+      createDataTable({
+        columns: [{ title: 'Gata' }],
+        rows: [[`First${'\n.'.repeat(firstRowLineCount - 1)}`], ['Second']],
+      });
+
+    /** Lists the words of the heading and table on each page, with `content` starting low. */
+    async function listWordsByPage(topMargin: number, content) {
+      const pdf = await compose([{ text: '.', margin: [0, topMargin, 0, 0] }, content]);
+      return (await readTexts(pdf)).map(text => text.match(/Heading|Gata|First|Second/g) ?? []);
+    }
+
+    test('moves a header row along with the first row', async () => {
+      expect(await listWordsByPage(655, createTable(1))).toEqual([[], ['Gata', 'First', 'Second']]);
+    });
+
+    test('moves a heading along with a table whose first row is tall', async () => {
+      expect(await listWordsByPage(560, [createHeading('Heading'), createTable(10)])).toEqual([
+        [],
+        ['Heading', 'Gata', 'First', 'Second'],
+      ]);
+    });
+
+    test('adds no blank page for a margin that does not fit', async () => {
+      expect(await listWordsByPage(620, createTable(1))).toEqual([['Gata', 'First', 'Second']]);
+    });
   });
 
   test.each(EXIF_ORIENTATIONS)(
@@ -173,7 +203,7 @@ describe('reading', () => {
     ['pdfTruncated', async () => (await createTextPdf(['One', 'Two'])).subarray(0, 700)],
     ['pdfDamaged', async () => Buffer.from('%PDF-1.7\nnothing\n%%EOF')],
     ['pdfPasswordRequired', () => createTextPdf(['One'], { userPassword: 'secret' })],
-    ['pdfTooManyPages', () => createTextPdf(Array(1001).fill(''))],
+    ['pdfTooManyPages', () => createBlankPdf(1001)],
   ])('refuses a file with %s', async (kind, createBytes) => {
     await expect(readInfo(createBytes())).rejects.toMatchObject({ kind });
   });
@@ -181,6 +211,19 @@ describe('reading', () => {
   test('tells a wrong password from a missing one', async () => {
     const bytes = createTextPdf(['One'], { userPassword: 'secret' });
     await expect(readInfo(bytes, 'guess')).rejects.toMatchObject({ kind: 'pdfPasswordWrong' });
+  });
+
+  test('opens a file of exactly 1,000 pages', async () => {
+    expect((await readInfo(createBlankPdf(1000))).pageSizes).toHaveLength(1000);
+  });
+
+  test('refuses a merge of one byte over 100 MB before it reads a file', async () => {
+    const [first, second] = [await writeFile(Buffer.of(0)), await writeFile(Buffer.of(0))];
+    truncateSync(resolvePath(second.path), 100_000_000);
+    await expect(worker.run('merge', { sources: [first, second] })).rejects.toMatchObject({
+      kind: 'pdfOutputTooLarge',
+      details: { maxMegabytes: 100 },
+    });
   });
 
   test('refuses a file of one byte over 100 MB, naming the limit', async () => {
@@ -216,6 +259,15 @@ describe('the page', () => {
     expect(handleRequest).not.toHaveBeenCalled();
   });
 
+  test('runs the next job after one was cancelled while its threads were encoding', async () => {
+    const source = await writeFile(createBlankPdf(40));
+    const controller = new AbortController();
+    const input = { ...source, pageIndices: [...Array(40).keys()], dotsPerInch: 20 };
+    const options = { signal: controller.signal, onProgress: () => controller.abort() };
+    await worker.run('pdf-to-images', input, options).catch(() => undefined);
+    expect(await worker.run('pdf-to-images', { ...input, pageIndices: [0, 1] })).toHaveLength(2);
+  });
+
   test('runs the next job after one was cancelled midway', async () => {
     const source = await writeFile(createTextPdf(Array(40).fill('Page')));
     const controller = new AbortController();
@@ -227,7 +279,7 @@ describe('the page', () => {
     expect(await readTexts(source)).toHaveLength(40);
   });
 
-  test('delivers an output of several chunks whole', async () => {
+  test('copies an input that needs no change whole', async () => {
     const bytes = Buffer.concat([await createTextPdf(['One']), Buffer.alloc(450_000, ' ')]);
     const output = await worker.run('fit-to-size', {
       ...(await writeFile(bytes)),

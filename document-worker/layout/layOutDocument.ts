@@ -1,5 +1,3 @@
-import type { Node } from 'pdfmake/interfaces';
-
 import type { CoreOperations } from '@contracts/documentWorker/coreOperations';
 import { PAGE_MARGIN } from '@contracts/documentWorker/layout';
 import type { ImageNode } from '@contracts/documentWorker/layoutContent';
@@ -9,13 +7,7 @@ import { createFooter, FOOTER_HEIGHT } from './createFooter';
 import { createPdf, prepareContent } from './createPdf';
 import { fontFamilies } from './fonts';
 import { loadImages } from './loadImages';
-
-/** A heading that starts below this fraction of the page has no room for a row under it. */
-const LAST_HEADING_POSITION = 0.89;
-
-function isHeadingAtPageEnd({ headlineLevel, startPosition }: Node): boolean {
-  return headlineLevel === 1 && startPosition.verticalRatio > LAST_HEADING_POSITION;
-}
+import { dropTrailingMargins, isHeadingAtPageEnd } from './pageBreaks';
 
 export const layOutDocument: Handler<CoreOperations['lay-out']> = async (layout, context) => {
   const { enclosures = [] } = layout;
@@ -23,7 +15,11 @@ export const layOutDocument: Handler<CoreOperations['lay-out']> = async (layout,
   const enclosurePages = (await enclosureTools?.createEnclosurePages(enclosures, context)) ?? [];
   const imageNodes: ImageNode[] = [];
   const families = await context.getResource(fontFamilies);
-  const content = prepareContent([layout.content, ...enclosurePages], families, imageNodes);
+  const content = prepareContent(
+    dropTrailingMargins([layout.content, ...enclosurePages]),
+    families,
+    imageNodes,
+  );
   let pageCount = 0;
   const laidOutBytes = await createPdf(
     {
