@@ -101,7 +101,7 @@ export const imageTools: Translation<typeof english> = {
   },
   photoSheet: {
     heading: 'शीर्षक',
-    defaultHeading: 'मौके के फोटो',
+    defaultHeading: 'मौके की फोटो',
     photosPerPage: 'एक पन्ने पर फोटो',
     caption: 'फोटो {{number}} का विवरण',
   },

@@ -61,7 +61,7 @@ export const pdfTools: Translation<typeof english> = {
       title: 'जानकारी मिटाएँ',
       description: 'आधार संख्या या कोई और जानकारी फाइल से हमेशा के लिए मिटाएँ।',
       action: 'चिह्नित भाग मिटाएँ',
-      resultName: '{{name}} (संपादित)',
+      resultName: '{{name}} (जानकारी मिटाई)',
     },
     pageNumbers: {
       title: 'पृष्ठ संख्या',

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import Download from 'lucide-react-native/icons/download';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
@@ -68,7 +67,7 @@ export function ToolResultScreen({
   }));
   const actions = useToolFileActions(files);
   const leave = actions.isDelivered ? onDone : onBack;
-  useBackHandler(useIsFocused(), leave);
+  useBackHandler(true, leave);
 
   const previewFile = files[previewIndex];
   const totalSize = formatByteSize(files.reduce((sum, file) => sum + file.sizeBytes, 0));

@@ -8,6 +8,7 @@ import { listItems, readItem } from '@/modules/items';
 import { createSampleAccount } from '@dev/standIns/createSampleAccount';
 import { createPaperPhoto } from '@test/fixtures/pdf/createPaperPhoto';
 import { createCmykPdf, createSignedPdf, createTextPdf } from '@test/fixtures/pdf/createPdfs';
+import { containsText } from '@test/fixtures/pdf/inspectPdf';
 import { createQuadrantPhoto, readPixel } from '@test/fixtures/photos';
 import { renderApp } from '@test/harness/renderApp';
 import { changeAppState, press, typeInto } from '@test/harness/userActions';
@@ -197,6 +198,26 @@ describe('the flow', () => {
     });
   });
 
+  test('puts a signature drawn with a finger on the page in blue ink', async () => {
+    const app = await renderApp();
+    await openTool(app, 'sign', { 'A.pdf': createTextPdf(['']) });
+    await press('Draw');
+    await press('New signature');
+    const pad = screen.getByLabelText('Signature pad');
+    await fireEventAsync(pad, 'responderGrant', {
+      nativeEvent: { pageX: 30, pageY: 330, locationX: 10, locationY: 30 },
+    });
+    await fireEventAsync(pad, 'responderMove', { nativeEvent: { pageX: 230, pageY: 390 } });
+    await press('Use this signature');
+    await screen.findByLabelText('Box 1');
+    await press('Sign the PDF');
+    await sendResult(app);
+    // #1A3C9E, as the stroking colour of a path.
+    expect(containsText(app.ports.shareSheet.sentFiles[0]!.bytes, ' 0.6196078431372549 RG')).toBe(
+      true,
+    );
+  });
+
   test('keeps a photographed signature for the next launch', async () => {
     const app = await renderApp();
     await openTool(app, 'sign', { 'A.pdf': createTextPdf(['One']) });
@@ -285,6 +306,7 @@ describe('Pro tools', () => {
 });
 
 describe('daily limits', () => {
+  const largePdf = createCmykPdf();
   const readRemaining = async ({ ports }: App) =>
     getRemainingCount(await readUsage(ports, 'compressPdf'));
 
@@ -296,7 +318,7 @@ describe('daily limits', () => {
         await recordUse(ports, 'compressPdf');
     };
 
-  async function startFitting(app: App, bytes = createCmykPdf(), beforeStart = () => {}) {
+  async function startFitting(app: App, bytes = largePdf, beforeStart = () => {}) {
     await openTool(app, 'fitToSize', { 'A.pdf': bytes });
     await screen.findByText('At most');
     await beforeStart();
@@ -343,7 +365,7 @@ describe('daily limits', () => {
 
   test('a missed target takes none', async () => {
     const app = await renderApp();
-    await startFitting(app, createCmykPdf(), async () => {
+    await startFitting(app, largePdf, async () => {
       await press('Other');
       await typeInto('Size in KB', '1');
     });

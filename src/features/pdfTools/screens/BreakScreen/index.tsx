@@ -47,6 +47,10 @@ export function BreakScreen({ navigation, route }: ScreenProps<'Break'>): ReactE
           title={t('break.exhaustedTitle')}
           message={t('break.exhaustedMessage')}
           action={{ label: t('common:close'), onPress: navigation.goBack }}
+          secondaryAction={{
+            label: t('lock.showPrices'),
+            onPress: () => navigation.navigate('Pro'),
+          }}
         />
       );
     }
