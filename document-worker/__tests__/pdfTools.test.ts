@@ -4,6 +4,7 @@ import { renderJpeg } from '@/imaging/bitmap';
 import { createFillPaint } from '@/imaging/paint';
 import { createPaperPhoto } from '@test/fixtures/pdf/createPaperPhoto';
 import {
+  createBlankPdf,
   createCmykPdf,
   createCroppedRotatedPdf,
   createFormPdf,
@@ -13,7 +14,13 @@ import {
   createTextPdf,
   FIELD_BOX,
 } from '@test/fixtures/pdf/createPdfs';
-import { containsText, findInkBounds, readStreams } from '@test/fixtures/pdf/inspectPdf';
+import {
+  containsText,
+  findInkBounds,
+  findObjectOffsets,
+  readListedOffsets,
+  readStreams,
+} from '@test/fixtures/pdf/inspectPdf';
 import {
   createQuadrantPhoto,
   createTexturedPhoto,
@@ -91,10 +98,16 @@ describe('arranging pages', () => {
   });
 
   test('refuses a merge of more than 1,000 pages', async () => {
-    const source = await writeFile(createTextPdf(Array(501).fill('')));
+    const source = await writeFile(createBlankPdf(501));
     await expect(worker.run('merge', { sources: [source, source] })).rejects.toMatchObject({
       kind: 'pdfTooManyPages',
     });
+  });
+
+  test('lists every top-level object at its true offset, so that no reader has to repair', async () => {
+    const sources = [await writeFile(createTextPdf(PAGE_TEXTS))];
+    const bytes = readFile(await worker.run('merge', { sources }));
+    expect(readListedOffsets(bytes)).toEqual(findObjectOffsets(bytes));
   });
 
   test('splits into one file per group', async () => {
@@ -204,16 +217,18 @@ describe('marks', () => {
     });
   });
 
-  test.each(ROTATED_PAGE_INDICES)(
-    'numbers cropped and rotated page %i along its bottom edge',
-    async pageIndex => {
-      const source = await writeFile(createCroppedRotatedPdf());
-      const output = await worker.run('number-pages', {
-        ...source,
+  describe('numbering cropped and rotated pages', () => {
+    let output;
+    beforeAll(async () => {
+      output = await worker.run('number-pages', {
+        ...(await writeFile(createCroppedRotatedPdf())),
         template: '— {page} —',
         position: 'bottom-center',
         firstNumber: 1000,
       });
+    });
+
+    test.each(ROTATED_PAGE_INDICES)('prints along the bottom edge of page %i', async pageIndex => {
       const jpeg = await renderPage(output, pageIndex);
       const { width, height } = readImageSize(jpeg);
       const { left, right, top, bottom } = findInkBounds(jpeg);
@@ -222,8 +237,8 @@ describe('marks', () => {
         isHorizontal: right - left > bottom - top,
         isAtBottom: top > height - 30,
       }).toEqual({ isCentered: true, isHorizontal: true, isAtBottom: true });
-    },
-  );
+    });
+  });
 
   test('counts on from the first number', async () => {
     const source = await writeFile(createTextPdf(['', '']));
@@ -324,6 +339,7 @@ describe('redacting', () => {
 });
 
 describe('reducing size', () => {
+  const cmykPdf = createCmykPdf();
   const fit = async (bytes, targetBytes: number, colorMode = 'color') =>
     worker.run('fit-to-size', { ...(await writeFile(bytes)), targetBytes, colorMode });
 
@@ -341,7 +357,7 @@ describe('reducing size', () => {
 
   test('compresses a photo page', async () => {
     const bytes = await createScannedPdf([
-      { jpeg: createTexturedPhoto({ width: 600, height: 900 }) },
+      { jpeg: createTexturedPhoto({ width: 400, height: 600 }) },
     ]);
     const output = await worker.run('compress', {
       ...(await writeFile(bytes)),
@@ -354,7 +370,7 @@ describe('reducing size', () => {
   describe('an indexed CMYK image fitted to 100 KB', () => {
     let output;
     beforeAll(async () => {
-      output = await fit(createCmykPdf(), 100_000);
+      output = await fit(cmykPdf, 100_000);
     });
 
     test('is at most 100,000 bytes', () => {
@@ -362,7 +378,7 @@ describe('reducing size', () => {
     });
 
     test.each([0.25, 0.75])('keeps its colour at %f of its height', async y => {
-      const expected = readPixel(await renderPage(await writeFile(createCmykPdf())), { x: 0.5, y });
+      const expected = readPixel(await renderPage(await writeFile(cmykPdf)), { x: 0.5, y });
       const actual = readPixel(await renderPage(output), { x: 0.5, y });
       expect(
         Math.max(...actual.map((value, index) => Math.abs(value - expected[index]!))),
@@ -371,7 +387,7 @@ describe('reducing size', () => {
   });
 
   test('reports the smallest size reached when 1 KB is impossible', async () => {
-    const output = await fit(createCmykPdf(), 1_000);
+    const output = await fit(cmykPdf, 1_000);
     expect(output).toMatchObject({
       isWithinTarget: false,
       isUnchanged: false,
@@ -382,7 +398,7 @@ describe('reducing size', () => {
   describe('three photo pages fitted to 1 MB', () => {
     let output;
     beforeAll(async () => {
-      const jpeg = createTexturedPhoto({ width: 1400, height: 2000 });
+      const jpeg = createTexturedPhoto({ width: 1000, height: 1400 });
       output = await fit(createScannedPdf(PAGE_TEXTS.map(text => ({ jpeg, text }))), 1_000_000);
     });
 
@@ -395,17 +411,45 @@ describe('reducing size', () => {
     });
   });
 
+  test('ignores the EXIF orientation of an embedded JPEG, as readers do', async () => {
+    const jpeg = Buffer.concat([
+      createQuadrantPhoto({ width: 200, height: 200 }, 3),
+      Buffer.alloc(9000),
+    ]);
+    const output = await fit(createScannedPdf([{ jpeg: new Uint8Array(jpeg) }]), 6_000);
+    expect(readQuadrants(await renderPage(output))).toEqual([...UPRIGHT_QUADRANTS].reverse());
+  });
+
   describe('a page of writing', () => {
-    const createPage = () =>
-      createScannedPdf([{ jpeg: createPaperPhoto({ width: 800, height: 1200 }, 40) }]);
+    let jpeg;
+    beforeAll(() => {
+      jpeg = createPaperPhoto({ width: 800, height: 1200 }, 40);
+    });
+    const createPage = () => createScannedPdf([{ jpeg }]);
 
     test('offers black and white when colour had to be blurred', async () => {
       expect((await fit(createPage(), 15_000)).isClearerAsBilevel).toBe(true);
     });
 
-    test.each(['gray', 'bilevel'])('gets white paper in %s', async colorMode => {
-      const jpeg = await renderPage(await fit(createPage(), 40_000, colorMode));
-      expect(readPixel(jpeg, { x: 0.05, y: 0.03 })).toEqual([255, 255, 255]);
+    describe.each(['gray', 'bilevel'])('fitted to 15 KB in %s', colorMode => {
+      let output;
+      let rendering;
+      beforeAll(async () => {
+        output = await fit(createPage(), 15_000, colorMode);
+        rendering = await renderPage(output);
+      });
+
+      test('gets white paper', () => {
+        expect(readPixel(rendering, { x: 0.05, y: 0.03 })).toEqual([255, 255, 255]);
+      });
+
+      test('keeps its writing in place', () => {
+        expectBoundsWithin2Points(rendering, { x: 1 / 8, y: 1 / 12, width: 0.74, height: 0.785 });
+      });
+
+      test('fits without blurring', () => {
+        expect(output).toMatchObject({ isWithinTarget: true, isClearerAsBilevel: false });
+      });
     });
   });
 });

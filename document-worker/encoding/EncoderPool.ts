@@ -10,6 +10,7 @@ import type { JpegOptions, JpegRequest, JpegResponse } from './jpegThread';
 const THREAD_COUNT = 3;
 /** Bounds the memory in use: three A4 pages at 150 dots per inch, or two at 200. */
 const MEGAPIXEL_BUDGET = 9;
+const MEGAPIXELS_PER_THREAD = MEGAPIXEL_BUDGET / THREAD_COUNT;
 
 /** `image` is unusable afterwards. */
 export type JpegEncoder = (image: RgbaImage, options: JpegOptions) => Promise<Uint8Array>;
@@ -23,6 +24,29 @@ const threadAssets: Resource<{ scriptUrl: string; module: WebAssembly.Module }> 
   }),
 };
 
+function countMegapixels({ width, height }: Size): number {
+  return Math.ceil((width * height) / 1e6);
+}
+
+/** Settles with the thread's answer, or when `signal` is aborted. */
+function askThread(
+  thread: Worker,
+  request: JpegRequest,
+  signal: AbortSignal,
+): Promise<ArrayBuffer> {
+  let cancel = () => {};
+  return new Promise<ArrayBuffer>((resolve, reject) => {
+    const fail = (message: string) => reject(new Error(`Cannot encode a JPEG: ${message}`));
+    cancel = () => reject(new AppError('cancelled', 'The job ended while encoding a JPEG.'));
+    if (signal.aborted) return cancel();
+    signal.addEventListener('abort', cancel);
+    thread.onmessage = ({ data }: MessageEvent<JpegResponse>) =>
+      'jpeg' in data ? resolve(data.jpeg) : fail(data.errorMessage);
+    thread.onerror = event => fail(event.message);
+    thread.postMessage(request, [request.image.data.buffer]);
+  }).finally(() => signal.removeEventListener('abort', cancel));
+}
+
 /** Encodes a job's images on several cores. Its threads, and their memory, end with the job. */
 export class EncoderPool {
   private readonly semaphore = new Semaphore(MEGAPIXEL_BUDGET);
@@ -30,7 +54,9 @@ export class EncoderPool {
   private readonly decodingMutex = new Mutex();
   private readonly idleThreads: Worker[] = [];
 
-  constructor(private readonly context: JobContext) {}
+  constructor(private readonly context: JobContext) {
+    context.signal.addEventListener('abort', () => this.endIdleThreads());
+  }
 
   /** Decodes an image to `size` once there is memory for it, and passes the pixels to `encode`. */
   run<Result>(
@@ -38,10 +64,9 @@ export class EncoderPool {
     decode: () => ImageData | Promise<ImageData>,
     encode: (pixels: ImageData, encodeJpeg: JpegEncoder) => Result | Promise<Result>,
   ): Promise<Result> {
-    const megapixels = Math.ceil((size.width * size.height) / 1e6);
     const weight = Math.min(
       MEGAPIXEL_BUDGET,
-      Math.max(MEGAPIXEL_BUDGET / THREAD_COUNT, megapixels),
+      Math.max(MEGAPIXELS_PER_THREAD, countMegapixels(size)),
     );
     return this.semaphore.runExclusive(async () => {
       const pixels = await this.decodingMutex.runExclusive(async () => {
@@ -53,30 +78,27 @@ export class EncoderPool {
     }, weight);
   }
 
+  private endIdleThreads(): void {
+    this.idleThreads.splice(0).forEach(thread => thread.terminate());
+  }
+
+  /** A thread's memory never shrinks, so a large image gets a new thread, which ends after it. */
   private encodeJpeg: JpegEncoder = async ({ width, height, data }, options) => {
-    const { signal } = this.context;
     const { scriptUrl, module } = await this.context.getResource(threadAssets);
-    const cancellation = new AppError('cancelled', 'The job ended while encoding a JPEG.');
-    if (signal.aborted) throw cancellation;
+    const image = { width, height, data };
+    const isLarge = countMegapixels(image) > MEGAPIXELS_PER_THREAD;
+    if (isLarge) this.endIdleThreads();
     const idleThread = this.idleThreads.pop();
     const thread = idleThread ?? new Worker(scriptUrl);
-    if (!idleThread) signal.addEventListener('abort', () => thread.terminate());
-
-    const image = { width, height, data };
-    const request: JpegRequest = { ...options, image, module: idleThread ? undefined : module };
-    let cancel = () => {};
-    const response = await new Promise<JpegResponse>((resolve, reject) => {
-      cancel = () => reject(cancellation);
-      signal.addEventListener('abort', cancel);
-      thread.onmessage = event => resolve(event.data as JpegResponse);
-      thread.onerror = event => resolve({ errorMessage: event.message });
-      thread.postMessage(request, [data.buffer]);
-    });
-    signal.removeEventListener('abort', cancel);
-    if ('errorMessage' in response) {
-      throw new Error(`Cannot encode a JPEG of ${width}×${height}: ${response.errorMessage}`);
+    const request = { ...options, image, module: idleThread ? undefined : module };
+    try {
+      const jpeg = await askThread(thread, request, this.context.signal);
+      if (isLarge) thread.terminate();
+      else this.idleThreads.push(thread);
+      return new Uint8Array(jpeg);
+    } catch (error) {
+      thread.terminate();
+      throw error;
     }
-    this.idleThreads.push(thread);
-    return new Uint8Array(response.jpeg);
   };
 }

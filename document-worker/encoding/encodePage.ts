@@ -1,11 +1,12 @@
+import { scaleSize } from '../images/canvas';
 import { flattenGreyLighting, INK_THRESHOLD, sharpenInk } from '../imaging/lighting';
+import { flattenAroundPictures } from '../imaging/pictures';
 import {
   consumeImage,
   convertToGrey,
   copyGreyToRgba,
   createRgbaImage,
   type GreyImage,
-  limitSize,
   releaseImage,
   type RgbaImage,
   type Size,
@@ -25,13 +26,15 @@ export interface EncodedImage extends Size {
   ink?: EncodedImage;
 }
 
-/** The shades under a page's ink need fewer pixels than a JPEG that holds the text too. */
-const SHADE_SIDE_FRACTION = 0.75;
+/** A coarse image is enlarged first. At its own size a threshold closes small gaps: 6 becomes 5. */
+const MIN_INK_SIDE_PX = 2100;
+const MAX_ENLARGEMENT = 2.5;
 
-function flattenPage(image: RgbaImage, maxSidePx: number): GreyImage {
-  const page = consumeImage(image, convertToGrey);
-  flattenGreyLighting(page);
-  return consumeImage(page, () => resizeGrey(page, limitSize(page, maxSidePx)));
+function resizeForInk(page: GreyImage, maxSidePx: number): GreyImage {
+  const sidePx = Math.max(page.width, page.height);
+  const enlargedSidePx = Math.min(MAX_ENLARGEMENT * sidePx, Math.max(sidePx, MIN_INK_SIDE_PX));
+  const size = scaleSize(page, Math.min(maxSidePx, enlargedSidePx) / sidePx);
+  return consumeImage(page, () => resizeGrey(page, size));
 }
 
 function encodeInk(ink: GreyImage): EncodedImage {
@@ -41,9 +44,11 @@ function encodeInk(ink: GreyImage): EncodedImage {
 }
 
 export function encodeBilevelPage(image: RgbaImage, maxSidePx: number): EncodedImage {
-  const page = flattenPage(image, maxSidePx);
-  sharpenInk(page);
-  return encodeInk(page);
+  const page = consumeImage(image, convertToGrey);
+  flattenGreyLighting(page);
+  const ink = resizeForInk(page, maxSidePx);
+  sharpenInk(ink);
+  return encodeInk(ink);
 }
 
 export async function encodeJpegPage(
@@ -65,8 +70,9 @@ export async function encodeLayeredPage(
   inkSidePx: number,
   encodeJpeg: JpegEncoder,
 ): Promise<EncodedImage> {
-  const shadeSidePx = level.maxSidePx * SHADE_SIDE_FRACTION;
-  const { ink, shades } = separateInk(flattenPage(image, inkSidePx), shadeSidePx);
+  const page = consumeImage(image, convertToGrey);
+  const pictures = flattenAroundPictures(page);
+  const { ink, shades } = separateInk(resizeForInk(page, inkSidePx), pictures, level.maxSidePx);
   const shadePixels = createRgbaImage(shades);
   copyGreyToRgba(shades, shadePixels);
   return { ink: encodeInk(ink), ...(await encodeJpegPage(shadePixels, level, false, encodeJpeg)) };

@@ -13,8 +13,8 @@ export interface FitResult<Encoded> {
 
 const SAMPLE_PAGE_COUNT = 3;
 const LAST_LEVEL_INDEX = QUALITY_LEVELS.length - 1;
-/** Above this fraction of the budget, the next better level cannot fit. */
-const FULL_BUDGET_FRACTION = 0.92;
+/** A projection from the sample may be too high by this factor. */
+const PROJECTION_TOLERANCE = 1.02;
 
 function cacheByLevelIndex<Encoded>(encode: PageEncoder<Encoded>) {
   const results = new Map<number, Promise<Encoded>>();
@@ -38,7 +38,7 @@ export async function fitToBudget<Encoded extends { sizeBytes: number }>(
   const encoders = pageEncoders.map(cacheByLevelIndex);
   const sampleStep = Math.ceil(encoders.length / SAMPLE_PAGE_COUNT);
   const sampleEncoders = encoders.filter((_, pageIndex) => pageIndex % sampleStep === 0);
-  const expectedStepCount = sampleEncoders.length * 5 + encoders.length * 2;
+  const expectedStepCount = sampleEncoders.length * 5 + encoders.length * 1.2;
   let stepCount = 0;
 
   async function encodePages(selected: typeof encoders, levelIndex: number) {
@@ -50,12 +50,15 @@ export async function fitToBudget<Encoded extends { sizeBytes: number }>(
     return { images, totalBytes, isWithinBudget: totalBytes <= budgetBytes };
   }
 
+  const measureSample = async (index: number) =>
+    (await encodePages(sampleEncoders, index)).totalBytes;
+
   let levelIndex = 0;
   let upperIndex = LAST_LEVEL_INDEX;
   while (levelIndex < upperIndex) {
     const middleIndex = Math.floor((levelIndex + upperIndex) / 2);
-    const { totalBytes } = await encodePages(sampleEncoders, middleIndex);
-    const projectedBytes = (totalBytes * encoders.length) / sampleEncoders.length;
+    const projectedBytes =
+      ((await measureSample(middleIndex)) * encoders.length) / sampleEncoders.length;
     if (projectedBytes <= budgetBytes) upperIndex = middleIndex;
     else levelIndex = middleIndex + 1;
   }
@@ -64,7 +67,9 @@ export async function fitToBudget<Encoded extends { sizeBytes: number }>(
   while (!result.isWithinBudget && levelIndex < LAST_LEVEL_INDEX) {
     result = await encodePages(encoders, ++levelIndex);
   }
-  while (levelIndex > 0 && result.totalBytes < budgetBytes * FULL_BUDGET_FRACTION) {
+  while (levelIndex > 0) {
+    const growth = (await measureSample(levelIndex - 1)) / (await measureSample(levelIndex));
+    if (result.totalBytes * growth > budgetBytes * PROJECTION_TOLERANCE) break;
     const betterResult = await encodePages(encoders, --levelIndex);
     if (!betterResult.isWithinBudget) break;
     result = betterResult;

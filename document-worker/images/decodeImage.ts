@@ -7,6 +7,8 @@ import { createCanvas, releaseCanvas, scaleSize } from './canvas';
 import { decodeReducedJpeg } from './decodeReducedJpeg';
 
 const STRIP_HEIGHT_PX = 256;
+/** Down to this scale, bilinear sampling skips no pixel. The better filter caches 64 MB of mipmaps. */
+const MIN_BILINEAR_SCALE = 0.5;
 
 function loadImageElement(url: string): Promise<HTMLImageElement> {
   return new Promise((resolve, reject) => {
@@ -21,8 +23,13 @@ function loadImageElement(url: string): Promise<HTMLImageElement> {
  * Drawing an image element leaves its pixels in the renderer's cache, which grows to 500 MB, and
  * shows a truncated file as partly blank. A bitmap does neither. Strips avoid a third full copy.
  */
-async function readPixels(source: Blob | VideoFrame, { width, height }: Size): Promise<ImageData> {
-  const options = { resizeWidth: width, resizeHeight: height, resizeQuality: 'high' } as const;
+async function readPixels(
+  source: Blob | VideoFrame,
+  sourceWidth: number,
+  { width, height }: Size,
+): Promise<ImageData> {
+  const resizeQuality = width / sourceWidth >= MIN_BILINEAR_SCALE ? 'low' : 'high';
+  const options = { resizeWidth: width, resizeHeight: height, resizeQuality } as const;
   const bitmap = await createImageBitmap(source, options).catch(() => {
     throw new AppError('imageUnreadable', 'The image cannot be decoded.');
   });
@@ -64,7 +71,11 @@ export async function decodeImage(
     }
     const scale = Math.min(1, getScale({ width, height }));
     if (allowScaledDecoding) frame = await decodeReducedJpeg(bytes, { width, height }, scale);
-    return await readPixels(frame ?? blob, scaleSize({ width, height }, scale));
+    return await readPixels(
+      frame ?? blob,
+      frame?.displayWidth ?? width,
+      scaleSize({ width, height }, scale),
+    );
   } finally {
     frame?.close();
     URL.revokeObjectURL(url);

@@ -1,4 +1,5 @@
 import {
+  createGreyImage,
   createRgbaImage,
   type GreyImage,
   limitSize,
@@ -60,19 +61,35 @@ function resample(source: Uint8ClampedArray, sourceSize: Size, size: Size, chann
     for (const [tapIndex, weight] of weights.entries()) {
       addWeightedRow(row, source.subarray((firstIndex + tapIndex) * row.length), weight);
     }
-    const targetRow = target.subarray(y * stride, (y + 1) * stride);
-    if (size.width === sourceSize.width) targetRow.set(row);
-    else resampleRow(row, columnTaps, targetRow);
+    resampleRow(row, columnTaps, target.subarray(y * stride, (y + 1) * stride));
   }
   return target;
+}
+
+/** Enlarges vertically: each new row is a blend of at most two. */
+function interpolateRows({ width, height, luminance }: GreyImage, newHeight: number): GreyImage {
+  const result = createGreyImage({ width, height: newHeight });
+  for (const [y, { firstIndex, weights }] of computeTaps(height, newHeight).entries()) {
+    const lowerWeight = Math.round((weights[1] ?? 0) * 256);
+    const upperRow = luminance.subarray(firstIndex * width);
+    const lowerRow = luminance.subarray(Math.min(height - 1, firstIndex + 1) * width);
+    const row = result.luminance.subarray(y * width);
+    for (let x = 0; x < width; x++) {
+      const upper = upperRow[x] ?? 0;
+      row[x] = upper + ((((lowerRow[x] ?? 0) - upper) * lowerWeight + 128) >> 8);
+    }
+  }
+  return result;
 }
 
 /** Averages areas when reducing and interpolates when enlarging. */
 export function resizeGrey(image: GreyImage, { width, height }: Size): GreyImage {
   if (width === image.width && height === image.height) return image;
   // Changing a row's length is the costly step, so it is done while the rows are few.
-  const source = height > image.height ? resizeGrey(image, { width, height: image.height }) : image;
-  return { width, height, luminance: resample(source.luminance, source, { width, height }, 1) };
+  if (height > image.height) {
+    return interpolateRows(resizeGrey(image, { width, height: image.height }), height);
+  }
+  return { width, height, luminance: resample(image.luminance, image, { width, height }, 1) };
 }
 
 /** Returns `image` itself if its longer side is already within `maxSidePx`. */

@@ -11,7 +11,7 @@ const MIN_PROSE_ROW_COUNT = 12;
 /** The fraction of the page's width that a line of prose fills without a gap. A table's cell is narrower. */
 const MIN_LINE_FRACTION = 0.27;
 /** The fraction of a column's printed rows that are such lines. */
-const MIN_PROSE_FRACTION = 0.5;
+const MIN_PROSE_FRACTION = 0.3;
 
 /** For each row of cells, whether each cell has ink. */
 function mapInk({ width, height, luminance }: GreyImage, cellPx: number): Uint8Array[] {

@@ -54,7 +54,7 @@ function rewritePdf(document: PdfiumDocument): Uint8Array {
 }
 
 /** PDFium opens it first, so that the tools and the viewer accept and refuse the same files. */
-async function prepareForEditing(
+export async function prepareForEditing(
   context: JobContext,
   source: PdfSource,
   bytes: Uint8Array,

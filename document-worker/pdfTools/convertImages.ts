@@ -36,6 +36,7 @@ async function embedImage(
   const image = await decodeImage(
     await context.readFile(path),
     size => maxSidePx / Math.max(size.width, size.height),
+    { allowScaledDecoding: true },
   );
   const embedded = hasTransparency(image)
     ? await pdf.embedPng(encodeImage(image, 'image/png'))

@@ -51,7 +51,8 @@ export function decodePdfImage(
   context: JobContext,
 ): Promise<ImageData> {
   if (!isPlainJpeg(image)) return renderImage(image, widthPx, context);
-  return decodeImage(new Uint8Array(image.stream.contents), ({ width }) => widthPx / width).catch(
+  const bytes = new Uint8Array(image.stream.contents);
+  return decodeImage(bytes, ({ width }) => widthPx / width, { allowScaledDecoding: true }).catch(
     () => renderImage(image, widthPx, context),
   );
 }

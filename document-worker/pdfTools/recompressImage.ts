@@ -10,7 +10,7 @@ import {
 } from '../encoding/encodePage';
 import type { EncoderPool, JpegEncoder } from '../encoding/EncoderPool';
 import type { QualityLevel } from '../encoding/qualityLevels';
-import { flattenGreyLighting } from '../imaging/lighting';
+import { flattenAroundPictures } from '../imaging/pictures';
 import { convertToGrey, copyGreyToRgba, limitSize, releaseImage } from '../imaging/raster';
 import type { JobContext } from '../runtime/JobContext';
 import { decodePdfImage } from './decodePdfImage';
@@ -39,7 +39,7 @@ export interface RecompressedImage {
 function removeColor(pixels: ImageData, isText: boolean): void {
   const gray = convertToGrey(pixels);
   // White paper costs almost no bytes, which leaves them for the letters.
-  if (isText) flattenGreyLighting(gray);
+  if (isText) flattenAroundPictures(gray);
   copyGreyToRgba(gray, pixels);
   releaseImage(gray);
 }

@@ -3,7 +3,7 @@ import type { Font } from 'fontkit';
 
 import type { Size } from '@contracts/documentWorker/files';
 import type { Content } from '@contracts/documentWorker/layoutContent';
-import type { PageBox } from '@contracts/documentWorker/pdfToolOperations';
+import type { PageBox, PageRegion } from '@contracts/documentWorker/pdfToolOperations';
 
 import { classifyPage } from '../encoding/classifyPage';
 import { createImageStream } from '../encoding/createImageStream';
@@ -13,13 +13,14 @@ import { scaleSize } from '../images/canvas';
 import { fontFamilies } from '../layout/fonts';
 import { drawPageForm } from '../pdf/drawPageForm';
 import { drawXObject } from '../pdf/drawXObject';
-import { createEmptyPdf, loadPdf } from '../pdf/loadPdf';
+import { createEmptyPdf, prepareForEditing } from '../pdf/loadPdf';
 import { getPage, PageCopier } from '../pdf/PageCopier';
 import { pruneResources } from '../pdf/pruneResources';
 import { writePdf } from '../pdf/savePdf';
-import { openPdf } from '../pdfium/openPdf';
+import { readPdf, withPdfium } from '../pdfium/openPdf';
 import type { PdfiumDocument } from '../pdfium/PdfiumDocument';
 import { readWords, uniteBoxes, type Word } from '../pdfium/readWords';
+import type { JobContext } from '../runtime/JobContext';
 import { trackProgress } from '../runtime/trackProgress';
 import { embedTextPages, measureText, type TextPage } from './textPages';
 import type { ToolHandler } from './types';
@@ -109,20 +110,17 @@ function appendImagePage(pdf: PDFDocument, image: EncodedImage, size: Size): voi
   drawXObject(page, pdf.context.register(stream), [size.width, 0, 0, size.height, 0, 0]);
 }
 
-/**
- * Replaces each marked page with a picture of it in which the boxes are black, plus invisible text
- * for the words outside them. No object of a marked page, and no metadata, reaches the output.
- */
-export const redact: ToolHandler<'redact'> = async (input, context) => {
-  const source = await loadPdf(context, input);
-  input.regions.forEach(region => getPage(source, region.pageIndex));
-  pruneResources(source);
-  const reader = await openPdf(context, input);
+async function redactPages(
+  source: PDFDocument,
+  reader: PdfiumDocument,
+  regions: PageRegion[],
+  context: JobContext,
+): Promise<PDFDocument> {
   const { Body } = await context.getResource(fontFamilies);
   const getBoxes = (pageIndex: number) =>
-    input.regions.filter(region => region.pageIndex === pageIndex).map(region => region.box);
+    regions.filter(region => region.pageIndex === pageIndex).map(region => region.box);
   const pool = new EncoderPool(context);
-  const markedIndices = [...new Set(input.regions.map(region => region.pageIndex))];
+  const markedIndices = [...new Set(regions.map(region => region.pageIndex))];
   const images = await trackProgress(
     markedIndices.map(index => encodeRedactedPage(reader, index, getBoxes(index), pool)),
     context.reportProgress,
@@ -153,5 +151,20 @@ export const redact: ToolHandler<'redact'> = async (input, context) => {
     const form = forms[layerIndex];
     if (form) drawPageForm(getPage(redacted, pageIndex), form);
   });
+  return redacted;
+}
+
+/**
+ * Replaces each marked page with a picture of it in which the boxes are black, plus invisible text
+ * for the words outside them. No object of a marked page, and no metadata, reaches the output.
+ */
+export const redact: ToolHandler<'redact'> = async (input, context) => {
+  const bytes = await readPdf(context, input.path);
+  const source = await prepareForEditing(context, input, bytes);
+  input.regions.forEach(region => getPage(source, region.pageIndex));
+  pruneResources(source);
+  const redacted = await withPdfium(context, bytes, input.password, reader =>
+    redactPages(source, reader, input.regions, context),
+  );
   return writePdf(context, redacted);
 };

@@ -5,16 +5,19 @@ import type { Size } from '@contracts/documentWorker/files';
 import { MAX_DECODED_PIXEL_COUNT } from '@contracts/limits';
 
 import { scaleSize } from '../images/canvas';
-import { type FileAccess, getHeap, openFileAccess } from './fileAccess';
+import { collectOutput, type FileAccess, getHeap, openFileAccess } from './fileAccess';
 
 // Constants of fpdfview.h.
 const FPDF_ERR_PASSWORD = 4;
 const FPDF_ANNOT = 0x01;
 const FPDF_REVERSE_BYTE_ORDER = 0x10;
+const FPDF_NO_INCREMENTAL = 2;
 const FORMTYPE_NONE = 0;
 const BACKGROUNDS = { white: 0xffffffff, transparent: 0x00ffffff };
 /** Bit 4 of the permission flags (ISO 32000-1, table 22). */
 const MODIFY_PERMISSION = 0x08;
+/** Encryption and unpacked object streams make a copy somewhat larger. */
+const SAVED_SIZE_FACTOR = 1.2;
 
 /** A PDF that is open in PDFium. Sizes are in points, after cropping and rotation. */
 export class PdfiumDocument {
@@ -25,7 +28,7 @@ export class PdfiumDocument {
 
   constructor(
     readonly library: WrappedPdfiumModule,
-    bytes: Uint8Array,
+    readonly bytes: Uint8Array,
     password = '',
   ) {
     this.fileAccess = openFileAccess(library, bytes);
@@ -155,20 +158,12 @@ export class PdfiumDocument {
 
   /** Writes the document anew, with the changes made through `library`. */
   save(): Uint8Array {
-    const { library } = this;
-    const writer = library.PDFiumExt_OpenFileWriter();
-    try {
-      if (!library.PDFiumExt_SaveAsCopy(this.handle, writer)) {
+    const expectedBytes = Math.ceil(this.bytes.length * SAVED_SIZE_FACTOR);
+    return collectOutput(this.library, expectedBytes, writer => {
+      if (!this.library.FPDF_SaveAsCopy(this.handle, writer, FPDF_NO_INCREMENTAL)) {
         throw new AppError('pdfDamaged', 'PDFium cannot save the document.');
       }
-      const byteCount = library.PDFiumExt_GetFileWriterSize(writer);
-      return this.withMemory(byteCount, pointer => {
-        library.PDFiumExt_GetFileWriterData(writer, pointer, byteCount);
-        return getHeap(this.library).slice(pointer, pointer + byteCount);
-      });
-    } finally {
-      library.PDFiumExt_CloseFileWriter(writer);
-    }
+    });
   }
 
   close(): void {

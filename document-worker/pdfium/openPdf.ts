@@ -4,6 +4,7 @@ import { AppError } from '@/domain/AppError';
 import type { PdfSource } from '@contracts/documentWorker/files';
 import { MAX_PDF_PAGE_COUNT } from '@contracts/limits';
 
+import { releaseBuffer } from '../imaging/raster';
 import type { JobContext, Resource } from '../runtime/JobContext';
 import { loadBytes } from '../runtime/loadBytes';
 import { PdfiumDocument } from './PdfiumDocument';
@@ -23,7 +24,9 @@ interface DocumentCache {
 }
 
 function closeCachedDocument(cache: DocumentCache): void {
-  cache.document?.close();
+  if (!cache.document) return;
+  cache.document.close();
+  releaseBuffer(cache.document.bytes.buffer as ArrayBuffer);
   cache.document = undefined;
 }
 

@@ -8,12 +8,12 @@ const CANCELLED = { type: 'failure', error: { kind: 'cancelled', message: '', de
 const flushPromises = () => jest.advanceTimersByTimeAsync(0);
 
 /** A client whose pages record what they receive and answer only when the test says so. */
-function createClient({ hasWebAssembly = true, canLoad = true } = {}) {
+function createClient({ hasWebAssembly = true, canLoad = true, inputBytes = 0 } = {}) {
   const pages = [];
   const files = {
     appendBase64: jest.fn(async () => {}),
     remove: jest.fn(async () => {}),
-    getSize: async () => 0,
+    getSize: async () => inputBytes,
     getUri: String,
   };
   const connect = async listener => {
@@ -46,9 +46,9 @@ function createClient({ hasWebAssembly = true, canLoad = true } = {}) {
     pages,
     files,
     /** Resolves, once the job is queued, to an object that will hold its output or error kind. */
-    async startJob(path: string, options = {}) {
+    async startJob(path: string, options = {}, operation = 'read-info') {
       const outcome = {};
-      client.run('read-info', { path }, options).then(
+      client.run(operation, { path }, options).then(
         output => Object.assign(outcome, { output }),
         error => Object.assign(outcome, { errorKind: error.kind }),
       );
@@ -208,4 +208,16 @@ test('closes an idle page', async () => {
   await pages[0].reply({ type: 'result', output: 1 });
   await jest.advanceTimersByTimeAsync(IDLE_TIMEOUT_MS);
   expect(pages[0].isClosed).toBe(true);
+});
+
+test.each([
+  ['merge', 25_000_001, true],
+  ['merge', 25_000_000, false],
+  ['render-page', 25_000_001, false],
+])('after %s read %i bytes, closes the page: %s', async (operation, inputBytes, isClosed) => {
+  const { startJob, pages } = createClient({ inputBytes });
+  await startJob('a', {}, operation);
+  await pages[0].reply({ ...CHUNK_REQUEST, request: { action: 'locateFile', path: 'a' } });
+  await pages[0].reply({ type: 'result' });
+  expect(pages[0].isClosed).toBe(isClosed);
 });

@@ -7,12 +7,17 @@ import type {
   OperationName,
   OperationOutput,
 } from '@contracts/documentWorker/operations';
+import { BYTES_PER_MB } from '@contracts/limits';
 
 import type { ConnectWorker } from './transport';
 import { WorkerSession } from './WorkerSession';
 
 /** WebAssembly memory never shrinks, so an unused page is closed to give it back. */
 export const IDLE_TIMEOUT_MS = 120_000;
+/** A job that read more than this leaves the page large, so the next job gets a new one. */
+const LARGE_INPUT_BYTES = 25 * BYTES_PER_MB;
+/** These come in series, and keep their document open from one job to the next. */
+const PAGE_OPERATIONS: OperationName[] = ['read-info', 'render-page', 'recognize-page'];
 
 export interface ClientPorts {
   files: Pick<FileSystem, 'remove' | 'getSize' | 'getUri'>;
@@ -27,6 +32,7 @@ interface Job {
   operation: OperationName;
   input: unknown;
   options: JobOptions;
+  inputBytes: number;
   state: 'active' | 'interrupted' | 'cancelled';
   resolve(output: unknown): void;
   reject(error: unknown): void;
@@ -54,7 +60,15 @@ export class DocumentWorkerClient implements DocumentWorker {
     let cancelJob = () => {};
     try {
       const output = await new Promise((resolve, reject) => {
-        const job: Job = { operation, input, options, state: 'active', resolve, reject };
+        const job: Job = {
+          operation,
+          input,
+          options,
+          inputBytes: 0,
+          state: 'active',
+          resolve,
+          reject,
+        };
         cancelJob = () => this.cancelJob(job);
         signal?.addEventListener('abort', cancelJob);
         this.enqueueJob(job);
@@ -104,7 +118,11 @@ export class DocumentWorkerClient implements DocumentWorker {
   private async drainQueue(): Promise<void> {
     clearTimeout(this.idleTimeout);
     while ((this.runningJob = this.takeNextJob())) {
-      await this.executeJob(this.runningJob);
+      const job = this.runningJob;
+      await this.executeJob(job);
+      if (job.inputBytes > LARGE_INPUT_BYTES && !PAGE_OPERATIONS.includes(job.operation)) {
+        this.session?.close();
+      }
     }
     if (this.session?.isClosed === false) {
       this.idleTimeout = setTimeout(() => this.close(), IDLE_TIMEOUT_MS);
@@ -117,7 +135,7 @@ export class DocumentWorkerClient implements DocumentWorker {
     try {
       const output = await this.session.runJob(job.operation, job.input, {
         onProgress: fraction => job.state === 'active' && job.options.onProgress?.(fraction),
-        onRequest: request => this.handleRequest(request, outputDirectory),
+        onRequest: request => this.handleRequest(job, request, outputDirectory),
       });
       if (job.state === 'cancelled') await this.removeOutputs(outputDirectory);
       else job.resolve(output);
@@ -132,10 +150,15 @@ export class DocumentWorkerClient implements DocumentWorker {
     }
   }
 
-  private async handleRequest(request: HostRequest, outputDirectory: string): Promise<unknown> {
+  private async handleRequest(
+    job: Job,
+    request: HostRequest,
+    outputDirectory: string,
+  ): Promise<unknown> {
     const { files, appendBase64, appendRanges } = this.ports;
     if (request.action === 'locateFile') {
       const sizeBytes = await files.getSize(request.path);
+      job.inputBytes += sizeBytes;
       return { uri: files.getUri(request.path), sizeBytes };
     }
     const path = `${outputDirectory}/${request.fileName}`;

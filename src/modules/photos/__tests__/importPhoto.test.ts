@@ -46,9 +46,9 @@ it('converts a PNG that is named as a JPEG', async () => {
   expect(readImageSize(bytes)).toEqual(SIZE);
 });
 
-it('subsamples a 50-megapixel photo natively', async () => {
+it('subsamples a photo of exactly 110 megapixels natively', async () => {
   const { ports, importFile } = await setUpImport('large.jpg', createQuadrantPhoto(SIZE));
-  jest.spyOn(ports.imageResizer, 'getSize').mockResolvedValue({ width: 8160, height: 6144 });
+  jest.spyOn(ports.imageResizer, 'getSize').mockResolvedValue({ width: 11_000, height: 10_000 });
   const writeJpeg = jest.spyOn(ports.imageResizer, 'writeJpeg');
 
   await importFile();
@@ -56,9 +56,9 @@ it('subsamples a 50-megapixel photo natively', async () => {
   expect(writeJpeg).toHaveBeenCalledWith('tmp/large.jpg', expect.any(String), 12_600_000);
 });
 
-it('refuses a 200-megapixel photo and names the limit', async () => {
+it('refuses a photo just over 110 megapixels and names the limit', async () => {
   const { ports, importFile } = await setUpImport('huge.jpg', createQuadrantPhoto(SIZE));
-  jest.spyOn(ports.imageResizer, 'getSize').mockResolvedValue({ width: 16320, height: 12240 });
+  jest.spyOn(ports.imageResizer, 'getSize').mockResolvedValue({ width: 11_001, height: 10_000 });
 
   await expect(importFile()).rejects.toMatchObject({
     kind: 'imageTooLarge',
