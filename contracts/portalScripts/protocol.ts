@@ -6,6 +6,8 @@ export interface PortalScript<Input, Output, Event = never> {
   input: ZodType<Input>;
   output: ZodType<Output>;
   event?: ZodType<Event>;
+  /** For a script that runs often: the document keeps it, and later calls send only their input. */
+  isResident?: boolean;
 }
 
 export interface ScriptCall {
@@ -20,6 +22,8 @@ export type ScriptMessage =
   | { type: 'event'; callId: string; value?: unknown }
   | { type: 'error'; callId: string; message: string }
   | { type: 'unload'; callId: string }
+  /** The document does not have the resident script. */
+  | { type: 'missing'; callId: string }
   /** Sent by hooks that outlive the call that installed them. */
   | { type: 'pageEvent'; value?: unknown };
 

@@ -136,6 +136,7 @@ export type PageReading = z.infer<typeof readingSchema>;
 /** Waits for the control, then reads the texts at `locations`. */
 export const surveyReadScript = {
   name: 'surveyRead',
+  isResident: true,
   input: z.object({
     control: controlQuerySchema,
     wait: waitSchema,
@@ -152,6 +153,7 @@ export const surveyReadScript = {
 /** Waits for the control, then acts on it. The event is sent just before a press, which must not be repeated. */
 export const surveyActScript = {
   name: 'surveyAct',
+  isResident: true,
   input: z.object({
     control: controlQuerySchema,
     wait: waitSchema,
@@ -172,6 +174,7 @@ export type ActInput = z.infer<typeof surveyActScript.input>;
 /** Waits for the page to come to rest, and finds the first of `controls` that it offers. */
 export const surveyEntryScript = {
   name: 'surveyEntry',
+  isResident: true,
   input: z.object({ controls: z.array(controlQuerySchema), wait: waitSchema }),
   output: z.union([
     obstacleSchema,
@@ -182,6 +185,7 @@ export const surveyEntryScript = {
 /** Waits for one of `messages` to appear. One that was on display before the last action is stale. */
 export const surveySuccessScript = {
   name: 'surveySuccess',
+  isResident: true,
   input: z.object({ messages: z.array(z.string()), wait: waitSchema }),
   output: z.union([obstacleSchema, z.object({ status: z.literal('shown') })]),
 };

@@ -62,6 +62,9 @@ export async function openReplicaPage(
   staffPortal = new StaffPortal(options),
 ): Promise<ReplicaPage> {
   const page = await browser.newPage({ viewport: { width: 360, height: 640 }, offline: true });
+  // The driver's own evaluation and bindings cost several times what a web view's do.
+  const protocol = await page.context().newCDPSession(page);
+  const originsByContextId = new Map<number, string>();
   const requests: string[] = [];
   let bridgeTrace: string[] | undefined;
   let documentStartScript = '';
@@ -69,7 +72,7 @@ export async function openReplicaPage(
     // Like the web view, this drops a script whose document is replaced during evaluation.
     inject: source => {
       bridgeTrace?.push(source);
-      page.evaluate(source).catch(() => undefined);
+      protocol.send('Runtime.evaluate', { expression: source }).catch(() => undefined);
     },
     setDocumentStartScript: source => {
       // The driver adds a script where the web view replaces it.
@@ -80,10 +83,15 @@ export async function openReplicaPage(
     createUuid: randomUUID,
   });
   await page.context().route('**/*', route => serveReplica(route, staffPortal));
-  await page.exposeBinding('postReplicaMessage', ({ frame }, data: string) => {
-    bridgeTrace?.push(data);
-    session.handleMessage(data, frame.url());
+  protocol.on('Runtime.executionContextCreated', ({ context }) =>
+    originsByContextId.set(context.id, context.origin),
+  );
+  protocol.on('Runtime.bindingCalled', ({ payload, executionContextId }) => {
+    bridgeTrace?.push(payload);
+    session.handleMessage(payload, originsByContextId.get(executionContextId) ?? '');
   });
+  await protocol.send('Runtime.enable');
+  await protocol.send('Runtime.addBinding', { name: 'postReplicaMessage' });
   await page.addInitScript(`
     window.replicaOptions = ${JSON.stringify(options)};
     window.ReactNativeWebView = { postMessage: data => void postReplicaMessage(data) };`);

@@ -1,6 +1,5 @@
 import type { ActInput, Obstacle, surveyActScript } from '@contracts/portalScripts/survey';
 
-import { installPageHooks } from '../browser/installPageHooks';
 import type { ScriptHandler } from '../runtime/runScript';
 import { enterValue, holdsValue, press, pressEnter } from '../survey/actions';
 import { createObstacle, findControl, type FoundControl } from '../survey/controls';
@@ -43,7 +42,6 @@ export const handleCall: ScriptHandler<typeof surveyActScript> = async (
   input,
   { signal, emit },
 ) => {
-  installPageHooks(false);
   installSurveyHooks();
   const { action, value } = input;
   const context = { signal, wait: input.wait };

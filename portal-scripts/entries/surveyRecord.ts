@@ -1,6 +1,5 @@
 import type { RecordedAction, surveyRecordScript } from '@contracts/portalScripts/survey';
 
-import { installPageHooks } from '../browser/installPageHooks';
 import type { ScriptHandler } from '../runtime/runScript';
 import { ACTION_EVENT_TYPES, ActionListener } from '../survey/ActionListener';
 import { installSurveyHooks } from '../survey/installSurveyHooks';
@@ -14,7 +13,6 @@ export const handleCall: ScriptHandler<typeof surveyRecordScript> = async (
   { rowCandidates },
   { signal, emit },
 ) => {
-  installPageHooks(false);
   installSurveyHooks();
   let reportedSecret: Secret | null | undefined;
   let reportedTexts: string[] = [];

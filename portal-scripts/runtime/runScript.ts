@@ -1,4 +1,3 @@
-import { getHttpsOrigin } from '@contracts/portalScripts/origins';
 import {
   CALL_IDS_PROPERTY,
   CANCEL_EVENT_NAME,
@@ -29,8 +28,8 @@ export async function runScript(
   handleCall: (input: unknown, context: ScriptContext<unknown>) => Promise<unknown>,
   { callId, origin, input }: ScriptCall,
 ): Promise<void> {
-  // The page can navigate between the app's own check and this evaluation.
-  if (getHttpsOrigin(location.href) !== origin) return;
+  // The page can navigate between the app's own check and this evaluation. It cannot forge `location`.
+  if (location.protocol !== 'https:' || location.origin !== origin) return;
 
   const owner = window as { [CALL_IDS_PROPERTY]?: Record<string, true> };
   (owner[CALL_IDS_PROPERTY] ??= {})[callId] = true;

@@ -3,19 +3,16 @@ import { z } from 'zod';
 import { AppError } from '@/domain/AppError';
 import { findPortalByUrl, PORTAL_URLS, type PortalId } from '@/domain/portals/portalList';
 import { getHttpsOrigin } from '@contracts/portalScripts/origins';
-import {
-  CALL_IDS_PROPERTY,
-  CANCEL_EVENT_NAME,
-  type PortalScript,
-  type ScriptCall,
-  type ScriptMessage,
-} from '@contracts/portalScripts/protocol';
+import type { PortalScript, ScriptCall, ScriptMessage } from '@contracts/portalScripts/protocol';
+
+import { createCallSource, createCancelSource, createProbeSource, createResidentCallSource } from './scriptSources';
 
 const messageSchema: z.ZodType<ScriptMessage> = z.discriminatedUnion('type', [
   z.object({ type: z.literal('result'), callId: z.string(), value: z.unknown().optional() }),
   z.object({ type: z.literal('event'), callId: z.string(), value: z.unknown().optional() }),
   z.object({ type: z.literal('error'), callId: z.string(), message: z.string() }),
   z.object({ type: z.literal('unload'), callId: z.string() }),
+  z.object({ type: z.literal('missing'), callId: z.string() }),
   z.object({ type: z.literal('pageEvent'), value: z.unknown().optional() }),
 ]);
 
@@ -48,6 +45,8 @@ interface PendingCall {
   origin: string | null;
   /** Null once it has been injected. */
   source: string | null;
+  /** The whole script, while only a call to its resident copy has been sent. */
+  fallbackSource: string | null;
   resolve(value: unknown): void;
   reject(error: Error): void;
   emit(value: unknown): void;
@@ -58,6 +57,8 @@ export class PortalSession {
   private origin: string | null = null;
   private isLoaded = false;
   private readonly bundles = new Map<string, string>();
+  /** The resident scripts that have been sent since the last load event. */
+  private readonly residentNames = new Set<string>();
   private readonly calls = new Map<string, PendingCall>();
   private readonly pageEventListeners = new Set<(value: unknown) => void>();
 
@@ -91,12 +92,11 @@ export class PortalSession {
     signal?.addEventListener('abort', handleAbort);
     try {
       const value = await new Promise((resolve, reject) => {
-        const source = bindCall(bundle, call);
         const emit = (event: unknown): void => {
           const parsedEvent = script.event?.safeParse(event);
           if (parsedEvent?.success) onEvent?.(parsedEvent.data);
         };
-        this.calls.set(callId, { origin, source, resolve, reject, emit });
+        this.calls.set(callId, { origin, ...this.createSources(script, bundle, call), resolve, reject, emit });
         if (signal?.aborted) handleAbort();
         this.injectWaitingCalls();
       });
@@ -110,11 +110,13 @@ export class PortalSession {
     }
   }
 
-  /** Runs the script at the start of every later document on the portal's origin. */
-  async runAtDocumentStart(script: PortalScript<null, null>): Promise<void> {
+  /** Runs the script now, and at the start of every later document on the portal's origin. */
+  async runInEveryDocument(script: PortalScript<null, null>): Promise<void> {
     const origin = String(getHttpsOrigin(PORTAL_URLS[this.portalId]));
     const call: ScriptCall = { callId: script.name, origin, input: null };
-    this.host.setDocumentStartScript(bindCall(await this.loadBundle(script.name), call));
+    const source = createCallSource(await this.loadBundle(script.name), call);
+    this.host.setDocumentStartScript(source);
+    if (this.origin === origin) this.host.inject(source);
   }
 
   /** Returns the unsubscribe. */
@@ -140,6 +142,7 @@ export class PortalSession {
   handleLoad(url: string): void {
     this.handleNavigation(url);
     this.isLoaded = true;
+    this.residentNames.clear();
     this.detectLostCalls();
     this.injectWaitingCalls();
   }
@@ -168,6 +171,9 @@ export class PortalSession {
         return call.emit(message.value);
       case 'error':
         return call.reject(new AppError('portalScriptFailed', message.message));
+      case 'missing':
+        Object.assign(call, { source: call.fallbackSource, fallbackSource: null });
+        return this.injectWaitingCalls();
       case 'unload':
         return call.reject(createPageChangedError());
     }
@@ -179,18 +185,26 @@ export class PortalSession {
     return bundle;
   }
 
+  private createSources(
+    { name, isResident }: { name: string; isResident?: boolean },
+    bundle: string,
+    call: ScriptCall,
+  ): Pick<PendingCall, 'source' | 'fallbackSource'> {
+    const source = createCallSource(bundle, call, isResident ? name : undefined);
+    if (this.residentNames.has(name)) {
+      return { source: createResidentCallSource(name, call), fallbackSource: source };
+    }
+    if (isResident) this.residentNames.add(name);
+    return { source, fallbackSource: null };
+  }
+
   /**
    * A call that is injected while the document is being replaced never runs, and a load event does
    * not say whether the document is new. The page reports each call that it does not know.
    */
   private detectLostCalls(): void {
     this.calls.forEach((call, callId) => {
-      if (call.source !== null) return;
-      const message = JSON.stringify({ type: 'unload', callId } satisfies ScriptMessage);
-      const isKnown = `(window.${CALL_IDS_PROPERTY}||{})[${JSON.stringify(callId)}]`;
-      this.host.inject(
-        `${isKnown}||ReactNativeWebView.postMessage(${JSON.stringify(message)});true;`,
-      );
+      if (call.source === null) this.host.inject(createProbeSource(callId));
     });
   }
 
@@ -210,15 +224,10 @@ export class PortalSession {
     if (!call) return;
     this.calls.delete(callId);
     if (call.source === null && call.origin === this.origin) {
-      const eventInit = JSON.stringify({ detail: callId });
-      this.host.inject(`dispatchEvent(new CustomEvent('${CANCEL_EVENT_NAME}',${eventInit}));true;`);
+      this.host.inject(createCancelSource(callId));
     }
     call.reject(error);
   }
-}
-
-function bindCall(bundle: string, call: ScriptCall): string {
-  return `(function(scriptCall){${bundle}\n})(${JSON.stringify(call)});true;`;
 }
 
 function createPageChangedError(): AppError {

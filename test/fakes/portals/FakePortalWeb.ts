@@ -63,7 +63,7 @@ export class FakePortalWeb {
   }
 
   evaluate(source: string, view: FakeView): void {
-    if (!source.includes('answerCall')) return;
+    if (!/answerCall|sihaddaScript:/.test(source)) return;
     const answerCall = async (name: string, { callId, input }: ScriptCall): Promise<void> => {
       this.calls.push({ name, input });
       const responder = this.responders.get(name);
@@ -76,7 +76,10 @@ export class FakePortalWeb {
         this.postMessage({ type: 'error', callId, message: String(error) }, view);
       }
     };
-    new Function('answerCall', source)(answerCall);
+    // Each evaluation has a new window, so the app has to send a resident script again.
+    const bridge = { postMessage: (data: string) => view.props.onMessage(data, view.url) };
+    const evaluate = new Function('answerCall', 'window', 'location', 'ReactNativeWebView', source);
+    evaluate(answerCall, {}, {}, bridge);
   }
 }
 

@@ -114,7 +114,7 @@ export function createRecorder({ services, session, jobId }: EngineOptions): Rec
     const employeeCodes = await readEmployeeCodes(services, job.passKind);
     if (!employeeCodes) throw new AppError('passRequired', `No ${job.passKind} pass is active.`);
     const storedGata = await readGata(services.database, gataId);
-    await session.runAtDocumentStart(surveyHooksScript);
+    await session.runInEveryDocument(surveyHooksScript);
     // The user is about to lock it, and the app may be killed before the recording ends.
     await updateGata(services, gataId, { isLockPending: true });
     active = {

@@ -78,7 +78,7 @@ export function createRunner(
       controller.abort();
     });
     try {
-      await session.runAtDocumentStart(surveyHooksScript);
+      await session.runInEveryDocument(surveyHooksScript);
       const driver = new PortalDriver(session, timeouts, signal);
       const pause = await new Run(services, jobId, driver, createListener(signal)).processGatas();
       const isOffline = hasGoneOffline && pause?.reason !== 'lockUncertain';
