@@ -27,8 +27,8 @@ import { SAMPLE_EMPLOYEE_CODE } from '@dev/portalReplicas/staff/sampleGatas';
 import { StaffPortal } from '@dev/portalReplicas/staff/StaffPortal';
 import { createSampleAccount } from '@dev/standIns/createSampleAccount';
 
-/** A replica answers at once, so what is missing after these waits is missing for good. */
-const TIMEOUTS = { timeoutMs: 4000, idleTimeoutMs: 250 };
+/** A replica's requests are tracked, so a page that is at rest has nothing more to show. */
+const IDLE_TIMEOUT_MS = 250;
 
 export interface RigOptions {
   browser: Browser;
@@ -106,8 +106,11 @@ export class SurveyRig {
     return saveMacro(services, { ...draft, macro: acceptMacro(draft.macro) });
   }
 
-  createRunner(services: Services, jobId: string): Runner {
-    return createRunner({ services, session: this.replica.session, jobId }, TIMEOUTS);
+  createRunner(services: Services, jobId: string, timeoutMs = 20_000): Runner {
+    return createRunner(
+      { services, session: this.replica.session, jobId },
+      { timeoutMs, idleTimeoutMs: IDLE_TIMEOUT_MS },
+    );
   }
 
   /** A new web view on the same portal, as after a relaunch. */

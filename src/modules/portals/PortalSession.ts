@@ -5,7 +5,12 @@ import { findPortalByUrl, PORTAL_URLS, type PortalId } from '@/domain/portals/po
 import { getHttpsOrigin } from '@contracts/portalScripts/origins';
 import type { PortalScript, ScriptCall, ScriptMessage } from '@contracts/portalScripts/protocol';
 
-import { createCallSource, createCancelSource, createProbeSource, createResidentCallSource } from './scriptSources';
+import {
+  createCallSource,
+  createCancelSource,
+  createProbeSource,
+  createResidentCallSource,
+} from './scriptSources';
 
 const messageSchema: z.ZodType<ScriptMessage> = z.discriminatedUnion('type', [
   z.object({ type: z.literal('result'), callId: z.string(), value: z.unknown().optional() }),
@@ -96,7 +101,13 @@ export class PortalSession {
           const parsedEvent = script.event?.safeParse(event);
           if (parsedEvent?.success) onEvent?.(parsedEvent.data);
         };
-        this.calls.set(callId, { origin, ...this.createSources(script, bundle, call), resolve, reject, emit });
+        this.calls.set(callId, {
+          origin,
+          ...this.createSources(script, bundle, call),
+          resolve,
+          reject,
+          emit,
+        });
         if (signal?.aborted) handleAbort();
         this.injectWaitingCalls();
       });

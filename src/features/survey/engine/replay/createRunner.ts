@@ -27,7 +27,7 @@ export function createRunner(
   async function ask(phase: RunPhase & { gata: SurveyGata }, signal: AbortSignal): Promise<string> {
     const askedMs = clock.now().getTime();
     // The page is the user's for now, and so are its dialogs.
-    await releasePortal(session);
+    await releasePortal(session, signal);
     const answer = await new Promise<string>((resolve, reject) => {
       const handleAbort = (): void => reject(new RunPausedError('user'));
       if (signal.aborted) return handleAbort();
