@@ -52,6 +52,8 @@ const recordEventSchema = z.discriminatedUnion('type', [
   /** While `secret` is set, the script reports nothing else. */
   z.object({ type: z.literal('page'), secret: z.enum(['login', 'captcha']).nullable() }),
   z.object({ type: z.literal('action'), action: recordedActionSchema, path: pageTextSchema }),
+  /** The page has sent a request, or a new document has loaded. */
+  z.object({ type: z.literal('request') }),
   z.object({ type: z.literal('message'), message: messageSchema }),
 ]);
 export type RecordEvent = z.infer<typeof recordEventSchema>;

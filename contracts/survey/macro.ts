@@ -75,6 +75,8 @@ const stepSchema = z.object({
   repeat: z.enum(STEP_REPEATS),
   /** Each row has its own copy of the control, so row N uses copy N. */
   isIndexedByRow: z.boolean(),
+  /** The press reached the portal's server, and did not only change the page. */
+  hasRequest: z.boolean(),
   /** What the portal said after this step. */
   messages: z.array(messageSchema),
   /** Where the page showed the gata, its values or the employee code just before this step. */

@@ -39,6 +39,8 @@ export function hookForms(
     if (form.target === '_blank') form.target = '_self';
     const isSameOrigin = getHttpsOrigin(String(form.action)) === getHttpsOrigin(location.href);
     if (form.method !== 'post' || !isSameOrigin) return false;
+    // A login answers with no file, and its fields must not be read.
+    if (form.querySelector('[type=password]')) return false;
     const post = { url: form.action, body: createBody(form, submitter) };
     if (hasFileForms) void submitByFetch(post.url, post.body, onRewrite);
     else getPageState().lastPost = post;

@@ -7,7 +7,7 @@ import { listPageMessages } from '../survey/messages';
 import { takeRecordedDialogs } from '../survey/nativeDialogs';
 import { getPagePath } from '../survey/readPage';
 import { findSecret, type Secret } from '../survey/secrets';
-import { PROGRESS_EVENT_NAME } from '../survey/surveyState';
+import { PROGRESS_EVENT_NAME, REQUEST_EVENT_NAME } from '../survey/surveyState';
 
 export const handleCall: ScriptHandler<typeof surveyRecordScript> = async (
   { rowCandidates },
@@ -39,6 +39,7 @@ export const handleCall: ScriptHandler<typeof surveyRecordScript> = async (
   const handleEvent = (event: Event): void => {
     if (reportPage()) listener.handleEvent(event);
   };
+  const reportRequest = (): void => emit({ type: 'request' });
   const observer = new MutationObserver(reportPage);
 
   observer.observe(document, {
@@ -48,12 +49,15 @@ export const handleCall: ScriptHandler<typeof surveyRecordScript> = async (
     characterData: true,
   });
   window.addEventListener(PROGRESS_EVENT_NAME, reportPage);
+  window.addEventListener(REQUEST_EVENT_NAME, reportRequest);
   for (const type of ACTION_EVENT_TYPES) window.addEventListener(type, handleEvent, true);
+  reportRequest();
   reportPage();
 
   await new Promise(resolve => signal.addEventListener('abort', resolve));
   observer.disconnect();
   window.removeEventListener(PROGRESS_EVENT_NAME, reportPage);
+  window.removeEventListener(REQUEST_EVENT_NAME, reportRequest);
   for (const type of ACTION_EVENT_TYPES) window.removeEventListener(type, handleEvent, true);
   return null;
 };

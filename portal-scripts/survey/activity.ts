@@ -1,7 +1,9 @@
-import { getSurveyState, reportProgress } from './surveyState';
+import { getSurveyState, reportProgress, REQUEST_EVENT_NAME } from './surveyState';
 
 /** A longer timer is a toast's lifetime or a keep-alive, not part of a reaction. */
 const MAX_REACTION_DELAY_MS = 1000;
+/** Requests that stay open or that nothing waits for: push channels and analytics. */
+const BACKGROUND_URL = /signalr|socket\.io|sockjs|long-?poll|analytics|doubleclick|clarity\.ms/i;
 const GATEWAY_ERROR_STATUSES = [502, 503, 504];
 
 /** Returns the function that ends the activity. */
@@ -30,6 +32,7 @@ export function trackReaction(): void {
 
 /** Returns the function to call with the response's status, or with 0 after a network error. */
 function trackRequest(): (status: number) => void {
+  window.dispatchEvent(new Event(REQUEST_EVENT_NAME));
   const endActivity = startActivity();
   return status => {
     if (status === 0 || GATEWAY_ERROR_STATUSES.includes(status)) {
@@ -40,9 +43,13 @@ function trackRequest(): (status: number) => void {
   };
 }
 
-function hookRequests(): void {
+function hookFetch(): void {
   const { fetch } = window;
   window.fetch = (...parameters) => {
+    const [resource] = parameters;
+    if (BACKGROUND_URL.test(resource instanceof Request ? resource.url : String(resource))) {
+      return fetch(...parameters);
+    }
     const endRequest = trackRequest();
     const response = fetch(...parameters);
     // The body arrives after the promise resolves, and a clone's end shows when it has.
@@ -66,8 +73,17 @@ function hookRequests(): void {
       });
     };
   }
-  const { send } = XMLHttpRequest.prototype;
+}
+
+function hookXmlHttpRequests(): void {
+  const backgroundRequests = new WeakSet<XMLHttpRequest>();
+  const { open, send } = XMLHttpRequest.prototype;
+  XMLHttpRequest.prototype.open = function (...parameters: unknown[]) {
+    if (BACKGROUND_URL.test(String(parameters[1]))) backgroundRequests.add(this);
+    Reflect.apply(open, this, parameters);
+  };
   XMLHttpRequest.prototype.send = function (body) {
+    if (backgroundRequests.has(this)) return send.call(this, body);
     const endRequest = trackRequest();
     this.addEventListener('load', trackReaction, { capture: true, once: true });
     this.addEventListener('loadend', () => endRequest(this.status), { once: true });
@@ -89,7 +105,10 @@ function hookTimers(): void {
 
 function hookNavigation(): void {
   const state = getSurveyState();
-  const handleUnloadStart = (): void => void (state.isUnloading = true);
+  const handleUnloadStart = (): void => {
+    state.isUnloading = true;
+    window.dispatchEvent(new Event(REQUEST_EVENT_NAME));
+  };
   window.addEventListener('beforeunload', handleUnloadStart);
   window.addEventListener('pageshow', () => (state.isUnloading = false));
   // iOS has no beforeunload event.
@@ -107,7 +126,8 @@ function hookNavigation(): void {
 
 /** Tracks what the page is waiting for, so that a run waits for the same and no longer. */
 export function hookActivity(): void {
-  hookRequests();
+  hookFetch();
+  hookXmlHttpRequests();
   hookTimers();
   hookNavigation();
 }

@@ -12,6 +12,7 @@ import {
   DROPDOWN_SELECTOR,
   findDropdown,
   isFieldVisible,
+  isPlainButton,
   isRowSelector,
   listRadios,
   OPTION_PANEL_SELECTOR,
@@ -30,18 +31,6 @@ export const ROW_NAME = '';
 
 function queryAll(scope: ParentNode, selector: string): HTMLElement[] {
   return Array.from(scope.querySelectorAll<HTMLElement>(selector));
-}
-
-function hasPointerCursor(element: Element | null): boolean {
-  return element !== null && getComputedStyle(element).cursor === 'pointer';
-}
-
-/** True for the outermost element of something that only its script makes a button. */
-export function isPlainButton(element: Element): boolean {
-  return (
-    element.hasAttribute('onclick') ||
-    (hasPointerCursor(element) && !hasPointerCursor(element.parentElement))
-  );
 }
 
 function listFields(scope: ParentNode, role: Exclude<Role, 'button'>): HTMLElement[] {

@@ -3,12 +3,12 @@ import { isIdentityColumn } from '@contracts/survey/gatas';
 import { MAX_OPTION_COUNT } from '@contracts/survey/limits';
 import type { Target } from '@contracts/survey/macro';
 
-import { isPlainButton, listControls, readControlName, ROW_NAME } from './controls';
+import { listControls, readControlName, ROW_NAME } from './controls';
 import { findTopDialog, readDialogText } from './dialogs';
 import { describeRow } from './rows';
 import { readShownTexts } from './shownTexts';
 import { TABLE_ROW_SELECTOR } from './tables';
-import { BUTTON_SELECTOR, FIELD_SELECTOR, listChoices } from './widgets';
+import { BUTTON_SELECTOR, FIELD_SELECTOR, isPlainButton, listChoices } from './widgets';
 
 export type ControlDescription = Pick<RecordedAction, 'target' | 'row'>;
 

@@ -1,6 +1,6 @@
 import { listVisible } from '../runtime/dom';
 import { readText } from './text';
-import { BUTTON_SELECTOR, FIELD_SELECTOR } from './widgets';
+import { BUTTON_SELECTOR, FIELD_SELECTOR, isPlainButton } from './widgets';
 
 const DIALOG_SELECTOR =
   'dialog[open], [role=dialog], [role=alertdialog], .modal, .swal2-popup:not(.swal2-toast), .sweet-alert, .swal-overlay--show-modal';
@@ -36,8 +36,11 @@ export function findTopDialog(): HTMLElement | undefined {
   return isPanel ? panel : backdrop;
 }
 
+/** A dialog that holds a form or a gata's details is known by its heading, if it has one. */
 export function readDialogText(dialog: Element): string {
-  return readText(dialog, DIALOG_DETAIL_SELECTOR);
+  const [heading] = listVisible('h1, h2, h3, h4, h5, h6, [class*=title]', dialog);
+  const hasDetails = listVisible(`table, dl, ${FIELD_SELECTOR}`, dialog).length > 0;
+  return readText(hasDetails && heading ? heading : dialog, DIALOG_DETAIL_SELECTOR);
 }
 
 export function countDialogButtons(dialog: Element): number {
@@ -45,11 +48,16 @@ export function countDialogButtons(dialog: Element): number {
     .length;
 }
 
+function isSpinning(spinner: HTMLElement): boolean {
+  return spinner.offsetHeight > 0 && getComputedStyle(spinner).opacity !== '0';
+}
+
 /** A dialog with nothing to press, such as "Please wait", goes away by itself. */
 export function isLoadingShown(dialog: Element | undefined): boolean {
-  const isWaitDialog = dialog && listVisible(`${BUTTON_SELECTOR}, [onclick]`, dialog).length === 0;
-  return (
-    isWaitDialog ||
-    listVisible(SPINNER_SELECTOR).some(spinner => getComputedStyle(spinner).opacity !== '0')
-  );
+  const isWaitDialog =
+    dialog &&
+    !listVisible('*', dialog).some(
+      element => element.matches(BUTTON_SELECTOR) || isPlainButton(element),
+    );
+  return isWaitDialog || listVisible(SPINNER_SELECTOR).some(isSpinning);
 }

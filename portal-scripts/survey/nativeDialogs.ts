@@ -64,7 +64,7 @@ export function listNativeDialogs(): PortalMessage[] {
 /** Logs the dialogs that the user answers. Returns those logged since the last call. */
 export function takeRecordedDialogs(): PortalMessage[] {
   const policy = readPolicy();
-  writePolicy({ mode: 'record', log: [] });
+  if (policy?.mode !== 'record' || policy.log.length > 0) writePolicy({ mode: 'record', log: [] });
   return policy?.mode === 'record' ? policy.log : [];
 }
 

@@ -2,13 +2,22 @@ import { isUniqueCode } from '@/domain/portals/shownValues';
 import type { ControlQuery, PageReading } from '@contracts/portalScripts/survey';
 import { isIdentityColumn } from '@contracts/survey/gatas';
 import { isSameLocation } from '@contracts/survey/locations';
-import type { TextLocation } from '@contracts/survey/macro';
+import type { ShownText, TextLocation } from '@contracts/survey/macro';
 
 import type { FoundControl } from './controls';
 import { readShownTexts } from './shownTexts';
 
 /** A parameter that can carry a session, or the one that `surveyOpen` adds. */
 const SECRET_PARAMETER = /token|sess|sid|auth|key|otp|pass|jwt|ticket|nonce|sihadda|=.{24,}/i;
+
+function listSingleCodes(shownTexts: ShownText[]): string[] {
+  const codesByLocation = new Map<string, Set<string>>();
+  for (const { table, label, text } of shownTexts.filter(shown => isUniqueCode(shown.text))) {
+    const key = JSON.stringify([table, label]);
+    codesByLocation.set(key, (codesByLocation.get(key) ?? new Set<string>()).add(text));
+  }
+  return [...codesByLocation.values()].flatMap(codes => (codes.size === 1 ? [...codes] : []));
+}
 
 /** If the control is in a list of gatas, only its own row of that list is read. */
 export function readPage(
@@ -18,14 +27,12 @@ export function readPage(
 ): PageReading {
   const gataRow = isIdentityColumn(query.row?.column) ? control?.row : null;
   const shownTexts = readShownTexts(document.body, gataRow);
-  const codes = shownTexts.filter(({ text }) => isUniqueCode(text));
+
   return {
     shownTexts: shownTexts.filter(shown =>
       locations.some(location => isSameLocation(shown, location)),
     ),
-    codes: codes
-      .filter(code => !codes.some(other => other.text !== code.text && isSameLocation(other, code)))
-      .map(({ text }) => text),
+    codes: listSingleCodes(shownTexts),
   };
 }
 

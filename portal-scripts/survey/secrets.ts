@@ -1,6 +1,7 @@
 import { listVisible } from '../runtime/dom';
-import { findTopDialog, readDialogText } from './dialogs';
+import { findTopDialog } from './dialogs';
 import { getSurveyState } from './surveyState';
+import { readText } from './text';
 import { readFieldName, TEXTBOX_SELECTOR } from './widgets';
 
 const PASSWORD_WORDS = /passw|passcode|pwd|\bm?pin\b(?!\s*code)|पासवर्ड|कूटशब्द|पिन(?!\s*कोड)/i;
@@ -17,9 +18,7 @@ function classifyField(field: HTMLElement): Secret | null {
   const { passwordFields } = getSurveyState();
   if (field.matches('[type=password]')) passwordFields.add(field);
   const hints = HINT_ATTRIBUTES.map(attribute => field.getAttribute(attribute) ?? '');
-  // Labelling each field of a long table is slow, and a table of data holds no login.
-  const label = field.closest('tr:nth-child(n + 12)') ? '' : readFieldName(field);
-  const description = [...hints, label].join(' ');
+  const description = [...hints, readFieldName(field)].join(' ');
   if (CHALLENGE_WORDS.test(description)) return 'captcha';
   const isMasked = /disc|circle|square/.test(
     getComputedStyle(field).getPropertyValue('-webkit-text-security'),
@@ -38,6 +37,6 @@ export function findSecret(): Secret | null {
     listVisible(CAPTCHA_WIDGET_SELECTOR).length > 0 ||
     fields.filter(field => field.getAttribute('maxlength') === '1').length >= 4 ||
     (fields.some(field => dialog?.contains(field)) &&
-      CHALLENGE_WORDS.test(dialog ? readDialogText(dialog) : ''));
+      CHALLENGE_WORDS.test(dialog ? readText(dialog) : ''));
   return isChallenge ? 'captcha' : null;
 }

@@ -20,6 +20,9 @@ interface SurveyState {
 /** Dispatched on `window` when an activity ends or a native dialog is logged. */
 export const PROGRESS_EVENT_NAME = 'sihadda-progress';
 
+/** Dispatched on `window` when a request or a navigation starts. */
+export const REQUEST_EVENT_NAME = 'sihadda-request';
+
 export function getSurveyState(): SurveyState {
   const owner = window as { sihaddaSurveyState?: SurveyState };
   owner.sihaddaSurveyState ??= {

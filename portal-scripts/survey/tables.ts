@@ -55,8 +55,7 @@ function isDataRow(row: HTMLElement, cells: HTMLElement[], columnCount: number):
   );
 }
 
-/** Returns null for a table that is used for layout, or that pairs labels with values. */
-export function readDataTable(table: Element): DataTable | null {
+function parseDataTable(table: Element): DataTable | null {
   if (table.querySelector(TABLE_SELECTOR)) return null;
   const rows = listVisible(TABLE_ROW_SELECTOR, table);
   const grid = expandSpans(rows);
@@ -81,6 +80,18 @@ export function readDataTable(table: Element): DataTable | null {
   };
 }
 
+/** Holds a table until the current task ends, since each of its cells may ask for its header. */
+const parsedTables = new Map<Element, DataTable | null>();
+
+/** Returns null for a table that is used for layout, or that pairs labels with values. */
+export function readDataTable(table: Element): DataTable | null {
+  if (!parsedTables.has(table)) {
+    parsedTables.set(table, parseDataTable(table));
+    queueMicrotask(() => parsedTables.delete(table));
+  }
+  return parsedTables.get(table) ?? null;
+}
+
 export function listDataTables(root: ParentNode): DataTable[] {
   return listVisible(TABLE_SELECTOR, root).flatMap(table => readDataTable(table) ?? []);
 }
@@ -89,6 +100,7 @@ export function listDataTables(root: ParentNode): DataTable[] {
 export function findColumnHeader(element: Element): string | undefined {
   const tableElement = element.closest(TABLE_SELECTOR);
   const table = tableElement && readDataTable(tableElement);
-  const row = table?.rows.find(candidate => candidate.element.contains(element));
+  const rowElement = element.closest(TABLE_ROW_SELECTOR);
+  const row = table?.rows.find(candidate => candidate.element === rowElement);
   return row && table?.headers[row.cells.findIndex(cell => cell.contains(element))];
 }

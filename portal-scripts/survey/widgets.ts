@@ -24,6 +24,18 @@ export function findDropdown(element: Element): HTMLElement | null {
   return element.closest(DROPDOWN_WRAPPER_SELECTOR) ?? element.closest(DROPDOWN_SELECTOR);
 }
 
+function hasPointerCursor(element: Element | null): boolean {
+  return element !== null && getComputedStyle(element).cursor === 'pointer';
+}
+
+/** True for the outermost element of something that only its script makes a button. */
+export function isPlainButton(element: Element): boolean {
+  return (
+    element.hasAttribute('onclick') ||
+    (hasPointerCursor(element) && !hasPointerCursor(element.parentElement))
+  );
+}
+
 function listLabels(field: Element): HTMLElement[] {
   const labels = Array.from((field as HTMLInputElement).labels ?? []);
   const linkedLabel = field.id && document.querySelector(`label[for="${CSS.escape(field.id)}"]`);

@@ -43,7 +43,7 @@ export class PortalRefusal extends Error {
 }
 
 /** Park and Miller's generator, so that a seed always gives the same faults. */
-export function createRandom(seed: number): () => number {
+function createRandom(seed: number): () => number {
   let state = seed;
   return () => (state = (state * 48_271) % 2_147_483_647) / 2_147_483_647;
 }
@@ -121,7 +121,7 @@ export class StaffPortal {
     };
   }
 
-  /** The faults that alter an entry strike only a `isFinal` save, after the last chance to notice early. */
+  /** The faults that alter an entry strike only the final save, just before the lock. */
   save(code: string, changes: Partial<Entry>, isFinal: boolean): PortalGata {
     const gata = this.getGata(code);
     if (this.takeFault(code, 'expiry')) this.expireSession();
@@ -155,7 +155,7 @@ export class StaffPortal {
         ...otherRows,
       ];
     }
-    if (this.takeFault(gata.code, 'alteredRemark'))
+    if ('remark' in gata.fields && this.takeFault(gata.code, 'alteredRemark'))
       gata.fields = { ...gata.fields, remark: 'पूर्व प्रविष्टि' };
     if (this.takeFault(gata.code, 'extraRow')) gata.rows = [...gata.rows, firstRow];
     if (this.takeFault(gata.code, 'droppedRow')) gata.rows = otherRows;

@@ -2,6 +2,7 @@ export * from './gataList';
 export * from './gataRepository';
 export * from './gataValues';
 export * from './jobRepository';
+export { listUnboundColumns } from './macro/steps';
 export * from './macroRepository';
 export * from './types';
 export * from './macro/macroProblems';

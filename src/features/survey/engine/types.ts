@@ -31,7 +31,10 @@ export interface Recorder {
   store: StoreApi<RecorderState>;
   /** Resolves once recording is under way. Fails with kind `passRequired`. */
   start(gataId: string): Promise<void>;
-  /** Saves the unreviewed macro and marks the gata locked. Fails with kind `recordingEmpty`. */
+  /**
+   * Saves the unreviewed macro, and marks the gata locked if the portal said so.
+   * Fails with kind `recordingEmpty`.
+   */
   finish(): Promise<SurveyMacro>;
   /** Discards the steps. The gata's lock stays pending if the user pressed anything. */
   cancel(): Promise<void>;

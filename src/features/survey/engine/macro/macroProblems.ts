@@ -9,7 +9,6 @@ import {
   findSuccessIndex,
   getBoundColumn,
   isRowStep,
-  listUsedColumns,
 } from './steps';
 
 /** The portal's messages from the lock step on, or all of them while no lock is marked. */
@@ -21,12 +20,6 @@ export function listSuccessCandidates(macro: Macro): NonNullable<Macro['success'
         .filter(({ text, answer }) => text && answer === null)
         .map(({ text }) => ({ stepId: id, text })),
     );
-}
-
-/** The columns that no step enters, and that the user has not declared to be for information. */
-export function listUnboundColumns(macro: Macro, columns: string[]): string[] {
-  const knownColumns = [...listUsedColumns(macro.steps), ...macro.ignoredColumns, COLUMNS.landKind];
-  return columns.filter(column => !knownColumns.includes(column));
 }
 
 function listMarkProblems(macro: Macro): MacroProblem[] {

@@ -50,11 +50,11 @@ export function findSuccessIndex({ steps, success }: Macro): number {
   return steps.findIndex(step => step.id === success?.stepId);
 }
 
-/** The columns that a step enters or finds a row by. */
-export function listUsedColumns(steps: MacroStep[]): string[] {
-  return steps.flatMap(step =>
-    [getBoundColumn(step), step.row?.column].flatMap(column => column ?? []),
-  );
+/** The columns that no step uses, and that the user has not declared to be for information. */
+export function listUnboundColumns({ steps, ignoredColumns }: Macro, columns: string[]): string[] {
+  const usedColumns = steps.flatMap(step => [getBoundColumn(step), step.row?.column]);
+  const knownColumns = [...usedColumns, ...ignoredColumns, COLUMNS.landKind];
+  return columns.filter(column => !knownColumns.includes(column));
 }
 
 /** As `isSameValue`, with the rules of `column`: `1/2` is the share `2/4`, and not the gata `2/4`. */

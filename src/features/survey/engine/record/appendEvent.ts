@@ -27,6 +27,7 @@ export function appendAction(steps: MacroStep[], action: RecordedAction): MacroS
     binding: null,
     repeat: 'once',
     isIndexedByRow: false,
+    hasRequest: false,
     messages: [],
   };
   const editsSincePress = isPress(step)
@@ -47,5 +48,12 @@ export function appendMessages(steps: MacroStep[], messages: PortalMessage[]): M
     index === steps.length - 1
       ? { ...step, messages: mergeMessages([...step.messages, ...messages]) }
       : step,
+  );
+}
+
+/** A request that follows an edit, such as a search or a dependent list, belongs to no press. */
+export function appendRequest(steps: MacroStep[]): MacroStep[] {
+  return steps.map((step, index) =>
+    index === steps.length - 1 && isPress(step) ? { ...step, hasRequest: true } : step,
   );
 }

@@ -21,7 +21,7 @@ import { saveMacro } from '../macroRepository';
 import { readEmployeeCodes } from '../readEmployeeCodes';
 import { releasePortal } from '../releasePortal';
 import type { EngineOptions, Recorder, RecorderState } from '../types';
-import { appendAction, appendMessages } from './appendEvent';
+import { appendAction, appendMessages, appendRequest } from './appendEvent';
 import { draftMacro, type Recording } from './draftMacro';
 
 /** The wait before trying again on a page that did not run the script, such as another site's. */
@@ -61,6 +61,8 @@ export function createRecorder({ services, session, jobId }: EngineOptions): Rec
         status: event.secret ? 'waitingForLogin' : 'recording',
         steps: event.secret === 'login' ? [] : steps,
       });
+    } else if (event.type === 'request') {
+      store.setState({ steps: appendRequest(steps) });
     } else if (event.type === 'message') {
       if (steps.length === 0) recording.earlyMessages.push(event.message);
       store.setState({ steps: appendMessages(steps, [event.message]) });
@@ -141,7 +143,8 @@ export function createRecorder({ services, session, jobId }: EngineOptions): Rec
       landKind: getLandKind(job, storedGata),
       macro: macroSchema.parse(draftMacro({ ...active, steps })),
     });
-    await resolveGata(services, storedGata.id, true);
+    // Without a success message the lock stays pending, and the user is asked about it.
+    if (savedMacro.macro.success) await resolveGata(services, storedGata.id, true);
     stop();
     return savedMacro;
   };

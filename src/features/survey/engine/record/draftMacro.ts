@@ -1,5 +1,5 @@
 import type { SurveyJob } from '@/database/schema/survey';
-import { isSameIdentifier } from '@/domain/portals/shownValues';
+import { isSameIdentifier, isSameValue } from '@/domain/portals/shownValues';
 import { COLUMNS } from '@contracts/survey/gatas';
 import { isSameLocation } from '@contracts/survey/locations';
 import type { Macro, MacroStep, ShownText } from '@contracts/survey/macro';
@@ -34,6 +34,7 @@ function keepEvidence({ steps, gata, employeeCodes }: Recording): MacroStep[] {
   const isEvidence = ({ text }: ShownText): boolean =>
     [gata.no, gata.code].some(identifier => identifier && isSameIdentifier(text, identifier)) ||
     hasEmployeeCode(text, employeeCodes) ||
+    gata.rows.some(row => Object.values(row).some(cell => isSameValue(text, cell))) ||
     steps.some(
       step =>
         (step.value !== null && isSameCell(getBoundColumn(step), text, step.value)) ||

@@ -103,15 +103,15 @@ function foldRows(steps: MacroStep[], rowCount: number): MacroStep[] {
 function markSingleRow(steps: MacroStep[]): MacroStep[] {
   const openingIndex = findOpeningIndex(steps);
   const isListed = steps.map(
-    ({ value, ...step }, index) =>
+    (step, index) =>
       index > openingIndex &&
-      value !== null &&
+      step.value !== null &&
       steps
         .slice(index + 1)
         .flatMap(laterStep => laterStep.shownTexts)
         .some(
           ({ table, text }) =>
-            table !== '' && isSameCell(getBoundColumn({ ...step, value }), text, value),
+            table !== '' && isSameCell(getBoundColumn(step), text, step.value ?? ''),
         ),
   );
   const firstIndex = isListed.indexOf(true);

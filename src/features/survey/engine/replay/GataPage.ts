@@ -8,7 +8,7 @@ import {
 import type { TextLocation } from '@contracts/survey/macro';
 import type { CheckedValue } from '@contracts/survey/run';
 
-import type { Check } from '../macro/planChecks';
+import type { Check } from '../macro/checks';
 import { isPress } from '../macro/steps';
 import type { PlannedStep } from './planSteps';
 import type { PortalDriver } from './PortalDriver';

@@ -5,8 +5,7 @@ import { COLUMNS, type GataFailure, isIdentityColumn } from '@contracts/survey/g
 import type { Macro, MacroStep } from '@contracts/survey/macro';
 
 import { type GataValues, getCell, getSharedCell, listColumns } from '../gataValues';
-import { listUnboundColumns } from '../macro/macroProblems';
-import { findLockIndex, getBoundColumn, isPress } from '../macro/steps';
+import { findLockIndex, getBoundColumn, isPress, listUnboundColumns } from '../macro/steps';
 
 function hasValidShares({ rows }: GataValues): boolean {
   const shares = rows.flatMap(row => parseShare(row[COLUMNS.share] ?? '') ?? []);

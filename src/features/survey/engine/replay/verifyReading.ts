@@ -4,7 +4,7 @@ import type { ColumnValues } from '@contracts/survey/gatas';
 import type { CheckedValue } from '@contracts/survey/run';
 
 import { type GataValues, getCell, getSharedCell } from '../gataValues';
-import { type Check, listTextsAt } from '../macro/planChecks';
+import { type Check, listTextsAt } from '../macro/checks';
 import { hasEmployeeCode, isSameCell, listBest } from '../macro/steps';
 import { GataFailedError, RunPausedError } from './stops';
 
