@@ -12,6 +12,12 @@ import { readSignInCode, seedEntitlement } from '@dev/backend/testLogins';
 
 const ACTION_TIMEOUT_MS = 45_000;
 
+export const PHONE_CONTEXT_OPTIONS = {
+  viewport: { width: 360, height: 780 },
+  timezoneId: 'Asia/Kolkata',
+  reducedMotion: 'reduce',
+} as const;
+
 /** The preview in a fresh browser profile, and the actions of its user. */
 export interface PreviewSession {
   page: Page;
@@ -34,33 +40,22 @@ export interface SessionOptions {
   origin: string;
   settings: Partial<Settings> & Pick<Settings, 'lang'>;
   emulatorPorts?: EmulatorPorts;
-  width?: number;
-  deviceScaleFactor?: number;
-  /** The system's colour scheme, which the app follows unless `settings` names a theme. */
-  colorScheme?: 'light' | 'dark';
-  /** Called before the app loads. */
-  preparePage?: (page: Page) => Promise<void>;
 }
 
 export async function openPreviewSession(
   browser: Browser,
-  {
-    origin,
-    settings,
-    emulatorPorts,
-    width = 360,
-    deviceScaleFactor = 1,
-    colorScheme,
-    preparePage,
-  }: SessionOptions,
+  { deviceScaleFactor, ...options }: SessionOptions & { deviceScaleFactor?: number },
 ): Promise<PreviewSession> {
-  const page = await browser.newPage({
-    viewport: { width, height: 780 },
-    deviceScaleFactor,
-    colorScheme,
-    timezoneId: 'Asia/Kolkata',
-    reducedMotion: 'reduce',
-  });
+  return startPreviewSession(
+    await browser.newPage({ ...PHONE_CONTEXT_OPTIONS, deviceScaleFactor }),
+    options,
+  );
+}
+
+export async function startPreviewSession(
+  page: Page,
+  { origin, settings, emulatorPorts }: SessionOptions,
+): Promise<PreviewSession> {
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   const pageErrors: Error[] = [];
   page.on('pageerror', error => pageErrors.push(error));
@@ -68,7 +63,6 @@ export async function openPreviewSession(
   await page.addInitScript(`localStorage.settings ??= ${JSON.stringify(settingsJson)}`);
   if (emulatorPorts)
     await page.addInitScript(`localStorage.emulatorPorts = '${JSON.stringify(emulatorPorts)}'`);
-  await preparePage?.(page);
   await page.goto(`${origin}/app.html`);
   await page.waitForSelector('body[data-started]').catch(error => {
     throw pageErrors[0] ?? error;

@@ -11,7 +11,8 @@ export interface PreviewServer {
 
 /** Serves the output of `npm run build:preview` on a free loopback port. */
 export async function servePreview(): Promise<PreviewServer> {
-  const servePreviewFile = sirv('build/preview', { dev: true });
+  // Chromium reuses the compiled code of a script only if it may cache the script.
+  const servePreviewFile = sirv('build/preview', { maxAge: 3600, immutable: true });
   const serveBuildFile = sirv('build', { dev: true });
   const server = createServer((request, response) => {
     const isWorkerFile = request.url?.startsWith('/document-worker/');

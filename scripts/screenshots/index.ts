@@ -5,14 +5,15 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { buildSync } from 'esbuild';
-import limitConcurrency from 'p-limit';
+import type { Page } from 'playwright-core';
 
 import { startSharedBackend } from '@dev/backend/startSharedBackend';
 import { launchChromium } from '@dev/node/launchChromium';
-import { openPreviewSession } from '@dev/node/openPreviewSession';
+import { startPreviewSession } from '@dev/node/openPreviewSession';
 import { servePreview } from '@dev/node/servePreview';
 
 import { writeContactSheets } from './contactSheet';
+import { createPagePool, type PagePool } from './createPagePool';
 import { describeFindings } from './findings';
 import { type Capture, OUTPUT_DIRECTORY, type Preview, runScenario } from './runScenario';
 import type { Scenario } from './scenario';
@@ -20,7 +21,11 @@ import { type Layout, selectLayouts } from './variants';
 
 const SCENARIO_DIRECTORY = path.resolve('scripts/screenshots/scenarios');
 // Without a GPU, compositing in software costs far less than compositing in an emulated one.
-const CHROMIUM_ARGUMENTS = ['--disable-gpu-compositing', '--disable-gpu-rasterization'];
+const CHROMIUM_ARGUMENTS = [
+  '--disable-gpu-compositing',
+  '--disable-gpu-rasterization',
+  '--process-per-site',
+];
 
 interface Area {
   name: string;
@@ -45,9 +50,11 @@ async function captureArea(
   preview: Preview,
   area: Area,
   layout: Layout,
-  limit: limitConcurrency.Limit,
+  pagePool: PagePool,
 ): Promise<Capture[]> {
-  const runs = area.scenarios.map(scenario => limit(runScenario, preview, scenario, layout));
+  const runs = area.scenarios.map(scenario =>
+    pagePool.run(page => runScenario(page, preview, scenario, layout)),
+  );
   const captures = (await Promise.all(runs)).flat();
   for (const { name } of layout.variants) {
     const imagePaths = captures
@@ -61,10 +68,11 @@ async function captureArea(
 }
 
 async function describeMissingRoutes(
-  { browser, origin }: Preview,
+  page: Page,
+  { origin }: Preview,
   captures: Capture[],
 ): Promise<string[]> {
-  const { page } = await openPreviewSession(browser, { origin, settings: { lang: 'hi' } });
+  await startPreviewSession(page, { origin, settings: { lang: 'hi' } });
   const routeNames = await page.evaluate(() => window.sihadda.routeNames);
   return routeNames
     .filter(name => !captures.some(({ routeName }) => routeName === name))
@@ -76,7 +84,7 @@ async function takeScreenshots(): Promise<void> {
     allowPositionals: true,
     options: { variant: { type: 'string' }, only: { type: 'string' }, jobs: { type: 'string' } },
   });
-  const limit = limitConcurrency(Number(values.jobs ?? availableParallelism()));
+  const jobCount = Number(values.jobs ?? availableParallelism());
   const layouts = selectLayouts(values.variant?.split(','));
   const allAreaNames = readdirSync(SCENARIO_DIRECTORY).map(fileName => path.parse(fileName).name);
   const areaNames = positionals.length > 0 ? positionals : allAreaNames;
@@ -90,14 +98,17 @@ async function takeScreenshots(): Promise<void> {
   const server = await servePreview();
   const browser = await launchChromium(CHROMIUM_ARGUMENTS);
   try {
-    const preview = { browser, origin: server.origin, inspectorScript: bundleInspector() };
+    const pagePool = createPagePool(browser, server.origin, jobCount);
+    const preview = { origin: server.origin, inspectorScript: bundleInspector() };
     const runs = areas.flatMap(area =>
-      layouts.map(layout => captureArea(preview, area, layout, limit)),
+      layouts.map(layout => captureArea(preview, area, layout, pagePool)),
     );
     const captures = (await Promise.all(runs)).flat();
     const problems = describeFindings(captures);
     if (positionals.length === 0 && !values.only)
-      problems.push(...(await describeMissingRoutes(preview, captures)));
+      problems.push(
+        ...(await pagePool.run(page => describeMissingRoutes(page, preview, captures))),
+      );
     for (const problem of problems) console.error(problem);
     if (problems.length > 0) process.exitCode = 1;
   } finally {

@@ -1,9 +1,9 @@
 import path from 'node:path';
 
-import type { Browser } from 'playwright-core';
+import type { Page } from 'playwright-core';
 
 import { readEmulatorPorts } from '@dev/backend/readEmulatorPorts';
-import { openPreviewSession } from '@dev/node/openPreviewSession';
+import { PHONE_CONTEXT_OPTIONS, startPreviewSession } from '@dev/node/openPreviewSession';
 
 import type { Finding } from './inspector/types';
 import type { Scenario } from './scenario';
@@ -22,32 +22,34 @@ export interface Capture {
 }
 
 export interface Preview {
-  browser: Browser;
   origin: string;
   /** The bundle of inspector/. */
   inspectorScript: string;
 }
 
+async function emulatePhone(page: Page, { width, variants }: Layout): Promise<void> {
+  if (width) await page.setViewportSize({ ...PHONE_CONTEXT_OPTIONS.viewport, width });
+  await page.emulateMedia({ colorScheme: variants[0]?.colorScheme });
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: SYSTEM_BAR_INSETS });
+}
+
 /** Captures every variant of `layout`. A failure is printed and sets the exit code. */
 export async function runScenario(
-  { browser, origin, inspectorScript }: Preview,
+  page: Page,
+  { origin, inspectorScript }: Preview,
   scenario: Scenario,
   layout: Layout,
 ): Promise<Capture[]> {
   const variants = [...layout.variants];
-  const session = await openPreviewSession(browser, {
+  await page.addInitScript(inspectorScript);
+  await emulatePhone(page, layout);
+  const session = await startPreviewSession(page, {
     origin,
-    width: layout.width,
     settings: { ...layout.settings, ...scenario.settings },
-    colorScheme: variants[0]?.colorScheme,
     emulatorPorts: readEmulatorPorts(),
-    preparePage: async newPage => {
-      await newPage.addInitScript(inspectorScript);
-      const devTools = await newPage.context().newCDPSession(newPage);
-      await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: SYSTEM_BAR_INSETS });
-    },
   });
-  const { page, pageErrors } = session;
+  const { pageErrors } = session;
   const captures: Capture[] = [];
 
   const waitForRendering = (quietPeriodMs: number): Promise<void> =>
@@ -92,6 +94,5 @@ export async function runScenario(
     await capture(`failure.${scenario.name}`);
     process.exitCode = 1;
   }
-  await page.close();
   return captures;
 }

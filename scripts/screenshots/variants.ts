@@ -8,7 +8,8 @@ export interface Variant {
 }
 
 /** Variants that differ only in colour, which one run of a scenario captures together. */
-export interface Layout extends Pick<SessionOptions, 'settings' | 'width'> {
+export interface Layout extends Pick<SessionOptions, 'settings'> {
+  width?: number;
   variants: Variant[];
 }
 
