@@ -74,17 +74,16 @@ export const settings = {
       portals: {
         title: 'Portal searches go straight to the portal',
         message:
-          'They never pass through our server, and the app does not store your portal passwords.',
+          'They never pass through our server, and the app does not store your portal passwords. Survey runs also stay between this phone and the portal.',
       },
       account: {
         title: 'An account is optional',
         message:
-          'With one, our server keeps your email address, name, phone models, and your shares and backups in encrypted form. It also keeps the keys to backups and to shares sent to a colleague. Deleting the account removes all of this.',
+          'With one, our server keeps your email address, name, phone models, purchases and the employee code of a survey pass, and your shares and backups in encrypted form. It also keeps the keys to backups and to shares sent to a colleague. Deleting the account removes all of this. Only a coded record of the trials you used stays.',
       },
       purchases: {
-        title: 'The store takes the payment',
-        message:
-          'We never see your card or UPI details. Our server keeps the store’s purchase number, the dates of your passes and the employee code on a survey pass. Your gata lists are not sent to it, except inside a backup.',
+        title: 'Payments go through your app store',
+        message: 'We never see your card or UPI details, only the store’s receipt.',
       },
       imagery: {
         title: 'Online imagery',

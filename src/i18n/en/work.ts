@@ -94,7 +94,6 @@ export const work = {
     move: 'Move',
     moveTo: 'Move to',
     name: 'Name',
-    nameRequired: 'Type a name.',
     sendLimit: 'Send up to {{max}} at a time, or use Share to send them all as one link.',
     sendNeedsFile: 'Open a measurement, note or visit to send it.',
   },

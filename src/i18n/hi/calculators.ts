@@ -46,7 +46,7 @@ export const calculators: Translation<typeof english> = {
     customLabel: 'या एक बीघा का मान खुद लिखें',
     customRange: '{{min}} से {{max}} वर्ग मी के बीच का मान लिखें।',
     useCustom: 'यही मान रखें',
-    note: 'हर जनपद का मान अलग याद रखा जाता है। सहेजी हुई माप में वही मान रहता है जिससे वह बनी थी।',
+    note: 'हर जनपद का मान अलग याद रखा जाता है। सहेजे हुए माप में वही मान रहता है जिससे वह बना था।',
   },
   plotArea: {
     title: 'रकबा',
@@ -95,7 +95,7 @@ export const calculators: Translation<typeof english> = {
     squareUnit: 'वर्ग {{unit}}',
     heron: 'त्रिभुज का क्षेत्रफल = √(s(s − a)(s − b)(s − c)), जहाँ s परिमाप का आधा है।',
     save: 'माप के रूप में सहेजें',
-    defaultTitle: 'फीते की माप {{date}}',
+    defaultTitle: 'फीते का माप {{date}}',
   },
   ansh: {
     title: 'अंश',

@@ -22,7 +22,7 @@ export const forms: Translation<typeof english> = {
     correct: 'सुधारें',
     delete: 'पंक्ति मिटाएँ',
     deleted: 'पंक्ति मिटा दी गई',
-    duplicate: 'पंक्ति की नकल बनाएँ',
+    duplicate: 'पंक्ति की कॉपी बनाएँ',
     menu: '{{title}}: पेस्ट या CSV',
     addSuggested: '{{name}} को जोड़ें',
     takeSignature: 'हस्ताक्षर लें',

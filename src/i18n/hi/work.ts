@@ -97,7 +97,6 @@ export const work: Translation<typeof english> = {
     move: 'फाइल बदलें',
     moveTo: 'किस फाइल में रखें',
     name: 'नाम',
-    nameRequired: 'नाम लिखें।',
     sendLimit: 'एक बार में {{max}} तक भेजें, या “साझा करें” से सबका एक लिंक बनाएँ।',
     sendNeedsFile: 'माप, नोट या मौका जाँच भेजने के लिए उसे खोलें।',
   },

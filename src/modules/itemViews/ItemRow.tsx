@@ -13,7 +13,7 @@ import { SelectionMark } from './SelectionMark';
 
 const THUMBNAIL_SIZE = 48;
 
-export function describeItem(t: TFunction<'work'>, item: Item): string {
+function describeItem(t: TFunction<'work'>, item: Item): string {
   return [
     t(`kinds.${item.kind}`),
     item.pageCount && t('items.pageCount', { count: item.pageCount }),

@@ -10,7 +10,7 @@ const NO_DISTRICT_ID = 'state';
 /** The values that the user has set, in square metres. Read one with `getBighaM2`. */
 export type BighaTable = Partial<Record<string, number>>;
 
-export function getBighaM2(table: BighaTable, districtCode: string | null): number {
+function getBighaM2(table: BighaTable, districtCode: string | null): number {
   return table[districtCode ?? NO_DISTRICT_ID] ?? DEFAULT_BIGHA_M2;
 }
 

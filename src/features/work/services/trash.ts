@@ -10,7 +10,7 @@ import { purgeTrash, writeMatchingItems } from '@/modules/items/itemService';
 import type { Services } from '@/modules/services';
 import { readWorkFile, writeWorkFileColumns } from '@/modules/workFiles/workFileService';
 
-export const TRASH_RETENTION_DAYS = 30;
+const TRASH_RETENTION_DAYS = 30;
 
 /** Changes `deletedAt` of a work file, and of the items that share its present value. */
 function setWorkFileDeletion(
