@@ -29,9 +29,14 @@ function createMap(container: HTMLElement, getProps: () => MapViewProps): GlMap 
   map.on('move', () => reportCamera(false));
   map.on('moveend', () => reportCamera(true));
   map.on('click', ({ lngLat: { lat, lng } }) => getProps().onPress?.({ lat, lng }));
-  // Browser tests and screenshots wait on this attribute.
-  map.on('render', () => container.setAttribute('data-map-state', 'busy'));
-  map.on('idle', () => container.setAttribute('data-map-state', 'idle'));
+  // Browser tests and screenshots wait on these attributes.
+  const setBusy = (isBusy: boolean) => {
+    container.setAttribute('data-map-state', isBusy ? 'busy' : 'idle');
+    container.setAttribute('aria-busy', String(isBusy));
+  };
+  setBusy(true);
+  map.on('render', () => setBusy(true));
+  map.on('idle', () => setBusy(false));
   return map;
 }
 

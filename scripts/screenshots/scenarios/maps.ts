@@ -2,14 +2,8 @@ import { strToU8 } from 'fflate';
 
 import { createKml, createPlacemark, SQUARE_RING } from '@test/fixtures/geoFiles';
 
-import { captureMap, waitForMap } from '../captureMap';
+import { captureMap, pickFile, setOnline, suspendNextJob, waitForMap } from '../fieldActions';
 import type { Scenario, ScenarioSession } from '../scenario';
-
-async function pickFile(session: ScenarioSession, label: string, name: string, bytes: Uint8Array) {
-  const chooser = session.page.waitForEvent('filechooser');
-  await session.press(label);
-  await (await chooser).setFiles({ name, mimeType: '', buffer: Buffer.from(bytes) });
-}
 
 async function dragMap(session: ScenarioSession, x: number, y: number) {
   const { page } = session;
@@ -55,6 +49,12 @@ export const scenarios: Scenario[] = [
       await waitForText(t('maps:offline.importFailed'));
       await capture('offline-maps.error');
       await press(t('close'));
+      await suspendNextJob(session, 'read-ground-overlays');
+      await press(t('maps:offline.addOverlay'));
+      await pickFile(session, t('maps:offline.pickFile'), 'village.kml', strToU8(createKml('')));
+      await page.getByRole('progressbar', { name: t('maps:offline.importing') }).waitFor();
+      await capture('offline-maps.importing');
+      await press(t('cancel'));
 
       await navigate('TileServer');
       await press(t('save'));
@@ -63,6 +63,9 @@ export const scenarios: Scenario[] = [
 
       await navigate('AreaDownload');
       await captureMap(session, 'area-download.estimate');
+      await setOnline(session, false);
+      await capture('area-download.offline');
+      await setOnline(session, true);
       await page.evaluate(() => {
         const { tileSource } = window.sihadda.ports;
         const { fetchTile } = tileSource;
@@ -124,7 +127,13 @@ export const scenarios: Scenario[] = [
       await waitForText(t('maps:outlines.failed'));
       await capture('outline-import.error');
       const village = strToU8(createKml(plots.join('')));
+      await suspendNextJob(session, 'read-outlines');
       await pickFile(session, t('maps:outlines.pickAnother'), 'village.kml', village);
+      await waitForText(t('maps:outlines.reading'));
+      await capture('outline-import.reading');
+      await press(t('cancel'));
+      await press(t('more'));
+      await pickFile(session, t('measure:menu.import'), 'village.kml', village);
       await waitForText(t('maps:outlines.choosing'));
       await capture('outline-import.choice');
       await press('202');

@@ -2,16 +2,11 @@ import { SAMPLE_WALK } from '@dev/preview/sampleWalk';
 import type { SimulatedPosition } from '@dev/standIns/simulatedLocation';
 import { createWavyOutline } from '@test/fixtures/plots';
 
+import { captureMap, pickFile, scrollTo, waitForPdfPage } from '../fieldActions';
 import type { Scenario, ScenarioSession } from '../scenario';
 
 /** maplibre-gl reads two taps in quick succession as a zoom. */
 const TAP_INTERVAL_MS = 600;
-
-async function captureMap({ page, capture }: ScenarioSession, name: string): Promise<void> {
-  await page.waitForTimeout(TAP_INTERVAL_MS);
-  await page.locator('[data-map-state=idle]').filter({ visible: true }).waitFor();
-  await capture(name);
-}
 
 async function tapMap({ page }: ScenarioSession, points: [x: number, y: number][]): Promise<void> {
   for (const [x, y] of points) {
@@ -38,13 +33,6 @@ async function openSample(session: ScenarioSession, gataNumber: string): Promise
   await session.press(gataNumber === '214' ? 'खिरिया पैमाइश' : 'रामपुर वरासत');
   await session.press(`गाटा ${gataNumber}`);
   await session.waitForText(session.t('measure:approximate'));
-}
-
-async function scrollTo({ page }: ScenarioSession, text: string): Promise<void> {
-  await page
-    .getByText(text, { exact: true })
-    .last()
-    .evaluate(element => element.scrollIntoView({ block: 'start' }));
 }
 
 export const scenarios: Scenario[] = [
@@ -117,16 +105,12 @@ export const scenarios: Scenario[] = [
   {
     name: 'imported',
     run: async session => {
-      const { t, page, navigate, press, waitForText } = session;
+      const { t, navigate, press, waitForText } = session;
       const ring = createWavyOutline(500).map(({ lat, lng }) => [lng, lat]);
       const geoJson = JSON.stringify({ type: 'Polygon', coordinates: [[...ring, ring[0]]] });
       await navigate('Measure');
       await press(t('more'));
-      const chooser = page.waitForEvent('filechooser');
-      await press(t('measure:menu.import'));
-      await (
-        await chooser
-      ).setFiles({ name: 'plot.geojson', mimeType: '', buffer: Buffer.from(geoJson) });
+      await pickFile(session, t('measure:menu.import'), 'plot.geojson', Buffer.from(geoJson));
       await waitForText(t('measure:target.placed', { count: ring.length }));
       await captureMap(session, 'measure.manyCorners');
     },
@@ -148,8 +132,13 @@ export const scenarios: Scenario[] = [
       await openSample(session, '214');
       await capture('measurement.saved');
       await press(t('more'));
+      await capture('measurement.menu');
       await press(t('measure:menu.details'));
       await capture('measurement.details');
+      await press(t('close'));
+      await press(t('measure:sendPdf'));
+      await waitForPdfPage(session);
+      await capture('measurement.pdf');
     },
   },
   {
@@ -161,6 +150,9 @@ export const scenarios: Scenario[] = [
       await scrollTo(session, t('partition:lots'));
       await capture('measurement.lots');
       await press(t('measure:corner', { label: 'A' }));
+      await setPosition(session, null);
+      await session.waitForText(t('partition:stakeOut.noFix'));
+      await captureMap(session, 'stakeOut.searching');
       await setPosition(session, { lat: 26.85105, lng: 80.94945 });
       await session.waitForText(t('partition:compass.NE'));
       await captureMap(session, 'stakeOut.walking');
@@ -174,6 +166,9 @@ export const scenarios: Scenario[] = [
       await capture('partition.holders');
       await typeInto(t('partition:holders.numberedShare', { number: 1 }), '1/4');
       await capture('partition.leftOver');
+      await press(t('back'));
+      await scrollTo(session, t('partition:draft.pending'));
+      await capture('measurement.unsavedPartition');
     },
   },
 ];

@@ -1,3 +1,4 @@
+import { setOnline, waitForPdfPage } from '../fieldActions';
 import type { Scenario, ScenarioSession } from '../scenario';
 
 const VILLAGE = {
@@ -19,9 +20,11 @@ export const scenarios: Scenario[] = [
   {
     name: 'khatauni',
     async run(session) {
-      const { t, page, press, typeInto, waitForText, capture, navigate } = session;
+      const { t, press, typeInto, waitForText, capture, navigate } = session;
       await press(t('tabs.Records'));
       await capture('records.empty');
+      await session.scrollToEnd();
+      await capture('records.portals');
       await press(t('records:kinds.khatauni.title'));
       await press(t('records:village.label'));
       await typeInto(t('records:village.findDistrict'), 'Gautam');
@@ -39,7 +42,7 @@ export const scenarios: Scenario[] = [
       await capture('landRecord.save');
       await press(t('save'));
       await press(t('records:save.open'));
-      await page.locator('img[src^="blob:"]').filter({ visible: true }).first().waitFor();
+      await waitForPdfPage(session);
       await capture('pdfViewer.portalRecord');
       await navigate('Tabs', { screen: 'Records' });
       await capture('records.filled');
@@ -69,6 +72,22 @@ export const scenarios: Scenario[] = [
       await navigate('Portal', { portalId: 'circleRates' });
       await waitForText(t('records:browser.failures.server.title'));
       await capture('portal.failure');
+    },
+  },
+  {
+    name: 'offline',
+    async run(session) {
+      const { t, press, waitForText, capture, navigate } = session;
+      const application = { id: 'sample', number: '40015726012345' };
+      await navigate('Portal', { portalId: 'igrs', application });
+      await waitForText(t('records:application.recordStatus'));
+      await capture('portal.application');
+      await press(t('back'));
+      await setOnline(session, false);
+      await press(t('tabs.Records'));
+      await capture('records.offline');
+      await press(t('records:kinds.khatauni.title'));
+      await capture('landRecord.offline');
     },
   },
 ];

@@ -1,3 +1,4 @@
+import { scrollTo, suspendNextJob, waitForPdfPage } from '../fieldActions';
 import type { Scenario, ScenarioSession } from '../scenario';
 
 const FARMER_LIST = Array.from(
@@ -5,14 +6,6 @@ const FARMER_LIST = Array.from(
   (_, index) =>
     `कृषक ${index + 1}\tपिता ${index + 1}\t00128\t${201 + index}\t1/2\tगेहूँ\t0.412\t${index === 2 ? 0.5 : 0.25}\t60\tसिंचित`,
 ).join('\n');
-
-async function scrollTo({ page }: ScenarioSession, text: string | RegExp): Promise<void> {
-  await page
-    .getByText(text, { exact: true })
-    .filter({ visible: true })
-    .last()
-    .evaluate(element => element.scrollIntoView({ block: 'start' }));
-}
 
 async function drawSignature({ page, t }: ScenarioSession): Promise<void> {
   const pad = await page.getByLabel(t('signatures:pad')).boundingBox();
@@ -42,6 +35,10 @@ export const scenarios: Scenario[] = [
     name: 'visit',
     run: async session => {
       const { t, press, capture, waitForText } = session;
+      await session.navigate('FieldVisit');
+      await waitForText(t('visits:evidence'));
+      await capture('visit.empty');
+      await press(t('back'));
       await openSampleVisit(session);
       await waitForText('पूरब की मेड़');
       await capture('visit.top');
@@ -88,10 +85,18 @@ export const scenarios: Scenario[] = [
       await press(t('signatures:use', { number: 1 }));
       await scrollTo(session, t('reports:official.title'));
       await capture('report.signatureAndSize');
+      await suspendNextJob(session, 'lay-out');
       await press(t('reports:generate'));
-      await waitForText(t('reports:send'));
-      await session.page.locator('img[src^="blob:"]').filter({ visible: true }).first().waitFor();
+      await waitForText('40%');
+      await capture('report.progress');
+      await press(t('cancel'));
+      await press(t('reports:generate'));
+      await waitForPdfPage(session);
       await capture('report.preview');
+      await press(t('reports:edit'));
+      await press(t('back'));
+      await waitForText(t('reports:earlier'));
+      await capture('report.earlier');
     },
   },
   {
@@ -122,6 +127,8 @@ export const scenarios: Scenario[] = [
       await press(t('voiceNotes:start'));
       await waitForText(/^0:(0[5-9]|[1-5]\d)$/);
       await capture('voiceNote.recording');
+      await press(t('voiceNotes:pause'));
+      await capture('voiceNote.paused');
       await press(t('voiceNotes:finish'));
       await press(t('voiceNotes:play'));
       await waitForText(/^0:0[2-4] \//);
@@ -136,7 +143,8 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'diary',
-    run: async ({ t, press, capture, loadSampleData, waitForText }) => {
+    run: async session => {
+      const { t, press, capture, loadSampleData, waitForText } = session;
       await press(t('tabs.Work'));
       await press(t('work:sections.diary'));
       await capture('diary.empty');
@@ -148,7 +156,7 @@ export const scenarios: Scenario[] = [
       await press(t('done'));
       await press(t('diary:monthlyPdf'));
       await press('हिंदी');
-      await waitForText(t('send'));
+      await waitForPdfPage(session);
       await capture('diary.pdf');
     },
   },

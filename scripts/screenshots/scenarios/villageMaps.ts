@@ -1,4 +1,4 @@
-import { captureMap } from '../captureMap';
+import { captureMap, setOnline } from '../fieldActions';
 import type { Scenario, ScenarioSession } from '../scenario';
 
 async function openReadiness({ t, press }: ScenarioSession) {
@@ -40,6 +40,12 @@ export const scenarios: Scenario[] = [
       await press(t('villageMaps:search.find'));
       await waitForText(t('villageMaps:search.found', { number: 214 }));
       await captureMap(session, 'village-map.gata');
+      await setOnline(session, false);
+      await typeInto(t('villageMaps:search.label'), '215');
+      await press(t('villageMaps:search.find'));
+      await waitForText(t('villageMaps:search.offline'));
+      await capture('village-map.offline');
+      await setOnline(session, true);
       await press(t('villageMaps:kmz.title'));
       await capture('village-map.kmz');
       await press(t('close'));

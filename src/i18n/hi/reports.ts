@@ -24,7 +24,7 @@ export const reports: Translation<typeof english> = {
   },
   measurement: {
     title: 'माप और नजरी नक्शा',
-    add: 'सहेजी हुई माप जोड़ें',
+    add: 'सहेजा हुआ माप जोड़ें',
   },
   familyTree: {
     title: 'वंशवृक्ष',

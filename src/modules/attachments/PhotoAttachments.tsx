@@ -13,6 +13,9 @@ import { useServices } from '@/modules/services';
 import { usePorts } from '@/ports/PortsContext';
 import { createStyleHook, radii, spacing } from '@/theme';
 
+/** A work file can have hundreds of photos, and a form renders them again on each keystroke. */
+const FIRST_PHOTO_COUNT = 12;
+
 interface PhotoAttachmentsProps {
   photos: Item[];
   onRemove: (itemId: string) => void;
@@ -24,6 +27,7 @@ export function PhotoAttachments({ photos, onRemove }: PhotoAttachmentsProps): R
   const styles = useStyles();
   const { openItem } = useItemActions();
   const [selectedPhoto, setSelectedPhoto] = useState<Item | null>(null);
+  const [shownCount, setShownCount] = useState(FIRST_PHOTO_COUNT);
   const closeSheet = (): void => setSelectedPhoto(null);
   const closeAndRun = (action: () => void) => () => {
     closeSheet();
@@ -33,7 +37,7 @@ export function PhotoAttachments({ photos, onRemove }: PhotoAttachmentsProps): R
 
   return (
     <Card style={styles.grid}>
-      {photos.map((photo, index) => (
+      {photos.slice(0, shownCount).map((photo, index) => (
         <Touchable
           key={photo.id}
           aria-label={t('attachments.photo', { number: index + 1 })}
@@ -46,6 +50,15 @@ export function PhotoAttachments({ photos, onRemove }: PhotoAttachmentsProps): R
           </Text>
         </Touchable>
       ))}
+      {photos.length > shownCount && (
+        <View style={styles.moreButton}>
+          <Button
+            variant="text"
+            label={`${t('common:showMore')} (${photos.length - shownCount})`}
+            onPress={() => setShownCount(2 * shownCount)}
+          />
+        </View>
+      )}
       {selectedPhoto && (
         <Sheet isVisible title={selectedPhoto.title} onClose={closeSheet}>
           <Thumbnail photo={selectedPhoto} aspectRatio={2} />
@@ -107,4 +120,5 @@ const useStyles = createStyleHook(({ colors }) => ({
   cell: { width: '33.33%', padding: spacing.xs, gap: spacing.xxs },
   thumbnail: { overflow: 'hidden', borderRadius: radii.control, backgroundColor: colors.divider },
   image: { flex: 1 },
+  moreButton: { width: '100%' },
 }));

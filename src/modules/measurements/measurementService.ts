@@ -64,12 +64,12 @@ export async function saveMeasurement(
 ): Promise<string> {
   const { areaM2, perimeterM, defect } = measurePlot(plot);
   if (defect) throw new AppError('outlineInvalid', `plot has the defect "${defect.kind}".`);
-  const partition = plot.shape === 'area' ? plot.partition : null;
+  const { partition } = plot;
   const shares = partition && getPlanShares(partition);
   if (partition && !shares) throw new AppError('sharesInvalid', 'plot.partition is incomplete.');
 
   const partitionShares = shares?.map(share => share.valueOf()) ?? null;
-  const columns = { ...plot, areaM2, perimeterM, bighaM2, partition, partitionShares };
+  const columns = { ...plot, areaM2, perimeterM, bighaM2, partitionShares };
   const writeDetails: WriteDetails = async (transaction, item) => {
     if (itemId) {
       const changes = { ...columns, updatedAt: item.updatedAt };

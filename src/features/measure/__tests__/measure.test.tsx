@@ -448,6 +448,16 @@ describe('partition', () => {
     expect(screen.getByDisplayValue('3/4')).toBeOnTheScreen();
   });
 
+  it('keeps the co-holders of a plot that is saved as a length', async () => {
+    const app = await openSaved('Measure', { partition });
+    await chooseFromMenu('Measure a length instead');
+    await press('Save');
+    await screen.findByText('Saved');
+    expect((await getMeasurement(app.services.database, app.itemId)).plot.partition).toEqual(
+      partition,
+    );
+  });
+
   it('shows each lot’s part of the recorded area, and its frontage in gattha', async () => {
     await openSaved('Measurement', { partition, recordedAreaM2: 9_600, lengthUnit: 'gattha' });
     expect(await screen.findByText('Khatauni 0.2400 ha · Frontage 9.9 gattha')).toBeOnTheScreen();

@@ -42,6 +42,11 @@ export function MapNotice({ tone, icon, title, message, action }: MapNoticeProps
 const useStyles = createStyleHook(({ shadows }) => ({
   notice: { paddingHorizontal: spacing.md, borderRadius: radii.card, boxShadow: shadows.floating },
   text: { paddingVertical: spacing.sm },
-  action: { minHeight: MIN_TOUCH_SIZE, maxWidth: '35%', justifyContent: 'center' },
+  action: {
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    maxWidth: '35%',
+    justifyContent: 'center',
+  },
   actionLabel: { textDecorationLine: 'underline' },
 }));

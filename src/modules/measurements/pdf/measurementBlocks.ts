@@ -129,18 +129,19 @@ export function createCornerTable(t: Translate, analysis: PlotAnalysis): Content
       createDataTable({ columns: sideColumns, rows: sideRows }),
     ];
   }
+  const hasAccuracy = getPlotMethod(plot) !== 'place';
   const columns = [
     { title: t('pdf.corner'), width: 40 },
     { title: t('pdf.latitude'), width: 90 },
     { title: t('pdf.longitude') },
-    { title: t('pdf.accuracy') },
+    ...(hasAccuracy ? [{ title: t('pdf.accuracy') }] : []),
     ...sideColumns,
   ];
   const rows = plot.points.map((corner, index) => [
     String(index + 1),
     formatDegrees(corner.lat),
     formatDegrees(corner.lng),
-    formatAccuracy(t, corner, analysis),
+    ...(hasAccuracy ? [formatAccuracy(t, corner, analysis)] : []),
     ...(sideRows[index] ?? []),
   ]);
   return [createHeading(t('pdf.corners')), createDataTable({ columns, rows })];

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Eraser from 'lucide-react-native/icons/eraser';
 import Save from 'lucide-react-native/icons/save';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -61,7 +61,7 @@ export function PartitionEditor({ start }: { start: PartitionStart }): ReactElem
     formatter.units.getUnitName(plot.lengthUnit),
   ];
   const discardAction = {
-    icon: RotateCcw,
+    icon: Eraser,
     label: t('measure:menu.revert'),
     onPress: editor.discardChanges,
   };

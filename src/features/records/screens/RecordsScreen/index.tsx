@@ -45,7 +45,7 @@ export function RecordsScreen(): ReactElement {
       <TileGrid tiles={tiles} />
       <RecentLookups />
       <SavedRecords />
-      <PortalDirectory groups={['weather', 'applications', 'staff', 'others']} />
+      <PortalDirectory groups={['weather', 'applications', 'staff', 'land', 'courts', 'others']} />
       <Banner message={t('unofficial')} />
     </Screen>
   );
