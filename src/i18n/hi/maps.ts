@@ -38,9 +38,9 @@ export const maps: Translation<typeof english> = {
     packFormats: 'MBTiles या PMTiles',
     overlaySection: 'गाँव के नक्शे (शजरा)',
     noOverlays: 'अभी कोई शजरा नहीं है',
-    noOverlaysHint: 'शजरा को चित्र के ऊपर बिछाएँ, ताकि नापते समय गाटों की सीमाएँ दिखें।',
+    noOverlaysHint: 'शजरे को चित्र के ऊपर बिछाएँ, ताकि नापते समय गाटों की सीमाएँ दिखें।',
     addOverlay: 'शजरा जोड़ें',
-    pickPhoto: 'शजरा की फोटो चुनें',
+    pickPhoto: 'शजरे की फोटो चुनें',
     pickPhotoHint: 'दो या अधिक बिंदु जमीन से मिलाएँ',
     overlayFormats: 'KMZ, MBTiles, PMTiles, या KML और उसकी फोटो',
     shown: 'नक्शे पर दिख रहा है',
@@ -97,7 +97,7 @@ export const maps: Translation<typeof english> = {
   },
   deletion: {
     title: '“{{name}}” हटाएँ?',
-    message: 'यह फोन से हमेशा के लिए हट जाएगा। आपकी नापें बनी रहेंगी।',
+    message: 'यह फोन से हमेशा के लिए हट जाएगा। आपके माप बने रहेंगे।',
     done: 'नक्शा हटा दिया',
   },
   overlay: {
@@ -120,7 +120,7 @@ export const maps: Translation<typeof english> = {
   },
   alignment: {
     title: 'शजरा मिलाएँ',
-    pictureStep: 'बिंदु {{number}}: शजरा पर',
+    pictureStep: 'बिंदु {{number}}: शजरे पर',
     mapStep: 'बिंदु {{number}}: जमीन पर',
     firstPictureHint: 'कोई पहचानी हुई जगह निशान के नीचे लाएँ, जैसे सिहद्दा, कुआँ या चौराहा।',
     nextPictureHint: 'एक और पहचानी हुई जगह चुनें, जो पिछले बिंदुओं से जितनी हो सके दूर हो।',
@@ -159,7 +159,7 @@ export const maps: Translation<typeof english> = {
     geoNetworkLink:
       'इस फाइल में केवल इंटरनेट का लिंक है, और ऐप ऐसे लिंक नहीं खोलता। नक्शे को ही KMZ में सहेजकर लाएँ।',
     geoNoOutline: 'इस फाइल में किसी खेत की सीमा या रेखा नहीं है।',
-    geoOnlyOverlay: 'इस फाइल में नक्शे की फोटो है, सीमा नहीं। इसे “ऑफलाइन नक्शे” में शजरा की तरह जोड़ें।',
+    geoOnlyOverlay: 'इस फाइल में नक्शे की फोटो है, सीमा नहीं। इसे “ऑफलाइन नक्शे” में शजरे की तरह जोड़ें।',
     geoNoOverlay: 'इस फाइल में नक्शे की फोटो नहीं है। खेतों की सीमाएँ हों तो इसे नापने वाली स्क्रीन पर खोलें।',
     overlayFormatUnknown: 'यह फोटो, KML, KMZ, MBTiles या PMTiles फाइल नहीं है।',
     overlayImageMissing:
@@ -173,7 +173,7 @@ export const maps: Translation<typeof english> = {
       'यह वेक्टर नक्शा है, या इसके चित्र किसी और तरह के हैं। ऐप को PNG, JPEG या WebP टाइल चाहिए।',
     tileServerUnreachable: 'चित्रों की सेवा से जवाब नहीं मिला। इंटरनेट जाँचकर यहीं से आगे बढ़ाएँ।',
     tileServerRefused: 'चित्रों की सेवा ने मना कर दिया। पता और उसकी कुंजी (key) जाँचें, या बाद में कोशिश करें।',
-    tileServerNotImage: 'इस पते से चित्र नहीं आ रहे। पता जाँचें, और वाई-फाई लॉगिन माँगे तो लॉगिन करें।',
+    tileServerNotImage: 'इस पते से चित्र नहीं आ रहे। पता जाँचें, और वाई-फाई लॉगिन माँगे तो लॉग इन करें।',
     tileServerNoImagery: 'सेवा के पास इस इलाके के चित्र नहीं हैं। पता जाँच लें।',
   },
 };

@@ -20,7 +20,7 @@ export const reports: Translation<typeof english> = {
   photos: {
     title: 'फोटो',
     removeAll: 'सभी हटाएँ',
-    removed: 'फोटो आख्या से हटा दिए गए',
+    removed: 'फोटो आख्या से हटा दी गईं',
   },
   measurement: {
     title: 'माप और नजरी नक्शा',

@@ -41,7 +41,7 @@ describe('the PDF of a plot', () => {
     ['the areas', '1.0000 ha'],
     ['the area in the record’s own bigha', '11 bigha 17 biswa 4 biswansi'],
     ['the bigha value used', '1 bigha = 20 biswa = 843.1 m²'],
-    ['a row of the coordinate table', '2 26.850000 80.951006 – 2–3 100.0 m'],
+    ['a row of the coordinate table', '2 26.850000 80.951006 2–3 100.0 m'],
     ['the scale', 'Scale 1:1,250'],
     ['the caution', 'Approximate, not a survey'],
     ['the footer', 'This is not an official document'],
