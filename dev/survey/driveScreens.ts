@@ -71,12 +71,10 @@ export async function finishRecording({ t, press, waitForText }: PreviewSession)
 }
 
 /** Answers each open question of the review with "the same for every gata", and accepts it. */
-export async function acceptSteps({ page, t, press }: PreviewSession): Promise<void> {
-  const questions = page.getByText(t('survey:problems.valueUnbound'));
-  while ((await questions.count()) > 0) {
-    await questions.first().click();
-    await page.getByRole('radio', { name: t('survey:steps.constant') }).click();
-    await press(t('done'));
-  }
+export async function acceptSteps(
+  { t, press }: PreviewSession,
+  questionCount: number,
+): Promise<void> {
+  await press(t('survey:review.allConstant', { count: questionCount }));
   await press(t('survey:review.accept'));
 }

@@ -29,7 +29,7 @@ test('a pasted list is recorded once, and the portal locks the rest with their o
   await waitForText(t('survey:record.noStep'));
   await enterGataByHand(frame, 'ansh', rows.slice(0, 2));
   await finishRecording(session);
-  await acceptSteps(session);
+  await acceptSteps(session, 1);
   await press(t('survey:run.start'));
   await press(t('survey:run.confirmLock'));
   await waitForText(t('survey:job.finishedMessage'));

@@ -19,7 +19,9 @@ export const scenarios: Scenario[] = [
     name: 'import',
     async run(session) {
       const { t, page, navigate, press, typeInto, waitForText, capture, scrollToEnd } = session;
-      await navigate('SurveyJobs', { passKind: 'survey' });
+      await navigate('Tabs', { screen: 'Tools' });
+      await capture('tools.surveyTiles');
+      await press(t('survey:kinds.survey.title'));
       await capture('surveyJobs.empty');
       await press(t('survey:macros.title'));
       await capture('surveyMacros.empty');

@@ -74,7 +74,7 @@ export const scenarios: Scenario[] = [
       await press(t('done'));
       await scrollToEnd();
       await capture('surveyRun.steps');
-      await acceptSteps(session);
+      await acceptSteps(session, 3);
       await injectFaults(session, [
         null,
         null,
@@ -112,7 +112,7 @@ export const scenarios: Scenario[] = [
       await waitForText(t('survey:run.resolveMessage'));
       await capture('surveyRun.lockUncertain');
       await press(t('survey:run.isLocked'));
-      await waitForText(t('survey:job.finishedTitle'));
+      await waitForText(t('survey:job.finishedWithFailures'));
       await press(t('survey:job.showGatas'));
       await capture('surveyRun.finishedWithFailures');
       await scrollToEnd();
@@ -122,11 +122,33 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'fillOnly',
+    async run(session) {
+      const { t, page, press, waitForText, capture } = session;
+      await page.evaluate(() => void (window.sihadda.ports.replicaOptions.hidesRemark = true));
+      await recordFirstGata({ ...session, capture: async () => undefined }, 'survey', 2);
+      await capture('surveyRun.unverifiedValue');
+      await acceptSteps(session, 3);
+      await press(t('survey:job.showGatas'));
+      await waitForText(t('survey:review.fillOnlyTitle'));
+      await capture('surveyRun.cannotLock');
+      await press(t('survey:job.options'));
+      await press(t('survey:job.fillOnly'));
+      await press(t('close'));
+      await press(t('survey:job.openPortal'));
+      await press(t('survey:run.start'));
+      await press(t('survey:run.confirmContinue'));
+      await waitForText(t('survey:job.finishedFilling'));
+      await press(t('survey:job.showGatas'));
+      await capture('surveyRun.filled');
+    },
+  },
+  {
     name: 'reviewer',
     async run(session) {
       const { t, press, waitForText, capture } = session;
       await recordFirstGata(session, 'reviewer', 3);
-      await acceptSteps(session);
+      await acceptSteps(session, 1);
       await press(t('survey:run.start'));
       await waitForText(t('survey:run.decideTitle', { no: '2' }));
       await capture('reviewerRun.deciding');
@@ -143,7 +165,7 @@ export const scenarios: Scenario[] = [
     async run(session) {
       const { t, page, press, waitForText, capture } = session;
       await recordFirstGata(session, 'ansh', 3);
-      await acceptSteps(session);
+      await acceptSteps(session, 1);
       await press(t('survey:run.start'));
       await waitForText(t('survey:run.confirmMessage'));
       await capture('anshRun.confirming');

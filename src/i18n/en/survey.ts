@@ -216,6 +216,8 @@ export const survey = {
     stopsOnPhotosHint:
       'When off, the decision that you wrote for each gata is used. The run still stops where there is none.',
     finishedTitle: 'The list is done',
+    failuresTitle_one: '{{number}} gata is left, as it failed',
+    failuresTitle_other: '{{number}} gatas are left, as they failed',
     finishedMessage: 'Keep or send the summary.',
     finishedWithFailures: 'Open a failed gata to see why and correct it, then retry.',
     finishedFilling:
@@ -238,22 +240,22 @@ export const survey = {
       review: 'Check the steps. Sihadda then repeats them for the other gatas.',
     },
     begin: 'Record the first gata',
-    logInTitle: '1 of 3: log in',
+    logInTitle: 'Log in to the portal',
     logInMessage:
       'Stay on the first page after login, before choosing a year or village. Then start recording, and do gata {{no}}.',
     start: 'Start recording',
     waitingTitle: 'Log in first',
     waitingMessage:
       'Recording starts by itself after login. Your password, OTP and captcha are not read.',
-    workTitle: '2 of 3: do gata {{no}}',
+    workTitle: 'Recording: now do gata {{no}}',
     workMessage:
       'Find it with the portal’s search box, enter these values, save, lock, and close the portal’s message.',
     workMessage_reviewer:
       'Find it with the portal’s search box, look at the photos, save your decision, and close the portal’s message.',
-    lastStep: 'Recorded {{number}}: {{step}}',
+    lastStep: 'Step {{number}}: {{step}}',
     chooseGata: 'Which gata will you do?',
     otherGata: 'Choose another gata',
-    noStep: 'Recording is on',
+    noStep: 'Each thing that you press or type is noted',
     finish: 'Gata is done',
     finishMessage: 'Finish only after the portal has said so. The gata then counts as done.',
     finishConfirm: 'Yes, finish',
@@ -283,7 +285,7 @@ export const survey = {
   },
   review: {
     title: 'Check the steps',
-    pendingTitle: '3 of 3: check the steps',
+    pendingTitle: 'Check the recorded steps',
     pendingMessage: 'Say what changes from gata to gata and which button locks. You do this once.',
     fillOnlyTitle: 'These steps cannot lock',
     fillOnlyMessage:
@@ -291,6 +293,8 @@ export const survey = {
     introduction:
       'This is what you did for gata {{no}}. Read it through, and tap anything that is wrong.',
     questions: 'Answer these first',
+    allConstant_one: 'Keep it the same for every gata',
+    allConstant_other: 'Keep all {{count}} the same for every gata',
     marks: 'Lock and checks',
     steps: 'Steps',
     lockStep: 'Which step locks the gata?',
@@ -344,6 +348,7 @@ export const survey = {
   run: {
     readyTitle: 'Ready, from gata {{no}}',
     readyMessage: 'Log in to the portal, then start. Keep the app open; the screen stays on.',
+    constants: 'Every gata gets: {{values}}. For another village or season, record again.',
     start: 'Start',
     resume: 'Resume',
     pause: 'Pause',

@@ -103,6 +103,7 @@ describe('a table', () => {
     ['English headers', 'Gata No,Crop,Area (ha)\n12/3,गेहूँ,0.4120\n45क,सरसों,0.1260'],
     ['Hindi headers', 'गाटा सं०;फ़सल;रकबा (हे.)\n१२/३;गेहूँ;०.४१२०\n४५क;सरसों;०.१२६० हे०'],
     ['the gata last', 'crop\tarea\tgata\nगेहूँ\t0.4120\t12/3\nसरसों\t0.1260\t45क'],
+    ['a year as its title', '1434\ngata,crop,area\n12/3,गेहूँ,0.4120\n45क,सरसों,0.1260'],
     ['an empty first column', ',gata,crop,area,\n,12/3,गेहूँ,0.4120,\n,45क,सरसों,0.1260,'],
     [
       'a title, numbered columns, serial numbers, a repeated header and a total',
@@ -126,6 +127,18 @@ describe('a table', () => {
 
   test('of gatas 1, 2, 3 does not take them for serial numbers', () => {
     expect(listNumbers('1,गेहूँ\n2,धान\n3,चना')).toEqual(['1', '2', '3']);
+  });
+
+  test('without a header does not take shares for gata numbers', () => {
+    expect(listValues('12,रमेश,1/3\n12,सुरेश,2/3')[1]).toEqual({
+      no: '12',
+      '#2': 'सुरेश',
+      share: '2/3',
+    });
+  });
+
+  test('without a header does not choose between a khata and a gata column', () => {
+    expect(listErrors('128,12,गेहूँ\n45,13,धान')).toEqual([['ambiguousLayout', null, '']]);
   });
 
   test('of one row is not taken for a list', () => {

@@ -1,5 +1,6 @@
 import type { Database } from '@/database/createDatabase';
 import type { SurveyGata, SurveyJob } from '@/database/schema/survey';
+import type { Macro } from '@contracts/survey/macro';
 
 import {
   canRunMacro,
@@ -21,7 +22,15 @@ export type NextTask =
   | { kind: 'resolve'; gata: SurveyGata }
   | { kind: 'record'; landKind: string; gata: SurveyGata; candidates: SurveyGata[] }
   | { kind: 'review'; landKind: string; isFillOnlyPossible: boolean }
-  | { kind: 'run'; gata: SurveyGata };
+  /** Steps serve later lists too, so the user is shown their constants, such as the village. */
+  | { kind: 'run'; gata: SurveyGata; constants: string[] };
+
+function listConstants({ steps }: Macro): string[] {
+  const values = steps.flatMap(({ action, binding, value }) =>
+    binding?.kind === 'constant' && action !== 'toggle' && value ? value : [],
+  );
+  return [...new Set(values)];
+}
 
 export async function readNextTask(database: Database, job: SurveyJob): Promise<NextTask> {
   const [uncertainGata] = await findGatas(database, { jobId: job.id, isLockPending: true }, 1);
@@ -49,6 +58,6 @@ export async function readNextTask(database: Database, job: SurveyJob): Promise<
   }
   const isRunnable =
     macro.isReviewed && canRunMacro(listMacroProblems(macro, passKind), job.isFillOnly);
-  if (isRunnable) return { kind: 'run', gata };
+  if (isRunnable) return { kind: 'run', gata, constants: listConstants(macro) };
   return { kind: 'review', landKind, isFillOnlyPossible: macro.isReviewed };
 }

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Hand from 'lucide-react-native/icons/hand';
 import Play from 'lucide-react-native/icons/play';
@@ -35,7 +36,12 @@ export function IdlePanel({
         return <LockQuestion gata={situation.gata} />;
       case 'run':
         return (
-          <StartActions portal={portal} gata={situation.gata} isPaused={situation.pause !== null} />
+          <StartActions
+            portal={portal}
+            gata={situation.gata}
+            isPaused={situation.pause !== null}
+            onRecord={() => onSetPurpose({ kind: 'record', gataId: situation.gata.id })}
+          />
         );
       default:
         return <PrerequisiteButton passKind={progress.job.passKind} situation={situation} />;
@@ -76,23 +82,22 @@ interface StartActionsProps {
   portal: JobPortal;
   gata: SurveyGata;
   isPaused: boolean;
+  onRecord: () => void;
 }
 
-function StartActions({ portal, gata, isPaused }: StartActionsProps): ReactElement {
+function StartActions({ portal, gata, isPaused, onRecord }: StartActionsProps): ReactElement {
   const { t } = useTranslation(['survey', 'common']);
   const menu = useDisclosure();
   const { mutate: start } = useMutation({ mutationFn: () => portal.runner.start() });
-  const actions = useGataActions(start);
+  const actions = useGataActions(() => isPaused && start());
   return (
     <>
-      {isPaused && (
-        <IconButton
-          variant="outlined"
-          icon={EllipsisVertical}
-          label={t('common:more')}
-          onPress={menu.open}
-        />
-      )}
+      <IconButton
+        variant="outlined"
+        icon={EllipsisVertical}
+        label={t('common:more')}
+        onPress={menu.open}
+      />
       <Button
         isFlexible
         icon={Play}
@@ -107,6 +112,7 @@ function StartActions({ portal, gata, isPaused }: StartActionsProps): ReactEleme
         actions={[
           { icon: SkipForward, label: t('gata.skip'), onPress: () => actions.skip(gata) },
           { icon: Hand, label: t('gata.doneByHand'), onPress: () => actions.markDone(gata) },
+          { icon: CircleDot, label: t('review.recordAgain'), onPress: onRecord },
         ]}
       />
     </>

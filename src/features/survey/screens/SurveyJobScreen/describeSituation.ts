@@ -5,6 +5,7 @@ import CirclePlay from 'lucide-react-native/icons/circle-play';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Ticket from 'lucide-react-native/icons/ticket';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
 import type { IconComponent } from '@/components/ui';
 import type { Tone } from '@/theme';
@@ -12,6 +13,7 @@ import type { PauseReason } from '@contracts/survey/run';
 
 import type { Pause, RunPhase } from '../../engine';
 import type { JobProgress } from '../../hooks/queries';
+import { createCountOptions } from '../../services/describeGata';
 import type { NextTask } from '../../services/nextTask';
 
 type Translate = TFunction<'survey'>;
@@ -54,11 +56,12 @@ function describePause(t: Translate, { reason, message }: TransientPause, no: st
 }
 
 function describeEnd(t: Translate, { counts }: JobProgress): Notice {
-  const title = t('job.finishedTitle');
-  if (counts.failed > 0)
-    return { icon: CircleCheck, tone: 'warning', title, message: t('job.finishedWithFailures') };
+  if (counts.failed > 0) {
+    const title = t('job.failuresTitle', createCountOptions(counts.failed));
+    return { icon: TriangleAlert, tone: 'warning', title, message: t('job.finishedWithFailures') };
+  }
   const message = t(counts.filled > 0 ? 'job.finishedFilling' : 'job.finishedMessage');
-  return { icon: CircleCheck, tone: 'primary', title, message };
+  return { icon: CircleCheck, tone: 'primary', title: t('job.finishedTitle'), message };
 }
 
 export function describeSituation(
@@ -91,7 +94,9 @@ export function describeSituation(
       const { no } = situation.gata;
       if (situation.pause) return describePause(t, situation.pause, no);
       const title = t('run.readyTitle', { no });
-      return { icon: CirclePlay, tone: 'info', title, message: t('run.readyMessage') };
+      const values = situation.constants.join(' · ');
+      const message = [t('run.readyMessage'), values && t('run.constants', { values })];
+      return { icon: CirclePlay, tone: 'info', title, message: message.filter(Boolean).join('\n') };
     }
   }
 }

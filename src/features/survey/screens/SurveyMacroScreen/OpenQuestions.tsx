@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, RowGroup, SectionHeader } from '@/components/ui';
+import { Banner, Button, RowGroup, SectionHeader } from '@/components/ui';
 import type { MacroProblem } from '@contracts/survey/macro';
 
 import { formatColumn } from '../../services/columns';
@@ -33,6 +33,15 @@ export function OpenQuestions({
   const steps = macro.steps.filter(step =>
     problems.some(problem => 'stepId' in problem && problem.stepId === step.id),
   );
+  const unboundIds = problems.flatMap(problem =>
+    problem.kind === 'valueUnbound' ? problem.stepId : [],
+  );
+  const confirmConstants = (): void =>
+    review.change({
+      steps: macro.steps.map(step =>
+        unboundIds.includes(step.id) ? { ...step, binding: { kind: 'constant' } } : step,
+      ),
+    });
   if (macroProblems.length + steps.length + unboundColumns.length === 0) return null;
 
   return (
@@ -52,6 +61,13 @@ export function OpenQuestions({
             />
           ))}
         </RowGroup>
+      )}
+      {unboundIds.length > 0 && (
+        <Button
+          variant="secondary"
+          label={t('review.allConstant', { count: unboundIds.length })}
+          onPress={confirmConstants}
+        />
       )}
       {unboundColumns.map(column => (
         <Banner

@@ -1,3 +1,4 @@
+import { parseShare } from '@/domain/ansh';
 import { compareGataNumbers } from '@/domain/gata';
 
 import { findDamage, isGataLike, parseUniqueCode } from './cells';
@@ -36,6 +37,11 @@ function isSerialColumn(column: string[]): boolean {
   );
 }
 
+/** Shares such as `1/3` and whole areas such as `2` are valid gata numbers too. */
+function isQuantityColumn(column: string[]): boolean {
+  return column.every(cell => /^\d?$/.test(cell) || parseShare(cell) !== null);
+}
+
 function isAscending(cells: string[]): boolean {
   return cells.slice(1).every((cell, index) => compareGataNumbers(cells[index] ?? '', cell) < 0);
 }
@@ -58,8 +64,9 @@ export function detectGataSource(records: SourceRecord[], hasHeader: boolean): G
   const hasSerialColumn = gataColumns.length > 1 && isSerialColumn(filledColumns[0] ?? []);
   const candidates = gataColumns.filter(column => !hasSerialColumn || column !== filledColumns[0]);
   if (isTable || hasSerialColumn) {
-    const [gataColumn = filledColumns[0], otherCandidate] = candidates;
-    return gataColumn && !otherCandidate ? columns.indexOf(gataColumn) : null;
+    const [gataColumn = filledColumns[0], ...otherCandidates] = candidates;
+    const isOnlyCandidate = otherCandidates.every(isQuantityColumn);
+    return gataColumn && isOnlyCandidate ? columns.indexOf(gataColumn) : null;
   }
 
   // Only numbers, several to a line: a wrapped list, unless they line up as a table would.
@@ -77,7 +84,9 @@ function detectRole(name: string, column: string[], precedesGata: boolean): Colu
   if (namedRole && namedRole !== 'no') return namedRole;
   if (hasMajority(cells, isCodeLike)) return 'code';
   if (precedesGata && isSerialColumn(column)) return 'ignored';
-  return !name && hasMajority(cells, cell => DECIMAL_NUMBER.test(cell)) ? 'area' : 'other';
+  if (name) return 'other';
+  if (hasMajority(cells, cell => cell.includes('/') && parseShare(cell) !== null)) return 'share';
+  return hasMajority(cells, cell => DECIMAL_NUMBER.test(cell)) ? 'area' : 'other';
 }
 
 /** Gives each column a role: the user's choice, or by its name, or else by its cells. */

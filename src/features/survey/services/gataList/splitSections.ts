@@ -43,9 +43,13 @@ function isColumnNumbering({ cells }: SourceRecord): boolean {
 /** The index of the first data record, and whether the record before it names the columns. */
 function findDataStart(records: SourceRecord[]): { startIndex: number; hasHeader: boolean } {
   let headerIndex = -1;
+  let dataWidthAbove = 0;
   for (const [index, record] of records.slice(0, MAX_HEADING_COUNT).entries()) {
-    if (isGataLike(getFirstCell(record))) break;
-    if (isNamedHeader(record)) headerIndex = index;
+    // A title such as `1434` looks like a gata, but is narrower than the header under it.
+    const width = record.cells.length;
+    if (isGataLike(getFirstCell(record))) dataWidthAbove = Math.max(dataWidthAbove, width);
+    else if (width > dataWidthAbove && isNamedHeader(record)) headerIndex = index;
+    if (headerIndex >= 0 && headerIndex < index && hasGataLikeEntry(record)) break;
   }
   if (headerIndex >= 0) return { startIndex: headerIndex + 1, hasHeader: true };
 
