@@ -37,7 +37,7 @@ export const camera: Translation<typeof english> = {
     editStamp: 'ग्राम और गाटा बदलें',
   },
   gps: {
-    searching: 'GPS स्थान खोज रहे हैं…',
+    searching: 'GPS खोज रहे हैं…',
     good: 'GPS ±{{metres}} मी',
     weak: 'GPS ±{{metres}} मी · कमजोर',
     mocked: 'नकली लोकेशन चालू है',
@@ -45,7 +45,7 @@ export const camera: Translation<typeof english> = {
     approximate: 'सही जगह की मुहर के लिए सटीक लोकेशन की अनुमति दें।',
     disabled: 'फोन की लोकेशन बंद है। निर्देशांक छापने के लिए उसे चालू करें।',
     unavailable: 'फोन से लोकेशन नहीं मिल रही। खुले आसमान के नीचे जाएँ।',
-    noFixTitle: 'GPS स्थान अभी नहीं मिला',
+    noFixTitle: 'GPS लोकेशन अभी नहीं मिली',
     noFixMessage: 'खुले में कुछ सेकंड रुकें, या केवल तारीख, समय और ग्राम के साथ फोटो लें।',
     shootAnyway: 'बिना निर्देशांक लें',
     wait: 'रुकें',
