@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { createItem, listItems } from '@/modules/items';
-import { listPhotos } from '@/modules/photos';
+import { listPhotos, savePhoto, writeTemporaryJpeg } from '@/modules/photos';
 import { rememberVillage } from '@/modules/villages';
 import { listVisitAttachments } from '@/modules/visits';
 import { createWorkFile } from '@/modules/workFiles';
@@ -18,6 +18,7 @@ type App = Awaited<ReturnType<typeof renderApp>>;
 
 const NOW = new Date(2027, 0, 14, 10, 42);
 const POSITION = { lat: 26.850214, lng: 80.949871, accuracyM: 4 };
+const SMALL_SIZE = { width: 360, height: 480 };
 const POINT_ON_STAMP = { x: 0.9, y: 0.965 };
 
 /** Reports a fix every second, as a phone does. Returns the function that stops it. */
@@ -283,7 +284,7 @@ describe('GPS camera', () => {
 
   it('marks a gallery picture as imported and does not stamp it', async () => {
     const app = await launchCamera();
-    app.ports.pickers.nextFiles = [{ name: 'old.jpg', bytes: createQuadrantPhoto() }];
+    app.ports.pickers.nextFiles = [{ name: 'old.jpg', bytes: createQuadrantPhoto(SMALL_SIZE) }];
 
     await press('Choose from gallery');
 
@@ -296,7 +297,7 @@ describe('GPS camera', () => {
     const app = await launchCamera();
     app.ports.pickers.nextFiles = [
       { name: 'damaged.jpg', bytes: new Uint8Array(9) },
-      { name: 'good.jpg', bytes: createQuadrantPhoto() },
+      { name: 'good.jpg', bytes: createQuadrantPhoto(SMALL_SIZE) },
     ];
 
     await press('Choose from gallery');
@@ -308,9 +309,18 @@ describe('GPS camera', () => {
 
 describe('photo viewer', () => {
   async function openNewPhoto() {
-    const app = await launchCamera();
-    const photo = await takePhoto(app);
-    await press('Open last photo');
+    const app = await renderApp({
+      prepare: async services => {
+        const sourcePath = await writeTemporaryJpeg(services, createQuadrantPhoto(SMALL_SIZE));
+        await savePhoto(
+          services,
+          { title: 'Boundary stone', workFileId: null, sourcePath },
+          { ...POSITION, origin: 'camera', isMocked: false, takenAt: NOW, stampText: '' },
+        );
+      },
+    });
+    const photo = await waitForPhoto(app);
+    await app.navigate('Photo', { itemId: photo.item.id });
     return { app, photo };
   }
 
@@ -325,8 +335,9 @@ describe('photo viewer', () => {
     expect((await waitForPhoto(app)).item.caption).toBe('पूरब की मेड़');
   });
 
-  it('shows the coordinates in the details', async () => {
-    await openNewPhoto();
+  it('shows the coordinates in the details of the photo just taken', async () => {
+    await takePhoto(await launchCamera());
+    await press('Open last photo');
 
     await press('Details');
 
@@ -415,7 +426,7 @@ describe('QR reader', () => {
 
   it('says when a picture holds no code', async () => {
     const app = await renderApp();
-    app.ports.pickers.nextFiles = [{ name: 'field.jpg', bytes: createQuadrantPhoto() }];
+    app.ports.pickers.nextFiles = [{ name: 'field.jpg', bytes: createQuadrantPhoto(SMALL_SIZE) }];
     await app.navigate('QrScanner');
 
     await press('Read from a picture');

@@ -17,6 +17,7 @@ type App = Awaited<ReturnType<typeof renderApp>>;
 
 const WORKER_TIMEOUT = { timeout: 60_000 };
 const SECOND_PAGE_TEXT = 'Mutation order of the tehsil court';
+const EMPTY_LAYOUT = { width: 120, height: 160, frame: WHOLE_PHOTO, lines: [] };
 const DAMAGED_BYTES = new Uint8Array(400).fill(7);
 const CRASH_MESSAGE = /ran out of memory/;
 const DISK_FULL_MESSAGE = /storage is full/;
@@ -108,6 +109,15 @@ function interceptJob(
     isIntercepted = true;
     return intercept(() => run(name, ...parameters));
   };
+}
+
+/** Gives the next pages these texts, for a test of what happens around recognition. */
+function stubRecognition({ ports: { documentWorker } }: App, pageTexts: string[]) {
+  const run = documentWorker.run.bind(documentWorker);
+  documentWorker.run = async (name, ...parameters) =>
+    name === 'recognize-page'
+      ? { text: pageTexts.shift() ?? '', layout: EMPTY_LAYOUT }
+      : run(name, ...parameters);
 }
 
 /** Ends the renderer processes of this file's browser, as Android does when memory runs out. */
@@ -289,10 +299,11 @@ describe('saving', () => {
   });
 
   test('pages added later extend the scan and its text', async () => {
-    const app = await launchReview([firstPhoto]);
+    const app = await launchReview([blankPhoto]);
+    stubRecognition(app, [SHORT_PAGE_TEXT, SECOND_PAGE_TEXT]);
     await savePdf();
     const { id: itemId } = await waitForSavedScan(app);
-    await capturePages(app, [secondPhoto], { itemId });
+    await capturePages(app, [blankPhoto], { itemId });
     await savePdf();
     await expectPages(app, []);
     expect(await waitForRecognition(app, itemId)).toMatchObject({
@@ -310,6 +321,7 @@ describe('saving', () => {
 
   test('after a full disk is reported, the same pages can be saved', async () => {
     const app = await launchReview([blankPhoto]);
+    stubRecognition(app, []);
     app.ports.disk.isFull = true;
     await savePdf();
     await screen.findByText(DISK_FULL_MESSAGE);
@@ -320,6 +332,7 @@ describe('saving', () => {
 
   test('after a renderer crash is reported, the same pages can be saved', async () => {
     const app = await launchReview([blankPhoto]);
+    stubRecognition(app, []);
     crashRendererOnRead(app, /page-0\.jpg$/);
     await savePdf();
     await screen.findByText(CRASH_MESSAGE, {}, WORKER_TIMEOUT);
@@ -330,7 +343,8 @@ describe('saving', () => {
 
 describe('recognition queue', () => {
   test('after a kill it shows its progress and continues with the unread page', async () => {
-    const app = await launchReview([firstPhoto, secondPhoto]);
+    const app = await launchReview([blankPhoto, blankPhoto]);
+    stubRecognition(app, [SHORT_PAGE_TEXT, SECOND_PAGE_TEXT]);
     const startSecondPage = jest.fn(waitForever);
     interceptJob(app, 'recognize-page', runJob => {
       interceptJob(app, 'recognize-page', startSecondPage);
@@ -351,7 +365,8 @@ describe('recognition queue', () => {
   });
 
   test('a full disk is explained, and Try again finishes the job', async () => {
-    const app = await launchReview([firstPhoto]);
+    const app = await launchReview([blankPhoto]);
+    stubRecognition(app, [SHORT_PAGE_TEXT, SHORT_PAGE_TEXT]);
     interceptJob(app, 'recognize-page', runJob => {
       app.ports.disk.isFull = true;
       return runJob();
@@ -386,8 +401,9 @@ describe('recognition queue', () => {
 });
 
 describe('Read text', () => {
-  async function readPicture(bytes: Uint8Array) {
+  async function readPicture(bytes: Uint8Array, stubbedText?: string) {
     const app = await renderApp();
+    if (stubbedText) stubRecognition(app, [stubbedText]);
     app.ports.pickers.nextFiles = [{ name: 'order.jpg', bytes }];
     await app.navigate('ReadText');
     await press('From the gallery');
@@ -405,7 +421,7 @@ describe('Read text', () => {
   });
 
   test('the text can be saved as a note', async () => {
-    const app = await readPicture(secondPhoto);
+    const app = await readPicture(blankPhoto, SECOND_PAGE_TEXT);
     await screen.findByText(SECOND_PAGE_TEXT, {}, WORKER_TIMEOUT);
     await press('Save as note');
     await press('Unfiled');

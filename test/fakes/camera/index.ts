@@ -19,6 +19,7 @@ export interface FakeCamera {
   viewProps: CameraViewProps | null;
 }
 
+const PHOTO_SIZE = { width: 360, height: 480 };
 const CAPABILITIES = { hasFlash: true, hasFrontCamera: true, maxZoom: 8 };
 
 export function createFakeCameraPorts({
@@ -40,7 +41,7 @@ export function createFakeCameraPorts({
     useImperativeHandle(ref, () => ({
       takePhoto: (path, flashMode) => {
         camera.flashModes.push(flashMode);
-        return files.write(path, queuedPhotos.shift() ?? createQuadrantPhoto());
+        return files.write(path, queuedPhotos.shift() ?? createQuadrantPhoto(PHOTO_SIZE));
       },
       captureFrame: path =>
         files.write(path, frame ?? createQuadrantPhoto({ width: 120, height: 160 })),

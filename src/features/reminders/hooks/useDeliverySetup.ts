@@ -5,9 +5,9 @@ import { useConfirm } from '@/hooks/useConfirm';
 import { usePermission } from '@/hooks/usePermission';
 import { usePorts } from '@/ports/PortsContext';
 
+import { hasRestrictiveBatteryManager } from '../services/batteryManagers';
+
 const BATTERY_GUIDANCE_KEY = 'hasSeenBatteryGuidance';
-/** Makers whose battery managers drop the alarms of apps that are not exempted. */
-const RESTRICTIVE_MANUFACTURERS = /^(xiaomi|redmi|poco|oppo|realme|oneplus|vivo|iqoo|samsung)/i;
 
 /** Returns a function that asks for whatever a new reminder needs in order to notify. */
 export function useDeliverySetup(): (kind: ReminderKind) => Promise<void> {
@@ -18,7 +18,7 @@ export function useDeliverySetup(): (kind: ReminderKind) => Promise<void> {
 
   async function offerBatteryGuidance(): Promise<void> {
     const manufacturer = notifications.getManufacturer();
-    if (!RESTRICTIVE_MANUFACTURERS.test(manufacturer)) return;
+    if (!hasRestrictiveBatteryManager(manufacturer)) return;
     if (await keyValueStore.getItem(BATTERY_GUIDANCE_KEY)) return;
     await keyValueStore.setItem(BATTERY_GUIDANCE_KEY, 'true');
     const isAccepted = await confirm({
