@@ -49,6 +49,7 @@ export function useStoreMutation<Input = void, Result = unknown>(
       operation(ports, input).finally(
         () => void queryClient.invalidateQueries({ queryKey: UNFINISHED_PURCHASES_KEY }),
       ),
-    { ...options, scope: { id: 'billing' } },
+    // With the default gcTime of 0, a payment whose screen has closed would be polled without pause.
+    { ...options, scope: { id: 'billing' }, gcTime: Infinity },
   );
 }
