@@ -63,25 +63,6 @@ export class SurveyRig {
     return replica;
   }
 
-  /** Creates a job, and gives the account its pass. */
-  async createJob(
-    services: Services,
-    rows: GataRow[],
-    changes: JobChanges = {},
-  ): Promise<SurveyJob> {
-    const { passKind } = this.options;
-    const employeeCode = passKind === 'survey' ? SAMPLE_EMPLOYEE_CODE : null;
-    await writeStoredValue(
-      services.ports.keyValueStore,
-      ACCOUNT_KEY,
-      createSampleAccount([{ passKind, employeeCode }]),
-    );
-    const columns = [...new Set(rows.flatMap(({ values }) => Object.keys(values)))];
-    const job = await createJob(services, { passKind, title: 'खिरिया', columns, ...changes });
-    await saveGataList(services, job.id, rows);
-    return job;
-  }
-
   async logIn(credentials?: Parameters<typeof logInByHand>[1]): Promise<void> {
     await logInByHand(this.replica.page, credentials);
   }
@@ -122,6 +103,25 @@ export class SurveyRig {
   close(): Promise<void> {
     return this.replica.page.context().close();
   }
+}
+
+/** Creates a job, and gives the account its pass. */
+export async function createPassJob(
+  services: Services,
+  passKind: PassKind,
+  rows: GataRow[],
+  changes: JobChanges = {},
+): Promise<SurveyJob> {
+  const employeeCode = passKind === 'survey' ? SAMPLE_EMPLOYEE_CODE : null;
+  await writeStoredValue(
+    services.ports.keyValueStore,
+    ACCOUNT_KEY,
+    createSampleAccount([{ passKind, employeeCode }]),
+  );
+  const columns = [...new Set(rows.flatMap(({ values }) => Object.keys(values)))];
+  const job = await createJob(services, { passKind, title: 'खिरिया', columns, ...changes });
+  await saveGataList(services, job.id, rows);
+  return job;
 }
 
 export function acceptMacro(macro: Macro): Macro {

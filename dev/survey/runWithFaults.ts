@@ -11,7 +11,7 @@ import type { Fault } from '@dev/portalReplicas/staff/StaffPortal';
 
 import { type Audit, auditLocks, findPortalGata, getSampleDecision } from './auditLocks';
 import { Install } from './Install';
-import { type RigOptions, runConfirming, SurveyRig } from './SurveyRig';
+import { createPassJob, type RigOptions, runConfirming, SurveyRig } from './SurveyRig';
 
 /** After a reload the page has gone for good, and the run waits this long to find that out. */
 const STEP_TIMEOUT_MS = 2000;
@@ -45,7 +45,7 @@ export async function runWithFaults(options: FaultRunOptions): Promise<FaultRunR
     replicaOptions: { ...options.replicaOptions, gataCount },
   });
   const { portal } = rig;
-  const job = await rig.createJob(services, createSampleList(passKind, gataCount));
+  const job = await createPassJob(services, passKind, createSampleList(passKind, gataCount));
   await rig.logIn();
   await rig.record(services, job.id);
   portal.injectFaults(options.seed, options.faultRate, options.faults);

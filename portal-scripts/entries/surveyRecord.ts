@@ -7,7 +7,7 @@ import { listPageMessages } from '../survey/messages';
 import { takeRecordedDialogs } from '../survey/nativeDialogs';
 import { getPagePath } from '../survey/readPage';
 import { findSecret, type Secret } from '../survey/secrets';
-import { PROGRESS_EVENT_NAME, REQUEST_EVENT_NAME } from '../survey/surveyState';
+import { getSurveyState, PROGRESS_EVENT_NAME, REQUEST_EVENT_NAME } from '../survey/surveyState';
 
 export const handleCall: ScriptHandler<typeof surveyRecordScript> = async (
   { rowCandidates },
@@ -15,7 +15,10 @@ export const handleCall: ScriptHandler<typeof surveyRecordScript> = async (
 ) => {
   installSurveyHooks();
   let reportedSecret: Secret | null | undefined;
-  let reportedTexts: string[] = [];
+  // The app calls again as soon as a document unloads, and may reach that same document.
+  let reportedTexts = getSurveyState().isUnloading
+    ? listPageMessages().map(({ text }) => text)
+    : [];
 
   /** Returns false while the page asks for a secret. Nothing on such a page is read. */
   function reportPage(): boolean {

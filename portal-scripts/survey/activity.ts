@@ -110,6 +110,7 @@ function hookNavigation(): void {
     window.dispatchEvent(new Event(REQUEST_EVENT_NAME));
   };
   window.addEventListener('beforeunload', handleUnloadStart);
+  window.addEventListener('pagehide', () => (state.isUnloading = true));
   window.addEventListener('pageshow', () => (state.isUnloading = false));
   // iOS has no beforeunload event.
   window.addEventListener('submit', event => {

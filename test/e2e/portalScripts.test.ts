@@ -10,6 +10,7 @@ import {
   downloadScript,
   pageEventSchema,
   pageHooksScript,
+  pageLayoutScript,
   uploadScript,
 } from '@contracts/portalScripts/browser';
 import {
@@ -300,5 +301,46 @@ describe('capture', () => {
       expect(pageText).toContain('https://upbhulekh.gov.in/#/udran_khatauni');
       expect(pageText).toContain('Searched for: Gata 16/1');
     }
+  });
+});
+
+describe('page layout', () => {
+  /** Only a mobile page obeys its viewport element. */
+  async function openOnPhone() {
+    const { page, session } = await openReplica('ansh');
+    const protocol = await page.context().newCDPSession(page);
+    const size = { width: 360, height: 640, screenWidth: 360, screenHeight: 640 };
+    await protocol.send('Emulation.setDeviceMetricsOverride', {
+      ...size,
+      deviceScaleFactor: 1,
+      mobile: true,
+    });
+    const applyLayout = (zoom: number, isDesktop: boolean) =>
+      session.run(pageLayoutScript, { zoom, isDesktop });
+    return { page, applyLayout };
+  }
+  const readLayoutWidth = page => page.evaluate('document.documentElement.clientWidth');
+
+  it('enlarges the page by the zoom', async () => {
+    const { page, applyLayout } = await openOnPhone();
+    await page.addStyleTag({ content: 'h3 { height: 40px; padding: 0 }' });
+
+    await applyLayout(1.5, false);
+
+    expect(await page.evaluate("document.querySelector('h3').getBoundingClientRect().height")).toBe(
+      60,
+    );
+  });
+
+  it('lays the page out at desktop width, and back, without a reload', async () => {
+    const { page, applyLayout } = await openOnPhone();
+    await page.locator('[name=txtUser]').fill('E1042');
+
+    await applyLayout(1, true);
+    const desktopWidth = await readLayoutWidth(page);
+    await applyLayout(1, false);
+
+    expect([desktopWidth, await readLayoutWidth(page)]).toEqual([1100, 360]);
+    expect(await page.locator('[name=txtUser]').inputValue()).toBe('E1042');
   });
 });

@@ -62,6 +62,8 @@ export class ReplicaFrame implements PortalWebViewHandle {
   }
 
   async open(url: string, init?: RequestInit): Promise<void> {
+    // The frame's own navigation was prevented, or comes only after the answer.
+    this.frame.contentWindow?.dispatchEvent(new Event('beforeunload'));
     this.getProps().onProgress(0.3);
     if (this.options.loadFailure) return this.getProps().onFailure('server');
     const response = await fetchReplica(new Request(url, init), this.staffPortal);
@@ -136,8 +138,6 @@ export class ReplicaFrame implements PortalWebViewHandle {
     if (url.startsWith('blob:')) return;
     event.preventDefault();
     if (!this.getProps().shouldNavigate(url)) return;
-    // A navigation that was prevented raises no such event by itself.
-    this.frame.contentWindow?.dispatchEvent(new Event('beforeunload'));
     const fields = event.formData && ([...event.formData] as [string, string][]);
     void this.open(url, fields ? { method: 'POST', body: new URLSearchParams(fields) } : undefined);
   }

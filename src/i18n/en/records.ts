@@ -87,7 +87,7 @@ export const records = {
     desktopLayout: 'Desktop layout',
     phoneLayout: 'Phone layout',
     notices: {
-      offline: 'No connection. You can still save the page that is open.',
+      offline: 'No connection. The page that is open stays readable.',
       payment: 'You are on {{host}}, outside the portal. Pay only if you recognise it.',
       slow: 'The portal is slow. The first time can take over a minute.',
     },

@@ -6,8 +6,11 @@ import { AppError } from '@/domain/AppError';
 import type { Services } from '@/modules/services/services';
 import type { GataFailure, GataState } from '@contracts/survey/gatas';
 
+import { resolveGataValues } from './gataValues';
+import { readJob } from './jobRepository';
+
 export type GataCounts = Record<GataState, number>;
-type GataProgress = Partial<Pick<SurveyGata, 'state' | 'failure' | 'isLockPending'>>;
+type GataProgress = Partial<Pick<SurveyGata, 'state' | 'failure' | 'isLockPending' | 'rows'>>;
 
 function matchGatas(jobId: string, states?: GataState[]): SQL | undefined {
   return and(
@@ -59,10 +62,20 @@ export async function updateGata(
     .where(eq(surveyGatas.id, gataId));
 }
 
-/** Stores whether the portal has locked the gata. One that it has not locked is queued again. */
-export function resolveGata(services: Services, gataId: string, isLocked: boolean): Promise<void> {
-  const state = isLocked ? 'locked' : 'queued';
-  return updateGata(services, gataId, { state, failure: null, isLockPending: false });
+/**
+ * Stores whether the portal has locked the gata. A locked gata keeps a copy of the common values,
+ * which the user may change later. One that is not locked is queued again.
+ */
+export async function resolveGata(
+  services: Services,
+  gataId: string,
+  isLocked: boolean,
+): Promise<void> {
+  const progress = { failure: null, isLockPending: false };
+  if (!isLocked) return updateGata(services, gataId, { ...progress, state: 'queued' });
+  const gata = await readGata(services.database, gataId);
+  const { rows } = resolveGataValues(await readJob(services.database, gata.jobId), gata);
+  await updateGata(services, gataId, { ...progress, state: 'locked', rows });
 }
 
 export function failGata(services: Services, gataId: string, failure: GataFailure): Promise<void> {

@@ -11,8 +11,12 @@ function omitEmptyCells(values: ColumnValues): ColumnValues {
   return Object.fromEntries(cells.filter(([, text]) => text !== ''));
 }
 
-export function resolveGataValues(job: SurveyJob, { no, code, rows }: SurveyGata): GataValues {
-  const commonValues = omitEmptyCells(job.commonValues);
+/** A locked gata's rows already hold the common values of that time. */
+export function resolveGataValues(
+  job: SurveyJob,
+  { no, code, rows, state }: SurveyGata,
+): GataValues {
+  const commonValues = state === 'locked' ? {} : omitEmptyCells(job.commonValues);
   return { no, code, rows: rows.map(row => ({ ...commonValues, ...omitEmptyCells(row) })) };
 }
 

@@ -1,4 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
+import { createContext, runInContext } from 'node:vm';
 
 import { readCellScript } from '@contracts/portalScripts/lookups';
 
@@ -78,4 +79,59 @@ it('fails a call whose page never loads after timeoutMs', async () => {
   const { outcome } = await startCall(undefined, { timeoutMs: 1 });
 
   expect(await outcome).toBe('portalUnavailable');
+});
+
+describe('with a page that evaluates its sources', () => {
+  const residentScript = { ...readCellScript, isResident: true };
+
+  /** `replaceDocument` forgets everything, and reports nothing to the session. */
+  function openPage(bundle: string) {
+    const createDocument = () =>
+      createContext({
+        window: {},
+        location: new URL(PORTAL_URL),
+        ReactNativeWebView: { postMessage: data => session.handleMessage(data, PORTAL_URL) },
+      });
+    let document = createDocument();
+    const inject = jest.fn(source => runInContext(source, document));
+    const session = new PortalSession('bhulekh', {
+      inject,
+      loadPortalScript: async () => bundle,
+      createUuid: () => 'call',
+    });
+    session.handleLoad(PORTAL_URL);
+    return { session, inject, replaceDocument: () => (document = createDocument()) };
+  }
+  const answeringBundle = `ReactNativeWebView.postMessage(${JSON.stringify(createResult('answer'))})`;
+
+  it('fails a call that the newly loaded document never received', async () => {
+    const { session } = openPage('');
+    const outcome = session.run(readCellScript, { labels: [] }).catch(error => error.kind);
+    await setImmediate();
+
+    session.handleLoad(PORTAL_URL);
+
+    expect(await outcome).toBe('portalPageChanged');
+  });
+
+  it('sends a resident script to a document only once', async () => {
+    const { session, inject } = openPage(answeringBundle);
+
+    await session.run(residentScript, { labels: [] });
+    await session.run(residentScript, { labels: [] });
+
+    expect(inject.mock.calls.map(([source]) => source.includes(answeringBundle))).toEqual([
+      true,
+      false,
+    ]);
+  });
+
+  it('sends a resident script again to a document that lacks it', async () => {
+    const { session, replaceDocument } = openPage(answeringBundle);
+    await session.run(residentScript, { labels: [] });
+
+    replaceDocument();
+
+    expect(await session.run(residentScript, { labels: [] })).toBe('answer');
+  });
 });

@@ -8,6 +8,7 @@ import {
   findOpeningIndex,
   findSuccessIndex,
   getBoundColumn,
+  isLeftOver,
   isRowStep,
 } from './steps';
 
@@ -30,10 +31,9 @@ function listMarkProblems(macro: Macro): MacroProblem[] {
   if (successIndex < 0) problems.push({ kind: 'successUnmarked' });
   if (problems.length > 0) return problems;
 
-  const isShownEarlier = macro.steps
-    .slice(0, lockIndex)
-    .some(({ messages }) => messages.some(({ text }) => text === macro.success?.text));
-  if (successIndex < lockIndex || isShownEarlier) return [{ kind: 'successBeforeLock' }];
+  if (successIndex < lockIndex || isLeftOver(macro.success?.text ?? '', macro.steps, lockIndex)) {
+    return [{ kind: 'successBeforeLock' }];
+  }
   return macro.steps
     .slice(lockIndex + 1, successIndex + 1)
     .filter(step => step.value !== null)

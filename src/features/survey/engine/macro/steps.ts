@@ -4,6 +4,7 @@ import { COLUMNS, isIdentityColumn } from '@contracts/survey/gatas';
 import type { Macro, MacroStep } from '@contracts/survey/macro';
 
 const STEM_LENGTH = 3;
+const LOCK_WORDS = /लॉक|लाक|अंतिम|lock|final|freeze|submit/i;
 const APPROVAL_WORDS = /^(approve|accept|स्वीकृत|स्वीकार|अनुमोदित)/i;
 
 /** A press can save or leave the page. Every other step only changes a field. */
@@ -17,6 +18,17 @@ export function isRowStep({ repeat }: MacroStep): boolean {
 
 export function isApproval(step: MacroStep): boolean {
   return isPress(step) && APPROVAL_WORDS.test(step.target.name);
+}
+
+export function hasLockWords(text: string): boolean {
+  return LOCK_WORDS.test(text);
+}
+
+/** True if the step at `index` only followed the message, although it was seen afterwards too. */
+export function isLeftOver(text: string, steps: MacroStep[], index: number): boolean {
+  const isEarlier = steps[index - 1]?.messages.some(message => message.text === text) ?? false;
+  // A portal may answer a save and a lock in the same words.
+  return isEarlier && !hasLockWords(steps[index]?.target.name ?? '');
 }
 
 export function getBoundColumn({ binding }: MacroStep): string | null {

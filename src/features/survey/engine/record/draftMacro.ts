@@ -9,6 +9,8 @@ import {
   findOpeningIndex,
   getBoundColumn,
   hasEmployeeCode,
+  hasLockWords,
+  isLeftOver,
   isPress,
   isSameCell,
   listBest,
@@ -17,7 +19,6 @@ import { foldPhotoSteps, foldRowSteps } from './foldRepeats';
 import { suggestBindings } from './suggestBindings';
 
 const SUCCESS_WORDS = /सफल|हो (गया|गई|गए)|(किया|दिया) गया|success|\b(locked|approved|submitted)\b/i;
-const LOCK_WORDS = /लॉक|लाक|अंतिम|lock|final|freeze|submit/i;
 /** A place with more texts is a list of gatas, which proves nothing about one of them. */
 const MAX_TEXTS_PER_LOCATION = 100;
 
@@ -57,14 +58,15 @@ function keepEvidence({ steps, gata, employeeCodes }: Recording): MacroStep[] {
 }
 
 function suggestSuccess(steps: MacroStep[]): Macro['success'] {
-  const candidates = steps.flatMap(({ id, messages }) =>
-    messages
+  const candidates = steps.flatMap((step, index) =>
+    step.messages
       .filter(
         ({ text, answer }) => answer === null && SUCCESS_WORDS.test(text) && !text.includes('?'),
       )
-      .map(({ text }) => ({ stepId: id, text })),
+      .filter(({ text }) => !isLeftOver(text, steps, index))
+      .map(({ text }) => ({ stepId: step.id, text })),
   );
-  const bestCandidates = listBest(candidates, ({ text }) => Number(LOCK_WORDS.test(text)));
+  const bestCandidates = listBest(candidates, ({ text }) => Number(hasLockWords(text)));
   const lastStepId = bestCandidates[bestCandidates.length - 1]?.stepId;
   return bestCandidates.find(({ stepId }) => stepId === lastStepId) ?? null;
 }
@@ -74,13 +76,13 @@ function suggestLockStepId(steps: MacroStep[], success: Macro['success']): numbe
   const index = steps.findIndex(step => step.id === success?.stepId);
   const [step, previousStep] = [steps[index], steps[index - 1]];
   if (!step)
-    return steps.find(other => isPress(other) && LOCK_WORDS.test(other.target.name))?.id ?? null;
+    return steps.find(other => isPress(other) && hasLockWords(other.target.name))?.id ?? null;
   const isConfirmation =
     previousStep &&
     isPress(previousStep) &&
     step.target.dialog !== null &&
     step.target.dialog !== previousStep.target.dialog &&
-    (LOCK_WORDS.test(previousStep.target.name) || !LOCK_WORDS.test(step.target.name));
+    (hasLockWords(previousStep.target.name) || !hasLockWords(step.target.name));
   return isConfirmation ? previousStep.id : step.id;
 }
 
