@@ -6,13 +6,16 @@ import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useToast } from '@/hooks/useToast';
 import { refetchQueriesOnWrite, useServices } from '@/modules/services';
 
+// A pending mutation whose screen has closed is polled at this interval, so it must not be 0.
+const MUTATION_GC_TIME_MS = 250;
+
 function createQueryClient(reportError: (error: unknown) => void): QueryClient {
   return new QueryClient({
     // With networkMode 'always', nothing pauses or queues silently while offline.
     // With gcTime 0, an editor never starts from a row that was cached before its last save.
     defaultOptions: {
       queries: { networkMode: 'always', retry: false, refetchOnWindowFocus: false, gcTime: 0 },
-      mutations: { networkMode: 'always', gcTime: 0 },
+      mutations: { networkMode: 'always', gcTime: MUTATION_GC_TIME_MS },
     },
     mutationCache: new MutationCache({
       onError: (error, _variables, _result, mutation) => {
