@@ -18,8 +18,8 @@ import { Row, Text, Touchable } from './ui';
 
 const SHORT_DURATION_MS = 3_500;
 const LONG_DURATION_MS = 8_000;
-/** Keeps the toast above a footer or the tab bar. */
-const BOTTOM_OFFSET = 88;
+/** Keeps the toast above a footer and the tab bar together, so that Undo never covers a button. */
+const BOTTOM_OFFSET = 156;
 
 const CurrentToastContext = createContext<Toast | null>(null);
 

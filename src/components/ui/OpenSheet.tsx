@@ -15,6 +15,7 @@ import { createStyleHook, radii, spacing } from '@/theme';
 
 import { ActionBar } from './ActionBar';
 import { IconButton } from './IconButton';
+import { useOpenSheetRegistration } from './SheetHost';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { EditedFieldsContext } from './useSheetField';
@@ -61,6 +62,7 @@ export function OpenSheet({
   };
   const handleClose = (): void => void requestClose();
 
+  useOpenSheetRegistration();
   useBackHandler(true, handleClose);
   useEffect(() => Keyboard.dismiss(), []);
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { createStyleHook, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
 
@@ -9,7 +9,7 @@ import { Touchable } from './Touchable';
 
 const UNDERLINE_HEIGHT = 3;
 
-/** Switches between the sections of a screen, under its header. It scrolls when text is large. */
+/** Switches between the sections of a screen, under its header. Large text wraps, so no tab is hidden. */
 export function SectionTabs<Value extends string>({
   options,
   value,
@@ -17,39 +17,36 @@ export function SectionTabs<Value extends string>({
 }: ChoiceProps<Value>): ReactElement {
   const styles = useStyles();
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.scroller}
-      contentContainerStyle={styles.content}
-    >
-      <View role="tablist" style={styles.row}>
-        {options.map(option => {
-          const isSelected = option.value === value;
-          return (
-            <Touchable
-              key={option.value}
-              role="tab"
-              aria-selected={isSelected}
-              onPress={() => onChange(option.value)}
-              style={styles.tab}
-            >
-              <Text variant="subheading" color={isSelected ? 'primary' : 'textSecondary'}>
-                {option.label}
-              </Text>
-              {isSelected && <View style={styles.underline} />}
-            </Touchable>
-          );
-        })}
-      </View>
-    </ScrollView>
+    <View role="tablist" style={styles.row}>
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.tab}
+          >
+            <Text variant="subheading" color={isSelected ? 'primary' : 'textSecondary'}>
+              {option.label}
+            </Text>
+            {isSelected && <View style={styles.underline} />}
+          </Touchable>
+        );
+      })}
+    </View>
   );
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  scroller: { flexGrow: 0, flexShrink: 0, borderBottomWidth: 1, borderBottomColor: colors.divider },
-  content: { flexGrow: 1 },
-  row: { flexGrow: 1, flexDirection: 'row', paddingHorizontal: spacing.xs },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingHorizontal: spacing.xs,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
   tab: {
     flexGrow: 1,
     minWidth: MIN_TOUCH_SIZE,
@@ -57,12 +54,12 @@ const useStyles = createStyleHook(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     paddingTop: spacing.sm,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
   },
   underline: {
     position: 'absolute',
-    left: spacing.sm,
-    right: spacing.sm,
+    left: spacing.xs,
+    right: spacing.xs,
     bottom: 0,
     height: UNDERLINE_HEIGHT,
     borderRadius: radii.pill,

@@ -21,6 +21,7 @@ export * from './SectionTabs';
 export * from './SegmentedControl';
 export * from './SelectField';
 export * from './Sheet';
+export * from './SheetHost';
 export * from './Skeleton';
 export * from './Slider';
 export * from './Stack';

@@ -41,7 +41,7 @@ test('no English sentence is left in the Hindi catalogue', () => {
 });
 
 test('a Hindi singular shows its count, because Hindi uses that form for zero too', () => {
-  expect(createI18n('hi').t('work:items.count', { count: 0 })).toBe('0 चीज');
+  expect(createI18n('hi').t('work:items.count', { count: 0 })).toBe('0\u00A0चीज');
 });
 
 test('each error kind is explained by one namespace', () => {

@@ -49,8 +49,8 @@ export const applications = {
   dueHint: 'It appears in Today while the application is open.',
   clearDueDate: 'Remove the due date',
   due: 'Due {{date}}',
-  overdue_one: '{{count}} day overdue',
-  overdue_other: '{{count}} days overdue',
+  overdue_one: '{{count}} day late',
+  overdue_other: '{{count}} days late',
   openWorkFile: 'Open the work file',
   deleted: 'Application deleted',
 } as const;

@@ -34,7 +34,6 @@ export const common = {
   discardMessage: 'What you changed here has not been saved.',
   keepEditing: 'Keep editing',
   errorTitle: 'That did not work',
-  noConnection: 'No connection',
   today: 'Today',
   yesterday: 'Yesterday',
   tomorrow: 'Tomorrow',

@@ -37,7 +37,6 @@ export const common: Translation<typeof english> = {
   discardMessage: 'यहाँ किए गए बदलाव अभी सहेजे नहीं गए हैं।',
   keepEditing: 'जारी रखें',
   errorTitle: 'यह काम नहीं हो पाया',
-  noConnection: 'इंटरनेट नहीं है',
   today: 'आज',
   yesterday: 'बीता कल',
   tomorrow: 'कल',

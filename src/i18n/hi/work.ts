@@ -80,8 +80,8 @@ export const work: Translation<typeof english> = {
     importFiles: 'फोन से PDF या फोटो',
   },
   items: {
-    count_one: '{{count}} चीज',
-    count_other: '{{count}} चीजें',
+    count_one: '{{count}}\u00A0चीज',
+    count_other: '{{count}}\u00A0चीजें',
     pageCount_one: '{{count}} पृष्ठ',
     pageCount_other: '{{count}} पृष्ठ',
     searchable: 'खोजने योग्य',

@@ -7,7 +7,7 @@ import { useSettings } from '@/modules/settings';
 
 const NO_DISTRICT_ID = 'state';
 
-/** The values that the user has set, in square metres. Read one with `getBighaM2`. */
+/** The values that the user has set, in square metres. */
 export type BighaTable = Partial<Record<string, number>>;
 
 function getBighaM2(table: BighaTable, districtCode: string | null): number {

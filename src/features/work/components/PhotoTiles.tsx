@@ -48,7 +48,7 @@ export function PhotoTiles({
           >
             <ItemThumbnail item={item} size={tileSize} />
             <Text variant="caption" color="textSecondary" numberOfLines={1}>
-              {[formatTime(item.createdAt), item.caption].filter(Boolean).join(' · ')}
+              {item.caption || formatTime(item.createdAt)}
             </Text>
             {isSelected !== undefined && (
               <View style={styles.mark}>
