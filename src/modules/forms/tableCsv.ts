@@ -3,6 +3,7 @@ import Papa from 'papaparse';
 import { AppError } from '@/domain/AppError';
 import { normalizeDigits } from '@/domain/numbers';
 import type { Language } from '@/i18n/languages';
+import { createCsv, escapeCsvText } from '@/modules/csv';
 
 import { isNumericField } from './fieldValues';
 import { formatRow, formatTotals, isRowEmpty, SERIAL_LABEL, TOTAL_LABEL } from './tableRows';
@@ -10,20 +11,14 @@ import type { Field, LocalizedText, TableRow, TableSection } from './types';
 
 const MAX_ROW_COUNT = 1_000;
 
-/** Without it Excel reads UTF-8 as the system code page, which garbles Hindi. */
-const BYTE_ORDER_MARK = '\uFEFF';
-const FORMULA_PREFIX = /^[=+\-@\t\r]/;
-const DIGITS_AND_SEPARATORS = /^\d[\d/.-]*$/;
+/** How `escapeCsvText` writes digits that must stay text. */
 const TEXT_CONSTANT = /^="([\d/.-]+)"$/;
+const GROUPED_NUMBER = /^[\d.][\d,.]*$/;
 
-/**
- * A spreadsheet turns gata `16/1` into a date and drops the zeros of khata `00128`, unless they are
- * written as the constant `="16/1"`. Only digits and separators are ever written that way.
- */
+/** A number is written bare, so that a spreadsheet can add it up. */
 function escapeCell(column: Field | undefined, text: string): string {
-  if (FORMULA_PREFIX.test(text)) return `'${text}`;
-  if (column && isNumericField(column)) return text.replace(/,/g, '');
-  return DIGITS_AND_SEPARATORS.test(text) ? `="${text}"` : text;
+  const isNumber = column && isNumericField(column) && GROUPED_NUMBER.test(text);
+  return isNumber ? text.replace(/,/g, '') : escapeCsvText(text);
 }
 
 export function createTableCsv(
@@ -39,7 +34,7 @@ export function createTableCsv(
     ...rows.map((row, index) => [index + 1, ...escapeCells(formatRow(section, row, language))]),
     ...(totals ? [[TOTAL_LABEL[language], ...escapeCells(totals)]] : []),
   ];
-  return BYTE_ORDER_MARK + Papa.unparse(records);
+  return createCsv(records);
 }
 
 function normalizeLabel(text: string): string {
