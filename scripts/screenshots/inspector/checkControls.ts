@@ -7,7 +7,7 @@ const ROLES = ['button', 'checkbox', 'link', 'radio', 'slider', 'switch', 'tab']
 const CONTROL_SELECTOR = [
   'input',
   'textarea',
-  'div[tabindex="0"]',
+  'div[tabindex="0"]:not([role=presentation])',
   ...ROLES.map(role => `[role=${role}]`),
 ].join(',');
 

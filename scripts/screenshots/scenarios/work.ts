@@ -52,6 +52,8 @@ export const scenarios: Scenario[] = [
       }
       await press(SAMPLE_FILE_TITLE);
       await capture('work-file.items');
+      await press(t('work:file.pending', { count: 1 }));
+      await capture('work-file.pending');
       await press(t('add'));
       await capture('work-file.add');
       await press(t('close'));

@@ -11,7 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { useConfirmDiscard } from '@/hooks/useConfirmDiscard';
-import { createStyleHook, radii, spacing } from '@/theme';
+import { createStyleHook, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
 
 import { ActionBar } from './ActionBar';
 import { IconButton } from './IconButton';
@@ -54,6 +54,7 @@ export function OpenSheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const [headerHeight, setHeaderHeight] = useState(MIN_TOUCH_SIZE);
   const confirmDiscard = useConfirmDiscard();
   const [editedFieldIds] = useState(() => new Set<string>());
   const requestClose = async (): Promise<void> => {
@@ -101,26 +102,23 @@ export function OpenSheet({
           handleComponent={SheetHandle}
           onClose={onClose}
         >
-          <BottomSheetScrollView
-            accessibilityViewIsModal
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{ paddingBottom: (footer ? 0 : insets.bottom) + spacing.lg }}
-            stickyHeaderIndices={[0]}
+          {/* It lies over the scroll view, because the sheet takes its height from that alone. */}
+          <Row
+            style={styles.header}
+            onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}
           >
-            {/* The scroll view moves the style of a sticky child to its own wrapper. */}
-            <View>
-              <Row style={styles.header}>
-                <Text role="heading" variant="heading" style={styles.title}>
-                  {title}
-                </Text>
-                <IconButton
-                  icon={X}
-                  label={t('close')}
-                  color="textSecondary"
-                  onPress={handleClose}
-                />
-              </Row>
-            </View>
+            <Text role="heading" variant="heading" numberOfLines={3} style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon={X} label={t('close')} color="textSecondary" onPress={handleClose} />
+          </Row>
+          <BottomSheetScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={{
+              paddingTop: headerHeight,
+              paddingBottom: (footer ? 0 : insets.bottom) + spacing.lg,
+            }}
+          >
             <EditedFieldsContext value={editedFieldIds}>
               <Column style={!isFlush && styles.padded}>{children}</Column>
             </EditedFieldsContext>
@@ -158,7 +156,16 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.controlBorder,
   },
-  header: { paddingLeft: spacing.lg, paddingRight: spacing.xs, backgroundColor: colors.surface },
-  title: { flex: 1 },
+  header: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    zIndex: 1,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+    backgroundColor: colors.surface,
+  },
+  title: { flex: 1, paddingTop: spacing.sm, paddingBottom: spacing.xs },
   padded: { paddingHorizontal: spacing.lg, gap: spacing.md },
 }));

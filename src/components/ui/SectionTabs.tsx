@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { createStyleHook, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
 
 import type { ChoiceProps } from './options';
@@ -16,6 +17,7 @@ export function SectionTabs<Value extends string>({
   onChange,
 }: ChoiceProps<Value>): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
     <View role="tablist" style={styles.row}>
       {options.map(option => {
@@ -28,7 +30,10 @@ export function SectionTabs<Value extends string>({
             onPress={() => onChange(option.value)}
             style={styles.tab}
           >
-            <Text variant="subheading" color={isSelected ? 'primary' : 'textSecondary'}>
+            <Text
+              variant={hasLargeText ? 'captionStrong' : 'subheading'}
+              color={isSelected ? 'primary' : 'textSecondary'}
+            >
               {option.label}
             </Text>
             {isSelected && <View style={styles.underline} />}
