@@ -21,7 +21,7 @@ export function useAccount(): UseQueryResult<Account | null> {
 
 export type AccountMutationOptions<Input, Result> = Pick<
   UseMutationOptions<Result, Error, Input>,
-  'meta' | 'scope' | 'gcTime' | 'onSuccess'
+  'meta' | 'scope' | 'onSuccess'
 >;
 
 /** A mutation that may change the cached account, which `useAccount` then shows. */

@@ -49,7 +49,6 @@ export function useStoreMutation<Input = void, Result = unknown>(
       operation(ports, input).finally(
         () => void queryClient.invalidateQueries({ queryKey: UNFINISHED_PURCHASES_KEY }),
       ),
-    // With the default gcTime of 0, a payment whose screen has closed would be polled without pause.
-    { ...options, scope: { id: 'billing' }, gcTime: Infinity },
+    { ...options, scope: { id: 'billing' } },
   );
 }
