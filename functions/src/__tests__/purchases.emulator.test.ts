@@ -182,6 +182,13 @@ test('a late receipt gets the employee code that was chosen before its payment',
   expect(account.entitlements).toMatchObject([{ employeeCode: 'FIRST' }]);
 });
 
+test("a receipt is granted although the store's clock dates it before the checkout", async () => {
+  const purchaseTimeMillis = String(nowMs - 1000);
+  const receipt = await payOnPlay('survey_7_days', { employeeCode: 'E12', purchaseTimeMillis });
+  const { account } = await user.call(redeemReceipt, receipt);
+  expect(account.entitlements).toMatchObject([{ employeeCode: 'E12' }]);
+});
+
 describe('a Play purchase', () => {
   test('is consumed once it is granted', async () => {
     const receipt = await payOnPlay('ansh_1_day');

@@ -29,15 +29,17 @@ export function recordCheckout(
   });
 }
 
-/** The code that was last chosen for the product before the payment. */
+/**
+ * The code that was last chosen for the product before the payment. If the store's clock dates the
+ * payment before every choice, it is the first code, because a paid receipt must not be refused.
+ */
 export function getChosenEmployeeCode(
   { employeeCodeChoices = [] }: AccountRecord,
   { productId, purchasedAtMs }: VerifiedPurchase,
 ): string | null {
   if (!needsEmployeeCode(PRODUCTS[productId].passKind)) return null;
-  const choice = employeeCodeChoices
-    .filter(entry => entry.productId === productId && entry.chosenAtMs <= purchasedAtMs)
-    .at(-1);
+  const choices = employeeCodeChoices.filter(entry => entry.productId === productId);
+  const choice = choices.filter(entry => entry.chosenAtMs <= purchasedAtMs).at(-1) ?? choices[0];
   if (!choice)
     throw new ApiError(400, 'receiptInvalid', `No employeeCode was chosen for "${productId}".`);
   return choice.employeeCode;

@@ -103,7 +103,11 @@ export const billing: Billing = {
   },
 
   subscribe(listener) {
-    const subscription = purchaseUpdatedListener(() => listener());
-    return () => subscription.remove();
+    const subscriptions = [
+      purchaseUpdatedListener(() => listener()),
+      // The library queues an error that has no listener, and would report it to the next purchase.
+      purchaseErrorListener(() => undefined),
+    ];
+    return () => subscriptions.forEach(subscription => subscription.remove());
   },
 };

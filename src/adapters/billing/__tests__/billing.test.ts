@@ -15,6 +15,8 @@ const NATIVE_PURCHASE = {
 };
 
 const mockListeners = { update: undefined, error: undefined };
+/** The native module delivers these to the first listener that is added. */
+const mockQueuedErrors = [];
 const mockNative = {
   initConnection: jest.fn(),
   fetchProducts: jest.fn(),
@@ -26,7 +28,10 @@ const mockNative = {
     mockListeners.update = listener;
     return 1;
   },
-  addPurchaseErrorListener: listener => void (mockListeners.error = listener),
+  addPurchaseErrorListener: listener => {
+    mockListeners.error = listener;
+    mockQueuedErrors.splice(0).forEach(error => listener(error));
+  },
   removePurchaseUpdatedListener: () => undefined,
   removePurchaseErrorListener: () => undefined,
 };
@@ -120,6 +125,16 @@ test.each([
   ['purchase-error', 'paymentFailed'],
 ])('the error %s has the kind %s', async (code, kind) => {
   await expect(purchaseWithEvent('error', { code, message: '' })).rejects.toMatchObject({ kind });
+});
+
+test("an earlier payment's queued error does not end the next purchase", async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  await purchaseWithEvent('error', { code: 'deferred-payment', message: '' });
+  mockQueuedErrors.push({ code: 'purchase-error', message: '' });
+  const unsubscribe = billing.subscribe(() => undefined);
+  const purchase = await purchaseWithEvent('update', { ...NATIVE_PURCHASE, store: 'google' });
+  unsubscribe();
+  expect(purchase.state).toBe('paid');
 });
 
 test('a purchase fails if the store does not connect', async () => {

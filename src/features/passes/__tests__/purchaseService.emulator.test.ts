@@ -1,5 +1,9 @@
 import { readCachedAccount } from '@/modules/account/accountService';
-import { preparePurchase, startTrial as startTrialEndpoint } from '@contracts/api/purchases';
+import {
+  preparePurchase,
+  redeemReceipt,
+  startTrial as startTrialEndpoint,
+} from '@contracts/api/purchases';
 import { FakeBilling } from '@dev/standIns/FakeBilling';
 import { getOutcome } from '@test/backend/getOutcome';
 import { startTestServer } from '@test/backend/startTestServer';
@@ -58,6 +62,20 @@ test('a payment that could not be validated is restored later', async () => {
 test('buying again after a lost connection does not pay twice', async () => {
   await buyWithLostConnection();
   expect([await buyProduct(ports, REQUEST), await countPeriods()]).toEqual(['granted', 1]);
+});
+
+test('buying again after the response to a consumed purchase was lost does not pay twice', async () => {
+  const { accountToken } = await user.call(preparePurchase, REQUEST);
+  const purchase = await ports.billing.purchase(REQUEST.productId, accountToken);
+  await user.call(redeemReceipt, purchase.receipt);
+  await purchase.finish();
+  expect([await buyProduct(ports, REQUEST), await countPeriods()]).toEqual(['granted', 1]);
+});
+
+test('buying again after a completed purchase adds a period', async () => {
+  await buyProduct(ports, REQUEST);
+  await buyProduct(ports, REQUEST);
+  expect(await countPeriods()).toBe(2);
 });
 
 test('buying again while a payment is pending does not pay twice', async () => {

@@ -24,9 +24,13 @@ async function finishPurchase(purchase: PaidPurchase): Promise<void> {
   await purchase.finish().catch(() => undefined);
 }
 
+async function readCachedPeriodIds(ports: AccountPorts): Promise<string[]> {
+  return (await readCachedAccount(ports))?.entitlements.map(period => period.id) ?? [];
+}
+
 /** Resolves to true if the period is new to this phone. The store keeps the receipt until then. */
 async function redeemPurchase(ports: PurchasePorts, purchase: PaidPurchase): Promise<boolean> {
-  const knownPeriods = (await readCachedAccount(ports))?.entitlements ?? [];
+  const cachedIds = await readCachedPeriodIds(ports);
   try {
     const { entitlementId, account } = await callAccountApi(
       ports,
@@ -35,7 +39,7 @@ async function redeemPurchase(ports: PurchasePorts, purchase: PaidPurchase): Pro
     );
     await cacheAccount(ports, account);
     await finishPurchase(purchase);
-    return knownPeriods.every(period => period.id !== entitlementId);
+    return !cachedIds.includes(entitlementId);
   } catch (error) {
     if (hasErrorKind(error, 'receiptRevoked')) await finishPurchase(purchase);
     if (isFinalRefusal(error) || isSessionEnded(error) || hasErrorKind(error, 'paymentPending'))
@@ -76,6 +80,19 @@ async function resumePurchase(
   return null;
 }
 
+/** Play stops listing a purchase that the server has consumed, even if the response was lost. */
+async function fetchHasUncachedGrant(
+  ports: AccountPorts,
+  productId: endpoints.ProductId,
+): Promise<boolean> {
+  const { passKind } = endpoints.PRODUCTS[productId];
+  const cachedIds = await readCachedPeriodIds(ports);
+  const { entitlements } = await refreshAccount(ports);
+  return entitlements.some(
+    period => period.passKind === passKind && !period.isTrial && !cachedIds.includes(period.id),
+  );
+}
+
 /** A user who taps again after an interruption gets the earlier purchase, and does not pay twice. */
 export async function buyProduct(
   ports: PurchasePorts,
@@ -83,6 +100,7 @@ export async function buyProduct(
 ): Promise<PurchaseStatus> {
   const resumedStatus = await resumePurchase(ports, request.productId);
   if (resumedStatus) return resumedStatus;
+  if (await fetchHasUncachedGrant(ports, request.productId)) return 'granted';
 
   const { accountToken } = await callAccountApi(ports, endpoints.preparePurchase, request);
   const purchase = await ports.billing.purchase(request.productId, accountToken);
