@@ -22,7 +22,16 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'agenda',
-    run: async ({ t, page, navigate, press, waitForText, capture, loadSampleData }) => {
+    run: async ({
+      t,
+      page,
+      navigate,
+      press,
+      waitForText,
+      capture,
+      loadSampleData,
+      scrollToEnd,
+    }) => {
       await page.evaluate(() => {
         window.sihadda.ports.permissions.statuses.notifications = 'denied';
       });
@@ -34,6 +43,7 @@ export const scenarios: Scenario[] = [
       await capture('reminders.open');
       await press('धारा 34 की पेशी');
       await waitForText(t('reminders:history'));
+      await scrollToEnd();
       await capture('reminder.history');
       await press(t('reminders:nextDate.title'));
       await capture('reminder.next-date');

@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
+import Dialog from 'react-native-dialog';
 
 import { lightColors } from '@/theme/colors';
 
@@ -35,6 +36,20 @@ describe('ConfirmDialog', () => {
     finishFade();
     finishFade();
     expect(screen.getByText('Second?')).toBeOnTheScreen();
+  });
+
+  it('stacks its buttons when a label is too long for a row', () => {
+    const confirmLabel = 'Take without coordinates';
+    render(
+      <ConfirmDialog
+        {...props}
+        isVisible
+        title="No fix"
+        confirmLabel={confirmLabel}
+        onConfirm={jest.fn()}
+      />,
+    );
+    expect(screen.UNSAFE_getByType(Dialog.Container).props.verticalButtons).toBe(true);
   });
 
   it('disappears without a fade when hidden', () => {
