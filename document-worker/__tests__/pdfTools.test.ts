@@ -511,6 +511,16 @@ describe('passwords', () => {
     ).toBe(true);
   });
 
+  test('replaces an earlier password', async () => {
+    const source = await writeFile(createTextPdf(['Hidden'], { userPassword: 'old' }));
+    const output = await worker.run('add-password', {
+      ...source,
+      password: 'old',
+      newPassword: 'new',
+    });
+    expect(await readTexts({ ...output, password: 'new' })).toEqual(['Hidden']);
+  });
+
   test('leaves no readable content in a protected copy', async () => {
     expect(containsText(await protect(), 'Hidden')).toBe(false);
   });

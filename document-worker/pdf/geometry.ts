@@ -32,7 +32,7 @@ export function readRectangle(array: PDFObject | undefined): Rectangle | undefin
   return x1 === x2 || y1 === y2 ? undefined : getBounds([x1, x2], [y1, y2]);
 }
 
-export function intersectRectangles(first: Rectangle, second: Rectangle): Rectangle | undefined {
+function intersectRectangles(first: Rectangle, second: Rectangle): Rectangle | undefined {
   const x = Math.max(first.x, second.x);
   const y = Math.max(first.y, second.y);
   const width = Math.min(first.x + first.width, second.x + second.width) - x;

@@ -8,12 +8,11 @@ import {
   PDFStream,
 } from '@cantoo/pdf-lib';
 
-import { AppError } from '@/domain/AppError';
 import type { PdfOutput } from '@contracts/documentWorker/files';
-import { BYTES_PER_MB, MAX_PDF_BYTES } from '@contracts/limits';
 
 import type { JobContext } from '../runtime/JobContext';
 import { countBytes, joinSegments } from '../runtime/segments';
+import { checkOutputSize } from './checkOutputSize';
 import { serializePdf } from './serializePdf';
 
 export function findReachableRefs(context: PDFContext): Set<PDFRef> {
@@ -48,18 +47,6 @@ export async function savePdfSegments(pdf: PDFDocument): Promise<Uint8Array[]> {
 
 export async function savePdf(pdf: PDFDocument): Promise<Uint8Array> {
   return joinSegments(await savePdfSegments(pdf));
-}
-
-/** The app could not open a larger result. */
-export function checkOutputSize(sizeBytes: number): void {
-  if (sizeBytes <= MAX_PDF_BYTES) return;
-  throw new AppError(
-    'pdfOutputTooLarge',
-    `The output of ${sizeBytes} bytes exceeds ${MAX_PDF_BYTES}.`,
-    {
-      maxMegabytes: MAX_PDF_BYTES / BYTES_PER_MB,
-    },
-  );
 }
 
 export async function writePdf(

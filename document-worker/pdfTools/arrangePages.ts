@@ -4,12 +4,13 @@ import type { PdfOutput } from '@contracts/documentWorker/files';
 import { A4_SIZE } from '@contracts/documentWorker/layout';
 import type { PageSelection, PagesPerSheet } from '@contracts/documentWorker/pdfToolOperations';
 
+import { checkOutputSize } from '../pdf/checkOutputSize';
 import { drawPageForm } from '../pdf/drawPageForm';
 import { fitRectangle, getPageView } from '../pdf/geometry';
 import { createEmptyPdf, loadPdf, loadPdfs } from '../pdf/loadPdf';
 import { getPage, PageCopier } from '../pdf/PageCopier';
 import { pruneResources } from '../pdf/pruneResources';
-import { checkOutputSize, writePdf } from '../pdf/savePdf';
+import { writePdf } from '../pdf/savePdf';
 import { checkPageCount } from '../pdfium/openPdf';
 import type { ToolHandler } from './types';
 

@@ -10,7 +10,7 @@ import { loadBytes } from '../runtime/loadBytes';
 import { PdfiumDocument } from './PdfiumDocument';
 import { readPdfBytes } from './readPdfBytes';
 
-export const pdfiumLibrary: Resource<WrappedPdfiumModule> = {
+const pdfiumLibrary: Resource<WrappedPdfiumModule> = {
   async load() {
     const library = await init({ wasmBinary: (await loadBytes('pdfium.wasm')).buffer });
     library.PDFiumExt_Init();

@@ -21,7 +21,8 @@ export function* splitIntoChunks(
   let freeBytes = chunkBytes;
   for (let segment of segments) {
     while (segment.length > freeBytes) {
-      yield joinSegments([...pieces, segment.subarray(0, freeBytes)]);
+      const lastPiece = segment.subarray(0, freeBytes);
+      yield pieces.length > 0 ? joinSegments([...pieces, lastPiece]) : lastPiece;
       segment = segment.subarray(freeBytes);
       pieces = [];
       freeBytes = chunkBytes;
