@@ -13,7 +13,7 @@ import { imageColors } from '@/theme/imageColors';
 
 import { getRotatedSize, type Rect, type Size } from './geometry';
 
-export const DEFAULT_JPEG_QUALITY = 88;
+const DEFAULT_JPEG_QUALITY = 88;
 
 export type Drawing = (canvas: SkCanvas, size: Size) => void;
 

@@ -1,4 +1,5 @@
 import type { PdfToolId, ToolFile } from '@/modules/toolFlow';
+import { createSampleAccount } from '@dev/standIns/createSampleAccount';
 
 import type { Scenario, ScenarioSession } from '../scenario';
 
@@ -53,6 +54,19 @@ async function showResult(session: ScenarioSession, tool: PdfToolId, name: strin
 async function leaveTool({ t, press, page }: ScenarioSession): Promise<void> {
   await page.evaluate(() => window.sihadda.navigation.goBack());
   await press(t('discard'));
+}
+
+async function drawSignature({ t, page }: ScenarioSession): Promise<void> {
+  const pad = page.getByLabel(t('signatures:pad'));
+  await pad.hover({ position: { x: 50, y: 130 } });
+  const box = await pad.boundingBox();
+  if (!box) throw new Error('The signature pad has no bounding box.');
+  await page.mouse.down();
+  for (let angle = 0; angle < 6 * Math.PI; angle += 0.7) {
+    const [x, y] = [50 + 10 * angle - 18 * Math.sin(angle), 100 + (30 - angle) * Math.cos(angle)];
+    await page.mouse.move(box.x + x, box.y + y);
+  }
+  await page.mouse.up();
 }
 
 export const scenarios: Scenario[] = [
@@ -134,10 +148,6 @@ export const scenarios: Scenario[] = [
       await capture('stamp.placed');
       await showResult(session, 'stamp', 'stamp.result');
       await leaveTool(session);
-      await openTool(session, 'sign', [letter]);
-      await press(t('pdfTools:marks.photo'));
-      await capture('sign.photo');
-      await press(t('close'));
       await openTool(session, 'redact', [letter]);
       await press(t('pdfTools:editor.zoom'));
       await page.getByTestId('page-surface').click({ position: { x: 230, y: 130 } });
@@ -147,17 +157,82 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'signing',
+    run: async session => {
+      const { t, page, press, typeInto, capture } = session;
+      const { letter } = await createFiles(session);
+      await openTool(session, 'sign', [letter]);
+      await press(t('pdfTools:marks.photo'));
+      await capture('sign.photo');
+      await press(t('close'));
+      await press(t('pdfTools:marks.draw'));
+      await press(t('signatures:create'));
+      await drawSignature(session);
+      await capture('sign.drawing');
+      await press(t('signatures:accept'));
+      await page.getByLabel(t('pdfTools:editor.box', { number: 1 })).waitFor();
+      await capture('sign.placed');
+      await press(t('pdfTools:marks.draw'));
+      await page.getByLabel(t('signatures:use', { number: 1 })).waitFor();
+      await capture('sign.kept');
+      await press(t('close'));
+      await showResult(session, 'sign', 'sign.result');
+      await leaveTool(session);
+      await openTool(session, 'typeText', [letter]);
+      await press(t('pdfTools:marks.addText'));
+      await typeInto(t('pdfTools:marks.text'), 'स्थल निरीक्षण किया गया');
+      await capture('typeText.text');
+    },
+  },
+  {
+    name: 'moreOptions',
+    run: async session => {
+      const { t, page, typeInto, capture } = session;
+      await page.evaluate(json => {
+        // Online, the app would find that nobody is signed in and drop the record.
+        window.sihadda.ports.network.setOnline(false);
+        return window.sihadda.ports.keyValueStore.setItem('account', json);
+      }, JSON.stringify(createSampleAccount()));
+      const { list, picture, scan } = await createFiles(session);
+      await openTool(session, 'imagesToPdf', [picture, picture]);
+      await capture('imagesToPdf.options');
+      for (const tool of ['pdfToImages', 'watermark', 'pagesPerSheet', 'addPassword'] as const) {
+        await openTool(session, tool, [list]);
+        await capture(`${tool}.options`);
+      }
+      await typeInto(t('pdfTools:password.new'), '1234');
+      await typeInto(t('pdfTools:password.repeat'), '4321');
+      await capture('addPassword.mismatch');
+      await openTool(session, 'removePassword', [list]);
+      await capture('removePassword.options');
+      await openTool(session, 'split', [list]);
+      await typeInto(t('pdfTools:pages.label'), '1, 2, 3, 4, 5, 1-2, 3-5');
+      await showResult(session, 'split', 'split.manyFiles');
+      await leaveTool(session);
+      await openTool(session, 'compress', [scan]);
+      await capture('compress.options');
+      await showResult(session, 'compress', 'compress.result');
+    },
+  },
+  {
     name: 'limits',
     run: async ({ t, page, navigate, press, waitForText, capture }) => {
       await navigate('PdfTool', { tool: 'watermark' });
       await waitForText(t('entitlements:lock.message'));
       await capture('pdfTool.proLock');
       await press(t('entitlements:lock.dismiss'));
-      await page.evaluate(() => {
+      await page.evaluate(async () => {
         const { keyValueStore, clock } = window.sihadda.ports;
         const date = clock.now().toLocaleDateString('en-CA');
-        return keyValueStore.setItem('usage.readText', JSON.stringify({ date, used: 5, bonus: 0 }));
+        await keyValueStore.setItem('usage.readText', JSON.stringify({ date, used: 5, bonus: 0 }));
+        await keyValueStore.setItem(
+          'usage.compressPdf',
+          JSON.stringify({ date, used: 15, bonus: 10 }),
+        );
       });
+      await navigate('Break', { tool: 'compressPdf' });
+      await waitForText(t('entitlements:break.exhaustedTitle'));
+      await capture('break.exhausted');
       await navigate('Break', { tool: 'readText' });
       await waitForText(t('entitlements:break.offerTitle'));
       await capture('break.offer');

@@ -35,6 +35,7 @@ export const documents = {
     onDevice: 'Your files stay on this phone.',
     ready: 'Ready',
     name: 'Name',
+    shownFile: 'File shown',
     fileCount_one: '{{count}} file',
     fileCount_other: '{{count}} files',
     saveTo: 'Save in',

@@ -38,6 +38,7 @@ export const documents: Translation<typeof english> = {
     onDevice: 'आपकी फाइलें इसी फोन पर रहती हैं।',
     ready: 'तैयार है',
     name: 'नाम',
+    shownFile: 'कौन-सी फाइल देखें',
     fileCount_one: '{{count}} फाइल',
     fileCount_other: '{{count}} फाइलें',
     saveTo: 'कहाँ सहेजें',

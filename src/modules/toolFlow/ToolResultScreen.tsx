@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { TextPromptSheet } from '@/components/TextPromptSheet';
-import { ActionSheet, Button, ChipGroup, Column, Row, Screen } from '@/components/ui';
+import { ActionSheet, Button, Column, Row, Screen } from '@/components/ui';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { formatByteSize } from '@/i18n/quantities';
@@ -18,6 +18,7 @@ import { MAX_TITLE_LENGTH, WorkFilePicker } from '@/modules/workFiles';
 import { spacing } from '@/theme';
 import type { OutputFile } from '@contracts/documentWorker/files';
 
+import { OutputChooser } from './OutputChooser';
 import { ToolChooser } from './ToolChooser';
 import { ToolFilePreview } from './ToolFilePreview';
 import type { ToolFile } from './toolFiles';
@@ -107,14 +108,7 @@ export function ToolResultScreen({
           <Column gap="sm" style={styles.summaryContent}>
             {notice}
             {hasSeveral && (
-              <ChipGroup
-                value={previewIndex}
-                onChange={setPreviewIndex}
-                options={files.map((file, index) => ({
-                  value: index,
-                  label: `${index + 1} · ${formatByteSize(file.sizeBytes)}`,
-                }))}
-              />
+              <OutputChooser outputs={files} index={previewIndex} onChange={setPreviewIndex} />
             )}
           </Column>
         </ScrollView>

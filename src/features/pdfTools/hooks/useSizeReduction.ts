@@ -43,8 +43,10 @@ export function useSizeReduction({ inputs, source, run }: ToolFormProps): SizeRe
       const title = targetBytes === Infinity ? t('size.noGain') : t('size.alreadyFits', { target });
       return { tone: 'info', title, message: t('size.unchangedMessage') };
     }
-    const message = t(output.isClearerAsBilevel ? 'size.blurred' : 'size.reducedMessage');
-    return { tone: 'primary', title: t('size.reduced', { before, after }), message };
+    const title = t('size.reduced', { before, after });
+    return output.isClearerAsBilevel
+      ? { tone: 'warning', title, message: t('size.blurred') }
+      : { tone: 'primary', title, message: t('size.reducedMessage') };
   }
 
   /** The offered black and white retry belongs to the use that was just counted. */
