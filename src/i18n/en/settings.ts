@@ -1,7 +1,8 @@
 export const settings = {
   title: 'Settings',
   groups: {
-    display: 'Display',
+    display: 'Language and display',
+    account: 'Account and Pro',
     land: 'Land and maps',
     data: 'Security and data',
     app: 'About the app',

@@ -5,6 +5,7 @@ export const settings: Translation<typeof english> = {
   title: 'सेटिंग',
   groups: {
     display: 'भाषा और डिस्प्ले',
+    account: 'अकाउंट और Pro',
     land: 'भूमि और नक्शे',
     data: 'सुरक्षा और डेटा',
     app: 'ऐप के बारे में',

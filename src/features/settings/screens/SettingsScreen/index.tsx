@@ -43,10 +43,15 @@ export function SettingsScreen(): ReactElement {
         />
       </RowGroup>
 
-      {backend && <AccountSettings />}
-
       <SectionHeader title={t('groups.display')} />
       <DisplaySettings />
+
+      {backend && (
+        <>
+          <SectionHeader title={t('groups.account')} />
+          <AccountSettings />
+        </>
+      )}
 
       <SectionHeader title={t('groups.land')} />
       <RowGroup>
