@@ -38,6 +38,7 @@ export function renderPinForm(
   const { common, shares } = catalogue;
   const input = createElement('input', {
     inputMode: 'numeric',
+    ariaLabel: shares.pin.label,
     maxLength: MAX_SHARE_PIN_LENGTH,
     autocomplete: 'off',
   });

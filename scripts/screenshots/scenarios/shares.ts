@@ -1,3 +1,5 @@
+import { MAX_FREE_SHARE_COUNT } from '@contracts/api/shares';
+
 import type { Scenario, ScenarioSession } from '../scenario';
 import { stallChunkRequests } from '../stallChunkRequests';
 
@@ -20,11 +22,27 @@ async function captureFormStates(session: ScenarioSession): Promise<void> {
   await press(t('shares:create.link.label'));
   const resumeRequests = await stallChunkRequests(page);
   const chunkRequest = page.waitForRequest(/\/media\//);
-  await press(t('retry'));
+  await press(t('shares:create.link.submit'));
   await chunkRequest;
   await capture('share-create.uploading');
   await press(t('cancel'));
   await resumeRequests();
+}
+
+async function captureLimit(session: ScenarioSession): Promise<void> {
+  const { t, press, waitForText, capture } = session;
+  await session.loadSampleData(['notes']);
+  await session.signIn();
+  await openShareForm(session);
+  for (let shareCount = 0; shareCount < MAX_FREE_SHARE_COUNT; shareCount++) {
+    await press(t('shares:create.link.submit'));
+    await waitForText(t('shares:create.linkReady'));
+    await press(t('back'));
+    await press(t('shares:action'));
+  }
+  await press(t('shares:create.link.submit'));
+  await waitForText(t('shares:create.seeShares'));
+  await capture('share-create.limit');
 }
 
 async function captureRefusals(session: ScenarioSession): Promise<void> {
@@ -109,4 +127,5 @@ export const scenarios: Scenario[] = [
     },
   },
   { name: 'shares-refused', needsBackend: true, run: captureRefusals },
+  { name: 'shares-limit', needsBackend: true, run: captureLimit },
 ];

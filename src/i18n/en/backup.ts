@@ -38,7 +38,6 @@ export const backup = {
       'Pro keeps up to 25 GB of your work safe online. Without it, you can save a free copy as ZIP files.',
     endedTitle: 'Your Pro has ended',
     endedMessage: 'New work is no longer backed up. You can still restore your saved backups.',
-    showPrices: 'See Pro’s prices',
     export: 'Make a free copy',
     noSlotMessage: 'You can restore here. To back up from this phone, remove another one.',
     showPhones: 'Show my phones',

@@ -53,8 +53,8 @@ export const archive: Translation<typeof english> = {
     free: 'फोन में {{size}} खाली है',
     lowTitle: 'फोन लगभग भर गया है',
     lowMessage: 'कूड़ेदान खाली करें या ऑफलाइन नक्शे हटाएँ, ताकि नई फोटो और स्कैन सहेजे जा सकें।',
-    itemCount_one: '{{count}} सामग्री',
-    itemCount_other: '{{count}} सामग्री',
+    itemCount_one: '{{count}} चीज',
+    itemCount_other: '{{count}} चीजें',
     categories: {
       photos: 'फोटो',
       documents: 'स्कैन और PDF',

@@ -18,7 +18,7 @@ export function ImportCounts({ summary }: { summary: ImportSummary }): ReactElem
   return (
     <Column gap="md" style={styles.counts}>
       <RowGroup>
-        {MERGE_OUTCOMES.map(name => (
+        {MERGE_OUTCOMES.filter(name => name === 'insert' || summary[name] > 0).map(name => (
           <ValueRow
             key={name}
             label={t(`import.counts.${name}`)}

@@ -2,9 +2,10 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ProgressBar, Screen, StateView } from '@/components/ui';
+import { Button, Screen, StateView } from '@/components/ui';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { useConfirm } from '@/hooks/useConfirm';
+import { TransferProgressBar } from '@/modules/archive/TransferProgressBar';
 
 interface TransferScreenProps {
   title: string;
@@ -39,7 +40,7 @@ export function TransferScreen({
       footer={<Button variant="secondary" label={t('common:cancel')} onPress={onCancel} />}
     >
       <StateView icon={Lock} title={status} message={t('transfer.keepOpen')}>
-        <ProgressBar fraction={fraction} label={status} />
+        <TransferProgressBar fraction={fraction} label={status} />
       </StateView>
     </Screen>
   );

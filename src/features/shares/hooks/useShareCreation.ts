@@ -22,6 +22,7 @@ export interface ShareCreation {
   /** Has the sender confirm a colleague's name, then uploads. The same settings resume an upload. */
   submit: (settings: ShareSettings) => void;
   cancel: () => void;
+  clearError: () => void;
   isLookingUp: boolean;
   isUploading: boolean;
   fraction: number;
@@ -71,9 +72,13 @@ export function useShareCreation(selection: ShareSelection): ShareCreation {
     if (isConfirmed) transfer.mutation.mutate(settings);
   }
 
-  function submit(settings: ShareSettings): void {
+  function clearError(): void {
     lookup.reset();
     transfer.mutation.reset();
+  }
+
+  function submit(settings: ShareSettings): void {
+    clearError();
     if (settings.colleagueCode === null) transfer.mutation.mutate(settings);
     else
       lookup.mutate(settings.colleagueCode, {
@@ -83,6 +88,7 @@ export function useShareCreation(selection: ShareSelection): ShareCreation {
 
   return {
     submit,
+    clearError,
     cancel: () => {
       transfer.cancel();
       void discardUnfinished();

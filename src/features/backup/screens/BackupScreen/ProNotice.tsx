@@ -4,17 +4,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, Button } from '@/components/ui';
-import { usePorts } from '@/ports/PortsContext';
+import { useAccountTime } from '@/modules/entitlements';
 import { type Account, MAX_PRO_DEVICE_COUNT } from '@contracts/api/accounts';
 import { hasActivePro } from '@contracts/api/entitlements';
 
 /** Says why this phone cannot back up, and what the user can do instead. */
-export function ProNotice({ account: { entitlements } }: { account: Account }): ReactElement {
-  const { t } = useTranslation(['backup', 'account']);
+export function ProNotice({ account }: { account: Account }): ReactElement {
+  const { t } = useTranslation(['backup', 'account', 'entitlements']);
   const navigation = useNavigation();
-  const { clock } = usePorts();
+  const { entitlements } = account;
+  const now = useAccountTime(account);
 
-  if (hasActivePro(entitlements, clock.now())) {
+  if (hasActivePro(entitlements, now)) {
     return (
       <Banner
         tone="warning"
@@ -33,7 +34,10 @@ export function ProNotice({ account: { entitlements } }: { account: Account }): 
         message={t(`pro.${reason}Message`)}
         action={{ label: t('pro.export'), onPress: () => navigation.navigate('DataExport') }}
       />
-      <Button label={t('pro.showPrices')} onPress={() => navigation.navigate('Pro')} />
+      <Button
+        label={t('entitlements:lock.showPrices')}
+        onPress={() => navigation.navigate('Pro')}
+      />
     </>
   );
 }

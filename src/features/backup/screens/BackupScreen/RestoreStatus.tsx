@@ -3,12 +3,11 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Column, ProgressBar, StateView, Text } from '@/components/ui';
+import { StateView } from '@/components/ui';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { ImportCounts } from '@/modules/archive/ImportCounts';
-import { spacing } from '@/theme';
+import { TransferProgressBar } from '@/modules/archive/TransferProgressBar';
 
 import { type BackupJob, useBackupJob } from '../../hooks/useBackupJob';
 
@@ -25,14 +24,7 @@ export function RestoreStatus({ job }: { job: BackupJob }): ReactElement {
         message={t('restore.runningMessage')}
         action={{ label: t('common:cancel'), variant: 'secondary', onPress: job.cancel }}
       >
-        <Column gap="sm" style={styles.progress}>
-          <ProgressBar fraction={job.percent / 100} label={t('restore.running')} />
-          <Text
-            variant="captionStrong"
-            color="textSecondary"
-            align="center"
-          >{`${job.percent}%`}</Text>
-        </Column>
+        <TransferProgressBar fraction={job.percent / 100} label={t('restore.running')} />
       </StateView>
     );
   }
@@ -58,5 +50,3 @@ export function RestoreStatus({ job }: { job: BackupJob }): ReactElement {
     </StateView>
   );
 }
-
-const styles = StyleSheet.create({ progress: { alignSelf: 'stretch', marginTop: spacing.md } });

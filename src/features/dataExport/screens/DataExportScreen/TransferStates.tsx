@@ -5,10 +5,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Banner, Column, ListRow, ProgressBar, RowGroup, StateView } from '@/components/ui';
+import { Banner, Column, ListRow, RowGroup, StateView } from '@/components/ui';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { formatByteSize } from '@/i18n/quantities';
 import { ImportCounts } from '@/modules/archive/ImportCounts';
+import { TransferProgressBar } from '@/modules/archive/TransferProgressBar';
 import { spacing } from '@/theme';
 
 import type { DataTransfer, TransferOutcome } from '../../hooks/useDataTransfer';
@@ -33,9 +34,7 @@ export function TransferProgress({
       }
       action={{ label: t('common:cancel'), variant: 'secondary', onPress: transfer.cancel }}
     >
-      <Column style={styles.details}>
-        <ProgressBar fraction={progress} label={t(`${direction}.running`)} />
-      </Column>
+      <TransferProgressBar fraction={progress} label={t(`${direction}.running`)} />
     </StateView>
   );
 }

@@ -63,10 +63,10 @@ function SelectionSummary({ selection, work }: ShareFormProps): ReactElement {
 }
 
 export function ShareForm({ selection, work }: ShareFormProps): ReactElement {
-  const { t } = useTranslation(['shares', 'common']);
+  const { t } = useTranslation(['shares', 'common', 'entitlements']);
   const navigation = useNavigation();
   const getErrorMessage = useErrorMessage();
-  const { submit, cancel, isLookingUp, isUploading, fraction, error, createdShare } =
+  const { submit, cancel, clearError, isLookingUp, isUploading, fraction, error, createdShare } =
     useShareCreation(selection);
   const { control, handleSubmit, watch, setValue } = useForm<
     ShareFormValues,
@@ -94,6 +94,7 @@ export function ShareForm({ selection, work }: ShareFormProps): ReactElement {
       />
     );
 
+  const isAtLimit = hasErrorKind(error, 'shareLimitReached');
   const limitAction = {
     label: t('create.seeShares'),
     onPress: () => navigation.navigate('Shares'),
@@ -104,7 +105,14 @@ export function ShareForm({ selection, work }: ShareFormProps): ReactElement {
         <Banner
           tone="warning"
           message={getErrorMessage(error)}
-          action={hasErrorKind(error, 'shareLimitReached') ? limitAction : undefined}
+          action={isAtLimit ? limitAction : undefined}
+        />
+      )}
+      {isAtLimit && (
+        <Button
+          variant="secondary"
+          label={t('entitlements:lock.showPrices')}
+          onPress={() => navigation.navigate('Pro')}
         />
       )}
       <Button
@@ -122,7 +130,10 @@ export function ShareForm({ selection, work }: ShareFormProps): ReactElement {
       <SegmentedControl
         options={AUDIENCES.map(value => ({ value, label: t(`create.${value}.label`) }))}
         value={audience}
-        onChange={value => setValue('audience', value)}
+        onChange={value => {
+          setValue('audience', value);
+          clearError();
+        }}
       />
       <Text variant="detail" color="textSecondary">
         {t(`create.${audience}.hint`)}
