@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Button, Card, Row, Text } from '@/components/ui';
+import { Button, Card, Column, Row, Text } from '@/components/ui';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { ConfirmDialogProps } from '@/ports/dialogs';
 import { createStyleHook, spacing } from '@/theme';
 
@@ -17,20 +18,27 @@ function DialogFrame({ children }: { children: ReactElement[] }): ReactElement {
 }
 
 export function ConfirmDialog(props: ConfirmDialogProps): ReactElement | null {
+  const hasLargeText = useHasLargeText();
   if (!props.isVisible) return null;
+  const ButtonGroup = hasLargeText ? Column : Row;
   return (
     <DialogFrame>
       <Text variant="heading">{props.title}</Text>
       <Text color="textSecondary">{props.message}</Text>
-      <Row>
-        <Button isFlexible variant="text" label={props.cancelLabel} onPress={props.onCancel} />
+      <ButtonGroup>
         <Button
-          isFlexible
+          isFlexible={!hasLargeText}
+          variant="text"
+          label={props.cancelLabel}
+          onPress={props.onCancel}
+        />
+        <Button
+          isFlexible={!hasLargeText}
           variant={props.isDestructive ? 'danger' : 'primary'}
           label={props.confirmLabel}
           onPress={props.onConfirm}
         />
-      </Row>
+      </ButtonGroup>
     </DialogFrame>
   );
 }

@@ -6,7 +6,7 @@ import { findPortalByUrl } from '@/domain/portals/portalList';
 import type { PortalWebViewProps } from '@/ports/portals';
 
 const MIN_SERVER_ERROR_STATUS = 500;
-/** Android has no download event, so PrivateDownloadsWebViewPackage.kt posts this message. */
+/** Android has no download event, so PortalWebViewPackage.kt posts this message. */
 const DOWNLOAD_MESSAGE_PREFIX = 'download:';
 
 function isCertificateError({ domain, code, description }: WebViewErrorEvent['nativeEvent']) {
