@@ -362,6 +362,7 @@ export const survey = {
     decideTitle: 'Your decision on gata {{no}}',
     decideMessage:
       'Look at the photos above. To reject, first mark the photos and give the reason on the portal.',
+    chooseDecision: 'Choose your decision',
     resolveTitle: 'Was gata {{no}} locked?',
     resolveMessage:
       'The work stopped before the portal answered. Look at this gata on the portal; it will not be sent again until you say.',

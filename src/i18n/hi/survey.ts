@@ -349,6 +349,7 @@ export const survey: Translation<typeof english> = {
     confirmContinue: 'हाँ, आगे बढ़ें',
     decideTitle: 'गाटा {{no}} पर आपका निर्णय',
     decideMessage: 'ऊपर फोटो देखें। अस्वीकार करना हो तो पहले पोर्टल पर फोटो चिह्नित करके कारण लिखें।',
+    chooseDecision: 'अपना निर्णय चुनें',
     resolveTitle: 'क्या गाटा {{no}} लॉक हो गया?',
     resolveMessage:
       'पोर्टल का जवाब आने से पहले काम रुक गया था। पोर्टल पर यह गाटा देख लें। आपके बताए बिना इसे दोबारा नहीं भेजा जाएगा।',

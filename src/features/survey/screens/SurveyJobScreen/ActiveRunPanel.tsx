@@ -2,11 +2,14 @@ import Pause from 'lucide-react-native/icons/pause';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, Button, Row, Text } from '@/components/ui';
+import { Badge, Button, OptionSheet, Row, Text } from '@/components/ui';
+import { useDisclosure } from '@/hooks/useDisclosure';
 
 import { PanelLayout } from './PanelLayout';
 import { ProgressSummary } from './ProgressSummary';
 import type { PanelProps } from './types';
+
+const MAX_DECISION_BUTTON_COUNT = 2;
 
 /** The run's progress, or the question that it is waiting on. */
 export function ActiveRunPanel({ portal, progress }: PanelProps): ReactElement {
@@ -44,26 +47,14 @@ export function ActiveRunPanel({ portal, progress }: PanelProps): ReactElement {
   }
 
   if (phase.status === 'deciding') {
-    // No decision is highlighted: each is the reviewer's own.
-    const decisions = phase.options.map(option => (
-      <Button
-        key={option}
-        variant="secondary"
-        label={option}
-        onPress={() => runner.decide(option)}
-      />
-    ));
     return (
-      <PanelLayout
-        actions={<Button isFlexible variant="text" label={t('run.pause')} onPress={runner.pause} />}
-      >
+      <PanelLayout actions={<Decisions options={phase.options} onDecide={runner.decide} />}>
         <Text role="heading" variant="subheading">
           {t('run.decideTitle', { no: phase.gata.no })}
         </Text>
         <Text variant="caption" color="textSecondary">
           {t('run.decideMessage')}
         </Text>
-        <Row isWrapping>{decisions}</Row>
       </PanelLayout>
     );
   }
@@ -86,5 +77,44 @@ export function ActiveRunPanel({ portal, progress }: PanelProps): ReactElement {
       </Text>
       <ProgressSummary isCompact progress={progress} gataDurationMs={portal.gataDurationMs} />
     </PanelLayout>
+  );
+}
+
+interface DecisionsProps {
+  options: string[];
+  onDecide: (decision: string) => void;
+}
+
+/** No decision is highlighted or preselected: each is the reviewer's own. */
+function Decisions({ options, onDecide }: DecisionsProps): ReactElement {
+  const { t } = useTranslation('survey');
+  const sheet = useDisclosure();
+  if (options.length <= MAX_DECISION_BUTTON_COUNT) {
+    return (
+      <>
+        {options.map(option => (
+          <Button
+            key={option}
+            isFlexible
+            variant="secondary"
+            label={option}
+            onPress={() => onDecide(option)}
+          />
+        ))}
+      </>
+    );
+  }
+  return (
+    <>
+      <Button isFlexible label={t('run.chooseDecision')} onPress={sheet.open} />
+      <OptionSheet
+        isVisible={sheet.isOpen}
+        onClose={sheet.close}
+        title={t('run.chooseDecision')}
+        options={options.map(option => ({ value: option, label: option }))}
+        value={null}
+        onChange={onDecide}
+      />
+    </>
   );
 }

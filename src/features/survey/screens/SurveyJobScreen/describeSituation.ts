@@ -95,7 +95,7 @@ export function describeSituation(
       if (situation.pause) return describePause(t, situation.pause, no);
       const title = t('run.readyTitle', { no });
       const values = situation.constants.join(' · ');
-      const message = [t('run.readyMessage'), values && t('run.constants', { values })];
+      const message = [values && t('run.constants', { values }), t('run.readyMessage')];
       return { icon: CirclePlay, tone: 'info', title, message: message.filter(Boolean).join('\n') };
     }
   }
