@@ -1,7 +1,7 @@
 import { logInByHand, openGataTableByHand } from '@dev/portalReplicas/staff/enterByHand';
 import { getPortalFrame, previewList, submitList } from '@dev/survey/driveScreens';
 
-import type { Scenario } from '../scenario';
+import type { Scenario, ScenarioSession } from '../scenario';
 
 const DAMAGED_LIST = [
   'रबी पड़ताल, ग्राम खिरिया',
@@ -13,6 +13,11 @@ const DAMAGED_LIST = [
   '5,315मि,1.2E+15,गेहूँ,0.2530',
   '6,७मि,,आलू,०.३१००',
 ].join('\n');
+
+/** At large text a row's title also has the gata's state. */
+function pressGata({ t, press }: ScenarioSession, no: string): Promise<void> {
+  return press(new RegExp(`^${t('survey:gata.title', { no })}( ·|$)`));
+}
 
 export const scenarios: Scenario[] = [
   {
@@ -54,11 +59,11 @@ export const scenarios: Scenario[] = [
   {
     name: 'ansh',
     async run(session) {
-      const { t, press, capture } = session;
+      const { capture } = session;
       await previewList(session, 'ansh', 'गाटा,खातेदार,अंश\n12,क,1/2\n12,ख,1/3\n14/2,ग,1');
       await capture('surveyImport.wrongShares');
       await submitList(session, 2);
-      await press(t('survey:gata.title', { no: '12' }));
+      await pressGata(session, '12');
       await capture('surveyGata.holders');
     },
   },
@@ -87,8 +92,8 @@ export const scenarios: Scenario[] = [
       await capture('surveyJob.tableTaken');
       await press(t('done'));
       await press(t('survey:list.select'));
-      await press(t('survey:gata.title', { no: '1' }));
-      await press(t('survey:gata.title', { no: '2' }));
+      await pressGata(session, '1');
+      await pressGata(session, '2');
       await capture('surveyList.selecting');
       await press(t('survey:list.setValue_survey'));
       await press('सरसों');
@@ -120,16 +125,10 @@ export const scenarios: Scenario[] = [
       await press(t('back'));
       await press(t('survey:list.title'));
       await capture('surveyList.filled');
-      await page
-        .getByText(t('survey:gata.title', { no: '301' }))
-        .last()
-        .click();
+      await pressGata(session, '301');
       await capture('surveyGata.locked');
       await press(t('back'));
-      await page
-        .getByText(t('survey:gata.title', { no: '302/2' }))
-        .last()
-        .click();
+      await pressGata(session, '302/2');
       await typeInto(t('survey:columns.area'), '1,25');
       await capture('surveyGata.failed');
       await typeInto(t('survey:columns.area'), '0.125');

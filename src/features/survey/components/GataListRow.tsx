@@ -36,7 +36,7 @@ export function GataListRow({
     ? [formatFailure(t, gata.failure)]
     : [wrongSum && t('gata.wrongSum', { sum: wrongSum }), formatRows(t, job.columns, rows)];
 
-  // Large text leaves no room for a badge beside the details, so the state joins the title.
+  // Large text leaves no room for an icon and a badge beside the details, so the state joins the title.
   const state = formatState(t, gata, job.passKind);
   const title = t('gata.title', { no: gata.no });
   const trailingProps =
@@ -49,7 +49,7 @@ export function GataListRow({
         };
   return (
     <ListRow
-      icon={icon}
+      icon={hasLargeText ? undefined : icon}
       tone={tone}
       title={hasLargeText ? `${title} · ${state}` : title}
       subtitle={[...details, gata.code].filter(Boolean).join('\n')}

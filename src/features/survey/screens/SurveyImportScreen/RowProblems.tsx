@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ListRow, RowGroup, SectionHeader, Text } from '@/components/ui';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 import { createCountOptions } from '../../services/describeGata';
 import type { GataList } from '../../services/gataList/types';
@@ -14,6 +15,7 @@ const MAX_SHOWN_TEXT_LENGTH = 60;
 /** Every line that was not read, with its number, its text and the reason. */
 export function RowProblems({ list }: { list: GataList }): ReactElement | null {
   const { t } = useTranslation(['survey', 'common']);
+  const hasLargeText = useHasLargeText();
   const [shownCount, setShownCount] = useState(PAGE_SIZE);
   const rowErrors = list.errors.filter(error => error.rowNumber !== null);
   const skippedLines = list.skippedRecords.map(({ rowNumber, cells }) => ({
@@ -38,6 +40,7 @@ export function RowProblems({ list }: { list: GataList }): ReactElement | null {
         {lines.slice(0, shownCount).map(({ kind, rowNumber, value }, index) => (
           <ListRow
             key={index}
+            leading={hasLargeText ? null : undefined}
             icon={kind ? TriangleAlert : Info}
             tone={kind ? 'danger' : 'info'}
             title={[
