@@ -32,7 +32,7 @@ export interface RingPartition {
 
 type Vertex = PartitionVertex & SweepVertex;
 
-export function isShareSumValid(shareSum: number): boolean {
+function isShareSumValid(shareSum: number): boolean {
   // The margin keeps 0.999 and 1.001 valid despite binary rounding.
   return Math.abs(shareSum - 1) <= SHARE_SUM_TOLERANCE + 1e-12;
 }

@@ -4,7 +4,7 @@ import type { LatLng } from '@/domain/geometry/types';
 import { getDegreeLengths } from './mercator';
 import type { ImageCorners, PlanePoint, Size } from './types';
 
-export const MIN_CONTROL_POINT_COUNT = 2;
+const MIN_CONTROL_POINT_COUNT = 2;
 
 /** An affine fit is exact with three points, so it waits for a fourth that can check it. */
 const MIN_AFFINE_POINT_COUNT = 4;

@@ -77,7 +77,7 @@ export const measure = {
   },
   actions: {
     record: 'Record corner',
-    place: 'Add corner at the crosshair',
+    place: 'Add at the crosshair',
     recordAgain: 'Record this corner again',
     moveHere: 'Move to the crosshair',
     insertAfter: 'Insert',

@@ -106,7 +106,7 @@ export const records = {
     portalPrintFailed: 'The PDF could not be made. Try again.',
   },
   title: 'Records',
-  subtitle: 'Straight from the official portals',
+  subtitle: 'From the official portals',
   unofficial:
     'Sihadda is not a government app. Searches go from this phone straight to the portals, whose records are the authoritative ones.',
   villageMap: 'Village map',

@@ -360,7 +360,7 @@ describe('on the Measure screen', () => {
 
   it('finds a gata in a village file by Devanagari digits', async () => {
     await importKml(Array.from({ length: 60 }, (_, index) => createPlacemark(`${index}`)).join(''));
-    await typeInto('Search by name or gata number', '५७');
+    await typeInto('Name or gata number', '५७');
     await press(/^57/);
 
     expect(await screen.findByText(/^1\.0000/)).toBeVisible();

@@ -16,7 +16,8 @@ interface DownloadJob {
 export interface AreaDownload {
   /** Null until `start`, and again after `cancel`. */
   plan: DownloadPlan | null;
-  completedCount: number;
+  /** A whole number, so that the map is not rendered again for each tile. */
+  completedPercent: number;
   error: Error | null;
   start: (plan: DownloadPlan, name: string) => void;
   /** Continues a failed download with the tiles that it already has. */
@@ -28,14 +29,16 @@ export function useAreaDownload(onComplete: (pack: TilePack) => void): AreaDownl
   const services = useServices();
   const { ports } = services;
   const abortController = useRef<AbortController>(null);
-  const [completedCount, setCompletedCount] = useState(0);
+  const [completedPercent, setCompletedPercent] = useState(0);
 
   const mutation = useMutation({
     meta: { isErrorShownInline: true },
     mutationFn: async ({ plan, name, path }: DownloadJob) => {
       abortController.current = new AbortController();
       const { signal } = abortController.current;
-      await downloadTiles(ports, plan, path, { signal, onProgress: setCompletedCount });
+      const onProgress = (completedCount: number) =>
+        setCompletedPercent(Math.floor((100 * completedCount) / plan.tileCount));
+      await downloadTiles(ports, plan, path, { signal, onProgress });
       return addTilePack(services, path, { name, attribution: plan.server.attribution });
     },
     onError: (error, { path }) => hasErrorKind(error, 'cancelled') && ports.files.remove(path),
@@ -48,10 +51,10 @@ export function useAreaDownload(onComplete: (pack: TilePack) => void): AreaDownl
 
   return {
     plan: job?.plan ?? null,
-    completedCount,
+    completedPercent,
     error: mutation.error,
     start: (plan, name) => {
-      setCompletedCount(0);
+      setCompletedPercent(0);
       runJob({ plan, name, path: createTemporaryPath(services, 'mbtiles') });
     },
     resume: () => job && runJob(job),

@@ -128,7 +128,7 @@ describe('placing corners', () => {
     await chooseFromMenu('Type a coordinate');
     await typeInto('Latitude, longitude', '२६.८६, ८०.९६');
     await press('Go there');
-    await press('Add corner at the crosshair');
+    await press('Add at the crosshair');
     expect(await readDraftCorners(app, 1)).toEqual([
       { lat: expect.closeTo(26.86, 7), lng: expect.closeTo(80.96, 7), acc: null },
     ]);

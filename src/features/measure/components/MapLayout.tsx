@@ -19,8 +19,8 @@ import {
 
 /** The panel's rounded corners lie over the map. */
 const PANEL_OVERLAP = radii.sheet;
-/** Larger text over the map would hide the plot. The panel follows the user's size in full. */
-const MAX_MAP_TEXT_SCALE = 1.15;
+/** Larger controls would hide the plot and its figures, which follow the user's size in full. */
+const MAX_CONTROL_TEXT_SCALE = 1.15;
 
 interface MapLayoutProps {
   /** A MapCanvas with the insets of `useMapInsets`. */
@@ -47,9 +47,9 @@ export function MapLayout(props: MapLayoutProps): ReactElement {
   const navigation = useNavigation();
   const styles = useStyles();
   const { colorScheme, textScale } = useTheme();
-  const mapTheme = useMemo(
+  const controlTheme = useMemo(
     () => ({
-      ...createTheme(colorScheme, Math.min(textScale, MAX_MAP_TEXT_SCALE)),
+      ...createTheme(colorScheme, Math.min(textScale, MAX_CONTROL_TEXT_SCALE)),
       maxSystemFontScale: 1,
     }),
     [colorScheme, textScale],
@@ -57,7 +57,7 @@ export function MapLayout(props: MapLayoutProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   return (
     <View style={styles.screen}>
-      <ThemeContext value={mapTheme}>
+      <ThemeContext value={controlTheme}>
         <View style={styles.map}>
           {props.map}
           <View style={[styles.statusBar, { height: top }]} />
@@ -76,9 +76,11 @@ export function MapLayout(props: MapLayoutProps): ReactElement {
       <Column gap="sm" style={[styles.panel, { paddingBottom: bottom + spacing.md }]}>
         <ScrollView contentContainerStyle={styles.panelContent}>{props.children}</ScrollView>
         {props.footer && (
-          <Column gap="sm" style={styles.footer}>
-            {props.footer}
-          </Column>
+          <ThemeContext value={controlTheme}>
+            <Column gap="sm" style={styles.footer}>
+              {props.footer}
+            </Column>
+          </ThemeContext>
         )}
       </Column>
     </View>

@@ -168,6 +168,25 @@ describe('findGata', () => {
     expect(gata).toEqual(FIRST_GATA);
   });
 
+  describe('once a base number is stored', () => {
+    beforeEach(async () => {
+      await findGata(services, replicaClient, await download(), { number: '1' });
+    });
+
+    test('still finds a subdivision that the sheet draws separately', async () => {
+      // The replica has no subdivisions, so its plot 2 stands in for 1/2.
+      const client: BhuNakshaClient = request =>
+        replicaClient({ ...request, form: { ...request.form, plotno: '2' } });
+      const gata = await findGata(services, client, await getSavedMap(), { number: '1/2' });
+      expect(gata.box).not.toEqual(FIRST_GATA.box);
+    });
+
+    test('answers a subdivision offline with that base plot', async () => {
+      const gata = await findGata(services, offlineClient, await getSavedMap(), { number: '1/2' });
+      expect(gata).toEqual(FIRST_GATA);
+    });
+  });
+
   test('names a number that the sheet lacks', async () => {
     await expect(
       findGata(services, replicaClient, await download(), { number: '9999' }),

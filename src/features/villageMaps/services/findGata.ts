@@ -21,15 +21,21 @@ async function findByNumber(
   const number = normalizeGataNumber(text);
   const baseNumber = /^\d+/.exec(number)?.[0];
   if (!baseNumber) throw new AppError('gataNumberInvalid', `"${text}" has no leading digit.`);
-  const candidates = [...new Set([number, baseNumber])];
+  const findStored = (candidate: string) =>
+    villageSheet.gatas.find(gata => gata.number === candidate);
 
-  for (const candidate of candidates) {
-    const storedGata = villageSheet.gatas.find(gata => gata.number === candidate);
-    if (storedGata) return storedGata;
-  }
-  for (const candidate of candidates) {
-    const gata = await fetchGataByNumber(request, villageSheet.gisCode, candidate);
-    if (gata) return gata;
+  try {
+    for (const candidate of new Set([number, baseNumber])) {
+      const gata =
+        findStored(candidate) ??
+        (await fetchGataByNumber(request, villageSheet.gisCode, candidate));
+      if (gata) return gata;
+    }
+  } catch (error) {
+    // Without the portal, the stored base plot is the nearest answer.
+    const baseGata = findStored(baseNumber);
+    if (baseGata) return baseGata;
+    throw error;
   }
   throw new AppError('gataNotOnSheet', `The sheet has no plot "${number}".`, { number });
 }

@@ -46,22 +46,23 @@ export function DownloadEstimate({
 }
 
 export function DownloadProgress({
-  download: { completedCount, error, resume, cancel },
-  plan,
+  download: { completedPercent, error, resume, cancel },
 }: {
   download: AreaDownload;
-  plan: DownloadPlan;
 }): ReactElement {
   const { t } = useTranslation(['maps', 'common']);
   const getErrorMessage = useErrorMessage();
-  const fraction = completedCount / plan.tileCount;
   const status = t(error ? 'download.stopped' : 'download.running', {
-    percent: Math.floor(fraction * 100),
+    percent: completedPercent,
   });
   return (
     <>
       <Text variant="heading">{status}</Text>
-      <ProgressBar fraction={fraction} label={status} tone={error ? 'danger' : 'primary'} />
+      <ProgressBar
+        fraction={completedPercent / 100}
+        label={status}
+        tone={error ? 'danger' : 'primary'}
+      />
       {error ? (
         <Banner tone="danger" message={getErrorMessage(error)} />
       ) : (

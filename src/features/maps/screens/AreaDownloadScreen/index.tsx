@@ -51,7 +51,7 @@ export function AreaDownloadScreen({
       isScrollable={false}
       footer={
         download.plan ? (
-          <DownloadProgress download={download} plan={download.plan} />
+          <DownloadProgress download={download} />
         ) : (
           plan && <DownloadEstimate plan={plan} onStart={nameSheet.open} />
         )
