@@ -8,6 +8,8 @@ const SPINNER_SELECTOR =
   '[aria-busy=true], #preloader, .ngx-spinner-overlay, .spinner, .spinner-border, .loader, .blockOverlay, mat-spinner';
 /** The parts of a dialog that differ from gata to gata, or that are not its message. */
 const DIALOG_DETAIL_SELECTOR = `table, dl, ul, ol, label, ${FIELD_SELECTOR}, ${BUTTON_SELECTOR}, .swal2-icon`;
+const DETAILS_HEADING = /विवरण|खातेदार|सूची|detail|owner/i;
+const MAX_TRANSITION_MS = 1000;
 const MIN_BACKDROP_COVERAGE = 0.9;
 
 /** A translucent layer over the whole viewport, with which a hand-made dialog blocks the page. */
@@ -39,8 +41,11 @@ export function findTopDialog(): HTMLElement | undefined {
 /** A dialog that holds a form or a gata's details is known by its heading, if it has one. */
 export function readDialogText(dialog: Element): string {
   const [heading] = listVisible('h1, h2, h3, h4, h5, h6, [class*=title]', dialog);
-  const hasDetails = listVisible(`table, dl, ${FIELD_SELECTOR}`, dialog).length > 0;
-  return readText(hasDetails && heading ? heading : dialog, DIALOG_DETAIL_SELECTOR);
+  const hasDetails =
+    heading &&
+    (DETAILS_HEADING.test(readText(heading)) ||
+      listVisible(`table, dl, ${FIELD_SELECTOR}`, dialog).length > 0);
+  return readText(hasDetails ? heading : dialog, DIALOG_DETAIL_SELECTOR);
 }
 
 export function countDialogButtons(dialog: Element): number {
@@ -50,6 +55,14 @@ export function countDialogButtons(dialog: Element): number {
 
 function isSpinning(spinner: HTMLElement): boolean {
   return spinner.offsetHeight > 0 && getComputedStyle(spinner).opacity !== '0';
+}
+
+/** A dialog that is still sliding in may ignore the command to close. A progress bar runs longer. */
+export function isAnimating(dialog: Element | undefined): boolean {
+  return (dialog?.getAnimations({ subtree: true }) ?? []).some(
+    ({ playState, effect }) =>
+      playState === 'running' && Number(effect?.getComputedTiming().endTime) <= MAX_TRANSITION_MS,
+  );
 }
 
 /** A dialog with nothing to press, such as "Please wait", goes away by itself. */

@@ -36,13 +36,33 @@ function expandSpans(rows: HTMLElement[]): HTMLElement[][] {
   return grid;
 }
 
+function isWording(cell: HTMLElement): boolean {
+  return !/[\d०-९]/.test(cell.textContent ?? '') && !cell.querySelector('input, select');
+}
+
 /** Older pages write a header as a row of bold `td` cells. */
 function isHeaderCell(cell: HTMLElement): boolean {
-  if (cell.matches('th, [role=columnheader], thead *')) return true;
-  if (/\d/.test(cell.textContent ?? '') || cell.querySelector('input, select')) return false;
-  if (!cell.textContent?.trim()) return true;
+  if (cell.matches('th, [role=columnheader], thead *') || !cell.innerHTML.trim()) return true;
+  if (!isWording(cell)) return false;
   const { fontWeight } = getComputedStyle(cell.querySelector('b, strong') ?? cell);
   return Number(fontWeight) >= BOLD_FONT_WEIGHT;
+}
+
+function readBackground([cell]: HTMLElement[]): string {
+  return [cell, cell?.parentElement]
+    .map(element => element && getComputedStyle(element).backgroundColor)
+    .join();
+}
+
+function countHeaderRows(grid: HTMLElement[][]): number {
+  const firstBodyIndex = grid.findIndex(cells => !cells.every(isHeaderCell));
+  if (firstBodyIndex !== 0) return firstBodyIndex < 0 ? grid.length : firstBodyIndex;
+  // Others only shade it. A striped table shades its third row too.
+  const [firstRow = [], ...otherRows] = grid;
+  const isShaded =
+    otherRows.length > 0 &&
+    otherRows.slice(0, 2).every(cells => readBackground(cells) !== readBackground(firstRow));
+  return Number(isShaded && firstRow.every(isWording));
 }
 
 function isDataRow(row: HTMLElement, cells: HTMLElement[], columnCount: number): boolean {
@@ -59,8 +79,7 @@ function parseDataTable(table: Element): DataTable | null {
   if (table.querySelector(TABLE_SELECTOR)) return null;
   const rows = listVisible(TABLE_ROW_SELECTOR, table);
   const grid = expandSpans(rows);
-  const firstBodyIndex = grid.findIndex(cells => !cells.every(isHeaderCell));
-  const headerRows = firstBodyIndex < 0 ? grid : grid.slice(0, firstBodyIndex);
+  const headerRows = grid.slice(0, countHeaderRows(grid));
   const lastHeaderRow = headerRows[headerRows.length - 1] ?? [];
   if (new Set(lastHeaderRow).size < 2) return null;
 

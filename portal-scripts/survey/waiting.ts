@@ -3,13 +3,14 @@ import type { ControlQuery, Obstacle, WaitOptions } from '@contracts/portalScrip
 
 import { hasActivity } from './activity';
 import { createObstacle, findControl, type FoundControl } from './controls';
-import { findTopDialog, isLoadingShown } from './dialogs';
+import { findTopDialog, isAnimating, isLoadingShown } from './dialogs';
 import { hasErrorWords, isFresh, listPageMessages } from './messages';
 import { listNativeDialogs } from './nativeDialogs';
 import { findSecret } from './secrets';
 import { getSurveyState, PROGRESS_EVENT_NAME } from './surveyState';
 
-/** Catches what no mutation announces, such as the end of a CSS transition. */
+const CHANGE_EVENT_TYPES = [PROGRESS_EVENT_NAME, 'transitionend', 'animationend'];
+/** Catches what no event announces, such as a value that a script assigns to a field. */
 const POLL_INTERVAL_MS = 100;
 const SESSION_END_WORDS =
   /(session|सत्र|सेशन|token).*(expire|time.?out|timed out|समाप्त)|(log|sign).?in again|(पुनः|फिर से|दोबारा) लॉग|unauthori[sz]ed/i;
@@ -42,7 +43,7 @@ export function waitForPage<Result>(
     function stop(): void {
       observer.disconnect();
       clearInterval(timer);
-      window.removeEventListener(PROGRESS_EVENT_NAME, handleChange);
+      for (const type of CHANGE_EVENT_TYPES) window.removeEventListener(type, handleChange);
     }
 
     function check(): void {
@@ -64,13 +65,15 @@ export function waitForPage<Result>(
       attributes: true,
       characterData: true,
     });
-    window.addEventListener(PROGRESS_EVENT_NAME, handleChange);
+    for (const type of CHANGE_EVENT_TYPES) window.addEventListener(type, handleChange);
     check();
   });
 }
 
 export function isAtRest(): boolean {
-  return !hasActivity() && !isLoadingShown(findTopDialog());
+  if (hasActivity()) return false;
+  const dialog = findTopDialog();
+  return !isAnimating(dialog) && !isLoadingShown(dialog);
 }
 
 function createRejection(text: string): Obstacle {

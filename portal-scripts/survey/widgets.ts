@@ -69,7 +69,7 @@ function readAdjacentText(start: Element, direction: 'previousSibling' | 'nextSi
   let ancestor: Element | null = start;
   for (let depth = 0; ancestor && depth < MAX_LABEL_SEARCH_DEPTH; depth++) {
     for (let node = ancestor[direction]; node; node = node[direction]) {
-      if (node instanceof Element && !isVisible(node)) continue;
+      if (node instanceof Element && !isFieldVisible(node)) continue;
       const controlSelector = `${FIELD_SELECTOR}, ${BUTTON_SELECTOR}, table`;
       if (
         node instanceof Element &&
@@ -120,6 +120,14 @@ function readRadioGroupName(radio: Element): string {
   );
 }
 
+/** The text before a search box may be a greeting or a count, whereas its placeholder is fixed. */
+function readWordedPlaceholder(field: Element): string {
+  const placeholder = field.matches(TEXTBOX_SELECTOR)
+    ? trimLabel(field.getAttribute('placeholder') ?? '')
+    : '';
+  return /\d/.test(placeholder) ? '' : placeholder;
+}
+
 /** A field's label. For a radio group, `field` is its first button. */
 export function readFieldName(field: Element): string {
   const isCheckbox = field.matches(CHECKBOX_SELECTOR);
@@ -129,6 +137,7 @@ export function readFieldName(field: Element): string {
     : findColumnHeader(field) ||
       readExplicitLabel(field) ||
       (innerInput && readExplicitLabel(innerInput)) ||
+      readWordedPlaceholder(field) ||
       (isCheckbox && field.nextSibling && readAdjacentText(field, 'nextSibling')) ||
       readAdjacentText(field, 'previousSibling');
   const attributes = ['placeholder', 'title', 'formcontrolname', 'name', 'id'];

@@ -113,6 +113,24 @@ describe('a draft', () => {
     ]);
   });
 
+  it('repeats by row a field that only the second row needed', () => {
+    const secondRow = [
+      choose('फसल', 'चना', { index: 1 }),
+      choose('साधन', 'नहर', { index: 1 }),
+      type('क्षेत्रफल', '0.1', { index: 1 }),
+    ];
+    const { steps } = draft(
+      [OPEN, ...enterCrop(WHEAT), ...secondRow, SAVE, TWO_CROP_LOCK],
+      [WHEAT, GRAM],
+    );
+
+    expect(steps[2]).toMatchObject({
+      target: { name: 'साधन', index: 0 },
+      repeat: 'eachRow',
+      isIndexedByRow: true,
+    });
+  });
+
   it('stores nothing from a page but the places that show the recorded values', () => {
     const lock = lockShowing([...LOCK.shownTexts, ...showTexts({ खातेदार: 'खातेदार क' })]);
 

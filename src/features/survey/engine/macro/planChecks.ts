@@ -11,6 +11,7 @@ import {
   getLabelSimilarity,
   isInGataRow,
   isPress,
+  isRowStep,
   listBest,
   listUnboundColumns,
 } from './steps';
@@ -50,7 +51,7 @@ function planIdentityChecks(macro: Macro, lockStep: MacroStep): Check[] {
   const [firstStep] = listBest(
     steps
       .slice(findOpeningIndex(steps) + 1, steps.indexOf(lockStep))
-      .filter(step => listIdentityChecks(macro, step).length > 0),
+      .filter(step => step.repeat !== 'betweenRows' && listIdentityChecks(macro, step).length > 0),
     // A question such as "Open gata 12?" comes before the gata's own page.
     step => Number(step.target.dialog === null),
   );
@@ -62,7 +63,7 @@ function planEmployeeChecks({ steps, employeeCodeMark: mark }: Macro, lockIndex:
   const location = { label: mark.label, table: mark.table };
   return steps
     .slice(0, lockIndex + 1)
-    .filter(step => listTextsAt(step.shownTexts, location).includes(mark.text))
+    .filter(step => !isRowStep(step) && listTextsAt(step.shownTexts, location).includes(mark.text))
     .filter((step, index) => index === 0 || step === steps[lockIndex])
     .map(step => ({ kind: 'employeeCode', stepId: step.id, location }));
 }

@@ -23,7 +23,7 @@ function findTwin(steps: MacroStep[], step: MacroStep): MacroStep | undefined {
 }
 
 /** Adds to `body` what another row's steps teach: an optional field, a binding, a message. */
-function mergeRow(body: MacroStep[], rowSteps: MacroStep[]): MacroStep[] {
+function mergeRow(body: MacroStep[], rowSteps: MacroStep[], laterRowIndex: number): MacroStep[] {
   const merged = [...body];
   let position = -1;
   for (const step of rowSteps) {
@@ -32,7 +32,9 @@ function mergeRow(body: MacroStep[], rowSteps: MacroStep[]): MacroStep[] {
     );
     const twin = merged[twinIndex] ?? (isPress(step) ? undefined : findTwin(merged, step));
     if (!twin) {
-      merged.splice(++position, 0, step);
+      // The body's indexes are those of the first row.
+      const index = Math.max(0, step.target.index - laterRowIndex - 1);
+      merged.splice(++position, 0, { ...step, target: { ...step.target, index } });
       continue;
     }
     position = Math.max(position, twinIndex);
@@ -83,6 +85,9 @@ function foldRows(steps: MacroStep[], rowCount: number): MacroStep[] {
   const body = merged.slice(0, bodyLength);
   const between = merged.slice(bodyLength);
 
+  // A field that only one recorded row needed is repeated like the others.
+  const hasFieldsPerRow = body.some(step => step.isIndexedByRow);
+
   // An "Add crop" that also preceded the first row begins every row.
   while (
     prefix.length > openingIndex + 1 &&
@@ -93,7 +98,11 @@ function foldRows(steps: MacroStep[], rowCount: number): MacroStep[] {
   }
   return [
     ...prefix,
-    ...body.map((step): MacroStep => ({ ...step, repeat: 'eachRow' })),
+    ...body.map((step): MacroStep => ({
+      ...step,
+      repeat: 'eachRow',
+      isIndexedByRow: step.isIndexedByRow || (hasFieldsPerRow && !isPress(step)),
+    })),
     ...between.map((step): MacroStep => ({ ...step, repeat: 'betweenRows' })),
     ...remainder.slice(lastRow.length),
   ];

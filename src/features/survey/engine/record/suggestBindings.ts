@@ -1,9 +1,15 @@
-import { parseSwitchValue } from '@/domain/portals/shownValues';
+import { maskNumbers, parseSwitchValue } from '@/domain/portals/shownValues';
 import { COLUMNS, isIdentityColumn } from '@contracts/survey/gatas';
 import type { MacroStep } from '@contracts/survey/macro';
 
 import { type GataValues, getCell, listColumns } from '../gataValues';
-import { findSelectionIndex, getLabelSimilarity, isSameCell, listBest } from '../macro/steps';
+import {
+  findSelectionIndex,
+  getBoundColumn,
+  getLabelSimilarity,
+  isSameCell,
+  listBest,
+} from '../macro/steps';
 
 /** How portals label the columns that a list names in English. */
 const COLUMN_LABELS: Record<string, string> = {
@@ -20,10 +26,19 @@ function findColumn(
   text: string,
   label: string,
   gata: GataValues,
-  isGataSelected: boolean,
+  earlierSteps: MacroStep[],
 ): string | null {
-  const columns = [COLUMNS.no, COLUMNS.code, ...listColumns(gata)].filter(column =>
-    gata.rows.some(row => text !== '' && isSameCell(column, text, getCell(gata, row, column))),
+  const isGataSelected = findSelectionIndex(earlierSteps) >= 0;
+  // Any ticked box equals any yes, so a column of them goes to one field only.
+  const takenColumns = earlierSteps
+    .filter(
+      step => step.action === 'toggle' && maskNumbers(step.target.name) !== maskNumbers(label),
+    )
+    .map(getBoundColumn);
+  const columns = [COLUMNS.no, COLUMNS.code, ...listColumns(gata)].filter(
+    column =>
+      !takenColumns.includes(column) &&
+      gata.rows.some(row => text !== '' && isSameCell(column, text, getCell(gata, row, column))),
   );
   const [column = null, otherColumn] = listBest(
     columns,
@@ -56,14 +71,13 @@ export function suggestBindings(
   const boundSteps: MacroStep[] = [];
   for (const step of steps) {
     const { name } = step.target;
-    const isGataSelected = findSelectionIndex(boundSteps) >= 0;
+
     if (step.action === 'click') {
       boundSteps.push(
-        convertToChoice(step, findColumn(name, '', gata, isGataSelected), landKindColumn),
+        convertToChoice(step, findColumn(name, '', gata, boundSteps), landKindColumn),
       );
     } else {
-      const column =
-        step.value === null ? null : findColumn(step.value, name, gata, isGataSelected);
+      const column = step.value === null ? null : findColumn(step.value, name, gata, boundSteps);
       boundSteps.push({ ...step, binding: column ? { kind: 'column', column } : null });
     }
   }
