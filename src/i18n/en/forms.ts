@@ -16,7 +16,7 @@ export const forms = {
   },
   rows: {
     numbered: 'Row {{number}}',
-    correct: 'Correct',
+    correct: 'Fix',
     delete: 'Delete row',
     deleted: 'Row deleted',
     duplicate: 'Duplicate row',
