@@ -93,6 +93,7 @@ export const survey = {
     roundedCodes:
       'Every unique code ends in 0. Excel changes the 16th digit to 0, so compare them with the portal.',
     unreadable: 'The list could not be read',
+    ambiguous: 'One question first',
     correct: 'Correct the text',
     startAgain: 'Start again',
     submit_one: 'Add {{number}} gata',
@@ -227,7 +228,7 @@ export const survey = {
     title: 'Open the table of gatas',
     message: 'Log in and open the village’s table. If it has several pages, take each in turn.',
     nextPage: 'Open the next page and take it too, or finish and fill in the list.',
-    take: 'Take these gatas',
+    take: 'Take gatas',
     unusable: 'Left out, being unreadable or repeated without a unique code: {{number}}.',
   },
   record: {
@@ -309,8 +310,10 @@ export const survey = {
     noEmployeeCode:
       'The portal did not show the employee code of your pass. Check the code on the pass, then record again from a page that shows it.',
     unusedColumn: 'No step enters “{{column}}”',
-    unusedColumnHint: 'If the portal needs it, link it to a step below or record again.',
-    ignoreColumn: 'It is only for my information',
+    unusedColumnHint:
+      'The portal’s own value stays, and a gata with another value in this column is not locked. To enter it, link a step to it or record again.',
+    ignoreColumn: 'It is only my note: never check it',
+    ignoredColumn: '“{{column}}” is only your note. It is neither entered nor checked.',
     source: 'For the other gatas, use',
     repeat: 'How often',
     removeStep: 'Remove this step',

@@ -156,6 +156,10 @@ describe('a table', () => {
     ]);
   });
 
+  test.each(['रकबा (बीघा)', 'Area (acre)'])('does not take %s for hectares', name => {
+    expect(parseGataList(`gata,${name}\n12,2.5`).columns).toEqual([name]);
+  });
+
   test('keeps the abbreviation mark in a name', () => {
     expect(listValues('गाटा,खातेदार\n१०,मो० रफी')).toEqual([{ no: '10', holder: 'मो० रफी' }]);
   });

@@ -46,6 +46,16 @@ export function formatStateName(t: Translate, state: GataState, passKind: PassKi
   return t(state === 'locked' && passKind === 'reviewer' ? 'states.reviewed' : `states.${state}`);
 }
 
+/** "86 locked". */
+export function formatStateCount(
+  t: Translate,
+  state: GataState,
+  count: number,
+  passKind: PassKind,
+): string {
+  return `${formatNumber(count, 0)} ${formatStateName(t, state, passKind).toLowerCase()}`;
+}
+
 export function formatState(t: Translate, gata: SurveyGata, passKind: PassKind): string {
   return gata.isLockPending ? t('states.uncertain') : formatStateName(t, gata.state, passKind);
 }

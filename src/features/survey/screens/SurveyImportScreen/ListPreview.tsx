@@ -48,13 +48,14 @@ export function ListPreview({
     };
   }, [list, passKind]);
   const listError = list.errors.find(error => error.rowNumber === null);
+  const isAmbiguous = listError?.kind === 'ambiguousLayout';
 
   return (
     <>
       {listError ? (
         <Banner
-          tone={listError.kind === 'ambiguousLayout' ? 'warning' : 'danger'}
-          title={t('import.unreadable')}
+          tone={isAmbiguous ? 'warning' : 'danger'}
+          title={t(isAmbiguous ? 'import.ambiguous' : 'import.unreadable')}
           message={t(`listErrors.${listError.kind}`)}
         />
       ) : (

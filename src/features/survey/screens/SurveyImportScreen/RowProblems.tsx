@@ -1,10 +1,7 @@
-import Info from 'lucide-react-native/icons/info';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ListRow, RowGroup, SectionHeader, Text } from '@/components/ui';
-import { useHasLargeText } from '@/hooks/useHasLargeText';
+import { Banner, Button, SectionHeader, Text } from '@/components/ui';
 
 import { createCountOptions } from '../../services/describeGata';
 import type { GataList } from '../../services/gataList/types';
@@ -15,7 +12,6 @@ const MAX_SHOWN_TEXT_LENGTH = 60;
 /** Every line that was not read, with its number, its text and the reason. */
 export function RowProblems({ list }: { list: GataList }): ReactElement | null {
   const { t } = useTranslation(['survey', 'common']);
-  const hasLargeText = useHasLargeText();
   const [shownCount, setShownCount] = useState(PAGE_SIZE);
   const rowErrors = list.errors.filter(error => error.rowNumber !== null);
   const skippedLines = list.skippedRecords.map(({ rowNumber, cells }) => ({
@@ -36,23 +32,19 @@ export function RowProblems({ list }: { list: GataList }): ReactElement | null {
           </Text>
         </>
       )}
-      <RowGroup>
-        {lines.slice(0, shownCount).map(({ kind, rowNumber, value }, index) => (
-          <ListRow
-            key={index}
-            leading={hasLargeText ? null : undefined}
-            icon={kind ? TriangleAlert : Info}
-            tone={kind ? 'danger' : 'info'}
-            title={[
-              t('import.row', { rowNumber: String(rowNumber) }),
-              value.slice(0, MAX_SHOWN_TEXT_LENGTH),
-            ]
-              .filter(Boolean)
-              .join(': ')}
-            subtitle={kind ? t(`listErrors.${kind}`) : t('import.skipped')}
-          />
-        ))}
-      </RowGroup>
+      {lines.slice(0, shownCount).map(({ kind, rowNumber, value }, index) => (
+        <Banner
+          key={index}
+          tone={kind ? 'danger' : 'info'}
+          title={[
+            t('import.row', { rowNumber: String(rowNumber) }),
+            value.slice(0, MAX_SHOWN_TEXT_LENGTH),
+          ]
+            .filter(Boolean)
+            .join(': ')}
+          message={kind ? t(`listErrors.${kind}`) : t('import.skipped')}
+        />
+      ))}
       {lines.length > shownCount && (
         <Button
           variant="text"

@@ -8,7 +8,7 @@ import { createStyleHook, radii, spacing, useTheme } from '@/theme';
 
 import { SHOWN_STATES, STATE_APPEARANCE } from '../../components/stateAppearance';
 import type { JobProgress } from '../../hooks/queries';
-import { formatStateName } from '../../services/describeGata';
+import { formatStateCount } from '../../services/describeGata';
 import { formatTimeLeft, measureProgress } from '../../services/progress';
 
 interface ProgressSummaryProps {
@@ -70,7 +70,7 @@ export function ProgressSummary({
           <Badge
             key={state}
             tone={STATE_APPEARANCE[state].tone}
-            label={`${formatNumber(counts[state], 0)} ${formatStateName(t, state, job.passKind)}`}
+            label={formatStateCount(t, state, counts[state], job.passKind)}
           />
         ))}
       </Row>

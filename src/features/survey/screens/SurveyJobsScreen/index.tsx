@@ -18,6 +18,7 @@ import { SourceSheet } from '../../components/SourceSheet';
 import type { GataCounts } from '../../engine';
 import { useJobs } from '../../hooks/queries';
 import { usePassStatus } from '../../hooks/usePassStatus';
+import { formatStateCount } from '../../services/describeGata';
 import { measureProgress } from '../../services/progress';
 
 export function SurveyJobsScreen({ navigation, route }: ScreenProps<'SurveyJobs'>): ReactElement {
@@ -85,7 +86,7 @@ function JobRow({ job, onPress }: JobRowProps): ReactElement {
       done: formatNumber(job.counts.locked, 0),
       total: formatNumber(totalCount, 0),
     }),
-    job.counts.failed > 0 && `${formatNumber(job.counts.failed, 0)} ${t('states.failed')}`,
+    job.counts.failed > 0 && formatStateCount(t, 'failed', job.counts.failed, job.passKind),
   ];
   return (
     <ListRow

@@ -6,7 +6,7 @@ import type { MacroProblem } from '@contracts/survey/macro';
 
 import { formatColumn } from '../../services/columns';
 import { StepRow } from './StepRow';
-import type { MacroReview } from './useMacroReview';
+import { findStepProblem, type MacroReview } from './useMacroReview';
 
 /** The other problems belong to a step or to a mark, and are shown with it. */
 const MACRO_PROBLEM_KINDS: MacroProblem['kind'][] = [
@@ -30,9 +30,7 @@ export function OpenQuestions({
   const { t } = useTranslation('survey');
   const { macro, problems } = review;
   const macroProblems = problems.filter(({ kind }) => MACRO_PROBLEM_KINDS.includes(kind));
-  const steps = macro.steps.filter(step =>
-    problems.some(problem => 'stepId' in problem && problem.stepId === step.id),
-  );
+  const steps = macro.steps.filter(step => findStepProblem(problems, step));
   const unboundIds = problems.flatMap(problem =>
     problem.kind === 'valueUnbound' ? problem.stepId : [],
   );

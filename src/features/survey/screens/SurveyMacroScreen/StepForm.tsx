@@ -2,14 +2,14 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ChipGroup, Field } from '@/components/ui';
+import { Banner, Button, ChipGroup, Field } from '@/components/ui';
 import type { PassKind } from '@contracts/api/entitlements';
 import { COLUMNS } from '@contracts/survey/gatas';
 import { type MacroStep, STEP_REPEATS } from '@contracts/survey/macro';
 
 import { listColumns } from '../../engine';
 import { DEFAULT_COLUMNS, formatColumn } from '../../services/columns';
-import type { MacroReview } from './useMacroReview';
+import { findStepProblem, type MacroReview } from './useMacroReview';
 
 /** No column has an empty name. */
 const CONSTANT_OPTION = '';
@@ -38,9 +38,11 @@ export function StepForm({ review, step, passKind, onDone }: StepFormProps): Rea
     })),
   ];
   const { binding } = step;
+  const problem = findStepProblem(review.problems, step);
 
   return (
     <>
+      {problem && <Banner tone="warning" message={t(`problems.${problem.kind}`)} />}
       {step.value !== null && (
         <Field label={t('review.source')}>
           <ChipGroup

@@ -7,7 +7,7 @@ import type { MacroStep } from '@contracts/survey/macro';
 
 import { StepNumber } from '../../components/StepNumber';
 import { formatStep, formatStepDetails } from '../../services/describeStep';
-import type { MacroReview } from './useMacroReview';
+import { findStepProblem, type MacroReview } from './useMacroReview';
 
 interface StepRowProps {
   review: MacroReview;
@@ -21,7 +21,7 @@ export function StepRow({
   onPress,
 }: StepRowProps): ReactElement {
   const { t } = useTranslation('survey');
-  const problem = problems.find(candidate => 'stepId' in candidate && candidate.stepId === step.id);
+  const problem = findStepProblem(problems, step);
   const isLockStep = step.id === macro.lockStepId;
   const details = problem
     ? [t(`problems.${problem.kind}`)]

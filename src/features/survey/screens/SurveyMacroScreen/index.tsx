@@ -4,12 +4,22 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryScreen } from '@/components/QueryView';
-import { Button, RowGroup, Screen, SectionHeader, Sheet, StateView, Text } from '@/components/ui';
+import {
+  Banner,
+  Button,
+  RowGroup,
+  Screen,
+  SectionHeader,
+  Sheet,
+  StateView,
+  Text,
+} from '@/components/ui';
 import type { SurveyMacro } from '@/database/schema/survey';
 import type { ScreenProps } from '@/navigation/types';
 
 import { canRunMacro, findMacro, listColumns, listUnboundColumns } from '../../engine';
 import { useMacros } from '../../hooks/queries';
+import { formatColumn } from '../../services/columns';
 import { formatStep } from '../../services/describeStep';
 import { MarkFields } from './MarkFields';
 import { OpenQuestions } from './OpenQuestions';
@@ -42,7 +52,7 @@ export function SurveyMacroScreen({ navigation, route }: ScreenProps<'SurveyMacr
 }
 
 function MacroEditor({ stored }: { stored: SurveyMacro }): ReactElement {
-  const { t } = useTranslation('survey');
+  const { t } = useTranslation(['survey', 'common']);
   const navigation = useNavigation();
   const review = useMacroReview(stored);
   const [openStepId, setOpenStepId] = useState<number | null>(null);
@@ -59,7 +69,7 @@ function MacroEditor({ stored }: { stored: SurveyMacro }): ReactElement {
       footer={
         <Button
           label={t('review.accept')}
-          isDisabled={!canRunMacro(problems, true) || unboundColumns.length > 0}
+          isDisabled={!canRunMacro(problems, true)}
           onPress={review.accept}
         />
       }
@@ -70,6 +80,19 @@ function MacroEditor({ stored }: { stored: SurveyMacro }): ReactElement {
       <OpenQuestions review={review} unboundColumns={unboundColumns} onOpenStep={setOpenStepId} />
       <SectionHeader title={t('review.marks')} />
       <MarkFields review={review} passKind={stored.passKind} />
+      {macro.ignoredColumns.map(column => (
+        <Banner
+          key={column}
+          message={t('review.ignoredColumn', { column: formatColumn(t, column) })}
+          action={{
+            label: t('common:undo'),
+            onPress: () =>
+              review.change({
+                ignoredColumns: macro.ignoredColumns.filter(other => other !== column),
+              }),
+          }}
+        />
+      ))}
       <SectionHeader title={t('review.steps')} />
       <RowGroup>
         {macro.steps.map(step => (

@@ -24,6 +24,13 @@ export interface MacroReview {
   recordAgain: () => void;
 }
 
+export function findStepProblem(
+  problems: MacroProblem[],
+  step: MacroStep,
+): MacroProblem | undefined {
+  return problems.find(problem => 'stepId' in problem && problem.stepId === step.id);
+}
+
 export function useMacroReview(stored: SurveyMacro): MacroReview {
   const { t } = useTranslation(['survey', 'common']);
   const navigation = useNavigation();

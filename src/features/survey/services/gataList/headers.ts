@@ -20,6 +20,7 @@ export type HeaderRole = keyof typeof HEADER_NAMES;
 const HEADER_ROLES = Object.keys(HEADER_NAMES) as HeaderRole[];
 const MAX_HEADER_LENGTH = 60;
 const NUMBER_WORD = /(?:संख्या|नंबर|नम्बर|सं|नं|number|num|no)$/;
+const HECTARE_NOTE = /\( ?(?:in )?(?:हे|ha|hect)/i;
 const TOTAL_LABEL = /^(?:कुल|योग|कुलयोग|महायोग|(?:grand|sub)?total|sum)$/;
 
 /** Drops case, a bracketed unit, punctuation and the abbreviation mark `0`. */
@@ -30,7 +31,9 @@ function foldLabel(cell: string): string {
 /** What a Hindi or English column heading means, if it is a known one. */
 export function findHeaderRole(cell: string): HeaderRole | undefined {
   const name = foldLabel(cell).replace(NUMBER_WORD, '');
-  return HEADER_ROLES.find(role => HEADER_NAMES[role].test(name));
+  const role = HEADER_ROLES.find(candidate => HEADER_NAMES[candidate].test(name));
+  // The area column is in hectares, so one in bigha or acres keeps its own name.
+  return role === 'area' && cell.includes('(') && !HECTARE_NOTE.test(cell) ? undefined : role;
 }
 
 export function isTotalLabel(cell: string): boolean {
