@@ -1,4 +1,3 @@
-import { PortalProvider } from '@gorhom/portal';
 import {
   DefaultTheme,
   NavigationContainer,
@@ -8,6 +7,7 @@ import type { ReactElement, Ref } from 'react';
 
 import { ConfirmHost } from '@/components/ConfirmHost';
 import { ToastHost, ToastProvider } from '@/components/ToastHost';
+import { SheetHost } from '@/components/ui';
 import { LockGate } from '@/features/lock/components/LockGate';
 import { OnboardingScreen } from '@/features/onboarding/screens/OnboardingScreen';
 import { IncomingLinkProvider } from '@/modules/links';
@@ -41,7 +41,7 @@ export function AppShell({ navigationRef }: AppShellProps): ReactElement {
           <LockGate>
             <ConfirmHost>
               <NavigationContainer ref={navigationRef} theme={navigationTheme}>
-                <PortalProvider>
+                <SheetHost>
                   {hasOnboarded ? (
                     <>
                       <RootNavigator />
@@ -50,7 +50,7 @@ export function AppShell({ navigationRef }: AppShellProps): ReactElement {
                   ) : (
                     <OnboardingScreen />
                   )}
-                </PortalProvider>
+                </SheetHost>
               </NavigationContainer>
             </ConfirmHost>
             <ToastHost />

@@ -1,5 +1,6 @@
 import { PDFDocument } from '@cantoo/pdf-lib';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { createApplication } from '@/modules/applications';
 import { createItem, listItems } from '@/modules/items';
@@ -71,6 +72,14 @@ describe('work files', () => {
     await press('Save');
     await press('1 pending task');
     expect(screen.getByText('Applicant A')).toBeOnTheScreen();
+  });
+
+  test('a screen reader cannot reach the screen behind a sheet', async () => {
+    jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValueOnce(true);
+    await renderApp();
+    await press(/Start your first work file/);
+    await screen.findByText('File name');
+    expect(screen.queryByText('Measure a plot')).not.toBeOnTheScreen();
   });
 
   test('a file needs a name', async () => {
