@@ -82,6 +82,15 @@ describe('work files', () => {
     expect(screen.queryByText('Measure a plot')).not.toBeOnTheScreen();
   });
 
+  test('a sheet of choices closes when another screen opens', async () => {
+    const app = await renderApp();
+    await press('Settings');
+    await press(/^Text size/);
+    await screen.findByText('Largest');
+    await app.navigate('Search');
+    expect(screen.queryByText('Largest')).not.toBeOnTheScreen();
+  });
+
   test('a file needs a name', async () => {
     await renderApp();
     await press('Start your first work file');
