@@ -383,6 +383,15 @@ describe('QR reader', () => {
     return app;
   }
 
+  it('opens from the scanner', async () => {
+    const app = await renderApp();
+    await app.navigate('Scanner');
+
+    await press('QR code');
+
+    expect(await screen.findByText('Hold the QR code inside the frame')).toBeTruthy();
+  });
+
   it('copies the decoded text only after asking', async () => {
     const app = await scanCode('ग्राम खिरिया, गाटा 214');
 

@@ -92,7 +92,11 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'denied',
-    run: async ({ t, page, navigate, waitForText, capture }) => {
+    run: async ({ t, page, navigate, press, waitForText, capture }) => {
+      await navigate('Scanner');
+      await waitForText(t('scanner:capture.hint'));
+      await capture('scanner.firstPage');
+      await press(t('close'));
       await page.evaluate(() => (window.sihadda.ports.permissions.statuses.camera = 'denied'));
       await navigate('Scanner');
       await waitForText(t('camera:permission.denied'));

@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import Images from 'lucide-react-native/icons/images';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -34,7 +36,8 @@ export function PageCapture({
   onFinished,
   onClose,
 }: PageCaptureProps): ReactElement {
-  const { t } = useTranslation('scanner');
+  const { t } = useTranslation(['scanner', 'camera']);
+  const navigation = useNavigation();
   const camera = useCamera('document');
   const { data: pages = [] } = useDraftPages();
   const { capturePhoto, importPhotos, isBusy } = useAddPhotos({
@@ -57,7 +60,18 @@ export function PageCapture({
       <CaptureLayout
         title={title}
         onClose={onClose}
-        actions={<FlashButton camera={camera} />}
+        actions={
+          <>
+            {pages.length === 0 && (
+              <IconButton
+                icon={QrCode}
+                label={t('camera:qr.title')}
+                onPress={() => navigation.navigate('QrScanner')}
+              />
+            )}
+            <FlashButton camera={camera} />
+          </>
+        }
         footer={
           <>
             <Text variant="caption" color="textSecondary" align="center">

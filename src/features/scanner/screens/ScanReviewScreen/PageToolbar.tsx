@@ -6,11 +6,10 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Icon, Row, Text, Touchable } from '@/components/ui';
 import { useToast } from '@/hooks/useToast';
-import { MIN_TOUCH_SIZE, spacing } from '@/theme';
+import { createStyleHook, MIN_TOUCH_SIZE, spacing } from '@/theme';
 
 import { usePageEditor } from '../../hooks/useScanDraft';
 import type { DraftPage, ScanDestination } from '../../services/scanDraft';
@@ -29,6 +28,7 @@ export function PageToolbar({
   pageCount,
 }: PageToolbarProps): ReactElement {
   const { t } = useTranslation(['scanner', 'common']);
+  const styles = useStyles();
   const navigation = useNavigation();
   const showToast = useToast();
   const { changePage, changePages } = usePageEditor(destination);
@@ -73,7 +73,13 @@ export function PageToolbar({
       {tools.map(({ icon, label, onPress, isDisabled }) => (
         <Touchable key={label} disabled={isDisabled} onPress={() => onPress()} style={styles.tool}>
           <Icon icon={icon} color="primary" />
-          <Text variant="caption" align="center" numberOfLines={1}>
+          <Text
+            variant="caption"
+            align="center"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1}
+            style={styles.label}
+          >
             {label}
           </Text>
         </Touchable>
@@ -82,12 +88,10 @@ export function PageToolbar({
   );
 }
 
-const styles = StyleSheet.create({
-  tool: {
-    flexGrow: 1,
-    flexShrink: 1,
-    minHeight: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    gap: spacing.xxs,
-  },
-});
+/** Five labels must fit side by side on a 320 dp screen. */
+const MAX_LABEL_FONT_SIZE = 15;
+
+const useStyles = createStyleHook(({ typography }) => ({
+  tool: { flex: 1, minHeight: MIN_TOUCH_SIZE, alignItems: 'center', gap: spacing.xxs },
+  label: { fontSize: Math.min(typography.caption.fontSize, MAX_LABEL_FONT_SIZE) },
+}));
