@@ -1,9 +1,18 @@
 import { z } from 'zod';
 
+/**
+ * What is done with a POST form, in case it answers with a file:
+ * - `remember`: its body is kept in the page, for the `download` script to send again.
+ * - `fetch`: it is sent by `fetch`, because its captcha is valid only once.
+ * - `ignore`: it is neither read nor sent again, because it may be a login or a lock.
+ */
+const FORM_MODES = ['remember', 'fetch', 'ignore'] as const;
+export type FormMode = (typeof FORM_MODES)[number];
+
 /** Takes over downloads, printing, pop-ups and file inputs, and reports them as page events. */
 export const pageHooksScript = {
   name: 'pageHooks',
-  input: z.object({ hasFileForms: z.boolean() }),
+  input: z.object({ formMode: z.enum(FORM_MODES) }),
   output: z.null(),
 };
 

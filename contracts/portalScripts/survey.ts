@@ -111,6 +111,8 @@ const obstacleSchema = z.object({
     'unreachable',
     'dialog',
     'rejected',
+    // An error message after a 5xx answer, which does not say whether the request took effect.
+    'serverError',
     'controlMissing',
     'countMismatch',
     'rowMissing',

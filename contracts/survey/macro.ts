@@ -118,6 +118,8 @@ export type MacroProblem =
   | { kind: 'valueUnverified'; stepId: number }
   /** A value is entered after the lock step. */
   | { kind: 'valueAfterLock'; stepId: number }
+  /** The lock was pressed before too, as after a refusal. That step must be deleted. */
+  | { kind: 'lockRepeated'; stepId: number }
   /** Row steps must be consecutive, and precede the lock step. */
   | { kind: 'repeatInvalid'; stepId: number }
   /** Review mode: a choice must be bound to the `decision` column. */

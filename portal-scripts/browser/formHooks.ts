@@ -1,3 +1,4 @@
+import type { FormMode } from '@contracts/portalScripts/browser';
 import { getHttpsOrigin } from '@contracts/portalScripts/origins';
 
 import { downloadFile } from './downloadFile';
@@ -26,25 +27,18 @@ async function submitByFetch(url: string, body: BodyInit, onRewrite: () => void)
   onRewrite();
 }
 
-/**
- * A web view reports a download by its URL alone, so each POST is remembered for the `download`
- * script to repeat. With `hasFileForms` it is fetched instead, as a captcha is valid only once.
- * Returns the listener for `submit` events.
- */
-export function hookForms(
-  hasFileForms: boolean,
-  onRewrite: () => void,
-): (event: SubmitEvent) => void {
+/** A web view reports a download by its URL alone. Returns the listener for `submit` events. */
+export function hookForms(formMode: FormMode, onRewrite: () => void): (event: SubmitEvent) => void {
   function interceptSubmission(form: HTMLFormElement, submitter: HTMLElement | null): boolean {
     if (form.target === '_blank') form.target = '_self';
     const isSameOrigin = getHttpsOrigin(String(form.action)) === getHttpsOrigin(location.href);
-    if (form.method !== 'post' || !isSameOrigin) return false;
+    if (formMode === 'ignore' || form.method !== 'post' || !isSameOrigin) return false;
     // A login answers with no file, and its fields must not be read.
     if (form.querySelector('[type=password]')) return false;
     const post = { url: form.action, body: createBody(form, submitter) };
-    if (hasFileForms) void submitByFetch(post.url, post.body, onRewrite);
+    if (formMode === 'fetch') void submitByFetch(post.url, post.body, onRewrite);
     else getPageState().lastPost = post;
-    return hasFileForms;
+    return formMode === 'fetch';
   }
 
   const { submit } = HTMLFormElement.prototype;

@@ -1,3 +1,5 @@
+import type { FormMode } from '@contracts/portalScripts/browser';
+
 import { handleFileInputClick, hookForms } from './formHooks';
 import {
   handleLinkClick,
@@ -9,12 +11,12 @@ import {
 import { getPageState } from './pageState';
 
 /** Does nothing in a document that already has the hooks. */
-export function installPageHooks(hasFileForms: boolean): void {
+export function installPageHooks(formMode: FormMode): void {
   const state = getPageState();
   if (state.hasHooks) return;
   state.hasHooks = true;
 
-  const handleSubmit = hookForms(hasFileForms, addListeners);
+  const handleSubmit = hookForms(formMode, addListeners);
   function addListeners(): void {
     window.addEventListener('click', handleLinkClick);
     window.addEventListener('click', handleFileInputClick, true);

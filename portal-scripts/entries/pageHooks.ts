@@ -3,7 +3,7 @@ import type { pageHooksScript } from '@contracts/portalScripts/browser';
 import { installPageHooks } from '../browser/installPageHooks';
 import type { ScriptHandler } from '../runtime/runScript';
 
-export const handleCall: ScriptHandler<typeof pageHooksScript> = async ({ hasFileForms }) => {
-  installPageHooks(hasFileForms);
+export const handleCall: ScriptHandler<typeof pageHooksScript> = async ({ formMode }) => {
+  installPageHooks(formMode);
   return null;
 };

@@ -33,7 +33,7 @@ function findChange(
 
 /** Forgets what earlier actions caused, so that what follows is this action's doing. */
 function resetObservations({ confirms }: ActInput): void {
-  getSurveyState().hasFailedRequest = false;
+  getSurveyState().requestFailure = null;
   markMessagesStale();
   replayNativeDialogs(confirms);
 }

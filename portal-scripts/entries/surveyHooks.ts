@@ -6,7 +6,7 @@ import { installSurveyHooks } from '../survey/installSurveyHooks';
 
 export const handleCall: ScriptHandler<typeof surveyHooksScript> = async () => {
   // A run can follow a link to a new tab before the browser has installed its own hooks.
-  installPageHooks(false);
+  installPageHooks('ignore');
   installSurveyHooks();
   return null;
 };

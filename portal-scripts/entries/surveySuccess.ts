@@ -29,7 +29,7 @@ export const handleCall: ScriptHandler<typeof surveySuccessScript> = async (
       const interruption = findInterruption(wait);
       if (!isSuccessSeen) return interruption;
       // A success beside an error leaves the outcome in doubt.
-      return interruption?.kind === 'rejected'
+      return interruption?.kind === 'rejected' || interruption?.kind === 'serverError'
         ? { ...interruption, kind: 'dialog' as const }
         : { status: 'shown' as const };
     },

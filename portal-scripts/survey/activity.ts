@@ -4,7 +4,8 @@ import { getSurveyState, reportProgress, REQUEST_EVENT_NAME } from './surveyStat
 const MAX_REACTION_DELAY_MS = 1000;
 /** Requests that stay open or that nothing waits for: push channels and analytics. */
 const BACKGROUND_URL = /signalr|socket\.io|sockjs|long-?poll|analytics|doubleclick|clarity\.ms/i;
-const GATEWAY_ERROR_STATUSES = [502, 503, 504];
+const UNREACHABLE_STATUSES = [0, 408, 502, 503, 504];
+const MIN_SERVER_ERROR_STATUS = 500;
 
 /** Returns the function that ends the activity. */
 function startActivity(): () => void {
@@ -35,12 +36,25 @@ function trackRequest(): (status: number) => void {
   window.dispatchEvent(new Event(REQUEST_EVENT_NAME));
   const endActivity = startActivity();
   return status => {
-    if (status === 0 || GATEWAY_ERROR_STATUSES.includes(status)) {
-      getSurveyState().hasFailedRequest = true;
-    }
+    const state = getSurveyState();
+    if (UNREACHABLE_STATUSES.includes(status)) state.requestFailure = 'unreachable';
+    else if (status >= MIN_SERVER_ERROR_STATUS) state.requestFailure ??= 'serverError';
     trackReaction();
     endActivity();
   };
+}
+
+function trackBodyReading(response: Response): void {
+  for (const method of ['json', 'text'] as const) {
+    const readBody = response[method].bind(response);
+    response[method] = () => {
+      const endActivity = startActivity();
+      return readBody().finally(() => {
+        trackReaction();
+        endActivity();
+      });
+    };
+  }
 }
 
 function hookFetch(): void {
@@ -52,27 +66,16 @@ function hookFetch(): void {
     }
     const endRequest = trackRequest();
     const response = fetch(...parameters);
-    // The body arrives after the promise resolves, and a clone's end shows when it has.
     response
-      .then(answer =>
-        answer
-          .clone()
-          .arrayBuffer()
-          .then(() => answer.status),
-      )
+      .then(async answer => {
+        trackBodyReading(answer);
+        // The body arrives after the promise resolves, and a clone's end shows when it has.
+        await answer.clone().arrayBuffer();
+        return answer.status;
+      })
       .then(endRequest, () => endRequest(0));
     return response;
   };
-  for (const method of ['json', 'text'] as const) {
-    const readBody = Response.prototype[method];
-    Response.prototype[method] = function () {
-      const endActivity = startActivity();
-      return readBody.call(this).finally(() => {
-        trackReaction();
-        endActivity();
-      });
-    };
-  }
 }
 
 function hookXmlHttpRequests(): void {

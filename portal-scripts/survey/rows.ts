@@ -2,6 +2,7 @@ import {
   isGataLabel,
   isSameIdentifier,
   isSameValue,
+  isSerialLabel,
   isUniqueCode,
 } from '@/domain/portals/shownValues';
 import type { RowCandidate, RowQuery } from '@contracts/portalScripts/survey';
@@ -15,7 +16,6 @@ import { readText } from './text';
 import { FIELD_SELECTOR } from './widgets';
 
 const CARD_SELECTOR = 'li, article, .card, mat-card, [role=listitem]';
-const SERIAL_LABEL = /^(क्रम|क्र|#|s\.?\s?no|sr|sl|serial)/i;
 
 type Cell = Pick<ShownText, 'label' | 'text'>;
 
@@ -98,7 +98,7 @@ export function describeRow(
   if (!row) return null;
   const keys = candidates.flatMap(candidate =>
     row.cells
-      .filter(cell => matchesKey(cell.text, candidate) && !SERIAL_LABEL.test(cell.label))
+      .filter(cell => matchesKey(cell.text, candidate) && !isSerialLabel(cell.label))
       .map(({ label }) => ({ ...candidate, label })),
   );
   // A holder's row may repeat the gata's number, and a khata number may happen to equal it.

@@ -20,8 +20,9 @@ const LABEL_SELECTOR = 'dt, th, legend';
 /** Splits `ग्राम: रामपुर, गाटा: 12 | रबी` after each label, and between the pairs. */
 const PAIR_SEPARATOR = /\s*\|\s*|[,;]\s+(?=[^,;:]+:)/;
 const LABEL_PREFIX = /^([^:]*[^\d:]):-?\s*(.*)$/;
-/** A number inside a phrase, as in `गाटा संख्या 12/3 का विवरण`. */
-const EMBEDDED_NUMBER = /([^\d०-९]*[^\d०-९\s(])[\s(]+([\d०-९][^\s,)]*)/g;
+const NUMBER = /[\d०-९](?:\s*\/\s*[\d०-९]|[^\s,)])*(?: (?:[अ-ह]?मि[0०.]?|[अ-ह])(?![^\s,)]))?/;
+/** A number inside a phrase, as in `गाटा संख्या 12 / 3 क का विवरण`. */
+const EMBEDDED_NUMBER = new RegExp(`([^\\d०-९]*[^\\d०-९\\s(])[\\s(]+(${NUMBER.source})`, 'g');
 
 /** Numbers are dropped, so that `फसल 1` and `फसल 2` are one label with two values. */
 function toLabel(text: string): string {

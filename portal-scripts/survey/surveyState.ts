@@ -8,7 +8,8 @@ interface SurveyState {
   /** While positive, the page is reacting to an action or a response, and its timers count. */
   reactionCount: number;
   isUnloading: boolean;
-  hasFailedRequest: boolean;
+  /** How a request since the last action has failed, if one has. */
+  requestFailure: 'unreachable' | 'serverError' | null;
   /** A field that the user or the run has edited shows the input, not what the portal stored. */
   editedFields: WeakSet<Element>;
   /** A field stays secret when "show password" changes its type. */
@@ -31,7 +32,7 @@ export function getSurveyState(): SurveyState {
     activities: new Set(),
     reactionCount: 0,
     isUnloading: false,
-    hasFailedRequest: false,
+    requestFailure: null,
     editedFields: new WeakSet(),
     passwordFields: new WeakSet(),
     staleMessages: new WeakMap(),

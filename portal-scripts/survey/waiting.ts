@@ -78,7 +78,7 @@ export function isAtRest(): boolean {
 
 function createRejection(text: string): Obstacle {
   if (SESSION_END_WORDS.test(text)) return createObstacle('login', text);
-  return createObstacle(getSurveyState().hasFailedRequest ? 'unreachable' : 'rejected', text);
+  return createObstacle(getSurveyState().requestFailure ?? 'rejected', text);
 }
 
 /** A secret field, an error or a dialog that the recording did not meet. */
@@ -109,7 +109,7 @@ export function findInterruption({ knownMessages }: WaitOptions): Obstacle | und
 
 /** The obstacle for a wait that has timed out. */
 export function createTimeoutObstacle(): Obstacle {
-  const isUnreachable = !isAtRest() || getSurveyState().hasFailedRequest;
+  const isUnreachable = !isAtRest() || getSurveyState().requestFailure !== null;
   return createObstacle(isUnreachable ? 'unreachable' : 'controlMissing');
 }
 

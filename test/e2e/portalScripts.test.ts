@@ -1,7 +1,7 @@
 import type { Browser } from 'playwright-core';
 
 import { type Court, createCaseFormPlan, NEXT_HEARING_LABELS } from '@/domain/portals/courtCases';
-import { hasFileForms, type PortalId } from '@/domain/portals/portalList';
+import { getFormMode, type PortalId } from '@/domain/portals/portalList';
 import { createI18n } from '@/i18n/createI18n';
 import { type DownloadedFile, DownloadReceiver } from '@/modules/portals/saving/DownloadReceiver';
 import { PRINT_STYLE_SHEET, printCapture } from '@/modules/portals/saving/printCapture';
@@ -47,7 +47,7 @@ afterAll(() => browser.close());
 async function openReplica(portalId: PortalId, options = {}) {
   const replica = await openReplicaPage(browser, portalId, { delayMs: 0, ...options });
   addCleanup(() => replica.page.context().close());
-  await replica.session.run(pageHooksScript, { hasFileForms: hasFileForms(portalId) });
+  await replica.session.run(pageHooksScript, { formMode: getFormMode(portalId) });
   return replica;
 }
 

@@ -1,3 +1,4 @@
+import type { FormMode } from '@contracts/portalScripts/browser';
 import { getHttpsOrigin } from '@contracts/portalScripts/origins';
 
 /** The fixed list of official portals, with each one's start page. */
@@ -49,9 +50,15 @@ export const PORTAL_GROUPS = {
 
 export type PortalGroup = keyof typeof PORTAL_GROUPS;
 
-/** True for a portal whose captcha forms can answer with a file. */
-export function hasFileForms(portalId: PortalId): boolean {
-  return portalId === 'circleRates';
+const FORM_MODES: Partial<Record<PortalId, FormMode>> = {
+  circleRates: 'fetch',
+  ansh: 'ignore',
+  cropSurvey: 'ignore',
+  eKhasraLogin: 'ignore',
+};
+
+export function getFormMode(portalId: PortalId): FormMode {
+  return FORM_MODES[portalId] ?? 'remember';
 }
 
 /** The status page of an application. Only eDistrict takes the number in its address. */

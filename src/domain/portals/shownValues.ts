@@ -90,3 +90,7 @@ export function maskNumbers(text: string): string {
 export function isGataLabel(label: string): boolean {
   return /गाटा|गाटे|खसरा|भूखण्ड|भूखंड|gata|khasra|plot|survey n/i.test(label);
 }
+
+export function isSerialLabel(label: string): boolean {
+  return /^(क्रम|क्रमांक|क्र|#|s\.?\s?no|sr|sl|serial)($|[\s.0०॰])/i.test(label);
+}

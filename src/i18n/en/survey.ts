@@ -335,6 +335,8 @@ export const survey = {
     valueUnbound: 'Does this come from the list, or is it the same for every gata?',
     valueUnverified:
       'The portal did not show this value after saving, so these steps can fill but not lock.',
+    lockRepeated:
+      'The lock was also pressed here, before the marked lock step. Delete this step and its confirmation.',
     valueAfterLock:
       'This value is entered after the lock step. Choose a later lock step, or remove this one.',
     repeatInvalid: 'Repeated steps must follow each other and come before the lock.',

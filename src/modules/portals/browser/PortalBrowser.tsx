@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/ui';
 import { getHostName } from '@/domain/portals/navigationPolicy';
-import { hasFileForms } from '@/domain/portals/portalList';
+import { getFormMode } from '@/domain/portals/portalList';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { usePorts } from '@/ports/PortsContext';
 import { spacing } from '@/theme';
@@ -34,7 +34,7 @@ export function PortalBrowser({ browser, workFileId }: PortalBrowserProps): Reac
 
   useEffect(() => {
     if (loadCount === 0 || !portalId) return;
-    const input = { hasFileForms: hasFileForms(portalId) };
+    const input = { formMode: getFormMode(portalId) };
     // It fails only when the page has gone, and the next page's load runs it again.
     session.run(pageHooksScript, input, { portalId }).catch(() => undefined);
   }, [session, portalId, loadCount]);

@@ -1,4 +1,7 @@
 import { canRunMacro, listMacroProblems } from '../macro/macroProblems';
+import { planChecks } from '../macro/planChecks';
+import { hasEmployeeCode } from '../macro/steps';
+import { hasSeenLock } from '../record/draftMacro';
 import {
   choose,
   click,
@@ -203,9 +206,54 @@ describe('the problems of a macro', () => {
     expect(listMacroProblems(macro, 'reviewer')).toEqual([{ kind: 'decisionUnbound' }]);
   });
 
+  it('include an earlier press of the lock', () => {
+    const refusedLock = { ...LOCK, messages: [{ text: 'लॉक असफल', answer: null }] };
+    const macro = draft([OPEN, ...enterCrop(WHEAT), SAVE, refusedLock, LOCK]);
+
+    expect(listProblems(macro)).toEqual([{ kind: 'lockRepeated', stepId: 5 }]);
+  });
+
   it('allow only filling when a value cannot be read back', () => {
     const problems = [{ kind: 'valueUnverified', stepId: 3 }];
 
     expect([canRunMacro(problems, true), canRunMacro(problems, false)]).toEqual([true, false]);
   });
+});
+
+it("reads a crop's area in the table of crops, and not in an equal total with a closer label", () => {
+  const crops = showCrops([WHEAT]).map(shown => ({
+    ...shown,
+    label: shown.label.replace('क्षेत्रफल', 'रकबा'),
+  }));
+  const lock = lockShowing([...showGata('12'), ...showTexts({ क्षेत्रफल: '0.4' }), ...crops]);
+
+  const { checks } = planChecks(draft([OPEN, ...enterCrop(WHEAT), SAVE, lock]), 'survey');
+
+  expect(checks.filter(({ column }) => column === 'area')).toMatchObject([
+    { location: { label: 'रकबा' } },
+  ]);
+});
+
+it.each(['लॉक असफल', 'लॉक नहीं किया गया', 'Lock unsuccessful', 'Not locked'])(
+  'does not take "%s" for a lock',
+  text => {
+    const macro = draft([OPEN, SAVE, { ...LOCK, messages: [{ text, answer: null }] }]);
+
+    expect(hasSeenLock(macro, 'survey')).toBe(false);
+  },
+);
+
+it('does not take a successful save for a lock', () => {
+  const macro = draft([OPEN, { ...SAVE, messages: [{ text: 'सफलतापूर्वक सुरक्षित', answer: null }] }]);
+
+  expect(hasSeenLock(macro, 'survey')).toBe(false);
+});
+
+it.each([
+  ['स्वागत है (e1042)', 'E1042', true],
+  ['कोड: ले-१२', 'ले-12', true],
+  ['कोड: क-12', 'ले-12', false],
+  ['स्वागत है', '-', false],
+])('decides whether "%s" shows the employee code %s', (text, code, expected) => {
+  expect(hasEmployeeCode(text, [code])).toBe(expected);
 });

@@ -1,9 +1,22 @@
 import { AppError } from '@/domain/AppError';
 import { Install } from '@dev/survey/Install';
-import { createPassJob, runConfirming } from '@dev/survey/SurveyRig';
+import { acceptMacro, createPassJob, runConfirming } from '@dev/survey/SurveyRig';
 
 import { createRunner, listGatas, resolveGata, resolveGataValues, saveMacro, updateJob } from '..';
-import { draftCropMacro, EMPLOYEE_CODE, GRAM, showCrops, showGata, WHEAT } from './recordings';
+import {
+  choose,
+  draft,
+  draftCropMacro,
+  EMPLOYEE_CODE,
+  GRAM,
+  lockShowing,
+  OPEN,
+  SAVE,
+  showCrops,
+  showGata,
+  type,
+  WHEAT,
+} from './recordings';
 
 const createObstacle = (kind, text = '') => ({ status: 'obstacle', kind, text, heldIndex: null });
 
@@ -12,6 +25,7 @@ function createFakePortal() {
   const portal = {
     employeeCode: EMPLOYEE_CODE,
     lockedNumbers: [] as string[],
+    enteredValues: [] as string[],
     overrides: {} as Record<string, () => unknown>,
     alterRows: rows => rows,
     runInEveryDocument: async () => undefined,
@@ -40,6 +54,7 @@ function createFakePortal() {
       value,
     }) => {
       if (row) [no, rows] = [row.text, []];
+      if (value) portal.enteredValues.push(value);
       if (value) form = { ...form, [name === 'फसल' ? 'crop' : 'area']: value };
       if (name === 'सुरक्षित करें') rows = portal.alterRows([...rows, form]);
       if (name === 'लॉक करें') portal.lockedNumbers.push(no);
@@ -50,7 +65,10 @@ function createFakePortal() {
   return portal;
 }
 
-async function setUp(valuesByGata = [[WHEAT], [GRAM]], { passKind = 'survey', ...changes } = {}) {
+async function setUp(
+  valuesByGata = [[WHEAT], [GRAM]],
+  { passKind = 'survey', macro = draftCropMacro(), ...changes } = {},
+) {
   const services = await new Install().launch();
   const rows = valuesByGata.flatMap((values, index) =>
     values.map(row => ({ no: String(21 + index), code: null, values: row })),
@@ -59,7 +77,7 @@ async function setUp(valuesByGata = [[WHEAT], [GRAM]], { passKind = 'survey', ..
   await saveMacro(services, {
     passKind,
     landKind: '',
-    macro: { ...draftCropMacro(), isReviewed: true },
+    macro: { ...macro, isReviewed: true },
   });
   const portal = createFakePortal();
   const runner = createRunner({ services, session: portal, jobId: job.id });
@@ -83,6 +101,17 @@ describe('the first replayed gata', () => {
     await runner.start();
 
     expect(portal.lockedNumbers).toEqual([]);
+  });
+
+  it('waits again after a pause if no step chooses the village', async () => {
+    const { runner, portal } = await setUp();
+    portal.overrides.success = () => void runner.pause();
+    await runConfirming(runner);
+    const questions = recordQuestions(runner);
+
+    await runConfirming(runner);
+
+    expect(questions.map(({ gata }) => gata.no)).toEqual(['22']);
   });
 
   it('is the only one that waits, and shows what the portal holds', async () => {
@@ -144,6 +173,17 @@ describe('a gata fails, unlocked,', () => {
     await runConfirming(runner);
 
     expect(await readFirstFailure()).toEqual({ kind: 'columnUnrecorded', column: 'सिंचित' });
+  });
+
+  it('when the portal has filled in another crop than the one that was left as it was', async () => {
+    const lock = lockShowing([...showGata('12'), ...showCrops([WHEAT])]);
+    const macro = draft([OPEN, type('क्षेत्रफल', '0.4'), SAVE, lock]);
+    const { runner, portal, readFirstFailure } = await setUp([[WHEAT]], { macro });
+    portal.alterRows = rows => rows.map(row => ({ ...row, crop: 'चना' }));
+
+    await runConfirming(runner);
+
+    expect(await readFirstFailure()).toMatchObject({ kind: 'valueMismatch', shown: 'चना' });
   });
 
   it('when the list lacks a column that a step needs', async () => {
@@ -251,6 +291,7 @@ describe('a lock', () => {
   it.each([
     ['no answer', createObstacle('controlMissing')],
     ['a server error', createObstacle('rejected', 'Internal server error')],
+    ['an error after a 500 answer', createObstacle('serverError', 'त्रुटि')],
     ['the login page', createObstacle('login')],
   ])('that meets %s is not sent again on resuming', async (_, obstacle) => {
     const { runner, portal } = await setUp();
@@ -275,5 +316,51 @@ describe('a lock', () => {
       ['locked', 'locked'],
       ['21', '22'],
     ]);
+  });
+});
+
+describe('a review', () => {
+  function setUpReview(values, changes) {
+    const steps = [
+      OPEN,
+      choose('Decision', 'Approve'),
+      type('Remark', 'सही है'),
+      lockShowing(showGata('12')),
+    ];
+    return setUp([[values]], {
+      passKind: 'reviewer',
+      macro: acceptMacro(draft(steps, [{}], 'reviewer')),
+      ...changes,
+    });
+  }
+
+  function runDeciding(runner, decision: string) {
+    runner.store.subscribe(({ phase }) => phase.status === 'deciding' && runner.decide(decision));
+    return runConfirming(runner);
+  }
+
+  it('sends another decision without the remark of the recorded one', async () => {
+    const { runner, portal } = await setUpReview({}, {});
+
+    await runDeciding(runner, 'Reject');
+
+    expect(portal.enteredValues).toEqual(['Reject']);
+  });
+
+  it.each([
+    ["asks by default, despite the record's own cell", { decision: 'Hold' }, {}, 'Reject'],
+    ["can use the record's own cell", { decision: 'Hold' }, { stopsOnPhotos: false }, 'Hold'],
+    [
+      'never uses a common value',
+      {},
+      { stopsOnPhotos: false, commonValues: { decision: 'Hold' } },
+      'Reject',
+    ],
+  ])('%s', async (_, values, changes, expected) => {
+    const { runner, portal } = await setUpReview(values, changes);
+
+    await runDeciding(runner, 'Reject');
+
+    expect(portal.enteredValues).toEqual([expected]);
   });
 });

@@ -1,4 +1,4 @@
-import { parseSwitchValue } from '@/domain/portals/shownValues';
+import { isSerialLabel, parseSwitchValue } from '@/domain/portals/shownValues';
 import { isIdentityColumn } from '@contracts/survey/gatas';
 import type { Macro, MacroStep, TextLocation } from '@contracts/survey/macro';
 
@@ -88,20 +88,30 @@ export class ValueLocator {
         this.isOwnLocation(value, location, texts)
       );
     });
-    return listBest(locations, ({ label }) => getLabelSimilarity(value.label, label)).map(
-      location => ({
-        kind: isPerRow ? 'rowValue' : 'value',
-        stepId: step.id,
-        location,
-        column: value.column,
-        recordedText: value.text,
-        recordedCount: listTextsAt(step.shownTexts, location).length,
-      }),
-    );
+    // A label cannot tell the saved value from an equal total or echo, so every candidate is checked.
+    const getScore = ({ label, table }: TextLocation): number => {
+      if (!isSaved) return getLabelSimilarity(value.label, label);
+      return isPerRow && table ? this.countValuesIn(step, table) : 0;
+    };
+    return listBest(locations, getScore).map(location => ({
+      kind: isPerRow ? 'rowValue' : 'value',
+      stepId: step.id,
+      location,
+      column: value.column,
+      recordedText: value.text,
+      recordedCount: listTextsAt(step.shownTexts, location).length,
+    }));
+  }
+
+  private countValuesIn({ shownTexts }: MacroStep, table: string): number {
+    return this.values.filter(({ column, text }) =>
+      shownTexts.some(shown => shown.table === table && isSameCell(column, shown.text, text)),
+    ).length;
   }
 
   /** An equal text can belong to another field, and any yes equals any other. */
   private isOwnLocation(value: EnteredValue, { label }: TextLocation, texts: string[]): boolean {
+    if (isSerialLabel(label)) return false;
     const isCommonText = parseSwitchValue(value.text) !== null || value.text === '';
     if (isCommonText && getLabelSimilarity(value.label, [label, ...texts].join(' ')) === 0)
       return false;

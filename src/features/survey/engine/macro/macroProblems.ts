@@ -1,7 +1,8 @@
 import type { PassKind } from '@contracts/api/entitlements';
 import { COLUMNS } from '@contracts/survey/gatas';
-import type { Macro, MacroProblem } from '@contracts/survey/macro';
+import type { Macro, MacroProblem, MacroStep } from '@contracts/survey/macro';
 
+import { listLocations } from './checks';
 import { planChecks } from './planChecks';
 import {
   findLockIndex,
@@ -9,8 +10,11 @@ import {
   findSuccessIndex,
   getBoundColumn,
   isLeftOver,
+  isPress,
   isRowStep,
 } from './steps';
+
+const UNAMBIGUOUS_LOCK_WORDS = /लॉक|लाक|lock|freeze/i;
 
 /** The portal's messages from the lock step on, or all of them while no lock is marked. */
 export function listSuccessCandidates(macro: Macro): NonNullable<Macro['success']>[] {
@@ -38,6 +42,25 @@ function listMarkProblems(macro: Macro): MacroProblem[] {
     .slice(lockIndex + 1, successIndex + 1)
     .filter(step => step.value !== null)
     .map(step => ({ kind: 'valueAfterLock', stepId: step.id }));
+}
+
+function describePage({ target, shownTexts }: MacroStep): string {
+  return JSON.stringify([target.dialog, listLocations(shownTexts)]);
+}
+
+/** A replay would make an earlier attempt at the lock with no check. Next or Save may recur on other pages. */
+function listEarlyLockProblems(macro: Macro): MacroProblem[] {
+  const lockIndex = findLockIndex(macro);
+  const lockStep = macro.steps[lockIndex];
+  if (!lockStep) return [];
+  const { name } = lockStep.target;
+  return macro.steps
+    .slice(findOpeningIndex(macro.steps) + 1, lockIndex)
+    .filter(step => isPress(step) && step.target.name === name && step.repeat === 'once')
+    .filter(
+      step => UNAMBIGUOUS_LOCK_WORDS.test(name) || describePage(step) === describePage(lockStep),
+    )
+    .map(step => ({ kind: 'lockRepeated', stepId: step.id }));
 }
 
 function listRepeatProblems(macro: Macro): MacroProblem[] {
@@ -93,6 +116,7 @@ export function listMacroProblems(macro: Macro, passKind: PassKind): MacroProble
   return [
     ...problems,
     ...listMarkProblems(macro),
+    ...listEarlyLockProblems(macro),
     ...listRepeatProblems(macro),
     ...listVerificationProblems(macro, passKind),
   ];

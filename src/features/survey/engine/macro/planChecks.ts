@@ -8,7 +8,7 @@ import { type Check, listLocations, listTextsAt } from './checks';
 import {
   findLockIndex,
   findOpeningIndex,
-  getLabelSimilarity,
+  isColumnLabel,
   isInGataRow,
   isPress,
   isRowStep,
@@ -21,6 +21,8 @@ export interface CheckPlan {
   checks: Check[];
   /** The steps whose value the portal never showed after saving it. */
   unverifiedStepIds: number[];
+  /** The columns that no step enters, and whose recorded value is checked all the same. */
+  defaultColumns: string[];
 }
 
 function listIdentityChecks({ steps, recordedGata }: Macro, step: MacroStep): Check[] {
@@ -69,27 +71,24 @@ function planEmployeeChecks({ steps, employeeCodeMark: mark }: Macro, lockIndex:
 }
 
 /** A list value that no step enters, because it is the portal's default, is checked where it is shown. */
-function planDefaultChecks(macro: Macro, { id, shownTexts }: MacroStep): Check[] {
-  return listUnboundColumns(macro, listColumns(macro.recordedGata)).flatMap(column => {
-    const recordedText = getSharedCell(macro.recordedGata, column) ?? '';
-    return listLocations(shownTexts).flatMap((location): Check[] => {
-      const texts = listTextsAt(shownTexts, location);
-      const isShown =
-        getLabelSimilarity(column, location.label) > 0 &&
-        texts.every(text => isSameValue(text, recordedText));
-      return isShown
-        ? [
-            {
-              kind: 'value',
-              stepId: id,
-              location,
-              column: null,
-              recordedText,
-              recordedCount: texts.length,
-            },
-          ]
-        : [];
-    });
+function planDefaultChecks(macro: Macro, { id, shownTexts }: MacroStep, column: string): Check[] {
+  const recordedText = getSharedCell(macro.recordedGata, column) ?? '';
+  return listLocations(shownTexts).flatMap((location): Check[] => {
+    const texts = listTextsAt(shownTexts, location);
+    const isShown =
+      isColumnLabel(location.label, column) && texts.every(text => isSameValue(text, recordedText));
+    return isShown
+      ? [
+          {
+            kind: 'value',
+            stepId: id,
+            location,
+            column: null,
+            recordedText,
+            recordedCount: texts.length,
+          },
+        ]
+      : [];
   });
 }
 
@@ -107,7 +106,7 @@ function findFirstSavedIndex(steps: MacroStep[], values: EnteredValue[]): number
 export function planChecks(macro: Macro, passKind: PassKind): CheckPlan {
   const lockIndex = findLockIndex(macro);
   const lockStep = macro.steps[lockIndex];
-  if (!lockStep) return { checks: [], unverifiedStepIds: [] };
+  if (!lockStep) return { checks: [], unverifiedStepIds: [], defaultColumns: [] };
   const locator = new ValueLocator(macro, lockIndex);
   const values = locator.values;
   const firstSavedIndex = findFirstSavedIndex(macro.steps, values);
@@ -120,10 +119,13 @@ export function planChecks(macro: Macro, passKind: PassKind): CheckPlan {
     step => rowValues.filter(value => locator.listChecks(value, step, true).length > 0).length,
   ).slice(0, 1);
 
+  const defaultColumns = listUnboundColumns(macro, listColumns(macro.recordedGata)).filter(
+    column => planDefaultChecks(macro, lockStep, column).length > 0,
+  );
   const checks = [
     ...planIdentityChecks(macro, lockStep),
     ...planEmployeeChecks(macro, lockIndex),
-    ...planDefaultChecks(macro, lockStep),
+    ...defaultColumns.flatMap(column => planDefaultChecks(macro, lockStep, column)),
   ];
   const unverifiedStepIds = new Set<number>();
   for (const value of values) {
@@ -144,5 +146,5 @@ export function planChecks(macro: Macro, passKind: PassKind): CheckPlan {
     if (valueChecks) checks.push(...valueChecks);
     else if (!isDeclaration) unverifiedStepIds.add(value.step.id);
   }
-  return { checks, unverifiedStepIds: [...unverifiedStepIds] };
+  return { checks, unverifiedStepIds: [...unverifiedStepIds], defaultColumns };
 }

@@ -4,8 +4,19 @@ import { COLUMNS, isIdentityColumn } from '@contracts/survey/gatas';
 import type { Macro, MacroStep } from '@contracts/survey/macro';
 
 const STEM_LENGTH = 3;
+const WORD_SEPARATOR = /[\s()[\].,:;*|/#_-]+/;
 const LOCK_WORDS = /लॉक|लाक|अंतिम|lock|final|freeze|submit/i;
 const APPROVAL_WORDS = /^(approve|accept|स्वीकृत|स्वीकार|अनुमोदित)/i;
+
+/** How portals label the columns that a list names in English. */
+const COLUMN_LABELS: Record<string, string> = {
+  [COLUMNS.no]: 'गाटा खसरा gata khasra plot',
+  [COLUMNS.landKind]: 'भूमि प्रकार land',
+  [COLUMNS.crop]: 'फसल crop',
+  [COLUMNS.area]: 'क्षेत्रफल रकबा area',
+  [COLUMNS.holder]: 'खातेदार holder',
+  [COLUMNS.share]: 'अंश हिस्सा share',
+};
 
 /** A press can save or leave the page. Every other step only changes a field. */
 export function isPress({ action, target }: MacroStep): boolean {
@@ -78,7 +89,7 @@ export function isSameCell(column: string | null, shown: string, expected: strin
 }
 
 function listStems(text: string): string[] {
-  const words = normalizeValue(text).split(/[\s\d().,:*|/-]+/);
+  const words = normalizeValue(text).replace(/\d/g, ' ').split(WORD_SEPARATOR);
   return words.filter(word => word.length >= STEM_LENGTH).map(word => word.slice(0, STEM_LENGTH));
 }
 
@@ -90,16 +101,21 @@ export function getLabelSimilarity(first: string, second: string): number {
   return sharedCount && sharedCount / new Set([...firstStems, ...secondStems]).size;
 }
 
+export function isColumnLabel(label: string, column: string): boolean {
+  return getLabelSimilarity(label, COLUMN_LABELS[column] ?? column) > 0;
+}
+
 /** The items with the highest score. */
 export function listBest<Item>(items: Item[], getScore: (item: Item) => number): Item[] {
   const bestScore = Math.max(...items.map(getScore));
   return items.filter(item => getScore(item) === bestScore);
 }
 
+/** The code must be whole words of `text`: `E12` is not in `E123`. */
 export function hasEmployeeCode(text: string, employeeCodes: string[]): boolean {
-  const splitWords = (value: string): string =>
-    ` ${normalizeValue(value)
-      .replace(/[^a-z\d]+/g, ' ')
-      .trim()} `;
-  return employeeCodes.some(code => splitWords(text).includes(splitWords(code)));
+  const joinWords = (value: string): string =>
+    normalizeValue(value).split(WORD_SEPARATOR).filter(Boolean).join(' ');
+  return employeeCodes
+    .map(joinWords)
+    .some(code => code !== '' && ` ${joinWords(text)} `.includes(` ${code} `));
 }

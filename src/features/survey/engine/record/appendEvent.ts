@@ -1,3 +1,4 @@
+import { maskNumbers } from '@/domain/portals/shownValues';
 import type { RecordedAction } from '@contracts/portalScripts/survey';
 import type { MacroStep, PortalMessage } from '@contracts/survey/macro';
 
@@ -14,8 +15,9 @@ function isSameControl(first: MacroStep, second: MacroStep): boolean {
   );
 }
 
+/** Messages that differ only in numbers, such as a countdown's, are one. */
 export function mergeMessages(messages: PortalMessage[]): PortalMessage[] {
-  const messagesByText = new Map(messages.map(message => [message.text, message]));
+  const messagesByText = new Map(messages.map(message => [maskNumbers(message.text), message]));
   return [...messagesByText.values()].slice(-MAX_MESSAGE_COUNT);
 }
 

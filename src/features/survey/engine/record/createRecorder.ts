@@ -22,7 +22,7 @@ import { readEmployeeCodes } from '../readEmployeeCodes';
 import { releasePortal } from '../releasePortal';
 import type { EngineOptions, Recorder, RecorderState } from '../types';
 import { appendAction, appendMessages, appendRequest } from './appendEvent';
-import { draftMacro, type Recording } from './draftMacro';
+import { draftMacro, hasSeenLock, type Recording } from './draftMacro';
 
 /** The wait before trying again on a page that did not run the script, such as another site's. */
 const RETRY_DELAY_MS = 250;
@@ -143,8 +143,9 @@ export function createRecorder({ services, session, jobId }: EngineOptions): Rec
       landKind: getLandKind(job, storedGata),
       macro: macroSchema.parse(draftMacro({ ...active, steps })),
     });
-    // Without a success message the lock stays pending, and the user is asked about it.
-    if (savedMacro.macro.success) await resolveGata(services, storedGata.id, true);
+    // Otherwise the lock stays pending, and the user is asked about it.
+    if (hasSeenLock(savedMacro.macro, job.passKind))
+      await resolveGata(services, storedGata.id, true);
     stop();
     return savedMacro;
   };

@@ -1,5 +1,6 @@
 import type { SurveyJob } from '@/database/schema/survey';
 import { isSameIdentifier, isSameValue } from '@/domain/portals/shownValues';
+import type { PassKind } from '@contracts/api/entitlements';
 import { COLUMNS } from '@contracts/survey/gatas';
 import { isSameLocation } from '@contracts/survey/locations';
 import type { Macro, MacroStep, ShownText } from '@contracts/survey/macro';
@@ -19,6 +20,8 @@ import { foldPhotoSteps, foldRowSteps } from './foldRepeats';
 import { suggestBindings } from './suggestBindings';
 
 const SUCCESS_WORDS = /सफल|हो (गया|गई|गए)|(किया|दिया) गया|success|\b(locked|approved|submitted)\b/i;
+const FAILURE_WORDS =
+  /असफल|विफल|unsuccess|fail|नहीं (किया|हुआ|हुई|हो (सका|पाया))|\bnot (be(en)? )?\w+ed\b|\?/i;
 /** A place with more texts is a list of gatas, which proves nothing about one of them. */
 const MAX_TEXTS_PER_LOCATION = 100;
 
@@ -61,7 +64,8 @@ function suggestSuccess(steps: MacroStep[]): Macro['success'] {
   const candidates = steps.flatMap((step, index) =>
     step.messages
       .filter(
-        ({ text, answer }) => answer === null && SUCCESS_WORDS.test(text) && !text.includes('?'),
+        ({ text, answer }) =>
+          answer === null && SUCCESS_WORDS.test(text) && !FAILURE_WORDS.test(text),
       )
       .filter(({ text }) => !isLeftOver(text, steps, index))
       .map(({ text }) => ({ stepId: step.id, text })),
@@ -141,4 +145,12 @@ export function draftMacro(recording: Recording): Macro {
     ignoredColumns: [],
     isReviewed: false,
   };
+}
+
+/** False for a recording that ended after a refusal, or after a save that may not have been a lock. */
+export function hasSeenLock({ steps, lockStepId, success }: Macro, passKind: PassKind): boolean {
+  const lockName = steps.find(step => step.id === lockStepId)?.target.name ?? '';
+  return (
+    success !== null && (passKind === 'reviewer' || hasLockWords(`${lockName} ${success.text}`))
+  );
 }

@@ -6,20 +6,10 @@ import { type GataValues, getCell, listColumns } from '../gataValues';
 import {
   findSelectionIndex,
   getBoundColumn,
-  getLabelSimilarity,
+  isColumnLabel,
   isSameCell,
   listBest,
 } from '../macro/steps';
-
-/** How portals label the columns that a list names in English. */
-const COLUMN_LABELS: Record<string, string> = {
-  [COLUMNS.no]: 'गाटा खसरा gata khasra plot',
-  [COLUMNS.landKind]: 'भूमि प्रकार land',
-  [COLUMNS.crop]: 'फसल crop',
-  [COLUMNS.area]: 'क्षेत्रफल रकबा area',
-  [COLUMNS.holder]: 'खातेदार holder',
-  [COLUMNS.share]: 'अंश हिस्सा share',
-};
 
 /** Returns null unless one column fits best, since a wrong suggestion is worse than none. */
 function findColumn(
@@ -43,7 +33,7 @@ function findColumn(
   const [column = null, otherColumn] = listBest(
     columns,
     candidate =>
-      Number(getLabelSimilarity(label, COLUMN_LABELS[candidate] ?? candidate) > 0) +
+      Number(isColumnLabel(label, candidate)) +
       Number(isIdentityColumn(candidate) !== isGataSelected) / 2,
   );
   return otherColumn ? null : column;

@@ -14,6 +14,8 @@ import {
   findSelectionIndex,
   findSuccessIndex,
   getBoundColumn,
+  hasLockWords,
+  isApproval,
   isInGataRow,
   isPress,
   isRowStep,
@@ -28,6 +30,20 @@ import { createPauseError, GataFailedError, RunPausedError } from './stops';
 /** After such an error the portal may have locked the gata all the same. */
 const INCONCLUSIVE_ERROR_WORDS =
   /time.?out|timed out|server|network|connect|gateway|went wrong|exception|\b50\d\b|सर्वर|नेटवर्क|तकनीकी/i;
+
+/** The user, or the portal itself, may have gone on to another gata before the recording ended. */
+function isLeavingStep(step: MacroStep, lockStep: MacroStep): boolean {
+  const { name, dialog } = step.target;
+  const isLock = name === lockStep.target.name && dialog === lockStep.target.dialog;
+  return (
+    isPress(step) &&
+    step.value === null &&
+    !step.row &&
+    !isLock &&
+    !hasLockWords(name) &&
+    !isApproval(step)
+  );
+}
 
 /** One gata's way through a macro: `enter`, `fill`, then `sendLock`, `awaitLock` and `leave`. */
 export class GataReplay {
@@ -144,8 +160,7 @@ export class GataReplay {
     const { driver, macro } = this.options;
     const wait = { ...this.wait, timeoutMs: this.wait.idleTimeoutMs };
     for (const planned of this.planSteps(this.steps.slice(findSuccessIndex(macro) + 1))) {
-      // The user may have gone on to another gata before ending the recording.
-      if (!isPress(planned.step) || planned.value !== null || planned.step.row) return;
+      if (!isLeavingStep(planned.step, this.planLockStep().step)) return;
       const result = await driver.act({
         ...this.page.createActInput(planned, false),
         heldValues: [],

@@ -8,9 +8,9 @@ import type { CheckedValue, PauseReason } from '@contracts/survey/run';
 import { failGata, listGatas, resolveGata, updateGata } from '../gataRepository';
 import { getLandKind, resolveGataValues } from '../gataValues';
 import { readJob, updateJob } from '../jobRepository';
-import type { Check } from '../macro/checks';
 import { canRunMacro, listMacroProblems } from '../macro/macroProblems';
-import { planChecks } from '../macro/planChecks';
+import { type CheckPlan, planChecks } from '../macro/planChecks';
+import { findSelectionIndex } from '../macro/steps';
 import { findMacro, listMacros } from '../macroRepository';
 import { readEmployeeCodes } from '../readEmployeeCodes';
 import type { Pause } from '../types';
@@ -28,17 +28,17 @@ export interface RunListener {
   askForDecision(gata: SurveyGata, options: string[]): Promise<string>;
 }
 
-interface PreparedMacro {
+interface PreparedMacro extends CheckPlan {
   macro: Macro;
   /** Changes whenever the macro is recorded or edited. */
   version: string;
-  checks: Check[];
 }
 
 /** The gatas of a job, one after another, from a start or resume to the next pause. */
 export class Run {
   private readonly macrosByLandKind = new Map<string, PreparedMacro>();
   private readonly gataCountsByNumber = new Map<string, number>();
+  private readonly confirmedVersions = new Set<string>();
   private pageState: 'kept' | 'unknown' | 'broken' = 'unknown';
   private contextKey = '';
 
@@ -99,8 +99,11 @@ export class Run {
 
   private async replayGata(job: SurveyJob, gata: SurveyGata): Promise<void> {
     const employeeCodes = await this.requirePass(job);
-    const { macro, version, checks } = await this.prepareMacro(job, getLandKind(job, gata));
-    const listFailure = findListFailure(macro, job, resolveGataValues(job, gata));
+    const { macro, version, checks, defaultColumns } = await this.prepareMacro(
+      job,
+      getLandKind(job, gata),
+    );
+    const listFailure = findListFailure(macro, job, resolveGataValues(job, gata), defaultColumns);
     if (listFailure) throw new GataFailedError(listFailure);
 
     const replay = new GataReplay({
@@ -120,12 +123,12 @@ export class Run {
     this.pageState = 'broken';
     const values = await replay.fill(entryIndex);
 
-    const needsConfirmation = !job.confirmedMacroVersions.includes(version);
-    if (needsConfirmation) {
+    if (!this.isConfirmed(job, macro, version)) {
       // A fill-only run would pass over a filled gata that the user has yet to confirm.
       if (!job.isFillOnly) await updateGata(this.services, gata.id, { state: 'filled' });
       await this.listener.askForConfirmation(gata, values);
-      const confirmedMacroVersions = [...job.confirmedMacroVersions, version];
+      this.confirmedVersions.add(version);
+      const confirmedMacroVersions = [...new Set([...job.confirmedMacroVersions, version])];
       await updateJob(this.services, job.id, { confirmedMacroVersions });
     }
     if (job.isFillOnly) return updateGata(this.services, gata.id, { state: 'filled' });
@@ -134,6 +137,16 @@ export class Run {
     await this.lock(gata, replay);
     this.pageState = 'kept';
     await replay.leave();
+  }
+
+  /** If no step chooses the village or season, the user may have opened another since the pause. */
+  private isConfirmed(job: SurveyJob, { steps }: Macro, version: string): boolean {
+    const choosesContext = steps
+      .slice(0, findSelectionIndex(steps))
+      .some(({ value }) => value !== null);
+    return choosesContext
+      ? job.confirmedMacroVersions.includes(version)
+      : this.confirmedVersions.has(version);
   }
 
   /** The pending mark is stored first, and stays unless the outcome is certain. */
@@ -170,7 +183,7 @@ export class Run {
     }
     // Confirming a gata that is only filled does not permit a lock.
     const version = [stored.id, stored.updatedAt.getTime(), isFillOnly ? 'fill' : 'lock'].join(':');
-    const prepared = { macro, version, checks: planChecks(macro, passKind).checks };
+    const prepared = { macro, version, ...planChecks(macro, passKind) };
     this.macrosByLandKind.set(key, prepared);
     return prepared;
   }

@@ -31,11 +31,17 @@ function findInvalidColumn(step: MacroStep, job: SurveyJob, gata: GataValues): s
   return listCells(column).every(isUsable) ? undefined : column;
 }
 
-/** The macro would give this gata the recorded gata's value, or the portal's default. */
-function findUnrecordedColumn(macro: Macro, job: SurveyJob, gata: GataValues): string | undefined {
+/** A column that no step enters passes only with its recorded value, which the portal must then show. */
+function findUnrecordedColumn(
+  macro: Macro,
+  job: SurveyJob,
+  gata: GataValues,
+  defaultColumns: string[],
+): string | undefined {
   return listUnboundColumns(macro, listColumns(gata))
     .filter(column => column !== job.landKindColumn && column !== COLUMNS.decision)
     .find(column => {
+      if (!job.isFillOnly && !defaultColumns.includes(column)) return true;
       const recordedText = getSharedCell(macro.recordedGata, column);
       const text = getSharedCell(gata, column);
       return recordedText === null || text === null || !isSameValue(text, recordedText);
@@ -47,6 +53,7 @@ export function findListFailure(
   macro: Macro,
   job: SurveyJob,
   gata: GataValues,
+  defaultColumns: string[],
 ): GataFailure | undefined {
   const steps = macro.steps.slice(0, findLockIndex(macro) + 1);
   if (job.passKind === 'ansh' && !hasValidShares(gata)) return { kind: 'shareSumInvalid' };
@@ -59,6 +66,7 @@ export function findListFailure(
   const invalidColumn = steps.map(step => findInvalidColumn(step, job, gata)).find(Boolean);
   if (invalidColumn) return { kind: 'valueInvalid', column: invalidColumn };
   // A review enters nothing from the list but the decision.
-  const unrecordedColumn = job.passKind !== 'reviewer' && findUnrecordedColumn(macro, job, gata);
+  const unrecordedColumn =
+    job.passKind !== 'reviewer' && findUnrecordedColumn(macro, job, gata, defaultColumns);
   return unrecordedColumn ? { kind: 'columnUnrecorded', column: unrecordedColumn } : undefined;
 }

@@ -46,8 +46,9 @@ export async function reviewRecord(
 
   for (const step of steps.slice(stopIndex)) {
     const isPhotoStep = step.repeat === 'eachMatch';
-    // Approving each photo is part of the recorded decision only.
-    if (isPhotoStep && !isSameValue(recordedDecision, decision)) continue;
+    // The photos' approvals and a constant remark belong to the recorded decision only.
+    const isRecordedOpinion = isPhotoStep || step.binding?.kind === 'constant';
+    if (isRecordedOpinion && !isSameValue(recordedDecision, decision)) continue;
     const planned = planner.planStep(
       step === decisionStep ? { ...step, value: decision, binding: null } : step,
     );

@@ -45,6 +45,7 @@ function toFailure(
   const isGata = isIdentityColumn(row?.column);
   switch (kind) {
     case 'rejected':
+    case 'serverError':
       return { kind: 'rejected', message: text };
     case 'rowMissing':
       return isGata || !row

@@ -66,7 +66,8 @@ function verifyValue(
 ): CheckedValue[] {
   const expected = check.column ? (getSharedCell(gata, check.column) ?? '') : check.recordedText;
   const texts = listTextsAt(reading.shownTexts, check.location);
-  if (check.location.table && !hasRowSteps) requireRowCount(texts.length, check.recordedCount);
+  const isCounted = check.location.table !== '' || texts.length > check.recordedCount;
+  if (isCounted && !hasRowSteps) requireRowCount(texts.length, check.recordedCount);
   // A portal may leave out the label of an empty value.
   const comparisons = (texts.length > 0 ? texts : ['']).map(text => compare(check, text, expected));
   return requireEqual(comparisons).slice(0, 1);
