@@ -2,14 +2,22 @@ import { listVisible } from '../runtime/dom';
 import { findTopDialog } from './dialogs';
 import { getSurveyState } from './surveyState';
 import { readText } from './text';
-import { readFieldName, TEXTBOX_SELECTOR } from './widgets';
+import { listFieldLabels, TEXTBOX_SELECTOR } from './widgets';
 
 const PASSWORD_WORDS = /passw|passcode|pwd|\bm?pin\b(?!\s*code)|पासवर्ड|कूटशब्द|पिन(?!\s*कोड)/i;
 const CHALLENGE_WORDS =
   /capt?cha|(^|[^a-z]|txt)otp|otp([^a-z]|$)|one.?time|(security|verification).?code|क[ैे]प्चा|ओ\.?\s?टी\.?\s?पी|(सुरक्षा|सत्यापन) कोड/i;
 const CAPTCHA_WIDGET_SELECTOR =
   ':is(img, canvas):is([src*=captcha i]:not([src^="data:"]), [id*=captcha i], [alt*=captcha i], [class*=captcha i]), iframe[src*=captcha i]:not([src*=invisible])';
-const HINT_ATTRIBUTES = ['id', 'name', 'placeholder', 'autocomplete', 'formcontrolname', 'class'];
+const HINT_ATTRIBUTES = [
+  'id',
+  'name',
+  'placeholder',
+  'title',
+  'autocomplete',
+  'formcontrolname',
+  'class',
+];
 
 export type Secret = 'login' | 'captcha';
 
@@ -18,7 +26,7 @@ function classifyField(field: HTMLElement): Secret | null {
   const { passwordFields } = getSurveyState();
   if (field.matches('[type=password]')) passwordFields.add(field);
   const hints = HINT_ATTRIBUTES.map(attribute => field.getAttribute(attribute) ?? '');
-  const description = [...hints, readFieldName(field)].join(' ');
+  const description = [...hints, ...listFieldLabels(field)].join(' ');
   if (CHALLENGE_WORDS.test(description)) return 'captcha';
   const isMasked = /disc|circle|square/.test(
     getComputedStyle(field).getPropertyValue('-webkit-text-security'),

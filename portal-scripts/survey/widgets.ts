@@ -144,6 +144,15 @@ export function readFieldName(field: Element): string {
   return name || clipText(attributes.map(key => field.getAttribute(key)).find(Boolean) ?? '');
 }
 
+/** Every text that may label the field, whichever of them is its name. */
+export function listFieldLabels(field: Element): string[] {
+  return [
+    findColumnHeader(field) ?? '',
+    readExplicitLabel(field),
+    readAdjacentText(field, 'previousSibling'),
+  ];
+}
+
 export function readButtonName(button: Element): string {
   if (button.matches(RADIO_SELECTOR)) return findColumnHeader(button) || 'radio';
   const icon = button.querySelector('img, i, svg, [class*=icon]') ?? button;

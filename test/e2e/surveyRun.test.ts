@@ -4,6 +4,7 @@ import { fileURLToPath } from 'node:url';
 import type { Browser } from 'playwright-core';
 
 import { createRecorder, listGatas, readPortalTable, saveMacro } from '@/features/survey/engine';
+import { surveyReadScript } from '@contracts/portalScripts/survey';
 import { launchChromium } from '@dev/node/launchChromium';
 import { openGataTableByHand } from '@dev/portalReplicas/staff/enterByHand';
 import { createSampleList } from '@dev/portalReplicas/staff/sampleGatas';
@@ -151,4 +152,67 @@ it("reads the gatas and areas of the portal's visible table", async () => {
     { no: '2', code: '1202410002000012', area: '0.9700' },
     { no: '3/1', code: '1202410003000012', area: '1.3400' },
   ]);
+});
+
+describe('reading a page', () => {
+  let rig: SurveyRig;
+  beforeAll(async () => {
+    rig = await SurveyRig.open({ browser, passKind: 'ansh' });
+  });
+  afterAll(() => rig.close());
+
+  /** Reads `location` on a page that has `html` and a Lock button. */
+  async function readPage(html: string, location = { table: '', label: '' }) {
+    const { page, session } = rig.replica;
+    await page.evaluate(
+      markup => void (document.body.innerHTML = markup),
+      `${html}<button>Lock</button>`,
+    );
+    const result = await session.run(surveyReadScript, {
+      control: {
+        role: 'button',
+        names: ['Lock'],
+        index: 0,
+        count: 1,
+        dialogs: null,
+        row: null,
+        isOptional: false,
+      },
+      wait: { knownMessages: [], timeoutMs: 20_000, idleTimeoutMs: 0 },
+      locations: [location],
+      previousReading: null,
+    });
+    return result.status === 'read'
+      ? result.reading.shownTexts.map(({ text }) => text)
+      : result.kind;
+  }
+
+  it.each([
+    ['<h4>गाटा संख्या 12 क का विवरण</h4>', '12 क'],
+    ['<h4>गाटा संख्या 12 / 3 का विवरण</h4>', '12 / 3'],
+    ['<p>ग्राम: खिरिया, गाटा संख्या: 92मि</p>', '92मि'],
+    ['<table><tr><td>ग्राम<td>खिरिया<td>गाटा संख्या<td>16/1</table>', '16/1'],
+    ['<label>गाटा संख्या <input value="158क" readonly></label>', '158क'],
+  ])('finds the gata in %s', async (html, expected) => {
+    expect(await readPage(html, { table: '', label: 'गाटा संख्या' })).toEqual([expected]);
+  });
+
+  it('takes a shaded first row for the header', async () => {
+    const html =
+      '<table><tr bgcolor="silver"><td>Crop<td>Area<tr><td>Gram<td>0.1<tr><td>Pea<td>0.2</table>';
+
+    expect(await readPage(html, { table: 'Crop | Area', label: 'Area' })).toEqual(['0.1', '0.2']);
+  });
+
+  it.each([
+    ['<table><tr><td>OTP<td><input id="TextBox3" placeholder="यहाँ दर्ज करें"></table>', 'captcha'],
+    ['<input maxlength="1">'.repeat(6), 'captcha'],
+    ['<p>पासवर्ड <input></p>', 'login'],
+    ['<input style="-webkit-text-security: disc">', 'login'],
+    ['<div role="dialog">आपत्ति दर्ज है <button>हाँ</button><button>नहीं</button></div>', 'dialog'],
+    ['<span style="color: red">क्षेत्रफल जाँचें</span>', 'rejected'],
+    ['<div role="alert">Session expired</div>', 'login'],
+  ])('reads nothing beside %s', async (html, expected) => {
+    expect(await readPage(html)).toBe(expected);
+  });
 });
