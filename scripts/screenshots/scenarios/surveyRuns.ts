@@ -71,10 +71,11 @@ export const scenarios: Scenario[] = [
       await recordFirstGata(session, 'survey', 7);
       await page.getByText(t('survey:problems.valueUnbound')).first().click();
       await capture('surveyRun.step');
+      await page.getByRole('radio', { name: t('survey:steps.constant') }).click();
       await press(t('done'));
       await scrollToEnd();
       await capture('surveyRun.steps');
-      await acceptSteps(session, 3);
+      await acceptSteps(session, 2);
       await injectFaults(session, [
         null,
         null,
@@ -119,6 +120,15 @@ export const scenarios: Scenario[] = [
       await capture('surveyRun.failures');
       await session.navigate('SurveyMacros', { passKind: 'survey' });
       await capture('surveyMacros.filled');
+      await press(t('survey:macros.anyLand'));
+      await press(t('survey:review.recordAgain'));
+      await waitForText(t('survey:review.recordAgainMessage'));
+      await capture('surveyRun.recordAgain');
+      await press(t('survey:review.recordAgain'));
+      await waitForText(t('survey:macros.emptyTitle'));
+      await press(t('back'));
+      await press(t('survey:job.retryFailed'));
+      await waitForText(t('survey:record.guideTitle'));
     },
   },
   {
@@ -173,6 +183,12 @@ export const scenarios: Scenario[] = [
       await waitForText(t('survey:pauses.offline.message'));
       await capture('anshRun.offline');
       await page.evaluate(() => window.sihadda.ports.network.setOnline(true));
+      await press(t('survey:run.resume'));
+      await waitForText(t('survey:run.confirmMessage'));
+      await press(t('survey:job.showGatas'));
+      await waitForText(t('survey:pauses.user.title'));
+      await capture('anshRun.pausedByLeaving');
+      await press(t('survey:job.openPortal'));
       await press(t('survey:run.resume'));
       await press(t('survey:run.confirmLock'));
       await waitForText(t('survey:job.finishedMessage'));

@@ -243,7 +243,7 @@ export const survey = {
     begin: 'Record the first gata',
     logInTitle: 'Log in to the portal',
     logInMessage:
-      'Stay on the first page after login, before choosing a year or village. Then start recording, and do gata {{no}}.',
+      'Begin on the first page after login, before a year or village is chosen. Then start recording, and do gata {{no}}.',
     start: 'Start recording',
     waitingTitle: 'Log in first',
     waitingMessage:
