@@ -90,7 +90,7 @@ export const scenarios: Scenario[] = [
       await waitForText(t('documents:errors.pdfPasswordWrong'));
       await capture('pdfViewer.password');
       await navigate('PdfViewer', { path: picture.path, name: picture.title });
-      await waitForText(t('errorTitle'));
+      await waitForText(t('documents:unreadable'));
       await capture('pdfViewer.error');
     },
   },

@@ -8,6 +8,7 @@ export const documents = {
   page: 'Page {{page}}',
   pageOfCount: 'Page {{page}} of {{pageCount}}',
   pageFailed: 'This page could not be shown. Tap to try again.',
+  unreadable: 'This file cannot be opened',
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
   password: {

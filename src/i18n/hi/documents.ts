@@ -11,6 +11,7 @@ export const documents: Translation<typeof english> = {
   page: 'पृष्ठ {{page}}',
   pageOfCount: 'पृष्ठ {{page}} / {{pageCount}}',
   pageFailed: 'यह पृष्ठ नहीं दिख सका। दोबारा कोशिश के लिए छुएँ।',
+  unreadable: 'यह फाइल खुल नहीं सकती',
   zoomIn: 'बड़ा करें',
   zoomOut: 'छोटा करें',
   password: {

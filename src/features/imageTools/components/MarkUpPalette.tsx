@@ -69,7 +69,8 @@ export function MarkColorChooser({ value, onChange }: ChooserProps<MarkupColorNa
 
 const useStyles = createStyleHook(({ colors }) => ({
   kind: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
     alignItems: 'center',
     paddingTop: spacing.sm,

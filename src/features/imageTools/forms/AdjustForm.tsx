@@ -9,6 +9,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button, Column, Row, SegmentedControl, Slider, Text } from '@/components/ui';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import {
   type Adjustments,
   NO_ADJUSTMENTS,
@@ -25,6 +26,7 @@ import { editImage } from '../services/imageJobs';
 export function AdjustForm({ source, hasResult, run }: ToolFormProps): ReactElement {
   const { t } = useTranslation('imageTools');
   const services = useServices();
+  const hasLargeText = useHasLargeText();
   const [tab, setTab] = useState<'crop' | 'light'>('crop');
   const [adjustments, setAdjustments] = useState(NO_ADJUSTMENTS);
   const isChanged = adjustments !== NO_ADJUSTMENTS;
@@ -47,7 +49,7 @@ export function AdjustForm({ source, hasResult, run }: ToolFormProps): ReactElem
 
   const cropControls = (
     <Row>
-      <Text variant="caption" color="textSecondary" style={styles.hint}>
+      <Text variant="caption" color="textSecondary" style={styles.fill}>
         {t('edit.cropHint')}
       </Text>
       <Button
@@ -59,11 +61,11 @@ export function AdjustForm({ source, hasResult, run }: ToolFormProps): ReactElem
     </Row>
   );
   const lightControls = (
-    <Row gap="lg" align="flex-end">
+    <Row gap="lg" align="flex-end" style={styles.sliders}>
       {(['brightness', 'contrast'] as const).map(name => {
         const percent = Math.round(adjustments[name] * 100);
         return (
-          <Column key={name} isFlexible>
+          <Column key={name} style={hasLargeText ? styles.wideSlider : styles.fill}>
             <Slider
               label={t(`edit.${name}`)}
               valueText={percent > 0 ? `+${percent}` : String(percent)}
@@ -118,4 +120,8 @@ export function AdjustForm({ source, hasResult, run }: ToolFormProps): ReactElem
   );
 }
 
-const styles = StyleSheet.create({ hint: { flex: 1 } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  sliders: { flexWrap: 'wrap', rowGap: 0 },
+  wideSlider: { width: '100%' },
+});

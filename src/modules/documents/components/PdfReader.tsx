@@ -3,13 +3,13 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
 
-import { ErrorView } from '@/components/ErrorView';
 import { Card, Column, IconTile, Row, Text } from '@/components/ui';
 import { spacing, useTheme } from '@/theme';
 import type { PdfSource } from '@contracts/documentWorker/files';
 
 import { isPasswordError, usePdfInfo } from '../usePdfInfo';
 import { PasswordForm } from './PasswordForm';
+import { PdfErrorView } from './PdfErrorView';
 import { PdfPageList } from './PdfPageList';
 
 /** Fills its parent with a PDF's pages, its password prompt, or the reason that it cannot open. */
@@ -49,7 +49,7 @@ export function PdfReader({ path, password: knownPassword }: PdfSource): ReactEl
           </Column>
         </Card>
       ) : (
-        <ErrorView error={info.error} onRetry={info.refetch} />
+        <PdfErrorView error={info.error} onRetry={info.refetch} />
       )}
     </ScrollView>
   );
