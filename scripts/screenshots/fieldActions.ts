@@ -27,9 +27,11 @@ export async function pickFile(
   name: string,
   bytes: Uint8Array,
 ): Promise<void> {
-  const chooser = session.page.waitForEvent('filechooser');
-  await session.press(label);
-  await (await chooser).setFiles({ name, mimeType: '', buffer: Buffer.from(bytes) });
+  const [chooser] = await Promise.all([
+    session.page.waitForEvent('filechooser'),
+    session.press(label),
+  ]);
+  await chooser.setFiles({ name, mimeType: '', buffer: Buffer.from(bytes) });
 }
 
 export function setOnline({ page }: ScenarioSession, isOnline: boolean): Promise<void> {

@@ -147,6 +147,24 @@ describe('field visit', () => {
     expect(await screen.findAllByLabelText('Remove बयान')).toHaveLength(1);
   });
 
+  it('shows the photos after the first 12 on request', async () => {
+    const app = await renderApp();
+    const visitId = await createVisit(app.services);
+    for (let index = 0; index < 14; index++) {
+      const photo = await createItem(app.services, {
+        kind: 'photo',
+        title: 'मेड़',
+        workFileId: null,
+      });
+      await attachItemsToVisit(app.services, visitId, [photo.id]);
+    }
+    await app.navigate('FieldVisit', { itemId: visitId });
+
+    await press('Show more (2)');
+
+    expect(screen.getAllByLabelText(/^Photo \d+$/)).toHaveLength(14);
+  });
+
   it('keeps a title that the user gave it', async () => {
     const app = await renderApp({ now: VISIT_TIME });
     const visitId = await createVisit(app.services);

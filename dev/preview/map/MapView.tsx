@@ -28,7 +28,14 @@ function createMap(container: HTMLElement, getProps: () => MapViewProps): GlMap 
   };
   map.on('move', () => reportCamera(false));
   map.on('moveend', () => reportCamera(true));
-  map.on('click', ({ lngLat: { lat, lng } }) => getProps().onPress?.({ lat, lng }));
+  // The browser can follow the drag of a marker with a click on the map.
+  let isMarkerDrag = false;
+  map.on('mousedown', ({ originalEvent: { target } }) => {
+    isMarkerDrag = (target as Element).closest('.maplibregl-marker-draggable') !== null;
+  });
+  map.on('click', ({ lngLat: { lat, lng } }) => {
+    if (!isMarkerDrag) getProps().onPress?.({ lat, lng });
+  });
   // Browser tests and screenshots wait on these attributes.
   const setBusy = (isBusy: boolean) => {
     container.setAttribute('data-map-state', isBusy ? 'busy' : 'idle');

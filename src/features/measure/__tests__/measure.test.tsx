@@ -30,9 +30,6 @@ import { changeAppState, press, typeInto } from '@test/harness/userActions';
 import { draftSchema } from '../services/measureDraft';
 import { loadPartitionStart } from '../services/partitionDraft';
 
-// No test here looks at an icon, and their SVG trees are a third of each render.
-jest.mock('@/components/ui/Icon', () => ({ Icon: () => null }));
-
 /** Spares a Chromium launch for each test: the composer is warmed up as soon as a plot is valid. */
 function suspendDocumentJobs({ ports }) {
   ports.documentWorker.run = jest.fn(
@@ -270,6 +267,16 @@ describe('drafts and saving', () => {
     expect(await screen.findByText('0.5000 hectare')).toBeOnTheScreen();
     expect(screen.getByText('2 corners left')).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: 'Walk' })).toBeChecked();
+  });
+
+  it('saves a draft whose visit no longer exists', async () => {
+    const plot = { ...EMPTY_PLOT, points: SQUARE.map(createPlacedCorner) };
+    const app = await launchApp(services =>
+      saveDraft(services, 'measurement', { plot, workFileId: null, visitId: 'purged' }),
+    );
+    await openMeasure(app);
+    await saveNewMeasurement();
+    expect(await listItems(app.services.database, {})).toHaveLength(1);
   });
 
   it('saves into the work file with its only gata, and removes the draft', async () => {
