@@ -129,7 +129,7 @@ export class GataReplay {
     return result?.status === 'obstacle' ? this.page.createError(planned, result) : null;
   }
 
-  /** Answers the lock's confirmations and awaits the success message. Resolves to the portal's refusal, if any. */
+  /** Answers the confirmations and awaits the success message. Resolves to a refusal, if any. */
   async awaitLock(): Promise<GataFailedError | null> {
     const { macro } = this.options;
     const driver = this.options.driver.createUninterruptible();
@@ -161,12 +161,10 @@ export class GataReplay {
     const wait = { ...this.wait, timeoutMs: this.wait.idleTimeoutMs };
     for (const planned of this.planSteps(this.steps.slice(findSuccessIndex(macro) + 1))) {
       if (!isLeavingStep(planned.step, this.planLockStep().step)) return;
-      const result = await driver.act({
-        ...this.page.createActInput(planned, false),
-        heldValues: [],
-        wait,
-      });
-      if (result.status === 'obstacle') return;
+      const input = { ...this.page.createActInput(planned, false), heldValues: [], wait };
+      // This gata is locked, so whatever pauses the run now belongs to the next one.
+      const result = await driver.act(input).catch(() => null);
+      if (result?.status !== 'done') return;
     }
   }
 
