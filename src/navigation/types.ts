@@ -67,7 +67,7 @@ export type ScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<
  * requires evaluate a screen's modules only when it is first opened.
  */
 export type ScreenTable<Routes> = {
-  [Name in keyof Routes & keyof RootRoutes]?: () => ComponentType<ScreenProps<Name>>;
+  [Name in keyof Routes & keyof RootRoutes]: () => ComponentType<ScreenProps<Name>>;
 };
 
 declare global {

@@ -23,7 +23,6 @@ export type Typography = typeof BASE_TYPOGRAPHY;
 export type TextVariant = keyof Typography;
 
 export const TEXT_SCALES = [1, 1.15, 1.3, 1.5] as const;
-export type TextScale = (typeof TEXT_SCALES)[number];
 
 /** As on Android, text larger than the body grows only by as many points as the body does. */
 export function scaleTypography(scale: number): Typography {

@@ -11,8 +11,6 @@ export const RELATIONS = [
   'sister',
 ] as const;
 
-export type Relation = (typeof RELATIONS)[number];
-
 export const familyMemberSchema = z.object({
   id: z.string(),
   /** Null for a recorded holder, at the top of the tree. */

@@ -21,8 +21,3 @@ export function truncateNumber(value: number, fractionDigitCount: number): numbe
   const scale = 10 ** fractionDigitCount;
   return truncateToInteger(value * scale) / scale;
 }
-
-export function roundNumber(value: number, fractionDigitCount: number): number {
-  const scale = 10 ** fractionDigitCount;
-  return roundToInteger(value * scale) / scale;
-}
