@@ -74,6 +74,47 @@ describe('location', () => {
   });
 });
 
+describe('stopping a location watch on Android', () => {
+  const position = { coords: { latitude: 26.85, longitude: 80.95, accuracy: 4 }, timestamp: 1000 };
+
+  beforeEach(() => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    jest.useFakeTimers();
+    fusedLocation.stopObserving.mockClear();
+  });
+  afterEach(() => {
+    jest.runOnlyPendingTimers();
+    jest.useRealTimers();
+  });
+
+  it('turns the receiver off only once it has started', () => {
+    location.watch(jest.fn(), jest.fn())();
+    expect(fusedLocation.stopObserving).not.toHaveBeenCalled();
+    DeviceEventEmitter.emit('geolocationDidChange', position);
+    expect(fusedLocation.stopObserving).toHaveBeenCalledTimes(1);
+  });
+
+  it('reports no fix after the stop', () => {
+    const onFix = jest.fn();
+    location.watch(onFix, jest.fn())();
+    DeviceEventEmitter.emit('geolocationDidChange', position);
+    expect(onFix).not.toHaveBeenCalled();
+  });
+
+  it('turns the receiver off after 5 seconds without an event', () => {
+    location.watch(jest.fn(), jest.fn())();
+    jest.advanceTimersByTime(5000);
+    expect(fusedLocation.stopObserving).toHaveBeenCalledTimes(1);
+  });
+
+  it('stops at once after a failure, so that a retry restarts the receiver', () => {
+    const stopWatching = location.watch(jest.fn(), jest.fn());
+    DeviceEventEmitter.emit('geolocationError', { code: 2 });
+    stopWatching();
+    expect(fusedLocation.stopObserving).toHaveBeenCalledTimes(1);
+  });
+});
+
 describe('permissions', () => {
   it.each([
     ['denied', 'requestable'],
