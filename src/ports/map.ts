@@ -56,6 +56,7 @@ export interface MapMarkerProps {
   position: LatLng;
   accessibilityLabel?: string;
   onPress?: () => void;
+  /** On iOS, `position` stays at the start of the drag. */
   onDrag?: (position: LatLng) => void;
   /** Makes the marker draggable. On iOS, a drag starts with a long press. */
   onDragEnd?: (position: LatLng) => void;

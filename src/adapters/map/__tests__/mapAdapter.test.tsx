@@ -4,7 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { open } from '@op-engineering/op-sqlite';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
-import { Text } from 'react-native';
+import { Platform, Text } from 'react-native';
 
 import { createBaseStyle } from '@/modules/map/style/baseStyle';
 import { createPackSource } from '@/modules/map/style/rasterSources';
@@ -15,6 +15,7 @@ import { MapMarker } from '../MapMarker';
 import { MapView } from '../MapView';
 
 const mockEaseTo = jest.fn();
+const mockRefresh = jest.fn();
 
 jest.mock('react-native-fs', () => ({ DocumentDirectoryPath: '/documents', mkdir: jest.fn() }));
 jest.mock('@op-engineering/op-sqlite', () => ({ open: jest.fn() }));
@@ -91,20 +92,50 @@ describe('map view', () => {
 });
 
 describe('marker', () => {
-  function renderMarker(props: object) {
-    render(
-      <MapMarker id="corner" position={POSITION} {...props}>
-        <Text>1</Text>
-      </MapMarker>,
-    );
-  }
+  const createMarker = (props: object, label = '1') => (
+    <MapMarker id="corner" position={POSITION} {...props}>
+      <Text>{label}</Text>
+    </MapMarker>
+  );
+  const renderMarker = (props: object) =>
+    render(createMarker(props), { createNodeMock: () => ({ refresh: mockRefresh }) });
 
-  it('keeps its press from reaching the map', () => {
+  afterEach(() => {
+    jest.restoreAllMocks();
+    jest.useRealTimers();
+  });
+
+  it.each([
+    ['android', 'Marker'],
+    ['ios', 'ViewAnnotation'],
+  ] as const)('on %s keeps its press from reaching the map', (system, viewType) => {
+    jest.replaceProperty(Platform, 'OS', system);
     const stopPropagation = jest.fn();
     renderMarker({ onPress: jest.fn() });
-    getNativeView('Marker').props.onPress({ stopPropagation });
+    getNativeView(viewType).props.onPress({ stopPropagation });
 
     expect(stopPropagation).toHaveBeenCalled();
+  });
+
+  it('on iOS replaces an annotation as soon as it is selected', () => {
+    renderMarker({});
+    const selectedAnnotation = getNativeView('ViewAnnotation');
+    fireEvent(selectedAnnotation, 'select');
+
+    expect(getNativeView('ViewAnnotation') === selectedAnnotation).toBe(false);
+  });
+
+  it('on Android redraws changed children in the next frame', () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    jest.useFakeTimers();
+    const props = { onDragEnd: jest.fn() };
+    renderMarker(props);
+    fireEvent(screen.getByText('1'), 'layout');
+    screen.rerender(createMarker(props, '2'));
+    expect(mockRefresh).not.toHaveBeenCalled();
+    jest.runOnlyPendingTimers();
+
+    expect(mockRefresh).toHaveBeenCalledTimes(1);
   });
 
   it('reports where a drag ended', () => {
