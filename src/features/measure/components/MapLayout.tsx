@@ -6,6 +6,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Column, Row } from '@/components/ui';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { MapControlButton, type MapInsets } from '@/modules/map';
 import {
   createStyleHook,
@@ -19,6 +20,7 @@ import {
 
 /** The panel's rounded corners lie over the map. */
 const PANEL_OVERLAP = radii.sheet;
+const MAX_PANEL_HEIGHT = '52%';
 /** Larger controls would hide the plot and its figures, which follow the user's size in full. */
 const MAX_CONTROL_TEXT_SCALE = 1.15;
 
@@ -55,6 +57,8 @@ export function MapLayout(props: MapLayoutProps): ReactElement {
     [colorScheme, textScale],
   );
   const { top, bottom } = useSafeAreaInsets();
+  // Large text wraps differently as the figures change, which would move the map under a finger.
+  const height = useHasLargeText() ? MAX_PANEL_HEIGHT : undefined;
   return (
     <View style={styles.screen}>
       <ThemeContext value={controlTheme}>
@@ -73,7 +77,7 @@ export function MapLayout(props: MapLayoutProps): ReactElement {
           </Column>
         </View>
       </ThemeContext>
-      <Column gap="sm" style={[styles.panel, { paddingBottom: bottom + spacing.md }]}>
+      <Column gap="sm" style={[styles.panel, { height, paddingBottom: bottom + spacing.md }]}>
         <ScrollView contentContainerStyle={styles.panelContent}>{props.children}</ScrollView>
         {props.footer && (
           <ThemeContext value={controlTheme}>
@@ -107,7 +111,7 @@ const useStyles = createStyleHook(({ colors, shadows }) => ({
     pointerEvents: 'box-none',
   },
   panel: {
-    maxHeight: '52%',
+    maxHeight: MAX_PANEL_HEIGHT,
     marginTop: -PANEL_OVERLAP,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
