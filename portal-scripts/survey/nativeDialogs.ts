@@ -7,6 +7,7 @@ import { clipText } from './text';
 const STORAGE_KEY = 'sihadda-dialogs';
 /** If the app cannot release the dialogs, the user gets them back after this long. */
 const REPLAY_LIFETIME_MS = 120_000;
+const RENEWAL_INTERVAL_MS = 10_000;
 
 /** It is kept in `sessionStorage`, because a postback raises its alert in the next document. */
 type DialogPolicy = { log: PortalMessage[] } & (
@@ -70,6 +71,13 @@ export function takeRecordedDialogs(): PortalMessage[] {
 
 /** Answers dialogs without showing them, and empties the log. */
 export function replayNativeDialogs(confirms: PortalMessage[]): void {
+  const policy = readPolicy();
+  // Most steps change nothing here, and each write crosses to another process.
+  const isCurrent =
+    policy?.mode === 'replay' &&
+    policy.log.length + policy.confirms.length + confirms.length === 0 &&
+    policy.expiresAt > Date.now() + REPLAY_LIFETIME_MS - RENEWAL_INTERVAL_MS;
+  if (isCurrent) return;
   writePolicy({ mode: 'replay', confirms, expiresAt: Date.now() + REPLAY_LIFETIME_MS, log: [] });
 }
 

@@ -60,6 +60,7 @@ interface PendingCall {
 /** Runs typed scripts in one web view. Its owner forwards the web view's events to `handle…`. */
 export class PortalSession {
   private origin: string | null = null;
+  private isListedOrigin = false;
   private isLoaded = false;
   private readonly bundles = new Map<string, string>();
   /** The resident scripts that have been sent since the last load event. */
@@ -148,6 +149,7 @@ export class PortalSession {
     const origin = getHttpsOrigin(url);
     if (origin !== this.origin) this.handleUnload();
     this.origin = origin;
+    this.isListedOrigin = findPortalByUrl(url) !== undefined;
   }
 
   handleLoad(url: string): void {
@@ -166,7 +168,7 @@ export class PortalSession {
 
   handleMessage(data: string, senderUrl: string): void {
     const senderOrigin = getHttpsOrigin(senderUrl);
-    if (!findPortalByUrl(senderUrl) || senderOrigin !== this.origin) return;
+    if (!this.isListedOrigin || senderOrigin !== this.origin) return;
     const message = parseMessage(data);
     if (!message) return;
     if (message.type === 'pageEvent') {
