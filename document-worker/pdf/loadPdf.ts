@@ -73,21 +73,3 @@ export async function prepareForEditing(
 export async function loadPdf(context: JobContext, source: PdfSource): Promise<PDFDocument> {
   return prepareForEditing(context, source, await readPdf(context, source.path));
 }
-
-/** Like `loadPdf` for each source in order. The next file is read while the current one is parsed. */
-export async function* loadPdfs(
-  context: JobContext,
-  sources: PdfSource[],
-): AsyncGenerator<PDFDocument> {
-  let nextRead: Promise<Uint8Array> | undefined;
-  for (const [sourceIndex, source] of sources.entries()) {
-    const currentRead = nextRead ?? readPdf(context, source.path);
-    const nextSource = sources[sourceIndex + 1];
-    nextRead = nextSource && readPdf(context, nextSource.path);
-    // Its failure is thrown by the next iteration, which an earlier failure may prevent.
-    nextRead?.catch(() => undefined);
-    const bytes = await currentRead;
-    await context.reportProgress(sourceIndex / sources.length);
-    yield prepareForEditing(context, source, bytes);
-  }
-}

@@ -7,11 +7,11 @@ import type { PageSelection, PagesPerSheet } from '@contracts/documentWorker/pdf
 import { checkOutputSize } from '../pdf/checkOutputSize';
 import { drawPageForm } from '../pdf/drawPageForm';
 import { fitRectangle, getPageView } from '../pdf/geometry';
-import { createEmptyPdf, loadPdf, loadPdfs } from '../pdf/loadPdf';
+import { createEmptyPdf, loadPdf, prepareForEditing } from '../pdf/loadPdf';
 import { getPage, PageCopier } from '../pdf/PageCopier';
 import { pruneResources } from '../pdf/pruneResources';
 import { writePdf } from '../pdf/savePdf';
-import { checkPageCount } from '../pdfium/openPdf';
+import { checkPageCount, readPdf } from '../pdfium/openPdf';
 import type { ToolHandler } from './types';
 
 const SHEET_MARGIN = 18;
@@ -29,7 +29,13 @@ export const merge: ToolHandler<'merge'> = async ({ sources }, context) => {
   const locations = await Promise.all(sources.map(({ path }) => context.locateFile(path)));
   checkOutputSize(locations.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0));
   const merged = await createEmptyPdf();
-  for await (const pdf of loadPdfs(context, sources)) {
+  // The merged pages keep every file in memory anyway, so all are read at once.
+  const inputs = await Promise.all(
+    sources.map(async source => ({ source, bytes: await readPdf(context, source.path) })),
+  );
+  for (const [inputIndex, { source, bytes }] of inputs.entries()) {
+    await context.reportProgress(inputIndex / inputs.length);
+    const pdf = await prepareForEditing(context, source, bytes);
     checkPageCount(merged.getPageCount() + pdf.getPageCount());
     const copier = new PageCopier(pdf, merged);
     pdf.getPageIndices().forEach(pageIndex => copier.appendPage(pageIndex));

@@ -13,6 +13,8 @@ import { type AskHost, JobFiles } from './JobFiles';
 import { ResourceCache } from './ResourceCache';
 
 const MIN_PROGRESS_STEP = 0.01;
+/** Each report crosses the bridge and renders a screen, and each pause costs a task. */
+const MIN_REPORT_INTERVAL_MS = 50;
 /** The magic number and version of an empty module. */
 const EMPTY_WASM_MODULE = new Uint8Array([0x00, 0x61, 0x73, 0x6d, 0x01, 0x00, 0x00, 0x00]);
 
@@ -83,6 +85,7 @@ export class JobRunner {
 
   private createContext(signal: AbortSignal): JobContext {
     let reportedFraction = 0;
+    let nextReportMs = 0;
     const askHost: AskHost = request => this.askHost(request, signal);
     const files = new JobFiles(askHost);
     return {
@@ -92,11 +95,15 @@ export class JobRunner {
       writeOutput: (fileName, content) => files.writeOutput(fileName, [content].flat()),
       getResource: resource => this.resources.getResource(resource),
       reportProgress: async fraction => {
-        if (!signal.aborted && fraction >= reportedFraction + MIN_PROGRESS_STEP) {
+        throwIfAborted(signal);
+        if (performance.now() < nextReportMs) return;
+        if (fraction >= reportedFraction + MIN_PROGRESS_STEP) {
           reportedFraction = fraction;
           this.send({ type: 'progress', fraction });
         }
         await yieldToEventLoop();
+        // The first fraction above zero is never held back.
+        if (reportedFraction > 0) nextReportMs = performance.now() + MIN_REPORT_INTERVAL_MS;
         throwIfAborted(signal);
       },
     };
