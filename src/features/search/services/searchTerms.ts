@@ -5,13 +5,15 @@ const TOKEN = /[\p{L}\p{N}\p{M}]+/gu;
 /** A consonant cluster with its vowel signs. */
 const SYLLABLE = /(?:[क-ह]्)*[ऄ-ह]\p{M}*/gu;
 const MAX_TERM_COUNT = 8;
+/** A pasted page with no spaces would be one phrase of thousands of tokens. */
+const MAX_QUERY_LENGTH = 200;
 const MAX_SPLIT_SYLLABLE_COUNT = 6;
 
 /** One typed word as index tokens: `45/2` is the two tokens 45 and 2. */
 export type SearchTerm = string[];
 
 export function parseSearchTerms(query: string): SearchTerm[] {
-  return foldSearchText(query)
+  return foldSearchText(query.slice(0, MAX_QUERY_LENGTH))
     .split(/\s+/)
     .map(word => Array.from(word.match(TOKEN) ?? []))
     .filter(tokens => tokens.length > 0)
