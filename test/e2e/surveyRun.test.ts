@@ -59,6 +59,26 @@ it('replays three crops, and the second of two gatas with one number, on other w
   expect(await recordAndReplay(setup)).toEqual({ ...CLEAN_AUDIT, lockCount: 2 });
 });
 
+it("replays a kind of land's own pages, with a radio button", async () => {
+  const services = await createTestServices();
+  const rig = await SurveyRig.open({
+    browser,
+    passKind: 'survey',
+    replicaOptions: { dialogs: 'plain' },
+  });
+  addCleanup(() => rig.close());
+  const job = await createPassJob(services, 'survey', [
+    { no: '1', code: null, values: { landKind: 'परती', प्रकार: 'नई परती' } },
+    { no: '2', code: null, values: { landKind: 'परती', प्रकार: 'पुरानी परती' } },
+  ]);
+  await rig.logIn();
+  await rig.record(services, job.id);
+
+  await runConfirming(rig.createRunner(services, job.id));
+
+  expect(rig.portal.locks.map(({ fields }) => fields.fallow)).toEqual(['नई परती', 'पुरानी परती']);
+});
+
 it("replays holders' shares through a keypad, postbacks, a confirm and an alert", async () => {
   expect(await recordAndReplay(await openJob('ansh', [0, 4]))).toEqual({
     ...CLEAN_AUDIT,
