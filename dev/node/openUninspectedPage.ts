@@ -26,7 +26,8 @@ export async function openUninspectedPage(browser: Browser): Promise<Uninspected
   const session = await browser.newBrowserCDPSession();
   const { targetId } = await session.send('Target.createTarget', { url: 'about:blank' });
   const { sessionId } = await session.send('Target.attachToTarget', { targetId, flatten: false });
-  const events = new EventEmitter();
+  // Each pending command holds a listener, and a merge has one for each file.
+  const events = new EventEmitter().setMaxListeners(0);
   session.on('Target.receivedMessageFromTarget', event => {
     const message = JSON.parse(event.message) as ProtocolMessage;
     if (message.method) events.emit(message.method, message.params);
