@@ -88,6 +88,8 @@ export const macroSchema = z.object({
   /** The path, on the portal's origin, of the page where recording began. */
   startPath: z.string().regex(/^\/(?![/\\])/),
   steps: z.array(stepSchema),
+  /** Any other job must confirm the constants, which may name another village or season. */
+  recordedJobId: z.string(),
   /** The gata that was done by hand. Its rows include the job's common values. */
   recordedGata: z.object({
     no: z.string(),

@@ -15,6 +15,8 @@ export type PauseReason =
   | 'repeatedFailures'
   /** The gata's lock was sent and its outcome is unknown. Only the user can settle it. */
   | 'lockUncertain'
+  /** The gata's macro was recorded for another job, and the user has not confirmed the constants. */
+  | 'constantsUnconfirmed'
   /** The gata's kind of land has no macro. */
   | 'macroMissing'
   /** Its macro is not reviewed, or has a problem that forbids this run. */

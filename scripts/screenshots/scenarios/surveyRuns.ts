@@ -168,6 +168,14 @@ export const scenarios: Scenario[] = [
       await press('Approve survey');
       await waitForText(t('survey:job.finishedMessage'));
       await capture('reviewerRun.finished');
+
+      await previewList(session, 'reviewer', '4, 5');
+      await submitList(session, 2);
+      await press(t('survey:job.openPortal'));
+      await waitForText(t('survey:reuse.message'));
+      await capture('reviewerRun.otherList');
+      await press(t('survey:reuse.check'));
+      await capture('reviewerRun.constants');
     },
   },
   {

@@ -19,7 +19,7 @@ export const surveyJobs = sqliteTable('survey_jobs', {
   isFillOnly: integer({ mode: 'boolean' }).notNull(),
   /** Review mode: ask for each record's decision even if the list holds one. */
   stopsOnPhotos: integer({ mode: 'boolean' }).notNull(),
-  /** The macro versions whose first replayed gata the user has confirmed. */
+  /** The macro versions whose constants, or whose first replayed gata, the user has confirmed. */
   confirmedMacroVersions: text({ mode: 'json' }).$type<string[]>().notNull(),
 });
 

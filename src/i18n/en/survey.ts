@@ -350,6 +350,14 @@ export const survey = {
     emptyMessage:
       'Open a list and record its first gata. The steps are kept here for your next lists too.',
   },
+  reuse: {
+    title: 'These steps were recorded for another list',
+    message: 'They may choose another village or season. Nothing is filled until you check them.',
+    check: 'Check village and season',
+    question: 'Is all this right for this list?',
+    confirm: 'Yes, use these steps',
+    record: 'No, record again',
+  },
   run: {
     readyTitle: 'Ready, from gata {{no}}',
     readyMessage: 'Log in to the portal, then start. Keep the app open; the screen stays on.',

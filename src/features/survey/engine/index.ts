@@ -3,6 +3,7 @@ export * from './gataRepository';
 export * from './gataValues';
 export * from './jobRepository';
 export { listUnboundColumns } from './macro/steps';
+export * from './macroConstants';
 export * from './macroRepository';
 export * from './types';
 export * from './macro/macroProblems';

@@ -1,6 +1,6 @@
 import type { Database } from '@/database/createDatabase';
-import type { SurveyGata, SurveyJob } from '@/database/schema/survey';
-import type { Macro } from '@contracts/survey/macro';
+import type { SurveyGata, SurveyJob, SurveyMacro } from '@/database/schema/survey';
+import type { Macro, MacroStep } from '@contracts/survey/macro';
 
 import {
   canRunMacro,
@@ -9,6 +9,7 @@ import {
   listGatas,
   listMacroProblems,
   listMacros,
+  listUnconfirmedSteps,
   pickGataToRecord,
 } from '../engine';
 import { findGatas } from './gataQueries';
@@ -22,7 +23,8 @@ export type NextTask =
   | { kind: 'resolve'; gata: SurveyGata }
   | { kind: 'record'; landKind: string; gata: SurveyGata; candidates: SurveyGata[] }
   | { kind: 'review'; landKind: string; isFillOnlyPossible: boolean }
-  /** Steps serve later lists too, so the user is shown their constants, such as the village. */
+  /** The macro was recorded for another job, whose village or season `steps` may choose. */
+  | { kind: 'confirmConstants'; gata: SurveyGata; macro: SurveyMacro; steps: MacroStep[] }
   | { kind: 'run'; gata: SurveyGata; constants: string[] };
 
 function listConstants({ steps }: Macro): string[] {
@@ -42,8 +44,8 @@ export async function readNextTask(database: Database, job: SurveyJob): Promise<
 
   const { passKind } = job;
   const landKind = getLandKind(job, gata);
-  const macro = findMacro(await listMacros(database, passKind), { passKind, landKind })?.macro;
-  if (!macro) {
+  const stored = findMacro(await listMacros(database, passKind), { passKind, landKind });
+  if (!stored) {
     const gatas = await listGatas(database, job.id, {
       states: [...states],
       limit: MAX_CANDIDATE_COUNT,
@@ -56,8 +58,11 @@ export async function readNextTask(database: Database, job: SurveyJob): Promise<
       gata: pickGataToRecord(job, candidates) ?? gata,
     };
   }
+  const { macro } = stored;
   const isRunnable =
     macro.isReviewed && canRunMacro(listMacroProblems(macro, passKind), job.isFillOnly);
-  if (isRunnable) return { kind: 'run', gata, constants: listConstants(macro) };
-  return { kind: 'review', landKind, isFillOnlyPossible: macro.isReviewed };
+  if (!isRunnable) return { kind: 'review', landKind, isFillOnlyPossible: macro.isReviewed };
+  const steps = listUnconfirmedSteps(job, stored);
+  if (steps.length > 0) return { kind: 'confirmConstants', gata, macro: stored, steps };
+  return { kind: 'run', gata, constants: listConstants(macro) };
 }

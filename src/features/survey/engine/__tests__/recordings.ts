@@ -62,7 +62,7 @@ export function lockShowing(shownTexts: ShownText[]): MacroStep {
 /** The draft of a recording of gata 12. */
 export function draft(steps: MacroStep[], rows = [WHEAT], passKind = 'survey') {
   return draftMacro({
-    job: { passKind, landKindColumn: 'landKind' },
+    job: { id: 'recorded-job', passKind, landKindColumn: 'landKind' },
     gata: { no: '12', code: null, rows },
     startPath: '/',
     steps: steps.map((step, index) => ({ ...step, id: index + 1 })),
@@ -71,7 +71,7 @@ export function draft(steps: MacroStep[], rows = [WHEAT], passKind = 'survey') {
 }
 
 /** One crop form whose Save adds a row to the table on the page of the lock. */
-export function draftCropMacro() {
+export function draftCropMacro(contextSteps: MacroStep[] = []) {
   const lock = lockShowing([...showGata('12'), ...showCrops([WHEAT])]);
-  return draft([OPEN, ...enterCrop(WHEAT), SAVE, lock]);
+  return draft([...contextSteps, OPEN, ...enterCrop(WHEAT), SAVE, lock]);
 }

@@ -2,9 +2,18 @@ import { AppError } from '@/domain/AppError';
 import { Install } from '@dev/survey/Install';
 import { acceptMacro, createPassJob, runConfirming } from '@dev/survey/SurveyRig';
 
-import { createRunner, listGatas, resolveGata, resolveGataValues, saveMacro, updateJob } from '..';
+import {
+  confirmConstants,
+  createRunner,
+  listGatas,
+  resolveGata,
+  resolveGataValues,
+  saveMacro,
+  updateJob,
+} from '..';
 import {
   choose,
+  click,
   draft,
   draftCropMacro,
   EMPLOYEE_CODE,
@@ -77,7 +86,7 @@ async function setUp(
   await saveMacro(services, {
     passKind,
     landKind: '',
-    macro: { ...macro, isReviewed: true },
+    macro: { ...macro, recordedJobId: job.id, isReviewed: true },
   });
   const portal = createFakePortal();
   const runner = createRunner({ services, session: portal, jobId: job.id });
@@ -317,6 +326,49 @@ describe('a lock', () => {
       ['21', '22'],
     ]);
   });
+});
+
+describe('a macro that was recorded for another job', () => {
+  async function setUpReuse(villageStep) {
+    const setup = await setUp();
+    const macro = acceptMacro(draftCropMacro([villageStep]));
+    const stored = await saveMacro(setup.services, { passKind: 'survey', landKind: '', macro });
+    return { ...setup, stored };
+  }
+
+  it.each([
+    ['a list', choose('ग्राम', 'रामपुर')],
+    ['a link', click('रामपुर')],
+  ])('enters nothing while the village that it takes from %s is unconfirmed', async (_, step) => {
+    const { runner, portal } = await setUpReuse(step);
+
+    const phase = await runConfirming(runner);
+
+    expect([phase.reason, portal.enteredValues]).toEqual(['constantsUnconfirmed', []]);
+  });
+
+  it('runs once its constants are confirmed', async () => {
+    const { services, job, stored, runner, portal } = await setUpReuse(choose('ग्राम', 'रामपुर'));
+    await confirmConstants(services, job.id, stored);
+
+    await runConfirming(runner);
+
+    expect(portal.lockedNumbers).toEqual(['21', '22']);
+  });
+});
+
+it('gives each kind of land in one list its own macro', async () => {
+  const { services, job, runner, portal } = await setUp([[{ ...WHEAT, landKind: 'परती' }], [GRAM]]);
+  const macro = acceptMacro(draftCropMacro([choose('सूची', 'परती गाटे')]));
+  await saveMacro(services, {
+    passKind: 'survey',
+    landKind: 'परती',
+    macro: { ...macro, recordedJobId: job.id },
+  });
+
+  await runConfirming(runner);
+
+  expect(portal.enteredValues).toEqual(['परती गाटे', 'गेहूँ', '0.4', 'चना', '0.1']);
 });
 
 describe('a review', () => {

@@ -137,6 +137,7 @@ export function draftMacro(recording: Recording): Macro {
   return {
     startPath,
     steps,
+    recordedJobId: job.id,
     recordedGata: gata,
     lockStepId,
     success,

@@ -11,6 +11,7 @@ import { readJob, updateJob } from '../jobRepository';
 import { canRunMacro, listMacroProblems } from '../macro/macroProblems';
 import { type CheckPlan, planChecks } from '../macro/planChecks';
 import { findSelectionIndex } from '../macro/steps';
+import { getMacroVersion, listUnconfirmedSteps } from '../macroConstants';
 import { findMacro, listMacros } from '../macroRepository';
 import { readEmployeeCodes } from '../readEmployeeCodes';
 import type { Pause } from '../types';
@@ -30,7 +31,6 @@ export interface RunListener {
 
 interface PreparedMacro extends CheckPlan {
   macro: Macro;
-  /** Changes whenever the macro is recorded or edited. */
   version: string;
 }
 
@@ -165,10 +165,8 @@ export class Run {
     return employeeCodes;
   }
 
-  private async prepareMacro(
-    { passKind, isFillOnly }: SurveyJob,
-    landKind: string,
-  ): Promise<PreparedMacro> {
+  private async prepareMacro(job: SurveyJob, landKind: string): Promise<PreparedMacro> {
+    const { passKind, isFillOnly } = job;
     const key = JSON.stringify([landKind, isFillOnly]);
     const cached = this.macrosByLandKind.get(key);
     if (cached) return cached;
@@ -181,8 +179,10 @@ export class Run {
     if (!macro.isReviewed || !canRunMacro(listMacroProblems(macro, passKind), isFillOnly)) {
       throw new RunPausedError('macroInvalid');
     }
+    if (listUnconfirmedSteps(job, stored).length > 0)
+      throw new RunPausedError('constantsUnconfirmed');
     // Confirming a gata that is only filled does not permit a lock.
-    const version = [stored.id, stored.updatedAt.getTime(), isFillOnly ? 'fill' : 'lock'].join(':');
+    const version = getMacroVersion(stored, isFillOnly ? 'fill' : 'lock');
     const prepared = { macro, version, ...planChecks(macro, passKind) };
     this.macrosByLandKind.set(key, prepared);
     return prepared;

@@ -14,6 +14,7 @@ import { useServices } from '@/modules/services';
 
 import { resolveGata } from '../../engine';
 import { useGataActions } from '../../hooks/useGataActions';
+import { ConstantsQuestion } from './ConstantsQuestion';
 import { describeSituation, type Situation } from './describeSituation';
 import { PanelLayout } from './PanelLayout';
 import { PrerequisiteButton } from './PrerequisiteButton';
@@ -28,19 +29,22 @@ export function IdlePanel({
   onSetPurpose,
 }: PanelProps & { situation: Exclude<Situation, { kind: 'record' }> }): ReactElement {
   const { t } = useTranslation('survey');
+  const record = (gata: SurveyGata): void => onSetPurpose({ kind: 'record', gataId: gata.id });
   const renderActions = (): ReactElement => {
     switch (situation.kind) {
       case 'none':
         return <Button isFlexible label={t('job.showGatas')} onPress={onSetPurpose} />;
       case 'resolve':
         return <LockQuestion gata={situation.gata} />;
+      case 'confirmConstants':
+        return <ConstantsQuestion situation={situation} onRecord={() => record(situation.gata)} />;
       case 'run':
         return (
           <StartActions
             portal={portal}
             gata={situation.gata}
             isPaused={situation.pause !== null}
-            onRecord={() => onSetPurpose({ kind: 'record', gataId: situation.gata.id })}
+            onRecord={() => record(situation.gata)}
           />
         );
       default:

@@ -19,7 +19,13 @@ import type { NextTask } from '../../services/nextTask';
 type Translate = TFunction<'survey'>;
 
 /** These outlast a run, so they are read from the database and the pass, and not from its pause. */
-const STORED_REASONS = ['passEnded', 'lockUncertain', 'macroMissing', 'macroInvalid'] as const;
+const STORED_REASONS = [
+  'passEnded',
+  'lockUncertain',
+  'macroMissing',
+  'macroInvalid',
+  'constantsUnconfirmed',
+] as const;
 type TransientPause = Pause & { reason: Exclude<PauseReason, (typeof STORED_REASONS)[number]> };
 
 /** Where a job stands while it is neither recording nor running. */
@@ -40,7 +46,8 @@ function isTransientPause(phase: RunPhase): phase is RunPhase & TransientPause {
 }
 
 export function getSituation(task: NextTask, phase: RunPhase, hasPass: boolean): Situation {
-  if (!hasPass && (task.kind === 'record' || task.kind === 'run')) return { kind: 'needsPass' };
+  if (!hasPass && ['record', 'confirmConstants', 'run'].includes(task.kind))
+    return { kind: 'needsPass' };
   return task.kind === 'run' ? { ...task, pause: isTransientPause(phase) ? phase : null } : task;
 }
 
@@ -90,6 +97,13 @@ export function describeSituation(
         message: t(`review.${wording}Message`),
       };
     }
+    case 'confirmConstants':
+      return {
+        icon: TriangleAlert,
+        tone: 'warning',
+        title: t('reuse.title'),
+        message: t('reuse.message'),
+      };
     case 'run': {
       const { no } = situation.gata;
       if (situation.pause) return describePause(t, situation.pause, no);
