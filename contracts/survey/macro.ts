@@ -100,7 +100,7 @@ export const macroSchema = z.object({
   /** One of the `messages` of the lock step or of a later step. */
   success: z.object({ stepId: z.int(), text: z.string() }).nullable(),
   employeeCodeMark: shownTextSchema.extend({ stepId: z.int() }).nullable(),
-  /** The places that showed the pass's employee code, for the user to mark one. */
+  /** The locations that showed the pass's employee code, for the user to mark one. */
   employeeCodeCandidates: z.array(shownTextSchema.extend({ stepId: z.int() })),
   /** Columns that the user declared to be for information only. */
   ignoredColumns: z.array(z.string()),

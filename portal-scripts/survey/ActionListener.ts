@@ -27,7 +27,7 @@ import {
 
 export const ACTION_EVENT_TYPES = ['mousedown', 'mouseup', 'click', 'input', 'change', 'keydown'];
 
-/** Turns the events of a user's hands into actions. It must see them before the page does. */
+/** Converts the user's input events into actions. It must see them before the page does. */
 export class ActionListener {
   /** Described while it is closed, since its options may be drawn far from it. */
   private dropdown: { element: HTMLElement; description: ControlDescription } | null = null;

@@ -43,7 +43,7 @@ export function getLandKind(job: SurveyJob, gata: SurveyGata): string {
 }
 
 /**
- * The gata that teaches a macro the most: it has several rows and the most filled columns, and the
+ * The gata whose recording covers the most steps: it has several rows and the most filled columns, and the
  * most switches that are on.
  */
 export function pickGataToRecord(job: SurveyJob, gatas: SurveyGata[]): SurveyGata | undefined {

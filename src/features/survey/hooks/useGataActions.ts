@@ -19,7 +19,7 @@ export interface GataActions {
   remove: (gataIds: string[]) => void;
 }
 
-/** The user's own rulings on gatas. `onChanged` follows each one that was carried out. */
+/** The user's manual changes to gatas. `onChanged` follows each one that was carried out. */
 export function useGataActions(onChanged: () => void): GataActions {
   const { t } = useTranslation(['survey', 'common']);
   const services = useServices();

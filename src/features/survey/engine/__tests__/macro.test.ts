@@ -134,7 +134,7 @@ describe('a draft', () => {
     });
   });
 
-  it('stores nothing from a page but the places that show the recorded values', () => {
+  it('stores nothing from a page but the locations that show the recorded values', () => {
     const lock = lockShowing([...LOCK.shownTexts, ...showTexts({ खातेदार: 'खातेदार क' })]);
 
     expect(JSON.stringify(draft([OPEN, ...enterCrop(WHEAT), SAVE, lock]))).not.toContain('खातेदार');

@@ -70,7 +70,7 @@ export class ValueLocator {
       .reverse();
   }
 
-  /** `isSaved` excludes places that showed the text before it was saved, such as a gata's total area. */
+  /** `isSaved` excludes locations that showed the text before it was saved, such as a gata's total area. */
   listChecks(value: EnteredValue, step: MacroStep, isSaved: boolean): Check[] {
     const isValue = (text: string): boolean => isSameCell(value.column, text, value.text);
     const isPerRow = value.step.repeat === 'eachRow';

@@ -9,7 +9,7 @@ import {
   findOpeningIndex,
   findSuccessIndex,
   getBoundColumn,
-  isLeftOver,
+  isStaleMessage,
   isPress,
   isRowStep,
 } from './steps';
@@ -35,7 +35,10 @@ function listMarkProblems(macro: Macro): MacroProblem[] {
   if (successIndex < 0) problems.push({ kind: 'successUnmarked' });
   if (problems.length > 0) return problems;
 
-  if (successIndex < lockIndex || isLeftOver(macro.success?.text ?? '', macro.steps, lockIndex)) {
+  if (
+    successIndex < lockIndex ||
+    isStaleMessage(macro.success?.text ?? '', macro.steps, lockIndex)
+  ) {
     return [{ kind: 'successBeforeLock' }];
   }
   return macro.steps

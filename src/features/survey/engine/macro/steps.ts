@@ -36,7 +36,7 @@ export function hasLockWords(text: string): boolean {
 }
 
 /** True if the step at `index` only followed the message, although it was seen afterwards too. */
-export function isLeftOver(text: string, steps: MacroStep[], index: number): boolean {
+export function isStaleMessage(text: string, steps: MacroStep[], index: number): boolean {
   const isEarlier = steps[index - 1]?.messages.some(message => message.text === text) ?? false;
   // A portal may answer a save and a lock in the same words.
   return isEarlier && !hasLockWords(steps[index]?.target.name ?? '');

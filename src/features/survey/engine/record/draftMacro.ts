@@ -11,7 +11,7 @@ import {
   getBoundColumn,
   hasEmployeeCode,
   hasLockWords,
-  isLeftOver,
+  isStaleMessage,
   isPress,
   isSameCell,
   listBest,
@@ -22,7 +22,7 @@ import { suggestBindings } from './suggestBindings';
 const SUCCESS_WORDS = /सफल|हो (गया|गई|गए)|(किया|दिया) गया|success|\b(locked|approved|submitted)\b/i;
 const FAILURE_WORDS =
   /असफल|विफल|unsuccess|fail|नहीं (किया|हुआ|हुई|हो (सका|पाया))|\bnot (be(en)? )?\w+ed\b|\?/i;
-/** A place with more texts is a list of gatas, which proves nothing about one of them. */
+/** A location with more texts is a list of gatas, which proves nothing about one of them. */
 const MAX_TEXTS_PER_LOCATION = 100;
 
 export interface Recording {
@@ -33,9 +33,9 @@ export interface Recording {
   employeeCodes: string[];
 }
 
-/** Keeps the places that show a value of the recording. The rest of each page is not stored. */
-function keepEvidence({ steps, gata, employeeCodes }: Recording): MacroStep[] {
-  const isEvidence = ({ text }: ShownText): boolean =>
+/** Keeps the locations that show a value of the recording. The rest of each page is not stored. */
+function filterShownTexts({ steps, gata, employeeCodes }: Recording): MacroStep[] {
+  const isRecordedValue = ({ text }: ShownText): boolean =>
     [gata.no, gata.code].some(identifier => identifier && isSameIdentifier(text, identifier)) ||
     hasEmployeeCode(text, employeeCodes) ||
     gata.rows.some(row => Object.values(row).some(cell => isSameValue(text, cell))) ||
@@ -54,7 +54,7 @@ function keepEvidence({ steps, gata, employeeCodes }: Recording): MacroStep[] {
       );
     }
     const shownTexts = [...textsByLocation.values()]
-      .filter(texts => texts.length <= MAX_TEXTS_PER_LOCATION && texts.some(isEvidence))
+      .filter(texts => texts.length <= MAX_TEXTS_PER_LOCATION && texts.some(isRecordedValue))
       .flat();
     return { ...step, shownTexts };
   });
@@ -67,7 +67,7 @@ function suggestSuccess(steps: MacroStep[]): Macro['success'] {
         ({ text, answer }) =>
           answer === null && SUCCESS_WORDS.test(text) && !FAILURE_WORDS.test(text),
       )
-      .filter(({ text }) => !isLeftOver(text, steps, index))
+      .filter(({ text }) => !isStaleMessage(text, steps, index))
       .map(({ text }) => ({ stepId: step.id, text })),
   );
   const bestCandidates = listBest(candidates, ({ text }) => Number(hasLockWords(text)));
@@ -126,7 +126,7 @@ function bindDecision(steps: MacroStep[], lockStepId: number | null): MacroStep[
 export function draftMacro(recording: Recording): Macro {
   const { job, gata, startPath, employeeCodes } = recording;
   const boundSteps = suggestBindings(recording.steps, gata, job.landKindColumn);
-  const allSteps = keepEvidence({ ...recording, steps: boundSteps });
+  const allSteps = filterShownTexts({ ...recording, steps: boundSteps });
   const success = suggestSuccess(allSteps);
   const lockStepId = suggestLockStepId(allSteps, success);
   const steps =

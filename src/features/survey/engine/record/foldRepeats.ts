@@ -18,31 +18,32 @@ function getSignature(step: MacroStep): string {
   return JSON.stringify([step.action, step.target.role, name, step.row?.label]);
 }
 
-function findTwin(steps: MacroStep[], step: MacroStep): MacroStep | undefined {
+function findMatchingStep(steps: MacroStep[], step: MacroStep): MacroStep | undefined {
   return steps.find(other => getSignature(other) === getSignature(step));
 }
 
-/** Adds to `body` what another row's steps teach: an optional field, a binding, a message. */
+/** Adds to `body` what only another row's steps have: an optional field, a binding, a message. */
 function mergeRow(body: MacroStep[], rowSteps: MacroStep[], laterRowIndex: number): MacroStep[] {
   const merged = [...body];
   let position = -1;
   for (const step of rowSteps) {
-    const twinIndex = merged.findIndex(
+    const matchIndex = merged.findIndex(
       (other, index) => index > position && getSignature(other) === getSignature(step),
     );
-    const twin = merged[twinIndex] ?? (isPress(step) ? undefined : findTwin(merged, step));
-    if (!twin) {
+    const match =
+      merged[matchIndex] ?? (isPress(step) ? undefined : findMatchingStep(merged, step));
+    if (!match) {
       // The body's indexes are those of the first row.
       const index = Math.max(0, step.target.index - laterRowIndex - 1);
       merged.splice(++position, 0, { ...step, target: { ...step.target, index } });
       continue;
     }
-    position = Math.max(position, twinIndex);
-    merged[merged.indexOf(twin)] = {
-      ...twin,
-      binding: twin.binding ?? step.binding,
-      isIndexedByRow: twin.isIndexedByRow || step.target.index > twin.target.index,
-      messages: mergeMessages([...twin.messages, ...step.messages]),
+    position = Math.max(position, matchIndex);
+    merged[merged.indexOf(match)] = {
+      ...match,
+      binding: match.binding ?? step.binding,
+      isIndexedByRow: match.isIndexedByRow || step.target.index > match.target.index,
+      messages: mergeMessages([...match.messages, ...step.messages]),
     };
   }
   return merged;
@@ -53,8 +54,8 @@ function measureLastRow(firstRow: MacroStep[], remainder: MacroStep[]): number {
   const presses = firstRow.filter(isPress);
   let length = 0;
   for (const [index, step] of remainder.entries()) {
-    if (isPress(step) && !findTwin(presses.splice(0, 1), step)) break;
-    if (findTwin(firstRow, step)) length = index + 1;
+    if (isPress(step) && !findMatchingStep(presses.splice(0, 1), step)) break;
+    if (findMatchingStep(firstRow, step)) length = index + 1;
   }
   return length;
 }
@@ -79,8 +80,9 @@ function foldRows(steps: MacroStep[], rowCount: number): MacroStep[] {
   const lastRow = remainder.slice(0, measureLastRow(firstRow, remainder));
   const merged = [...laterRows, lastRow].reduce(mergeRow, firstRow);
   const bodyLength =
-    merged.map(step => !isPress(step) || findTwin(lastRow, step) !== undefined).lastIndexOf(true) +
-    1;
+    merged
+      .map(step => !isPress(step) || findMatchingStep(lastRow, step) !== undefined)
+      .lastIndexOf(true) + 1;
   const prefix = steps.slice(0, starts[0]);
   const body = merged.slice(0, bodyLength);
   const between = merged.slice(bodyLength);
@@ -91,7 +93,7 @@ function foldRows(steps: MacroStep[], rowCount: number): MacroStep[] {
   // An "Add crop" that also preceded the first row begins every row.
   while (
     prefix.length > openingIndex + 1 &&
-    between.slice(-1).some(step => findTwin(prefix.slice(-1), step))
+    between.slice(-1).some(step => findMatchingStep(prefix.slice(-1), step))
   ) {
     between.pop();
     body.unshift(...prefix.splice(-1));
@@ -146,8 +148,8 @@ export function foldPhotoSteps(steps: MacroStep[], lockStepId: number | null): M
   const lockIndex = steps.findIndex(step => step.id === lockStepId);
   return steps.flatMap((step, index) => {
     if (index <= openingIndex || index >= lockIndex) return step;
-    if (findTwin(steps.slice(index - 1, index), step)) return [];
-    const isRepeated = findTwin(steps.slice(index + 1, index + 2), step) !== undefined;
+    if (findMatchingStep(steps.slice(index - 1, index), step)) return [];
+    const isRepeated = findMatchingStep(steps.slice(index + 1, index + 2), step) !== undefined;
     return isRepeated || isApproval(step) ? { ...step, repeat: 'eachMatch' } : step;
   });
 }

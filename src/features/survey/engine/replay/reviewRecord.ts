@@ -47,8 +47,8 @@ export async function reviewRecord(
   for (const step of steps.slice(stopIndex)) {
     const isPhotoStep = step.repeat === 'eachMatch';
     // The photos' approvals and a constant remark belong to the recorded decision only.
-    const isRecordedOpinion = isPhotoStep || step.binding?.kind === 'constant';
-    if (isRecordedOpinion && !isSameValue(recordedDecision, decision)) continue;
+    const belongsToRecordedDecision = isPhotoStep || step.binding?.kind === 'constant';
+    if (belongsToRecordedDecision && !isSameValue(recordedDecision, decision)) continue;
     const planned = planner.planStep(
       step === decisionStep ? { ...step, value: decision, binding: null } : step,
     );

@@ -14,7 +14,7 @@ interface MarkFieldsProps {
   passKind: PassKind;
 }
 
-/** The lock step, the success message and the place of the employee code. */
+/** The lock step, the success message and the location of the employee code. */
 export function MarkFields({ review, passKind }: MarkFieldsProps): ReactElement {
   const { t } = useTranslation('survey');
   const { macro, problems, change } = review;

@@ -39,9 +39,9 @@ export function findConflicts<Row extends GataRow>(rows: Row[]): Map<Row, GroupE
   const markRows = (group: Row[], kind: GroupErrorKind): void =>
     group.filter(row => !conflicts.has(row)).forEach(row => conflicts.set(row, kind));
 
-  for (const namesakes of groupRows(rows, row => row.no)) {
-    if (namesakes.length === 1) continue;
-    const copies = groupRows(namesakes, row => `${row.code}${serializeValues(row)}`);
+  for (const sameNumberRows of groupRows(rows, row => row.no)) {
+    if (sameNumberRows.length === 1) continue;
+    const copies = groupRows(sameNumberRows, row => `${row.code}${serializeValues(row)}`);
     copies.forEach(group => markRows(group.slice(1), 'duplicateRow'));
     const distinctRows = copies.flatMap(group => group.slice(0, 1));
     if (needsUniqueCode(distinctRows)) markRows(distinctRows, 'needsUniqueCode');
