@@ -175,7 +175,6 @@ export const scenarios: Scenario[] = [
       await waitForText(t('survey:reuse.message'));
       await capture('reviewerRun.otherList');
       await press(t('survey:reuse.check'));
-      await waitForText(t('survey:reuse.record'));
       await capture('reviewerRun.constants');
     },
   },

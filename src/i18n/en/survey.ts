@@ -354,7 +354,7 @@ export const survey = {
     title: 'These steps were recorded for another list',
     message: 'They may choose another village or season. Nothing is filled until you check them.',
     check: 'Check village and season',
-    question: 'Is all this right for this list?',
+    question: 'Right for this list?',
     confirm: 'Yes, use these steps',
     record: 'No, record again',
   },
