@@ -278,6 +278,23 @@ describe('voice notes', () => {
     await waitFor(() => expect(app.ports.audioPlayer.current?.positionMs).toBe(10_000));
   });
 
+  it.each([
+    ['Back 10 seconds', 14_000, 4_000],
+    ['Back 10 seconds', 4_000, 0],
+    ['Forward 10 seconds', 25_000, 30_000],
+  ])('seeks with "%s" from %i ms to %i ms during playback', async (label, startMs, expectedMs) => {
+    const { audioPlayer } = (await startRecording(30_000)).ports;
+    await press('Finish and save');
+    await press('Play');
+    await screen.findByLabelText('Pause');
+    audioPlayer.current!.positionMs = startMs;
+    act(() => audioPlayer.current!.listener.onProgress(startMs));
+
+    await press(label);
+
+    await waitFor(() => expect(audioPlayer.current?.positionMs).toBe(expectedMs));
+  });
+
   it('rewinds at the end of playback', async () => {
     const app = await startRecording(30_000);
     await press('Finish and save');

@@ -10,7 +10,7 @@ import { listItems } from '@/modules/items';
 import { createReminder } from '@/modules/reminders';
 import { listCodedVillages, listVillageNames, rememberCodedVillage } from '@/modules/villages';
 import { createWorkFile } from '@/modules/workFiles';
-import { captureScript } from '@contracts/portalScripts/browser';
+import { captureScript, pageLayoutScript } from '@contracts/portalScripts/browser';
 import { bhulekhScript, fillFormScript, readCellScript } from '@contracts/portalScripts/lookups';
 import { requestScript } from '@contracts/portalScripts/request';
 import { createReplicaPdf } from '@dev/portalReplicas/base/createPdfResponse';
@@ -266,6 +266,38 @@ describe('navigation', () => {
 
     expect(screen.getByText(/You are on bank\.example\.test/)).toBeOnTheScreen();
     expect(app.ports.portalWeb.calls).toHaveLength(callCount);
+  });
+});
+
+describe('page options', () => {
+  async function choosePageOption(label: string) {
+    await press('Page options');
+    await press(label);
+  }
+
+  it.each([
+    ['Zoom in', { zoom: 1.25, isDesktop: false }],
+    ['Zoom out', { zoom: 0.75, isDesktop: false }],
+    ['Desktop layout', { zoom: 1, isDesktop: true }],
+  ])('applies "%s" to the page', async (label, expectedLayout) => {
+    const app = await launch();
+    await openKhatauni(app);
+
+    await choosePageOption(label);
+
+    await waitFor(() => expect(listInputs(app, pageLayoutScript).at(-1)).toEqual(expectedLayout));
+  });
+
+  it('opens the displayed page in the browser', async () => {
+    const app = await launch();
+    const openUrl = jest.spyOn(Linking, 'openURL').mockClear().mockResolvedValue(undefined);
+    const pageUrl = 'https://upbhulekh.gov.in/result';
+    await openKhatauni(app);
+    await act(async () => app.ports.portalWeb.followLink(pageUrl));
+
+    await choosePageOption('Open in browser');
+
+    await waitFor(() => expect(openUrl).toHaveBeenCalledWith(pageUrl));
   });
 });
 
