@@ -52,11 +52,14 @@ export const scenarios: Scenario[] = [
       const lastCorner = { lat: 26.84998, lng: 80.94968 };
       await setPosition(session, lastCorner);
       await captureMap(session, 'measure.walk');
-      await setPosition(session, { ...lastCorner, accuracyM: 14 });
-      await press(t('measure:actions.record'));
-      await capture('measure.recording');
-      await waitForText(t('measure:target.complete'));
+      await recordCorner(session, { ...lastCorner, accuracyM: 14 });
       await capture('measure.inaccurate');
+      await press(t('undo'));
+      await press(t('measure:actions.record'));
+      // Without further fixes, the recording lasts until the last fix expires.
+      await setPosition(session, lastCorner);
+      await setPosition(session, null);
+      await capture('measure.recording');
     },
   },
   {
@@ -167,7 +170,9 @@ export const scenarios: Scenario[] = [
       await typeInto(t('partition:holders.numberedShare', { number: 1 }), '1/4');
       await capture('partition.leftOver');
       await press(t('back'));
-      await scrollTo(session, t('partition:draft.pending'));
+      await session.page
+        .getByText(t('partition:draft.pending'))
+        .evaluate(element => element.scrollIntoView({ block: 'center' }));
       await capture('measurement.unsavedPartition');
     },
   },

@@ -37,6 +37,7 @@ export const documents = {
     ready: 'Ready',
     name: 'Name',
     shownFile: 'File shown',
+    numberedFile: 'File {{number}} ({{size}})',
     fileCount_one: '{{count}} file',
     fileCount_other: '{{count}} files',
     saveTo: 'Save in',

@@ -109,7 +109,7 @@ export const imageTools = {
     secondLabel: 'Second photo’s label',
     layouts: {
       sideBySide: 'Side by side',
-      stacked: 'One above the other',
+      stacked: 'Stacked',
     },
   },
   errors: {

@@ -141,7 +141,7 @@ export const maps = {
     choosing: 'Outlines in this file',
     failed: 'Nothing was imported',
     pickAnother: 'Choose another file',
-    search: 'Name or gata number',
+    search: 'Name or gata',
     unnamed: 'Outline {{number}}',
     polygon: 'Plot · {{pointCount}} corners',
     line: 'Line · {{pointCount}} points',

@@ -152,7 +152,7 @@ export const pdfTools = {
     missed: 'The smallest size reached is {{after}}',
     missedMessage:
       'It does not fit in {{target}}. Split it or delete some pages. This did not count as a use.',
-    blurred: 'The text is blurred at this size. It will be clearer in black and white.',
+    blurred: 'The text is blurred. Black and white is clearer.',
     tryBilevel: 'Try black and white',
   },
   pages: {
@@ -222,7 +222,7 @@ export const pdfTools = {
     box: 'Box {{number}}',
     resize: 'Resize',
     remove: 'Remove',
-    allPages: 'On every page',
+    allPages: 'All pages',
     copied: 'Placed on every page',
     moveLeft: 'Move left',
     moveRight: 'Move right',

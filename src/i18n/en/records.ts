@@ -33,7 +33,7 @@ export const records = {
     change: 'Change',
     findDistrict: 'Find the district',
     findTehsil: 'Find the tehsil',
-    findVillage: 'Village name in Hindi, or code',
+    findVillage: 'Hindi name or code',
     noMatches: 'Nothing matches. Try fewer letters.',
     narrowSearch: 'Type a name to see the rest.',
     refresh: 'Update the list from the portal',

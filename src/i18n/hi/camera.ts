@@ -91,7 +91,7 @@ export const camera: Translation<typeof english> = {
   },
   qr: {
     title: 'QR कोड',
-    hint: 'QR कोड को चौखाने के अंदर रखें',
+    hint: 'QR कोड को फ्रेम के अंदर रखें',
     torchOn: 'टॉर्च जलाएँ',
     torchOff: 'टॉर्च बुझाएँ',
     fromPicture: 'तस्वीर से पढ़ें',

@@ -40,6 +40,7 @@ export const documents: Translation<typeof english> = {
     ready: 'तैयार है',
     name: 'नाम',
     shownFile: 'कौन-सी फाइल देखें',
+    numberedFile: 'फाइल {{number}} ({{size}})',
     fileCount_one: '{{count}} फाइल',
     fileCount_other: '{{count}} फाइलें',
     saveTo: 'कहाँ सहेजें',

@@ -30,7 +30,7 @@ export const maps: Translation<typeof english> = {
     subtitle: 'जहाँ नेटवर्क न हो, वहाँ के लिए',
     imagerySection: 'सैटेलाइट चित्र',
     noPacks: 'कोई चित्र सहेजा नहीं है',
-    noPacksHint: 'निकलने से पहले अपने गाँव सहेज लें। चित्र न हो तब भी खानों पर नाप हो जाती है।',
+    noPacksHint: 'निकलने से पहले अपने गाँव सहेज लें। नाप बिना चित्र के भी हो जाती है।',
     addImagery: 'चित्र जोड़ें',
     downloadHint: 'नक्शे पर चुनें और पहले उसका साइज देखें',
     downloadNeedsServer: 'पहले चित्रों का पता भरना होगा',
@@ -133,7 +133,7 @@ export const maps: Translation<typeof english> = {
     goodFit: 'बिंदुओं में लगभग {{distance}} का अंतर है।',
     poorFit: 'बिंदुओं में लगभग {{distance}} का अंतर है। कोई बिंदु गलत हो सकता है, उसे वापस लेकर दोबारा चुनें।',
     addPoint: 'और बिंदु',
-    accept: 'मिलान ठीक है',
+    accept: 'सही है',
   },
   outlines: {
     reading: 'फाइल पढ़ रहे हैं…',

@@ -55,7 +55,7 @@ export const measure: Translation<typeof english> = {
     label: 'दूसरी संख्या',
     invalid: '{{min}} से {{max}} तक की पूरी संख्या लिखें।',
     none: 'तय नहीं',
-    set: 'कोने तय करें',
+    set: 'कितने कोने?',
     placed_one: '{{count}} कोना',
     placed_other: '{{count}} कोने',
     left_one: '{{count}} कोना बाकी',
@@ -126,7 +126,7 @@ export const measure: Translation<typeof english> = {
   coordinate: {
     label: 'अक्षांश, देशांतर',
     hint: 'जैसे 26.850214, 80.949871 या 26°51\'01"N 80°56\'59"E',
-    invalid: 'दोनों संख्याएँ लिखें, जैसे 26.850214, 80.949871।',
+    invalid: 'दोनों संख्याएँ लिखें, जैसे 26.850214, 80.949871',
     go: 'वहाँ जाएँ',
     add: 'कोना जोड़ें',
   },

@@ -159,7 +159,7 @@ export const pdfTools: Translation<typeof english> = {
   pages: {
     label: 'पृष्ठ',
     hint: 'जैसे 1-3, 5',
-    error: '1 से {{pageCount}} तक की पृष्ठ संख्या लिखें, जैसे 1-3, 5।',
+    error: '1 से {{pageCount}} तक की पृष्ठ संख्या लिखें, जैसे 1-3, 5',
   },
   split: {
     byRanges: 'पृष्ठ संख्या से',
@@ -208,7 +208,7 @@ export const pdfTools: Translation<typeof english> = {
   },
   organize: {
     hint: 'चुनने के लिए पृष्ठों को छुएँ।',
-    selected: '{{selectedCount}} चुने',
+    selected: 'चुने हुए पृष्ठ: {{selectedCount}}',
     selectAll: 'सभी चुनें',
     earlier: 'पहले',
     later: 'बाद में',

@@ -177,19 +177,19 @@ export const records: Translation<typeof english> = {
     courts: {
       revenueCourts: {
         label: 'कंप्यूटरीकृत वाद संख्या',
-        shape: 'एक अक्षर और लगभग 15 अंक, जैसे T202611270101234।',
+        shape: 'एक अक्षर और लगभग 15 अंक, जैसे T202611270101234',
       },
       districtCourts: {
         label: 'CNR संख्या',
-        shape: '4 अक्षर और 12 अंक, जैसे UPGB010012342026।',
+        shape: '4 अक्षर और 12 अंक, जैसे UPGB010012342026',
       },
       highCourtAllahabad: {
         label: 'प्रकार/संख्या/वर्ष',
-        shape: 'वाद का प्रकार, संख्या और वर्ष, जैसे WRIC/1234/2026।',
+        shape: 'वाद का प्रकार, संख्या और वर्ष, जैसे WRIC/1234/2026',
       },
       highCourtLucknow: {
         label: 'प्रकार/संख्या/वर्ष',
-        shape: 'वाद का प्रकार, संख्या और वर्ष, जैसे WRIC/1234/2026।',
+        shape: 'वाद का प्रकार, संख्या और वर्ष, जैसे WRIC/1234/2026',
       },
     },
   },

@@ -32,7 +32,7 @@ export const scanner: Translation<typeof english> = {
     original: 'मूल फोटो',
   },
   review: {
-    position: '{{pageCount}} में से पृष्ठ {{pageNumber}}',
+    position: 'पृष्ठ {{pageNumber}} / {{pageCount}}',
     picture: 'पृष्ठ {{pageNumber}} की झलक',
     emptyTitle: 'अभी कोई पृष्ठ नहीं',
     noEdges: 'कागज के किनारे नहीं मिले, इसलिए पूरी फोटो ली गई है। कोने लगाने के लिए “काटें” दबाएँ।',

@@ -58,7 +58,7 @@ export const villageMaps: Translation<typeof english> = {
       'भू-नक्शा ने इस गाँव का खाली चित्र भेजा, इसलिए कुछ सहेजा नहीं गया। बाद में फिर कोशिश करें।',
     villageSheetUnplaced:
       'भू-नक्शा यह नहीं बताता कि इस गाँव का नक्शा जमीन पर कहाँ पड़ता है, इसलिए इसे दिखाया नहीं जा सकता।',
-    gataNumberInvalid: 'गाटा संख्या लिखें, जैसे 214।',
+    gataNumberInvalid: 'गाटा संख्या लिखें, जैसे 214',
     gataNotOnSheet: 'गाटा {{number}} इस नक्शे में नहीं है। संख्या जाँच लें।',
     noGataAtPosition: 'उस जगह इस गाँव का कोई गाटा नहीं है।',
   },

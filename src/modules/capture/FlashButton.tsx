@@ -34,5 +34,13 @@ export function FlashButton({ camera }: { camera: Camera }): ReactElement | null
 }
 
 const styles = StyleSheet.create({
-  sign: { position: 'absolute', right: spacing.sm, bottom: spacing.xxs, pointerEvents: 'none' },
+  // The sign is part of the icon, so it does not grow with the text size.
+  sign: {
+    position: 'absolute',
+    right: spacing.sm,
+    bottom: spacing.xxs,
+    fontSize: 13,
+    lineHeight: 20,
+    pointerEvents: 'none',
+  },
 });

@@ -19,7 +19,7 @@ export function OutputChooser({ outputs, index, onChange }: OutputChooserProps):
   const { t } = useTranslation('documents');
   const options = outputs.map(({ sizeBytes }, value) => ({
     value,
-    label: `${value + 1} · ${formatByteSize(sizeBytes)}`,
+    label: t('flow.numberedFile', { number: value + 1, size: formatByteSize(sizeBytes) }),
   }));
   return outputs.length > MAX_CHIP_COUNT ? (
     <SelectField label={t('flow.shownFile')} value={index} options={options} onChange={onChange} />

@@ -108,6 +108,14 @@ describe('imagery packs', () => {
 });
 
 describe('tile address', () => {
+  async function saveUserAddress() {
+    await press(/^Imagery address/);
+    await typeInto('Tile address (XYZ)', ' https://own.example/{z}/{y}/{x} ');
+    await typeInto('Credit', 'Own imagery');
+    await press('Save');
+    await screen.findByText('Saved');
+  }
+
   it('refuses an address without placeholders', async () => {
     await openOfflineMaps();
     await press(/^Imagery address/);
@@ -119,16 +127,24 @@ describe('tile address', () => {
 
   it("uses the user's address in place of the publisher's after a relaunch", async () => {
     const app = await openOfflineMaps({ hasServer: true });
-    await press(/^Imagery address/);
-    await typeInto('Tile address (XYZ)', ' https://own.example/{z}/{y}/{x} ');
-    await typeInto('Credit', 'Own imagery');
-    await press('Save');
-    await screen.findByText('Saved');
+    await saveUserAddress();
     await app.relaunch();
     await app.navigate('AreaDownload');
 
     await screen.findByText('Own imagery');
     expect(findSource(app, 'tileServer')?.data.urlTemplate).toBe('https://own.example/{z}/{y}/{x}');
+  });
+
+  it("returns to the publisher's address when the user's is removed", async () => {
+    const app = await openOfflineMaps({ hasServer: true });
+    await saveUserAddress();
+    await press(/^Imagery address/);
+    await press('Remove this address');
+    await screen.findByText('Address removed');
+    await app.navigate('AreaDownload');
+
+    await screen.findByText(SERVER.attribution);
+    expect(findSource(app, 'tileServer')?.data.urlTemplate).toBe(SERVER.urlTemplate);
   });
 
   it('clears viewed imagery after asking', async () => {
@@ -360,7 +376,7 @@ describe('on the Measure screen', () => {
 
   it('finds a gata in a village file by Devanagari digits', async () => {
     await importKml(Array.from({ length: 60 }, (_, index) => createPlacemark(`${index}`)).join(''));
-    await typeInto('Name or gata number', '५७');
+    await typeInto('Name or gata', '५७');
     await press(/^57/);
 
     expect(await screen.findByText(/^1\.0000/)).toBeVisible();

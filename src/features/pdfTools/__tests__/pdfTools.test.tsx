@@ -191,7 +191,7 @@ describe('the flow', () => {
     await press('Text or date');
     await press('Verified');
     await press('Place on the page');
-    await press('On every page');
+    await press('All pages');
     await press('Stamp the PDF');
     expect(await sendResult(app)).toEqual({
       'A (stamped).pdf': Array(2).fill('Verified\n14/01/2027'),

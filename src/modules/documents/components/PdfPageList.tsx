@@ -104,7 +104,7 @@ export function PdfPageList({
           </ScrollView>
         </Animated.View>
         {rows.length > 1 && (
-          <Text variant="captionStrong" color="onInverseSurface" style={styles.pageNumber}>
+          <Text variant="captionStrong" color="onHeader" style={styles.pageNumber}>
             {t('pageOfCount', { page: currentPage, pageCount: rows.length })}
           </Text>
         )}
@@ -143,7 +143,8 @@ const useStyles = createStyleHook(({ colors }) => ({
     paddingVertical: spacing.xs,
     overflow: 'hidden',
     borderRadius: radii.card,
-    backgroundColor: colors.inverseSurface,
+    // Pages are white in both colour schemes, so the label is dark in both.
+    backgroundColor: colors.header,
   },
   zoomButtons: { position: 'absolute', right: spacing.lg, bottom: spacing.md },
 }));

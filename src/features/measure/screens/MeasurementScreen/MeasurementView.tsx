@@ -58,7 +58,6 @@ export function MeasurementView({ measurement }: { measurement: Measurement }): 
       )}
       {plot.shape === 'area' && (
         <Button
-          isFlexible
           variant="secondary"
           icon={getIcon(ChartPie)}
           label={t('saved.partition')}
