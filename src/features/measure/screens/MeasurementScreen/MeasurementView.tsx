@@ -47,7 +47,7 @@ export function MeasurementView({ measurement }: { measurement: Measurement }): 
   const footer = sharing.isComposing ? (
     <TaskRow label={t('pdf.preparing')} onCancel={sharing.cancelPdf} />
   ) : (
-    <Row>
+    <Row align="stretch">
       {plot.mode !== 'tape' && (
         <IconButton
           variant="outlined"
