@@ -85,8 +85,16 @@ export async function runScenario(
     await session.typeInto(label, text);
   }
 
+  async function signIn(options?: { isPro: boolean }): Promise<string> {
+    const email = await session.signIn(options);
+    // The toast would cover content in the next captures.
+    const toast = page.getByRole('alert').filter({ hasText: session.t('account:signIn.done') });
+    await toast.waitFor({ state: 'hidden' });
+    return email;
+  }
+
   try {
-    await scenario.run({ ...session, capture, scrollToEnd, typeInto });
+    await scenario.run({ ...session, capture, scrollToEnd, typeInto, signIn });
     if (pageErrors[0]) throw pageErrors[0];
   } catch (error) {
     const variantName = layout.variants[0]?.name;

@@ -114,7 +114,7 @@ describe('applications', () => {
       [1, 2, 3, 4, 5].map(index => ({ applicant: `Applicant ${index}`, number: `77${index}` })),
     );
 
-    await typeInto('Search by name or number', '७७३');
+    await typeInto('Name or number', '७७३');
 
     await waitFor(() =>
       expect(screen.getByText(/^Applicant \d$/)).toHaveTextContent('Applicant 3'),

@@ -1,3 +1,5 @@
+import type { FileChooser } from 'playwright-core';
+
 import type { Scenario, ScenarioSession } from '../scenario';
 
 const FORTY_DAYS_MS = 40 * 24 * 60 * 60 * 1000;
@@ -11,15 +13,12 @@ async function captureTransfer({
   capture,
   loadSampleData,
 }: ScenarioSession): Promise<void> {
-  const importFile = async (
-    file: string | { name: string; mimeType: string; buffer: Buffer },
-  ): Promise<void> => {
+  const startImport = async (): Promise<FileChooser> => {
     const [chooser] = await Promise.all([
       page.waitForEvent('filechooser'),
       press(t('archive:import.start')),
     ]);
-    await capture('dataExport.importing');
-    await chooser.setFiles(file);
+    return chooser;
   };
 
   await loadSampleData(['notes', 'photos']);
@@ -38,11 +37,14 @@ async function captureTransfer({
   await page.evaluate(() =>
     window.sihadda.services.database.run("delete from items where kind = 'note'"),
   );
-  await importFile(await download.path());
+  const archiveChooser = await startImport();
+  await capture('dataExport.importing');
+  await archiveChooser.setFiles(await download.path());
   await waitForText(t('archive:import.doneTitle'));
   await capture('dataExport.imported');
   await press(t('done'));
-  await importFile({
+  const damagedFileChooser = await startImport();
+  await damagedFileChooser.setFiles({
     name: 'a.zip',
     mimeType: 'application/zip',
     buffer: Buffer.from('not a ZIP'),
@@ -65,6 +67,7 @@ async function captureReminder({
   await loadSampleData(['notes']);
   await page.evaluate(() => window.sihadda.ports.clock.set(new Date()));
   await waitForText(t('archive:reminder.titleNone'));
+  await page.getByText(t('archive:reminder.titleNone')).evaluate(title => title.scrollIntoView({ block: 'center' }));
   await capture('home.exportReminder');
 }
 

@@ -57,10 +57,11 @@ async function captureHeavyDay(session: ScenarioSession): Promise<void> {
   await press(t('work:items.select'));
   await press(t('work:items.selectAll'));
   await waitForText(t('work:items.selected', { count: 2_000 }));
-  await press(t('send'));
-  await capture('work-file.heavy-selection');
   await press(t('work:items.move'));
   await capture('work-file.heavy-move');
+  await press(t('close'));
+  await press(t('send'));
+  await capture('work-file.heavy-selection');
 }
 
 export const scenarios: Scenario[] = [{ name: 'heavy-day', run: captureHeavyDay }];

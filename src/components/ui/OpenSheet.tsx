@@ -114,11 +114,9 @@ export function OpenSheet({
           </Row>
           <BottomSheetScrollView
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{
-              paddingTop: headerHeight,
-              paddingBottom: (footer ? 0 : insets.bottom) + spacing.lg,
-            }}
+            contentContainerStyle={{ paddingBottom: (footer ? 0 : insets.bottom) + spacing.lg }}
           >
+            <View style={{ height: headerHeight }} />
             <EditedFieldsContext value={editedFieldIds}>
               <Column style={!isFlush && styles.padded}>{children}</Column>
             </EditedFieldsContext>

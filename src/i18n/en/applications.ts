@@ -5,7 +5,7 @@ export const applications = {
     open: 'Open',
     closed: 'Closed',
   },
-  search: 'Search by name or number',
+  search: 'Name or number',
   empty: {
     open: {
       title: 'No open applications',
@@ -44,7 +44,7 @@ export const applications = {
   status: 'Status',
   neverChecked: 'Status not checked yet',
   lastChecked: 'Last checked {{date}}',
-  markChecked: 'Checked now',
+  markChecked: 'Mark checked',
   dueDate: 'Due date (optional)',
   dueHint: 'It appears in Today while the application is open.',
   clearDueDate: 'Remove the due date',

@@ -13,7 +13,7 @@ export const calculators = {
     number: 'Type a number, such as 12.5.',
     positiveNumber: 'Type a number above 0.',
     count: 'Type a whole number.',
-    bigha: 'Type bigha as 2.5 or 2-13-10. Biswa and biswansi go up to 19.',
+    bigha: 'Type 2.5 or 2-13-10. Biswa and biswansi go up to 19.',
     share: 'Type a share of at most 1, such as 1/3, 0.25 or 25%.',
     date: 'Type a real date, day first: 14/01/2027.',
   },

@@ -30,7 +30,7 @@ export const lock = {
     effects: 'While the lock is on',
     notificationsTitle: 'Notifications show only the time',
     notificationsHint: 'Never a name or case number',
-    switcherTitle: 'Recent apps shows nothing',
+    switcherTitle: 'Hidden in recent apps',
     switcherHint: 'On Android this also blocks screenshots',
     resetTitle: 'A forgotten PIN can be reset',
     resetHint: 'With your phone’s own screen lock',

@@ -47,7 +47,7 @@ export const applications: Translation<typeof english> = {
   status: 'स्थिति',
   neverChecked: 'स्थिति अभी जाँची नहीं गई',
   lastChecked: 'पिछली जाँच {{date}}',
-  markChecked: 'अभी जाँच की',
+  markChecked: 'जाँच दर्ज करें',
   dueDate: 'नियत तिथि (वैकल्पिक)',
   dueHint: 'आवेदन चालू रहने तक यह “आज के काम” में दिखेगी।',
   clearDueDate: 'नियत तिथि हटाएँ',

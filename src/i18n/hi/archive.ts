@@ -27,7 +27,7 @@ export const archive: Translation<typeof english> = {
     message:
       'एक कॉपी की सभी ZIP फाइलें एक साथ चुनें। उनका डेटा इस फोन के डेटा में जुड़ेगा, यहाँ का नया काम नहीं मिटेगा।',
     start: 'ZIP फाइल चुनें',
-    running: 'जाँचकर डेटा लाया जा रहा है',
+    running: 'डेटा वापस आ रहा है',
     runningMessage: 'ऐप खुला रखें। रद्द करने पर कुछ नहीं बदलेगा।',
     doneTitle: 'डेटा वापस आ गया',
     counts: {

@@ -57,9 +57,9 @@ export const backup: Translation<typeof english> = {
   restore: {
     start: 'इस फोन में वापस लाएँ',
     description: 'यहाँ के डेटा में जुड़ेगा। नया काम नहीं मिटेगा।',
-    running: 'आपका काम वापस आ रहा है',
+    running: 'डेटा वापस आ रहा है',
     runningMessage: 'ऐप खुला रखें। रद्द करने पर कुछ नहीं बदलेगा।',
-    done: 'आपका काम वापस आ गया',
+    done: 'डेटा वापस आ गया',
     failed: 'डेटा वापस नहीं आया',
   },
   errors: {

@@ -128,7 +128,7 @@ export const calculators: Translation<typeof english> = {
     total: 'योग',
     sharePlaceholder: 'बराबर अंश',
     holderShareHint: 'बराबर अंश के लिए खाली छोड़ें, या 1/2, 0.25, 25% लिखें।',
-    heirShareHint: 'बराबर अंश के लिए खाली छोड़ें, या लिखें कि {{name}} के अंश का कितना भाग।',
+    heirShareHint: 'बराबर अंश के लिए खाली छोड़ें, या {{name}} के अंश में से इनका भाग लिखें।',
     passedToHeirs: 'वारिसों में बँटा',
     holderCount_one: '{{count}} हिस्सेदार',
     holderCount_other: '{{count}} हिस्सेदार',

@@ -24,7 +24,7 @@ export const lock: Translation<typeof english> = {
   resetReason: 'नया पिन चुनने के लिए फोन का लॉक खोलें',
   settings: {
     enable: 'सिहद्दा लॉक करें',
-    enableHint: 'ऐप खोलने पर और एक मिनट बाहर रहने के बाद पूछेगा',
+    enableHint: 'ऐप खोलने पर और एक मिनट बाहर रहने के बाद पिन पूछेगा',
     biometrics: 'फिंगरप्रिंट या चेहरा',
     biometricsHint: 'पिन भी काम करता रहेगा',
     biometricsUnavailable: 'पहले फोन की सेटिंग में फिंगरप्रिंट या चेहरा जोड़ें',

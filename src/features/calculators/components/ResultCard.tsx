@@ -55,13 +55,14 @@ export function ResultCard({ result, prompt }: ResultCardProps): ReactElement {
         </Column>
         <IconButton icon={Copy} label={t('copyResult')} color="primary" onPress={copyAnswer} />
       </Row>
-      {result.detail && <Text variant="label">{result.detail}</Text>}
+      {result.detail && <Text variant="label" style={styles.detail}>{result.detail}</Text>}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingTop: spacing.sm, paddingBottom: spacing.md, paddingRight: spacing.xs },
+  card: { gap: 0, paddingTop: spacing.sm, paddingBottom: spacing.sm, paddingRight: spacing.xs },
+  detail: { paddingBottom: spacing.xs },
   // As tall as a result, so that a pinned card does not grow over the field being typed in.
   prompt: { minHeight: 92, justifyContent: 'center' },
   headline: { alignSelf: 'center' },
