@@ -85,16 +85,17 @@ export async function runScenario(
     await session.typeInto(label, text);
   }
 
+  const waitForToastToClose = (message: string): Promise<void> =>
+    page.getByRole('alert').filter({ hasText: message }).waitFor({ state: 'hidden' });
+
   async function signIn(options?: { isPro: boolean }): Promise<string> {
     const email = await session.signIn(options);
-    // The toast would cover content in the next captures.
-    const toast = page.getByRole('alert').filter({ hasText: session.t('account:signIn.done') });
-    await toast.waitFor({ state: 'hidden' });
+    await waitForToastToClose(session.t('account:signIn.done'));
     return email;
   }
 
   try {
-    await scenario.run({ ...session, capture, scrollToEnd, typeInto, signIn });
+    await scenario.run({ ...session, capture, scrollToEnd, typeInto, waitForToastToClose, signIn });
     if (pageErrors[0]) throw pageErrors[0];
   } catch (error) {
     const variantName = layout.variants[0]?.name;

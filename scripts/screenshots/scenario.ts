@@ -5,6 +5,8 @@ export interface ScenarioSession extends PreviewSession {
   /** Waits for rendering, checks the screen and saves it. The name is `<screen>.<state>`. */
   capture(name: string): Promise<void>;
   scrollToEnd(): Promise<void>;
+  /** Keeps the toast of an earlier step out of the next capture. */
+  waitForToastToClose(message: string): Promise<void>;
 }
 
 /** Each file in scenarios/ exports `scenarios`. Every scenario starts on an empty install. */

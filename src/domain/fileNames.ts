@@ -1,5 +1,7 @@
 import { removeInvisibleMarks } from './removeInvisibleMarks';
 
+/** The separator in a gata number, a date or a time: `108/2`, `11/01/2027`, `14:30`. */
+const NUMBER_SEPARATOR = /(\d)[/:](?=\d)/g;
 const RESERVED_CHARACTERS = /[\\/:*?"<>|#%\s\p{Cc}]+/gu;
 const CUT_SURROGATE_PAIR = /[\uD800-\uDBFF]$/;
 /** In UTF-16 code units. Each takes at most 3 bytes, and file systems allow 255. */
@@ -17,6 +19,7 @@ export function removeExtension(fileName: string): string {
 /** Turns a title into a name that every file system and messaging app accepts. */
 export function createFileName(title: string, extension: string): string {
   const cleanTitle = removeInvisibleMarks(title)
+    .replace(NUMBER_SEPARATOR, '$1-')
     .replace(RESERVED_CHARACTERS, ' ')
     .replace(/^[. ]+/, '');
   const baseName = cleanTitle.slice(0, MAX_BASE_NAME_LENGTH).replace(CUT_SURROGATE_PAIR, '').trim();

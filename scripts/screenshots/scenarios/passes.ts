@@ -60,11 +60,13 @@ export const scenarios: Scenario[] = [
       await typeInto(t('passes:employeeCode.label'), 'UP104527');
       await trialButton.click();
       await waitForText(t('passes:trial.started'));
+      await session.waitForToastToClose(t('passes:trial.started'));
       await capture('passes.trial');
       await press(new RegExp(t('passes:plan.extend', { count: 30 })));
       await capture('passes.confirm-code');
       await press(t('passes:employeeCode.confirm'));
       await waitForText(t('passes:granted'));
+      await page.getByText(t('passes:kinds.survey.title'), { exact: true }).scrollIntoViewIfNeeded();
       await capture('passes.active');
     },
   },
@@ -84,6 +86,7 @@ export const scenarios: Scenario[] = [
       await setOutcome(session, 'pending');
       await press(/₹129/);
       await waitForText(t('passes:pending.title'));
+      await session.waitForToastToClose(t('passes:errors.paymentPending'));
       await capture('pro.pending');
 
       await page.route('**/redeemReceipt', route => route.abort());
@@ -94,6 +97,7 @@ export const scenarios: Scenario[] = [
       await press(t('retry'));
       await waitForText(t('passes:granted'));
       await capture('pro.active');
+      await session.waitForToastToClose(t('passes:granted'));
       await setOutcome(session, 'interrupted');
       await press(/₹129/);
       await capture('pro.paying');

@@ -12,6 +12,20 @@ async function openShareForm({ t, page, press, navigate }: ScenarioSession): Pro
   await press(t('shares:action'));
 }
 
+async function copyLink({ t, press, waitForText, waitForToastToClose }: ScenarioSession): Promise<void> {
+  await press(t('shares:link.copy'));
+  await waitForText(t('copied'));
+  await waitForToastToClose(t('copied'));
+}
+
+/** Opens the copied link. The page starts in Hindi, and is switched to the variant's language. */
+async function openSharePage({ t, page }: ScenarioSession): Promise<void> {
+  await page.goto(await page.evaluate(() => window.sihadda.ports.clipboard.getText()));
+  const languageButton = page.getByRole('banner').getByRole('button');
+  if ((await languageButton.textContent()) !== t('shares:page.otherLanguage'))
+    await languageButton.click();
+}
+
 async function captureFormStates(session: ScenarioSession): Promise<void> {
   const { t, page, press, typeInto, waitForText, capture } = session;
   await press(t('shares:create.colleague.label'));
@@ -55,7 +69,7 @@ async function captureRefusals(session: ScenarioSession): Promise<void> {
   await captureFormStates(session);
   await typeInto(t('shares:create.pin'), '1234');
   await press(t('shares:create.link.submit'));
-  await press(t('shares:link.copy'));
+  await copyLink(session);
 
   await navigate('Shares');
   await press(t('shares:list.paste'));
@@ -74,7 +88,7 @@ async function captureRefusals(session: ScenarioSession): Promise<void> {
   await press(new RegExp(t('shares:statuses.locked')));
   await capture('shares.menu');
 
-  await page.goto(await page.evaluate(() => window.sihadda.ports.clipboard.getText()));
+  await openSharePage(session);
   await page.locator('.warning').waitFor();
   await capture('share-page.locked');
 }
@@ -100,7 +114,7 @@ export const scenarios: Scenario[] = [
       await press(t('shares:create.link.submit'));
       await waitForText(t('shares:create.linkReady'));
       await capture('share-create.ready');
-      await press(t('shares:link.copy'));
+      await copyLink(session);
 
       await navigate('Shares');
       await waitForText(t('shares:pin.label'));
@@ -118,7 +132,7 @@ export const scenarios: Scenario[] = [
       await waitForText(t('shares:viewer.addedFile'));
       await capture('share-viewer.imported');
 
-      await page.goto(await page.evaluate(() => window.sihadda.ports.clipboard.getText()));
+      await openSharePage(session);
       await page.getByRole('textbox').fill('1234');
       await capture('share-page.pin');
       await page.keyboard.press('Enter');

@@ -1,7 +1,11 @@
 import { createFileName, getMimeType } from '../fileNames';
 
 test('a title loses the characters that file systems refuse', () => {
-  expect(createFileName('राम & श्याम <12/3>', 'pdf')).toBe('राम & श्याम 12 3.pdf');
+  expect(createFileName('राम & श्याम <12/3>', 'pdf')).toBe('राम & श्याम 12-3.pdf');
+});
+
+test('a date and a time keep their parts joined', () => {
+  expect(createFileName('Photo 11/01/2027 14:30', 'jpg')).toBe('Photo 11-01-2027 14-30.jpg');
 });
 
 test('a title cannot name a parent directory', () => {

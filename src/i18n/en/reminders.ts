@@ -44,8 +44,8 @@ export const reminders = {
     title: 'Subject',
     titleRequired: 'Type what this is about.',
     placeholders: {
-      task: 'For example, verify a succession',
-      hearing: 'For example, section 34 hearing',
+      task: 'e.g. Verify varasat',
+      hearing: 'e.g. Section 34 case',
     },
     date: 'Date',
     time: 'Time',

@@ -42,7 +42,7 @@ export const account: Translation<typeof english> = {
     remove: '{{name}} हटाएँ',
     removeMessage: 'वह फोन साइन आउट हो जाएगा। उसमें रखी फाइलें नहीं मिटेंगी।',
     confirmRemove: 'हटाएँ',
-    limitTitle: 'Pro {{limit}} फोन पर चलता है',
+    limitTitle: 'Pro केवल {{limit}} फोन पर चलता है',
     limitMessage: 'इस फोन पर Pro चलाने के लिए नीचे से Pro वाला एक फोन हटाएँ।',
   },
   signOut: {

@@ -49,7 +49,7 @@ export const passes: Translation<typeof english> = {
   },
   trial: {
     start: 'ट्रायल शुरू करें',
-    hint: 'बटन दबाने के समय से 1 दिन तक मुफ्त।',
+    hint: 'शुरू करने से 1 दिन तक मुफ्त।',
     started: 'आपका ट्रायल शुरू हो गया',
   },
   plan: {
@@ -59,7 +59,7 @@ export const passes: Translation<typeof english> = {
     extend_other: '{{count}} दिन बढ़ाएँ',
     noPrice: 'कीमत नहीं मिली',
   },
-  granted: 'आपकी खरीद चालू हो गई',
+  granted: 'आपकी खरीद पूरी हो गई',
   signInHint: 'पहले साइन इन करें, ताकि आपकी खरीद नए फोन पर भी आपके साथ रहे।',
   offline: {
     title: 'इंटरनेट नहीं है',
@@ -67,7 +67,7 @@ export const passes: Translation<typeof english> = {
   },
   pending: {
     title: 'भुगतान लंबित है',
-    message: 'स्टोर को भुगतान मिलने पर आपके दिन शुरू होंगे। दोबारा भुगतान न करें।',
+    message: 'स्टोर को भुगतान मिलने पर अवधि शुरू होगी। दोबारा भुगतान न करें।',
   },
   unconfirmed: {
     title: 'भुगतान हो गया, चालू होना बाकी है',
@@ -81,7 +81,7 @@ export const passes: Translation<typeof english> = {
   errors: {
     storeUnavailable: 'ऐप स्टोर से संपर्क नहीं हो रहा। सिग्नल देखें और जाँचें कि स्टोर में साइन इन है।',
     paymentFailed: 'भुगतान नहीं हो पाया। फिर कोशिश करें या भुगतान का दूसरा तरीका चुनें।',
-    paymentPending: 'स्टोर को भुगतान मिलने पर आपके दिन शुरू होंगे।',
+    paymentPending: 'स्टोर को भुगतान मिलने पर अवधि शुरू होगी।',
     productAlreadyOwned: 'इसकी पिछली खरीद अधूरी है। “पिछली खरीद वापस लाएँ” दबाएँ।',
     purchaseUnconfirmed: 'आपका भुगतान सुरक्षित है। सर्वर से संपर्क होने पर खरीद पूरी हो जाएगी।',
     receiptInvalid: 'स्टोर ने इस खरीद की पुष्टि नहीं की। पैसा कटा हो तो स्टोर से वापसी माँगें।',

@@ -62,7 +62,7 @@ export const reminders: Translation<typeof english> = {
     sdm: 'उप जिलाधिकारी',
     collector: 'जिलाधिकारी',
   },
-  notifyAt: 'सूचना आएगी',
+  notifyAt: 'सूचना का समय',
   finishedOn: '{{date}} को पूरा हुआ',
   history: 'इस वाद की तारीखें',
   hearingHeld: 'हो चुकी',

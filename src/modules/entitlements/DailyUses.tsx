@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Card, ProgressBar, Row, SectionHeader, Text, Touchable } from '@/components/ui';
+import { Card, Column, ProgressBar, Row, SectionHeader, Text, Touchable } from '@/components/ui';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 
 import { DAILY_USE_COUNT, LIMITED_TOOLS, type LimitedTool } from './dailyUsage';
@@ -14,16 +15,18 @@ import { useDailyLimit } from './useDailyLimit';
 export function DailyUses(): ReactElement | null {
   const { t } = useTranslation('entitlements');
   const { isPro, isLoaded } = useEntitlement();
+  const hasLargeText = useHasLargeText();
   if (isPro || !isLoaded) return null;
+  const MeterGroup = hasLargeText ? Column : Row;
   return (
     <>
       <SectionHeader title={t('dailyUses')} />
       <Card style={styles.card}>
-        <Row gap="md" align="stretch">
+        <MeterGroup gap={hasLargeText ? 'xs' : 'md'} align="stretch">
           {LIMITED_TOOLS.map(tool => (
-            <UsageMeter key={tool} tool={tool} />
+            <Column key={tool} isFlexible={!hasLargeText}><UsageMeter tool={tool} /></Column>
           ))}
-        </Row>
+        </MeterGroup>
       </Card>
     </>
   );
@@ -71,6 +74,6 @@ export function RemainingUses({ tool }: { tool: LimitedTool }): ReactElement | n
 
 const styles = StyleSheet.create({
   card: { paddingTop: spacing.xs },
-  meter: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'flex-end', gap: spacing.xs },
+  meter: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'flex-end', gap: spacing.xs },
   name: { flex: 1 },
 });

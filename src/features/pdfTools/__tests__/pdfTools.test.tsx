@@ -111,7 +111,7 @@ describe('importing and viewing', () => {
     await app.navigate('PdfViewer', { itemId: item.id });
     await press('Save to phone');
     await screen.findByText('Saved to your phone');
-    expect(app.ports.pickers.savedFiles.map(file => file.name)).toEqual(['गाटा 12 3.pdf']);
+    expect(app.ports.pickers.savedFiles.map(file => file.name)).toEqual(['गाटा 12-3.pdf']);
   });
 });
 

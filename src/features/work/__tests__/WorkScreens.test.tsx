@@ -157,7 +157,7 @@ describe('items', () => {
     await press('Send');
     await waitFor(() =>
       expect(app.ports.shareSheet.sentFiles).toMatchObject([
-        { name: 'Order 12 3.pdf', mimeType: 'application/pdf' },
+        { name: 'Order 12-3.pdf', mimeType: 'application/pdf' },
       ]),
     );
   });
