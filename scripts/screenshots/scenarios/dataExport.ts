@@ -67,7 +67,9 @@ async function captureReminder({
   await loadSampleData(['notes']);
   await page.evaluate(() => window.sihadda.ports.clock.set(new Date()));
   await waitForText(t('archive:reminder.titleNone'));
-  await page.getByText(t('archive:reminder.titleNone')).evaluate(title => title.scrollIntoView({ block: 'center' }));
+  await page
+    .getByText(t('archive:reminder.titleNone'))
+    .evaluate(title => title.scrollIntoView({ block: 'center' }));
   await capture('home.exportReminder');
 }
 

@@ -66,7 +66,9 @@ export const scenarios: Scenario[] = [
       await capture('passes.confirm-code');
       await press(t('passes:employeeCode.confirm'));
       await waitForText(t('passes:granted'));
-      await page.getByText(t('passes:kinds.survey.title'), { exact: true }).scrollIntoViewIfNeeded();
+      await page
+        .getByText(t('passes:kinds.survey.title'), { exact: true })
+        .scrollIntoViewIfNeeded();
       await capture('passes.active');
     },
   },

@@ -12,7 +12,12 @@ async function openShareForm({ t, page, press, navigate }: ScenarioSession): Pro
   await press(t('shares:action'));
 }
 
-async function copyLink({ t, press, waitForText, waitForToastToClose }: ScenarioSession): Promise<void> {
+async function copyLink({
+  t,
+  press,
+  waitForText,
+  waitForToastToClose,
+}: ScenarioSession): Promise<void> {
   await press(t('shares:link.copy'));
   await waitForText(t('copied'));
   await waitForToastToClose(t('copied'));

@@ -94,7 +94,7 @@ export const shares = {
     more: 'and {{remaining}} more',
   },
   page: {
-    otherLanguage: 'हिन्दी',
+    otherLanguage: 'हिंदी',
     download: 'Download',
     openInApp: 'Open in the Sihadda app',
     appOnly: 'This has only details that open in the app.',

@@ -22,9 +22,11 @@ export function DailyUses(): ReactElement | null {
     <>
       <SectionHeader title={t('dailyUses')} />
       <Card style={styles.card}>
-        <MeterGroup gap={hasLargeText ? 'xs' : 'md'} align="stretch">
+        <MeterGroup gap="md" align="stretch">
           {LIMITED_TOOLS.map(tool => (
-            <Column key={tool} isFlexible={!hasLargeText}><UsageMeter tool={tool} /></Column>
+            <Column key={tool} isFlexible={!hasLargeText}>
+              <UsageMeter tool={tool} />
+            </Column>
           ))}
         </MeterGroup>
       </Card>

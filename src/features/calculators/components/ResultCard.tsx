@@ -55,7 +55,11 @@ export function ResultCard({ result, prompt }: ResultCardProps): ReactElement {
         </Column>
         <IconButton icon={Copy} label={t('copyResult')} color="primary" onPress={copyAnswer} />
       </Row>
-      {result.detail && <Text variant="label" style={styles.detail}>{result.detail}</Text>}
+      {result.detail && (
+        <Text variant="label" style={styles.detail}>
+          {result.detail}
+        </Text>
+      )}
     </Card>
   );
 }
