@@ -170,7 +170,7 @@ test('acceptance 5: a scan is found in its work file by a word from the page', a
 
   await app.navigate('WorkFile', { workFileId });
   await press('Search this file');
-  await typeInto('Name, village, gata or any word', 'खिरिया');
+  await typeInto('Name, village or gata', 'खिरिया');
 
   expect(await screen.findByRole('button', { name: /गाटा संख्या 214\/2/ })).toHaveTextContent(
     /Application/,

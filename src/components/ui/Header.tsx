@@ -30,7 +30,14 @@ export function Header({ title, subtitle, onBack, actions = [] }: HeaderProps): 
       {onBack && (
         <IconButton icon={ArrowLeft} label={t('back')} color="onHeader" onPress={onBack} />
       )}
-      <Column isFlexible style={[styles.titles, !onBack && styles.inset]}>
+      <Column
+        isFlexible
+        style={[
+          styles.titles,
+          !onBack && styles.leftInset,
+          actions.length === 0 && styles.rightInset,
+        ]}
+      >
         <Text
           role="heading"
           variant={hasLargeText || title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
@@ -62,5 +69,6 @@ const useStyles = createStyleHook(({ colors }) => ({
   titles: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   // A line limit clips to the text's box, and the heading font's vowel signs rise above its line.
   title: { paddingTop: spacing.xs },
-  inset: { paddingLeft: spacing.md },
+  leftInset: { paddingLeft: spacing.md },
+  rightInset: { paddingRight: spacing.sm },
 }));

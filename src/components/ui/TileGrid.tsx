@@ -19,12 +19,11 @@ export interface Tile {
 }
 
 const COLUMN_COUNT = 4;
+const LARGE_TEXT_COLUMN_COUNT = 2;
 
 export function TileGrid({ tiles }: { tiles: Tile[] }): ReactElement {
   const hasLargeText = useHasLargeText();
-  // Four tiles in three columns would leave one alone on its row.
-  const largeTextColumnCount = tiles.length === COLUMN_COUNT ? 2 : 3;
-  const columnCount = hasLargeText ? largeTextColumnCount : COLUMN_COUNT;
+  const columnCount = hasLargeText ? LARGE_TEXT_COLUMN_COUNT : COLUMN_COUNT;
   return (
     <Card style={styles.grid}>
       {tiles.map(({ label, icon, badge, onPress }) => (

@@ -33,7 +33,7 @@ export const work = {
     new: 'New work file',
     create: 'Create file',
     titleLabel: 'File name',
-    titlePlaceholder: 'Such as Khiriya demarcation',
+    titlePlaceholder: 'e.g. Khiriya varasat',
     titleRequired: 'Type a name for the file.',
     edit: 'Name and village',
     details: 'Gatas and parties',
@@ -106,7 +106,7 @@ export const work = {
   village: {
     label: 'Village',
     named: 'Village {{name}}',
-    search: 'Search or type a village',
+    search: 'Village name',
     add: 'Add “{{name}}”',
     forget: 'Remove {{name}} from the list',
     forgotten: '{{name}} removed from the list',
@@ -170,7 +170,7 @@ export const work = {
     open: 'Open the trash',
   },
   search: {
-    label: 'Name, village, gata or any word',
+    label: 'Name, village or gata',
     promptTitle: 'Search everything',
     promptMessage:
       'Files, applications, photo captions, notes and the words on scanned pages, in Hindi or English.',

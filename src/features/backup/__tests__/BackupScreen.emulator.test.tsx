@@ -116,7 +116,7 @@ describe('a restore on a new phone', () => {
     await screen.findByText('Your work is restored');
     await waitFor(() => expect(app.ports.notifications.scheduled).toHaveLength(1));
     await app.navigate('Search');
-    await typeInto('Name, village, gata or any word', 'dispute');
+    await typeInto('Name, village or gata', 'dispute');
     expect(await screen.findByText(/Boundary/)).toBeOnTheScreen();
   });
 

@@ -46,7 +46,7 @@ describe('work files', () => {
     await press('New work file');
     await typeInto('File name', ' Demarcation ');
     await press('Village');
-    await typeInto('Search or type a village', 'Khiriya');
+    await typeInto('Village name', 'Khiriya');
     await press('Add “Khiriya”');
     await press('Create file');
     expect(await screen.findByRole('heading', { name: 'Demarcation' })).toBeOnTheScreen();
@@ -257,14 +257,14 @@ describe('notes', () => {
       status: 'disposed',
     });
     await app.navigate('Search');
-    await typeInto('Name, village, gata or any word', '४०००');
+    await typeInto('Name, village or gata', '४०००');
     expect(await screen.findByText('Applicant A')).toBeOnTheScreen();
   });
 
   test('a search result opens its note', async () => {
     await openWorkFile();
     await press('Search this file');
-    await typeInto('Name, village, gata or any word', 'bound');
+    await typeInto('Name, village or gata', 'bound');
     await press(/Note · /);
     expect(await screen.findByDisplayValue('Boundary')).toBeOnTheScreen();
   });
