@@ -51,7 +51,6 @@ const bindingSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('column'), column: z.string() }),
   z.object({ kind: z.literal('constant') }),
 ]);
-export type Binding = z.infer<typeof bindingSchema>;
 
 /**
  * - `eachRow`: once for each of the gata's rows.
@@ -59,7 +58,6 @@ export type Binding = z.infer<typeof bindingSchema>;
  * - `eachMatch`: on every control of that name, such as each photo's "Approve".
  */
 export const STEP_REPEATS = ['once', 'eachRow', 'betweenRows', 'eachMatch'] as const;
-export type StepRepeat = (typeof STEP_REPEATS)[number];
 
 const stepSchema = z.object({
   id: z.int(),
