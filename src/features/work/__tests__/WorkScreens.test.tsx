@@ -239,6 +239,13 @@ describe('notes', () => {
     ]);
   });
 
+  test('a note that no longer exists says so, and offers no retry', async () => {
+    const app = await renderApp();
+    await app.navigate('Note', { itemId: 'removed' });
+    await screen.findByText('This has been deleted.');
+    expect(screen.queryByText('Try again')).not.toBeOnTheScreen();
+  });
+
   test('an empty note is not saved', async () => {
     const app = await renderApp();
     await app.navigate('Note');
