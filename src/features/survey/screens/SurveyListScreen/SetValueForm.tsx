@@ -57,9 +57,9 @@ export function SetValueForm({ job, gataIds, onDone }: SetValueFormProps): React
           options={columns.map(name => ({ value: name, label: formatColumn(t, name) }))}
           value={column}
           onChange={name => {
- setColumn(name);
- setText('');
-}}
+            setColumn(name);
+            setText('');
+          }}
         />
       )}
       <ValueField column={column} hint={t('list.valueHint')} value={text} onChangeText={setText} />
