@@ -85,7 +85,9 @@ export class ReplicaFrame implements PortalWebViewHandle {
     // The parameter shadows the frame's own location, which the script's origin check reads.
     const location = new URL(this.getNavigation().url);
     const frameWindow = this.frame.contentWindow as FrameWindow | null;
-    if (frameWindow) new frameWindow.Function('location', source)(location);
+    // Between two documents there is no bridge, and the script is lost, as it can be on a phone.
+    if (!frameWindow || !('ReactNativeWebView' in frameWindow)) return;
+    new frameWindow.Function('location', source)(location);
   }
 
   goBack(): void {
